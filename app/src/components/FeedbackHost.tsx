@@ -1,0 +1,80 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { cardShadow, colours, radius, space } from '../constants/theme';
+import { registerHost, useFeedback, type Question, type Toast } from '../store/feedback';
+import { Button } from './Button';
+import { Card } from './Layout';
+import { Notice } from './Notice';
+import { Text } from './Text';
+
+function Dialog({ title, message, answers, cancelLabel, settle }: Question): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => settle(null)}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
+        <Card gap="sm" style={styles.dialog}>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {message ? <Text style={styles.message}>{message}</Text> : null}
+          {answers.map(({ label, danger }, index) => (
+            <Button
+              key={label}
+              label={label}
+              variant={danger ? 'danger' : index === 0 ? 'primary' : 'outline'}
+              onPress={() => settle(index)}
+            />
+          ))}
+          <Button label={cancelLabel} variant="outline" onPress={() => settle(null)} />
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+function ToastBar({ message, tone }: Toast): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View aria-live="polite" style={[styles.toastPlace, { top: top + 68 }]}>
+      <View style={styles.toast}>
+        <Notice tone={tone}>{message}</Notice>
+      </View>
+    </View>
+  );
+}
+
+/** Shows questions and toasts. The app has one and so has each modal, since nothing outside a modal can cover it. */
+export function FeedbackHost(): ReactElement | null {
+  const id = useId();
+  useEffect(() => registerHost(id), [id]);
+  const { hosts, question, toast } = useFeedback();
+  if (hosts.at(-1) !== id) return null;
+  return (
+    <>
+      {question && <Dialog {...question} />}
+      {toast && <ToastBar {...toast} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colours.scrim },
+  middle: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
+  dialog: { width: '100%', maxWidth: 420, alignSelf: 'center', borderRadius: radius.lg, padding: 20 },
+  message: { marginBottom: space.sm },
+  toastPlace: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'none' },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colours.inputBorder,
+    boxShadow: cardShadow,
+  },
+});

@@ -1,0 +1,69 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { colours } from '../constants/theme';
+import { Button } from './Button';
+import type { ChoiceProps } from './Choice';
+import { Field, inputStyles } from './Field';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props extends Omit<ChoiceProps<string>, 'onChange'> {
+  onChange: (value: string | null) => void;
+  placeholder?: string;
+}
+
+/** One choice among many. iOS draws a picker as a wheel, so there it opens in a sheet. */
+export function Select({ options, value, onChange, placeholder = 'Choose…', ...field }: Props): ReactElement {
+  const [open, setOpen] = useState(false);
+  const box = [inputStyles.box, field.error ? inputStyles.invalid : null];
+  const picker = (
+    <Picker<string>
+      aria-label={field.label}
+      prompt={field.label}
+      selectedValue={value ?? ''}
+      onValueChange={(chosen) => onChange(chosen || null)}
+      dropdownIconColor={colours.heading}
+      itemStyle={styles.wheel}
+      style={Platform.select({ web: [box, inputStyles.text], android: inputStyles.text })}
+    >
+      {[{ value: '', label: placeholder }, ...options].map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+  if (Platform.OS === 'web') return <Field {...field}>{picker}</Field>;
+  if (Platform.OS === 'android') {
+    return (
+      <Field {...field}>
+        <View style={[box, styles.tight]}>{picker}</View>
+      </Field>
+    );
+  }
+  const shown = options.find((option) => option.value === value)?.label ?? placeholder;
+  return (
+    <Field {...field}>
+      <Touchable label={`${field.label}: ${shown}`} onPress={() => setOpen(true)} style={[box, styles.closed]}>
+        <Text>{shown}</Text>
+        <Icon name="expand-more" />
+      </Touchable>
+      {open && (
+        <Sheet
+          title={field.label}
+          onClose={() => setOpen(false)}
+          footer={<Button label="Done" onPress={() => setOpen(false)} />}
+        >
+          {picker}
+        </Sheet>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: { color: colours.text },
+  tight: { paddingVertical: 0, paddingHorizontal: 0 },
+  closed: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours } from '../constants/theme';
+import { useObservable, useOpenClient } from '../store/client';
+import type { Client, SyncStatus } from '../sync/types';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+function describe({ phase, unsent, needsAttention }: SyncStatus): [caption: string, colour: string] {
+  if (needsAttention > 0) return ['Needs attention', colours.danger];
+  if (phase === 'unauthorised') return ['Signed out', colours.danger];
+  if (phase === 'offline') return [unsent > 0 ? `Offline · ${unsent} to send` : 'Offline', colours.inputBorder];
+  return phase === 'syncing' || unsent > 0 ? ['Syncing', colours.accent] : ['Synced', colours.success];
+}
+
+function Status({ client }: { client: Client }): ReactElement {
+  const [caption, colour] = describe(useObservable(client.sync.status));
+  return (
+    <Row gap="xs" testID="sync-status">
+      <View style={[styles.dot, { backgroundColor: colour }]} />
+      <Text variant="small" numberOfLines={1}>
+        {caption}
+      </Text>
+    </Row>
+  );
+}
+
+export function SyncDot(): ReactElement | null {
+  const client = useOpenClient((state) => state.client);
+  return client && <Status client={client} />;
+}
+
+const styles = StyleSheet.create({ dot: { width: 8, height: 8, borderRadius: 4 } });

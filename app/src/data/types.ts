@@ -1,0 +1,67 @@
+import type { Id, MediaRef } from '@hvac/core/records/common';
+import type { Bodies, Kind, Stored } from '@hvac/core/records/kinds';
+import type { Sql, SqlValue } from './ports';
+
+export interface ListOptions {
+  /** A site's customer, a unit's site, a message's conversation, and so on. */
+  parentId?: Id;
+  limit?: number;
+}
+
+export interface Reader {
+  get<K extends Kind>(kind: K, id: Id): Promise<Stored<K> | null>;
+  getMany<K extends Kind>(kind: K, ids: readonly Id[]): Promise<Stored<K>[]>;
+  /** Whole bodies. Long lists and searches read a projection's table through `query`. */
+  list<K extends Kind>(kind: K, options?: ListOptions): Promise<Stored<K>[]>;
+  query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+  /** A value that stays on this device. */
+  setting<T>(name: string): Promise<T | null>;
+}
+
+/** Each write commits together with its outbox entry. */
+export interface Writer extends Reader {
+  put<K extends Kind>(kind: K, id: Id, body: Bodies[K]): Promise<void>;
+  putMany<K extends Kind>(kind: K, records: readonly { id: Id; body: Bodies[K] }[]): Promise<void>;
+  /** Changes only the named fields, so that fields from a newer release survive. */
+  patch<K extends Kind>(kind: K, id: Id, fields: Partial<Bodies[K]>): Promise<void>;
+  remove(kind: Kind, id: Id): Promise<void>;
+  setSetting(name: string, value: unknown): Promise<void>;
+}
+
+export interface Change {
+  kinds: ReadonlySet<Kind | 'setting'>;
+  ids: ReadonlySet<Id>;
+  source: 'local' | 'server';
+}
+
+export interface Records extends Writer {
+  /** All or nothing. Inside it, use only the writer that it hands over. */
+  transaction<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
+  /** Called after each commit. Returns the function that stops it. */
+  subscribe(listener: (change: Change) => void): () => void;
+}
+
+export type AnyStored = { [K in Kind]: Stored<K> }[Kind];
+
+/**
+ * Tables derived from records, kept true in the transaction that changes the records. They hold nothing of their own:
+ * when `version` changes they are dropped and rebuilt.
+ */
+export interface Projection {
+  name: string;
+  version: number;
+  kinds: readonly Kind[];
+  tables: readonly string[];
+  /** CREATE TABLE and CREATE INDEX statements. */
+  schema: string;
+  /** Given a whole batch: each statement crosses a bridge, so use few (see `insertRows`). */
+  apply(sql: Sql, written: readonly AnyStored[], removed: readonly { kind: Kind; id: Id }[]): Promise<void>;
+}
+
+export interface Media {
+  /** Keeps the bytes on this device. They upload, encrypted, once a record that names them has been sent. */
+  add(bytes: Uint8Array, mime: string): Promise<MediaRef>;
+  /** From this device, or else from the server. Null when neither has it now. */
+  read(id: Id): Promise<Uint8Array | null>;
+  isOnDevice(id: Id): Promise<boolean>;
+}

@@ -1,0 +1,42 @@
+import { accountScreens, type AccountParams } from '../screens/account/routes';
+import { certificateScreens, type CertificateParams } from '../screens/certificates/routes';
+import { customerScreens, type CustomerParams } from '../screens/customers/routes';
+import { documentScreens, type DocumentParams } from '../screens/documents/routes';
+import { editorScreens, type EditorParams } from '../screens/editor/routes';
+import { messageScreens, type MessageParams } from '../screens/messages/routes';
+import { moreScreens, type MoreParams } from '../screens/more/routes';
+import { reminderScreens, type ReminderParams } from '../screens/reminders/routes';
+import { scanScreens, type ScanParams } from '../screens/scan/routes';
+import { stockScreens, type StockParams } from '../screens/stock/routes';
+import { teamScreens, type TeamParams } from '../screens/team/routes';
+import type { ScreenMap } from './screenMap';
+
+type LoadedParams = AccountParams &
+  CertificateParams &
+  CustomerParams &
+  DocumentParams &
+  EditorParams &
+  MessageParams &
+  MoreParams &
+  ReminderParams &
+  ScanParams &
+  StockParams &
+  TeamParams;
+
+/** Params travel in the browser's address, so each is a string, or `ids`, a list of them. */
+export type Params = LoadedParams & { Home: undefined };
+export type RouteName = keyof Params;
+
+export const screens: ScreenMap<LoadedParams> = {
+  ...accountScreens,
+  ...certificateScreens,
+  ...customerScreens,
+  ...documentScreens,
+  ...editorScreens,
+  ...messageScreens,
+  ...moreScreens,
+  ...reminderScreens,
+  ...scanScreens,
+  ...stockScreens,
+  ...teamScreens,
+};

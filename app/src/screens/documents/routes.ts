@@ -1,0 +1,12 @@
+import type { Id } from '@hvac/core/records/common';
+import type { ScreenMap } from '../../navigation/screenMap';
+
+export type DocumentParams = {
+  Preview: { id: Id };
+  EmailCertificates: { ids: Id[] };
+  ExportCertificates: { ids?: Id[] } | undefined;
+  Branding: undefined;
+  EmailTemplate: undefined;
+};
+
+export const documentScreens: ScreenMap<DocumentParams> = {};

@@ -1,0 +1,9 @@
+import type { ScreenMap } from '../../navigation/screenMap';
+
+export type ReminderParams = {
+  Due: { date?: string } | undefined;
+  CalendarConnection: undefined;
+  ImportCustomers: undefined;
+};
+
+export const reminderScreens: ScreenMap<ReminderParams> = {};

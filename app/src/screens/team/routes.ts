@@ -1,0 +1,11 @@
+import type { ScreenMap } from '../../navigation/screenMap';
+
+export type TeamParams = {
+  Team: undefined;
+  Approvals: undefined;
+  Plan: undefined;
+  RecoveryCode: undefined;
+  NeedsAttention: undefined;
+};
+
+export const teamScreens: ScreenMap<TeamParams> = {};

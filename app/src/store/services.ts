@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import type { Client } from '../sync/types';
+import { getClient } from './client';
+import { showError } from './feedback';
+
+/** Work that goes on while an account is open. Returns the function that stops it. */
+export type Service = (client: Client) => () => void;
+
+const services: readonly (() => Promise<{ default: Service }>)[] = [];
+
+export function useServices(): void {
+  useEffect(() => {
+    const client = getClient();
+    const stops: (() => void)[] = [];
+    let open = true;
+    for (const load of services) {
+      load()
+        .then(({ default: start }) => open && stops.push(start(client)))
+        .catch(showError);
+    }
+    return () => {
+      open = false;
+      for (const stop of stops) stop();
+    };
+  }, []);
+}
