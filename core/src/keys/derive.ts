@@ -1,0 +1,13 @@
+import { hkdf } from '@noble/hashes/hkdf.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+
+export const KEY_BYTES = 32;
+
+/** `ring`, `identity` and `backup` come from a recovery code, `invite` from an invite, `rotation` from X25519. */
+export type KeyUse = 'ring' | 'identity' | 'backup' | 'invite' | 'rotation';
+
+/** HKDF-SHA-256. The secrets are random, not passwords, so they need no stretching. */
+export function deriveKey(secret: Uint8Array, use: KeyUse, salt?: Uint8Array): Uint8Array {
+  return hkdf(sha256, secret, salt, utf8ToBytes(`hvac-cert/1/${use}`), KEY_BYTES);
+}
