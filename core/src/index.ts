@@ -1,1 +1,4 @@
 export { monthsAfter } from './calendar/dates';
+export { expectedStandingBar } from './fgas/pressure';
+export { saturationC } from './fgas/saturation';
+export { fgasStatus } from './fgas/status';

@@ -1,0 +1,3 @@
+import { testCases } from '../../test/cases';
+
+testCases('commissioning', ['fgasStatus', 'expectedStandingBar', 'saturationC']);
