@@ -141,6 +141,8 @@ export interface AuditEntry {
   memberName: string;
   at: Instant;
   detail: string;
+  /** The content's fingerprint at that moment, or blank while it could still be edited. */
+  fingerprint: string;
   /** Covers this entry and the hash of the one before. */
   hash: string;
 }
@@ -162,7 +164,7 @@ export interface Snapshot {
   };
 }
 
-export interface Certificate {
+export interface Certificate extends Subject {
   type: CertificateType;
   /** `issued` without the server's number means that it is awaiting one. */
   status: CertificateStatus;
@@ -177,9 +179,6 @@ export interface Certificate {
   customerId: Id | null;
   siteId: Id | null;
   unitId: Id | null;
-  customer: { name: string; email: string; phone: string };
-  site: { address: string; region: Region };
-  equipment: Equipment;
 
   visitDate: IsoDate | null;
   nextServiceDate: IsoDate | null;
@@ -206,8 +205,24 @@ export interface Certificate {
 
   /** Figures exactly as typed, by field path, so that a half-typed one survives. Emptied at submit. */
   typed: Record<string, string>;
+  /** The records' details as they were copied in, so that submit writes back only what the engineer changed. */
+  copiedIn: Subject | null;
   snapshot: Snapshot | null;
   audit: AuditEntry[];
+}
+
+/** Who and what a certificate is about. */
+export interface Subject {
+  customer: { name: string; email: string; phone: string };
+  site: { address: string; region: Region };
+  equipment: Equipment;
+}
+
+/** Who is doing something to a certificate, and when. */
+export interface Actor {
+  memberId: Id;
+  memberName: string;
+  at: Instant;
 }
 
 /** Something that happened to a certificate after it was locked. Append-only. */
