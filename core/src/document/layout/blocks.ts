@@ -1,0 +1,136 @@
+import { wholeBlock, type Block } from './flow';
+import { gap, inset, onPanel, overlay, rule, stack, type Piece, type TextStyle } from './marks';
+import { GUTTER, HALF, WIDTH, ink, type } from './style';
+import { textLines, textWidth } from './text';
+
+export interface Fact {
+  label: string;
+  value: string;
+}
+
+export interface Table {
+  title?: string;
+  columns: readonly string[];
+  rows: readonly (readonly string[])[];
+  /** Columns of figures, by position, which are set to the right. */
+  figures?: readonly number[];
+  /** Printed when there are no rows. */
+  empty?: string;
+}
+
+const PAD = 2.4;
+const CELL_PAD = 5;
+/** A row taller than this could not be sure of fitting a page, so it alone may be divided, between lines. */
+const TALLEST_ROW = 480;
+
+export const paragraph = (text: string, style: TextStyle, width: number, across?: number): Piece =>
+  stack(textLines(text, style, width, across));
+
+export const shifted = (lines: readonly Piece[], x: number, y: number = 0): Piece[] =>
+  lines.map((line, n) => inset(line, x, n === 0 ? y : 0, 0));
+
+/** Columns of lines, side by side, as one row. */
+export function across(columns: readonly (readonly Piece[])[], below: Piece, above: number = PAD): Piece[] {
+  const whole = overlay(columns.map(stack));
+  if (whole.height <= TALLEST_ROW) return [stack([gap(above), whole, below])];
+  const count = Math.max(...columns.map((lines) => lines.length));
+  return Array.from({ length: count }, (_, n) =>
+    stack([
+      gap(n === 0 ? above : 0),
+      overlay(columns.map((lines) => lines[n] ?? gap(0))),
+      n === count - 1 ? below : gap(0),
+    ]),
+  );
+}
+
+export const ruled = (columns: readonly (readonly Piece[])[], width: number): Piece[] =>
+  across(columns, inset(rule(width, ink.line), 0, PAD, 0));
+
+export function heading(title: string, width: number): Piece {
+  return stack([paragraph(title, type.heading, width), gap(2), rule(width, ink.heading, 0.8)]);
+}
+
+export function titled(title: string, rows: Piece[], width: number = WIDTH): Block {
+  return { head: heading(title, width), headAgain: heading(`${title} (continued)`, width), rows };
+}
+
+/** Labels on the left and values on the right. A long value takes the room that a short label leaves. */
+export function factRows(facts: readonly Fact[], width: number): Piece[] {
+  return facts.flatMap(({ label, value }) => {
+    const labelWidth = Math.min(
+      textWidth(label, type.label),
+      Math.max(width * 0.45, width - textWidth(value, type.strong) - 10),
+    );
+    const start = labelWidth + 10;
+    const labels = shifted(textLines(label, type.label, labelWidth), 0, 0.5);
+    if (textWidth(value, type.strong) <= width - start && !value.includes('\n')) {
+      return ruled([labels, textLines(value, type.strong, width, 1)], width);
+    }
+    const indent = Math.max(start, Math.min(width * 0.3, 110));
+    return ruled([labels, shifted(textLines(value, type.body, width - indent), indent)], width);
+  });
+}
+
+export const sideBySide = (left: Piece, right: Piece): Piece => overlay([left, inset(right, HALF + GUTTER)]);
+
+/** Half-width rows, read down the left column and then down the right, or across when they are too many for that. */
+export function twoColumns(rows: readonly Piece[]): Piece[] {
+  const half = Math.ceil(rows.length / 2);
+  const whole = sideBySide(stack(rows.slice(0, half)), stack(rows.slice(half)));
+  if (whole.height <= TALLEST_ROW) return rows.length > 0 ? [whole] : [];
+  return rows.slice(0, half).map((_, n) => sideBySide(rows[2 * n] ?? gap(0), rows[2 * n + 1] ?? gap(0)));
+}
+
+/** Facts over the whole width: in two columns while they are short enough to be kept whole. */
+export function wideFactRows(facts: readonly Fact[]): Piece[] {
+  const rows = factRows(facts, HALF);
+  return rows.length === facts.length ? twoColumns(rows) : factRows(facts, WIDTH);
+}
+
+/** Two half-width blocks side by side, or null when either is too long to be kept whole. */
+export function pair(left: Block, right: Block): Block | null {
+  const both = sideBySide(wholeBlock(left), wholeBlock(right));
+  return both.height <= 260 ? { rows: [both] } : null;
+}
+
+/** Narrow columns get all that they need, and the wide ones share the rest. */
+function columnWidths({ columns, rows }: Table): number[] {
+  const wanted = columns.map((column, n) => {
+    const longestWord = Math.max(...column.split(' ').map((word) => textWidth(word, type.column)));
+    const longestCell = rows.reduce((most, row) => Math.max(most, textWidth(row[n] ?? '', type.body)), 0);
+    return Math.max(longestWord, textWidth(column, type.column) * 0.6, longestCell) + 2 * CELL_PAD;
+  });
+  let [room, left, cap] = [WIDTH, wanted.length, Infinity];
+  for (const width of [...wanted].sort((a, b) => a - b)) {
+    if (width > room / left) {
+      cap = room / left;
+      break;
+    }
+    room -= width;
+    left -= 1;
+  }
+  const spare = left === 0 ? room / wanted.length : 0;
+  return wanted.map((width) => Math.min(width, cap) + spare);
+}
+
+export function tableBlock(table: Table): Block {
+  const widths = columnWidths(table);
+  const cells = (texts: readonly string[], style: TextStyle): Piece[][] => {
+    let x = 0;
+    return widths.map((width, n) => {
+      const lines = textLines(texts[n] ?? '', style, width - 2 * CELL_PAD, table.figures?.includes(n) ? 1 : 0);
+      x += width;
+      return shifted(lines, x - width + CELL_PAD);
+    });
+  };
+  const names = onPanel(stack(across(cells(table.columns, type.column), gap(3), 3)), WIDTH, { fill: ink.panel });
+  const head = (suffix: string): Piece => (table.title ? stack([heading(table.title + suffix, WIDTH), names]) : names);
+  const rows = table.rows.flatMap((row) => ruled(cells(row, type.body), WIDTH));
+  if (rows.length === 0 && table.empty)
+    rows.push(...ruled([shifted(textLines(table.empty, type.label, WIDTH - CELL_PAD), CELL_PAD)], WIDTH));
+  return { head: head(''), headAgain: head(' (continued)'), rows };
+}
+
+export function proseRows(text: string, width: number = WIDTH, style: TextStyle = type.body): Piece[] {
+  return text.trim() ? shifted(textLines(text, style, width), 0, 4) : [];
+}

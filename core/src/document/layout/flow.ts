@@ -1,0 +1,59 @@
+import { moved, stack, type Page, type Piece } from './marks';
+
+/** Rows under a head. A page ends only between rows, and the head is repeated above the rest. */
+export interface Block {
+  head?: Piece;
+  /** The head on later pages, when it differs. */
+  headAgain?: Piece;
+  rows: Piece[];
+  startsPage?: boolean;
+}
+
+export interface Area {
+  x: number;
+  firstTop: number;
+  top: number;
+  bottom: number;
+}
+
+export const BLOCK_GAP = 11;
+/** A block this short moves whole to the next page sooner than being divided. */
+const KEEP_WHOLE = 130;
+
+export const wholeBlock = ({ head, rows }: Block): Piece => stack(head ? [head, ...rows] : rows);
+
+export function paginate(blocks: readonly Block[], area: Area): Page[] {
+  let page: Page = [];
+  const pages = [page];
+  let y = area.firstTop;
+
+  const turn = (): void => {
+    page = [];
+    pages.push(page);
+    y = area.top;
+  };
+  const place = (piece: Piece | undefined): void => {
+    if (!piece) return;
+    page.push(...moved(piece.marks, area.x, y));
+    y += piece.height;
+  };
+
+  for (const { head, headAgain = head, rows, startsPage } of blocks) {
+    if (rows.length === 0) continue;
+    const headHeight = head?.height ?? 0;
+    const whole = rows.reduce((sum, row) => sum + row.height, headHeight);
+    const needed = whole <= KEEP_WHOLE ? whole : headHeight + (rows[0]?.height ?? 0);
+    if (y > area.top && (startsPage || y + needed > area.bottom)) turn();
+    place(head);
+    for (const row of rows) {
+      if (y + row.height > area.bottom) {
+        if (row.marks.length === 0) continue;
+        turn();
+        place(headAgain);
+      }
+      place(row);
+    }
+    y += BLOCK_GAP;
+  }
+  return pages;
+}

@@ -1,0 +1,24 @@
+import { proseRows, tableBlock, wideFactRows, type Fact, type Table } from './layout/blocks';
+import type { Page } from './layout/marks';
+import { layOut, type Brand } from './layout/sheets';
+import { WIDTH, type } from './layout/style';
+import { textLines } from './layout/text';
+
+/** A branded A4 document other than a certificate. Portrait, so a table reads best with seven columns or fewer. */
+export interface Report {
+  title: string;
+  subtitle?: string;
+  facts: readonly Fact[];
+  tables: readonly Table[];
+  note?: string;
+}
+
+export function reportPages(report: Report, brand: Brand): Page[] {
+  const { title, subtitle = '', facts, tables, note = '' } = report;
+  return layOut({ brand, title, reference: [title, subtitle].filter(Boolean).join(' · ') }, [
+    { rows: [...textLines(title, type.title, WIDTH), ...proseRows(subtitle)] },
+    { rows: wideFactRows(facts) },
+    ...tables.map(tableBlock),
+    { rows: proseRows(note, WIDTH, type.label) },
+  ]);
+}
