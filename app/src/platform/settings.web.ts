@@ -1,4 +1,9 @@
+import { toast } from '../store/feedback';
 import type * as Phone from './settings';
 
-/** A page may not open its browser's settings. */
-export const openPermissionSettings: typeof Phone.openPermissionSettings = async () => false;
+export const openSettings: typeof Phone.openSettings = async () => {
+  toast(
+    "A page can't open the browser's settings. Select the icon beside the address, then allow the permission.",
+    'info',
+  );
+};

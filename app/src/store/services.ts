@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import type { Client } from '../sync/types';
 import { getClient } from './client';
 import { showError } from './feedback';
+import { syncOnReturn } from './syncing';
 
 /** Work that goes on while an account is open. Returns the function that stops it. */
 export type Service = (client: Client) => () => void;
@@ -11,7 +12,7 @@ const services: readonly (() => Promise<{ default: Service }>)[] = [];
 export function useServices(): void {
   useEffect(() => {
     const client = getClient();
-    const stops: (() => void)[] = [];
+    const stops = [syncOnReturn(client)];
     let open = true;
     for (const load of services) {
       load()

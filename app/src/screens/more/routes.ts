@@ -6,4 +6,8 @@ export type MoreParams = {
   Profile: undefined;
 };
 
-export const moreScreens: ScreenMap<MoreParams> = {};
+export const moreScreens: ScreenMap<MoreParams> = {
+  More: () => import('./MoreScreen'),
+  CompanyDetails: () => import('./CompanyDetailsScreen'),
+  Profile: () => import('./ProfileScreen'),
+};

@@ -1,0 +1,16 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { FeedbackHost } from './components/FeedbackHost';
+import { colours, isDark } from './constants/theme';
+import { AppNavigator } from './navigation/AppNavigator';
+
+export function App(): ReactElement {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: colours.page }}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <AppNavigator />
+      <FeedbackHost />
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider, useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useLeaveGuard } from '../navigation/useLeaveGuard';
+import { useNav } from '../navigation/useNav';
+import { toast } from '../store/feedback';
+import { Button } from './Button';
+import { Screen } from './Screen';
+
+interface Props<Values> {
+  title: string;
+  values: Values;
+  /** Gets every value, and those alone that were changed, with text trimmed. Patch with the changed ones. */
+  onSave(changed: Partial<Values>, all: Values): Promise<unknown>;
+  /** Fields that read `useFormContext`. */
+  children: ReactNode;
+}
+
+/** A screen that edits one record, with a Save button and a question before unsaved changes are lost. */
+export function FormScreen<Values extends FieldValues>({
+  title,
+  values,
+  onSave,
+  children,
+}: Props<Values>): ReactElement {
+  const nav = useNav();
+  const form = useForm<Values>({ defaultValues: values as DefaultValues<Values> });
+  const { isDirty, dirtyFields } = form.formState;
+  const markSaved = useLeaveGuard(isDirty);
+
+  async function save(entered: Values): Promise<void> {
+    const all = Object.entries(entered).map(([name, value]): [string, unknown] => [
+      name,
+      typeof value === 'string' ? value.trim() : value,
+    ]);
+    const changed = all.filter(([name]) => name in dirtyFields);
+    await onSave(Object.fromEntries(changed) as Partial<Values>, Object.fromEntries(all) as Values);
+    markSaved();
+    toast('Saved');
+    nav.back();
+  }
+
+  return (
+    <Screen title={title} footer={<Button variant="accent" label="Save" onPress={form.handleSubmit(save)} />}>
+      <FormProvider {...form}>{children}</FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { formatInstant } from '@hvac/core/calendar/dates';
+import type { Signature } from '@hvac/core/certificate/types';
+import { useState, type ReactElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { colours, radius, space } from '../constants/theme';
+import { Field, inputStyles, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { SignatureScreen } from './SignatureScreen';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props extends FieldProps {
+  value: Signature | null;
+  /** Offered as the printed name. */
+  name: string;
+  /** What the signer confirms, shown above the pad. */
+  statement?: string;
+  onChange(signature: Signature): void;
+}
+
+export function SignatureField({ value, name, statement, onChange, ...field }: Props): ReactElement {
+  const [signing, setSigning] = useState(false);
+  const hint = value ? `${value.printedName} · ${formatInstant(value.signedAt)}` : field.hint;
+  return (
+    <Field {...field} hint={hint}>
+      <Touchable
+        label={`${field.label}: ${value ? 'signed, tap to sign again' : 'tap to sign'}`}
+        onPress={() => setSigning(true)}
+        style={[
+          inputStyles.box,
+          styles.box,
+          value ? styles.signed : styles.blank,
+          field.error ? inputStyles.invalid : null,
+        ]}
+      >
+        {value ? (
+          <Image
+            aria-hidden
+            source={{ uri: `data:image/png;base64,${value.png}` }}
+            resizeMode="contain"
+            style={styles.ink}
+          />
+        ) : (
+          <>
+            <Icon name="draw" size={28} />
+            <Text variant="label">Tap to sign</Text>
+          </>
+        )}
+      </Touchable>
+      {signing && (
+        <SignatureScreen
+          title={field.label}
+          name={value?.printedName ?? name}
+          statement={statement}
+          onClose={() => setSigning(false)}
+          onSigned={(signature) => {
+            setSigning(false);
+            onChange(signature);
+          }}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { minHeight: 104, alignItems: 'center', justifyContent: 'center', gap: space.xs, borderRadius: radius.md },
+  blank: { borderStyle: 'dashed', borderColor: colours.heading, backgroundColor: colours.inset },
+  signed: { backgroundColor: colours.paper },
+  ink: { width: '100%', height: 80 },
+});

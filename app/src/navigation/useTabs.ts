@@ -1,0 +1,12 @@
+import { useStanding } from '../store/client';
+import { screens } from './routes';
+import { tabNames, type TabName } from './tabs';
+
+/** The tabs that this plan has, each with the figure on its badge. */
+export function useTabs(): { name: TabName; count: number }[] {
+  const { plan } = useStanding();
+  return tabNames
+    .filter((name) => name === 'Home' || name in screens)
+    .filter((name) => name !== 'Messages' || plan !== 'solo')
+    .map((name) => ({ name, count: 0 }));
+}
