@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import type { Id } from '../records/common';
+import type { CompanyStanding } from './company';
+import type { RefusalBody } from './errors';
+import { envelope, epoch, pushRequest, type PushReply, type ServerRecord } from './records';
+import type { Cursor } from './wire';
+
+/** Comes back in the `ack` or `refused` that answers the frame. */
+const ref = z.int();
+
+/** Binary MessagePack frames on `/ws`. The server closes with 4000 plus an HTTP status: 4401 ends the session. */
+export const clientFrame = z.discriminatedUnion('type', [
+  /** The first frame. */
+  z.object({ type: z.literal('auth'), token: z.string().max(256) }),
+  z.object({ type: z.literal('message.send'), ref, epoch, record: envelope }),
+  z.object({ type: z.literal('message.read'), ref, epoch, record: envelope }),
+  /** `POST /sync/push` without the cost of a request. */
+  pushRequest.extend({ type: z.literal('push'), ref }),
+  z.object({ type: z.literal('ping') }),
+]);
+export type ClientFrame = z.infer<typeof clientFrame>;
+
+/**
+ * One commit, sent to every session that may read it but the one that wrote it. A device whose cursor equals `from`
+ * stores `records` and moves to `cursor`. Any other device pulls, as does every device when `records` is null.
+ */
+export interface ChangeFrame {
+  /** Named after the first of these kinds that it holds: message, read marker, certificate, any other. */
+  type: 'message.new' | 'message.read' | 'cert.changed' | 'record.changed';
+  from: Cursor;
+  cursor: Cursor;
+  records: ServerRecord[] | null;
+}
+
+export type ServerFrame =
+  /** A device whose cursor is not `cursor` pulls. */
+  | { type: 'ready'; cursor: Cursor; standing: CompanyStanding }
+  | ({ type: 'ack'; ref: number } & PushReply)
+  | ({ type: 'refused'; ref: number } & RefusalBody)
+  | ChangeFrame
+  /** Everyone in the company who is connected now. */
+  | { type: 'presence'; online: Id[] }
+  /** The plan, a role, the members or the key version changed. */
+  | { type: 'standing'; standing: CompanyStanding }
+  | { type: 'pong' };

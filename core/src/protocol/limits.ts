@@ -1,0 +1,28 @@
+const MIB = 1024 * 1024;
+
+/** What the server takes. Each is well above real use, and anything larger is refused before it is read. */
+export const LIMITS = {
+  /** The sealed bytes of one record. */
+  recordBytes: 2 * MIB,
+  /** Files that one record names. */
+  mediaPerRecord: 2_000,
+  /** Records in one push, resend or page of a pull. */
+  batchRecords: 1_000,
+  /** A batch stops growing at about this many sealed bytes. */
+  batchBytes: 4 * MIB,
+  /** One request body, other than a file. */
+  bodyBytes: 16 * MIB,
+  /** One encrypted file, or one part of a backup archive. */
+  fileBytes: 64 * MIB,
+  /** One socket frame from a device. Larger batches go through `POST /sync/push`. */
+  frameBytes: MIB / 4,
+  /** A wrapped key ring, in characters. */
+  ringLength: 128 * 1024,
+  /** Ids in one `POST /media/missing`. */
+  mediaIds: 5_000,
+  backupParts: 10_000,
+  backupMedia: 400_000,
+  backupsKept: 3,
+  /** Everyone who is or was in one conversation or company list. */
+  members: 200,
+} as const;

@@ -1,0 +1,35 @@
+export const ROLES = ['master', 'engineer'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const PLANS = ['solo', 'small', 'team', 'business'] as const;
+export type Plan = (typeof PLANS)[number];
+
+export const SEATS: Record<Plan, number> = { solo: 1, small: 5, team: 15, business: 50 };
+
+export const TRIAL_DAYS = 7;
+/** After a trial, the server still takes queued work for this long. */
+export const GRACE_DAYS = 30;
+
+export const INVITE_HOURS = 72;
+export const INVITE_CODE_LENGTH = 8;
+/** Crockford's base 32, which leaves out I, L, O and U. */
+export const INVITE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+export const PREFIX_PATTERN = /^[A-Z0-9]{1,10}$/;
+export const MAX_NUMBER = 99_999_999;
+
+export function certificateNumber(prefix: string, year: number, count: number): string {
+  return `${prefix}-${year}-${String(count).padStart(5, '0')}`;
+}
+
+/** The counter's value in a `PREFIX-YYYY-NNNNN` number. */
+export function countOf(number: string): number {
+  return Number(number.slice(number.lastIndexOf('-') + 1));
+}
+
+export const PROVIDERS = ['apple', 'google', 'local'] as const;
+export type ProviderId = (typeof PROVIDERS)[number];
+
+/** The only two places to which the server returns a sign-in: the phone app, and this path on its own origin. */
+export const APP_RETURN_URL = 'hvaccert://signed-in';
+export const WEB_RETURN_PATH = '/signed-in';

@@ -1,0 +1,84 @@
+import { Decoder, Encoder } from '@msgpack/msgpack';
+import type { Kind } from '../records/kinds';
+import type { Header } from './records';
+
+/** Bodies and socket frames are MessagePack, so that ciphertext travels as bytes. */
+export const WIRE_TYPE = 'application/vnd.msgpack';
+export const RECORD_FORMAT = 1;
+
+const encoder = new Encoder({ ignoreUndefined: true });
+const decoder = new Decoder();
+const utf8 = new TextEncoder();
+
+export function pack(value: unknown): Uint8Array {
+  return encoder.encode(value);
+}
+
+/** Byte fields of the result are views of `bytes`, not copies. */
+export function unpack(bytes: Uint8Array | ArrayBuffer): unknown {
+  return decoder.decode(bytes);
+}
+
+export const KINDS = [
+  'company',
+  'member',
+  'keyRotation',
+  'customer',
+  'site',
+  'unit',
+  'job',
+  'jobItem',
+  'certificate',
+  'certificateEvent',
+  'stockItem',
+  'stockMovement',
+  'cylinder',
+  'gasMovement',
+  'conversation',
+  'message',
+  'readMarker',
+] as const satisfies readonly Kind[];
+
+/** Kinds that carry a `conversationId` and reach only that conversation's members. */
+export const CHAT_KINDS: readonly Kind[] = ['conversation', 'message', 'readMarker'];
+
+/** Kinds that the server itself deletes when their author deletes their account. */
+export const ERASABLE_KINDS: readonly Kind[] = ['member', 'message', 'readMarker'];
+
+/** A tombstone made by the server, which holds no key: it has nothing to decrypt. */
+export function isErasure(record: { kind: Kind; deleted: boolean; sealed: Uint8Array }): boolean {
+  return record.deleted && record.sealed.length === 0 && ERASABLE_KINDS.includes(record.kind);
+}
+
+/** Binds a record's plain fields to its ciphertext. Stored records depend on these exact bytes. */
+export function associatedData(header: Header): Uint8Array {
+  return utf8.encode(
+    JSON.stringify([
+      header.format,
+      header.companyId,
+      header.id,
+      header.kind,
+      header.op,
+      header.base,
+      header.author,
+      header.keyVersion,
+      header.status,
+      header.conversationId,
+      header.members,
+      header.media,
+      header.deleted,
+    ]),
+  );
+}
+
+/** A place in one company's changes: `epoch.position`. */
+export type Cursor = string;
+
+export function cursorAt(epoch: number, position: number): Cursor {
+  return `${epoch}.${position}`;
+}
+
+export function readCursor(cursor: Cursor): { epoch: number; position: number } {
+  const [epoch, position] = cursor.split('.');
+  return { epoch: Number(epoch), position: Number(position) };
+}
