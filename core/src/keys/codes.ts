@@ -51,7 +51,7 @@ export function findCode<T>(
 ): Parsed<T> {
   if (text.length > MAX_TEXT) return { error: `That is far too long for your ${name}. Paste only the code.` };
   const whole = tidyCode(text);
-  for (const characters of [whole, ...text.split(/[\r\n:#]/).map(tidyCode)]) {
+  for (const characters of [whole, ...[/[\r\n:#]/, /[\s#]/].flatMap((gap) => text.split(gap)).map(tidyCode)]) {
     const value = characters.length === length ? read(characters) : null;
     if (value) return { value };
   }
