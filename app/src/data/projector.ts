@@ -1,0 +1,36 @@
+import { atomically } from './atomically';
+import type { Sql } from './ports';
+import { insertRows } from './rows';
+import type { Projection } from './types';
+import { AMONG, heldPage, pagesOf, storedOf, type Held } from './versions';
+
+export async function project(sql: Sql, projections: readonly Projection[], records: readonly Held[]): Promise<void> {
+  for (const projection of projections) {
+    const own = records.filter(({ kind }) => projection.kinds.includes(kind));
+    if (own.length === 0) continue;
+    const written = own.filter(({ payload }) => payload.body !== null).map(storedOf);
+    const removed = own.filter(({ payload }) => payload.body === null).map(({ kind, id }) => ({ kind, id }));
+    await projection.apply(sql, written, removed);
+  }
+}
+
+/** Rebuilds them all when any has changed, since one may read another's tables. */
+export async function prepareProjections(sql: Sql, projections: readonly Projection[]): Promise<void> {
+  const built = await sql.all<{ name: string; version: number; tables: string }>('SELECT * FROM projections');
+  const isBuilt = ({ name, version }: Projection): boolean =>
+    built.some((row) => row.name === name && row.version === version);
+  if (built.length === projections.length && projections.every(isBuilt)) return;
+
+  await atomically(sql, async () => {
+    const drops = built.flatMap(({ tables }) => JSON.parse(tables) as string[]).map((t) => `DROP TABLE IF EXISTS ${t}`);
+    await sql.exec([...drops, 'DELETE FROM projections', ...projections.map(({ schema }) => schema)].join(';\n'));
+    await insertRows(
+      sql,
+      'projections',
+      projections.map(({ name, version, tables }) => ({ name, version, tables: JSON.stringify(tables) })),
+    );
+    const kinds = JSON.stringify(projections.flatMap((projection) => projection.kinds));
+    const pages = pagesOf((after) => heldPage(sql, after, `NOT r.deleted AND +r.kind ${AMONG}`, [kinds]));
+    for await (const page of pages) await project(sql, projections, page);
+  });
+}

@@ -1,0 +1,91 @@
+import { atomically } from './atomically';
+import { migrate } from './migrations';
+import type { Database, Sql } from './ports';
+import { prepareProjections } from './projector';
+import { createQueue } from './queue';
+import { createReader } from './reader';
+import { Transaction, type StoreOptions } from './transaction';
+import type { Change, Records } from './types';
+import { createWriter } from './writer';
+
+/** The one way to the database. Every use waits its turn, so no reader sees half a transaction. */
+export class Store {
+  /** Outbox entries up to this position may have reached the server. */
+  sentThrough = 0;
+  private readonly queue = createQueue();
+  private readonly listeners = new Set<(change: Change) => void>();
+  private readonly writer: string;
+  private closed = false;
+
+  private constructor(
+    private readonly database: Database,
+    readonly options: StoreOptions,
+  ) {
+    // New at each launch: a database put back by the phone's own backup must not count on from an old number.
+    this.writer = options.newId().slice(-12);
+  }
+
+  static async open(database: Database, options: StoreOptions): Promise<Store> {
+    try {
+      await migrate(database);
+      await prepareProjections(database, options.projections);
+      const store = new Store(database, options);
+      const [last] = await database.all<{ position: number | null }>('SELECT max(position) AS position FROM outbox');
+      store.sentThrough = last?.position ?? 0;
+      return store;
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+  }
+
+  read<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    return this.queue(() => {
+      if (this.closed) throw new Error('This account has been closed. Sign in to continue.');
+      return work(this.database);
+    });
+  }
+
+  async write<T>(source: Change['source'], work: (tx: Transaction) => Promise<T>): Promise<T> {
+    const tx = new Transaction(this.database, this.options, this.writer);
+    const result = await this.read((sql) => atomically(sql, () => work(tx)));
+    if (tx.kinds.size > 0)
+      for (const listener of [...this.listeners]) listener({ kinds: tx.kinds, ids: tx.ids, source });
+    return result;
+  }
+
+  subscribe(listener: (change: Change) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Work already asked for finishes first. */
+  close(): Promise<void> {
+    return this.queue(async () => {
+      if (this.closed) return;
+      this.closed = true;
+      await this.database.close();
+    });
+  }
+}
+
+export function createRecords(store: Store, isReadOnly: () => boolean): Records {
+  const transaction: Records['transaction'] = (work, { afterTrial = false } = {}) =>
+    store.write('local', (tx) =>
+      work(createWriter(tx, { isReadOnly: () => !afterTrial && isReadOnly(), sentThrough: () => store.sentThrough })),
+    );
+  return {
+    get: (kind, id) => store.read((sql) => createReader(sql).get(kind, id)),
+    getMany: (kind, ids) => store.read((sql) => createReader(sql).getMany(kind, ids)),
+    list: (kind, options) => store.read((sql) => createReader(sql).list(kind, options)),
+    query: (text, params) => store.read((sql) => sql.all(text, params)),
+    setting: (name) => store.read((sql) => createReader(sql).setting(name)),
+    put: (kind, id, body) => transaction((writer) => writer.put(kind, id, body)),
+    putMany: (kind, records) => transaction((writer) => writer.putMany(kind, records)),
+    patch: (kind, id, fields) => transaction((writer) => writer.patch(kind, id, fields)),
+    remove: (kind, id) => transaction((writer) => writer.remove(kind, id)),
+    setSetting: (name, value) => transaction((writer) => writer.setSetting(name, value)),
+    transaction,
+    subscribe: (listener) => store.subscribe(listener),
+  };
+}

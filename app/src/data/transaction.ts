@@ -1,0 +1,75 @@
+import type { Id } from '@hvac/core/records/common';
+import type { Kind } from '@hvac/core/records/kinds';
+import { linksOf, parentOf } from '@hvac/core/records/links';
+import { nextEdits, SCHEMA, type Edits } from '@hvac/core/records/payload';
+import type { Clock, Sql } from './ports';
+import { project } from './projector';
+import { insertRows } from './rows';
+import type { ChangeKind, Projection } from './types';
+import type { Held, Version } from './versions';
+
+export interface StoreOptions {
+  memberId: Id;
+  projections: readonly Projection[];
+  clock: Clock;
+  newId(): Id;
+}
+
+/** What every change to the database goes through, so that projections follow it and listeners hear of it. */
+export class Transaction {
+  readonly kinds = new Set<ChangeKind>();
+  readonly ids = new Set<Id>();
+
+  constructor(
+    readonly sql: Sql,
+    readonly options: StoreOptions,
+    private readonly writer: string,
+  ) {}
+
+  /** A new version by this member, made from those given. */
+  compose(kind: Kind, id: Id, body: unknown, ...sources: Edits[]): Version {
+    // A read marker changes at every launch, and the further of two always wins, so it needs no history.
+    const edits = kind === 'readMarker' ? {} : nextEdits(this.writer, ...sources);
+    const payload = { schema: SCHEMA, edits, body };
+    const { memberId, newId } = this.options;
+    return { kind, id, op: newId(), author: memberId, payload, text: JSON.stringify(payload) };
+  }
+
+  /** Makes these the versions that the device shows. */
+  async show(records: readonly Held[]): Promise<void> {
+    await insertRows(
+      this.sql,
+      'records',
+      records.map(({ id, kind, op, author, text, payload: { body } }) => {
+        const links = linksOf(kind, body);
+        return {
+          id,
+          kind,
+          parent_id: parentOf(kind, body),
+          op,
+          author,
+          deleted: Number(body === null),
+          links: links.length > 0 ? JSON.stringify(links) : null,
+          payload: text,
+        };
+      }),
+    );
+    await this.announce(records);
+  }
+
+  /** For records whose row is already right. */
+  async announce(records: readonly Held[]): Promise<void> {
+    await project(this.sql, this.options.projections, records);
+    for (const record of records) this.touch(record);
+  }
+
+  touch({ kind, id }: Pick<Version, 'kind' | 'id'>): void {
+    this.kinds.add(kind);
+    this.ids.add(id);
+  }
+
+  /** The engine's own settings are written this way, which tells no listener. */
+  async remember(name: string, value: unknown): Promise<void> {
+    await insertRows(this.sql, 'settings', [{ name, value: JSON.stringify(value ?? null) }]);
+  }
+}

@@ -1,0 +1,85 @@
+import type { Id } from '@hvac/core/records/common';
+import type { Kind } from '@hvac/core/records/kinds';
+import { statusOf } from '@hvac/core/records/links';
+import { SCHEMA } from '@hvac/core/records/payload';
+import { CertificateIssued, RecordGone, TrialEnded, UpdateNeeded } from './errors';
+import { chainsOf, enqueue, keepAncestors, type Entry, type NewEntry } from './outbox';
+import { createReader } from './reader';
+import type { Transaction } from './transaction';
+import type { Writer } from './types';
+import { AMONG, heldById, type Held, type Version } from './versions';
+
+export interface WriteRules {
+  isReadOnly(): boolean;
+  /** Outbox entries up to this position may have reached the server, so they are never rewritten. */
+  sentThrough(): number;
+}
+
+/** Exporting, reading a chat and replacing a recovery code all go on after a trial. */
+const WRITABLE_AFTER_TRIAL: readonly Kind[] = ['certificateEvent', 'readMarker', 'member'];
+
+export function createWriter(tx: Transaction, rules: WriteRules): Writer {
+  const reader = createReader(tx.sql);
+
+  /** An unsent autosave is replaced by the next. A change of status is sent as a step of its own. */
+  function replaces(last: Entry, next: Version): boolean {
+    const statuses = [last, next].map(({ kind, payload }) => statusOf(kind, payload.body));
+    const sameStep = statuses[0] === statuses[1] && (statuses[0] === null || statuses[0] === 'draft');
+    return sameStep && !last.resend && (last.position > rules.sentThrough() || last.refusal !== null);
+  }
+
+  async function write(kind: Kind, bodies: ReadonlyMap<Id, object | null>): Promise<void> {
+    if (rules.isReadOnly() && !WRITABLE_AFTER_TRIAL.includes(kind)) throw new TrialEnded();
+    const before = await heldById(tx.sql, [...bodies.keys()]);
+    const unsent = [...before.values()].filter((held) => held.unsent).map(({ id }) => id);
+    const chains = await chainsOf(tx.sql, unsent);
+    const [entries, ancestors, shown]: [NewEntry[], Version[], Held[]] = [[], [], []];
+
+    for (const [id, fields] of bodies) {
+      const held = before.get(id);
+      if (!fields && !held?.payload.body) continue;
+      if (held) assertEditable(kind, held);
+      const body = fields && { ...(held?.payload.body as object | null), ...fields };
+      const version = tx.compose(kind, id, body, held?.payload.edits ?? {});
+      const last = chains.get(id)?.at(-1);
+      if (last && replaces(last, version)) entries.push({ ...version, position: last.position, base: last.base });
+      else entries.push({ ...version, base: held?.op ?? null });
+      if (held && !last) ancestors.push(held);
+      shown.push({ acceptedOp: null, seq: null, issue: null, ...held, ...version, unsent: true });
+    }
+
+    // An edit may be what a refused record needed, so it is tried again.
+    const refused = unsent.filter((id) => chains.get(id)?.some(({ refusal }) => refusal !== null));
+    if (refused.length > 0) {
+      await tx.sql.run(`UPDATE outbox SET refusal = NULL WHERE id ${AMONG}`, [JSON.stringify(refused)]);
+      tx.kinds.add('attention');
+    }
+    await keepAncestors(tx.sql, ancestors);
+    await enqueue(tx.sql, entries);
+    await tx.show(shown);
+  }
+
+  return {
+    ...reader,
+    put: (kind, id, body) => write(kind, new Map([[id, body]])),
+    putMany: (kind, records) => write(kind, new Map(records.map(({ id, body }) => [id, body]))),
+    remove: (kind, id) => write(kind, new Map([[id, null]])),
+
+    async patch(kind, id, fields) {
+      if (!(await reader.get(kind, id))) throw new RecordGone();
+      await write(kind, new Map([[id, fields]]));
+    },
+
+    async setSetting(name, value) {
+      await tx.remember(name, value);
+      tx.kinds.add('setting');
+      tx.ids.add(name);
+    },
+  };
+}
+
+function assertEditable(kind: Kind, held: Held): void {
+  if (held.kind !== kind) throw new Error(`The id ${held.id} already belongs to a ${held.kind}.`);
+  if (held.payload.schema > SCHEMA) throw new UpdateNeeded();
+  if (statusOf(kind, held.payload.body) === 'issued') throw new CertificateIssued();
+}
