@@ -2,3 +2,4 @@ export { monthsAfter } from './calendar/dates';
 export { expectedStandingBar } from './fgas/pressure';
 export { saturationC } from './fgas/saturation';
 export { fgasStatus } from './fgas/status';
+export { planReminders } from './reminders/plan';

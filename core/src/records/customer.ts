@@ -42,6 +42,11 @@ export interface Equipment {
   leakDetection: boolean;
 }
 
+export interface ImportedDate {
+  dueOn: IsoDate;
+  importedOn: IsoDate;
+}
+
 export interface Unit extends Equipment {
   siteId: Id;
   /** The 16 characters that its label carries. Never changes. */
@@ -49,7 +54,9 @@ export interface Unit extends Equipment {
   /** The service interval last chosen for it. */
   serviceMonths: number | null;
   /** A due date brought from elsewhere, which stands until a later visit is certified. */
-  importedDue: { dueOn: IsoDate; importedOn: IsoDate } | null;
+  importedDue: ImportedDate | null;
+  /** The same for the statutory leak check, which stands until a later one is certified. */
+  importedLeakCheck?: ImportedDate | null;
   /** Each applies only while `dueOn` is still the unit's due date. */
   booking: { dueOn: IsoDate; bookedFor: IsoDate } | null;
   snooze: { dueOn: IsoDate; until: IsoDate } | null;

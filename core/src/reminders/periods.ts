@@ -1,0 +1,42 @@
+import { daysAfter, monthsAfter } from '../calendar/dates';
+import type { IsoDate } from '../records/common';
+
+export const PERIODS = ['overdue', 'week', 'month', 'later'] as const;
+export type Period = (typeof PERIODS)[number];
+
+/** Both ends included. */
+export interface DateRange {
+  from: IsoDate;
+  to: IsoDate;
+}
+
+export const ALL_TIME: DateRange = { from: '0000-01-01', to: '9999-12-31' };
+
+/** Week and month roll with today, so that neither is empty on a Sunday or the 31st. */
+export function periodRanges(today: IsoDate): Record<Period, DateRange> {
+  return {
+    overdue: { from: ALL_TIME.from, to: daysAfter(today, -1) },
+    week: { from: today, to: daysAfter(today, 7) },
+    month: { from: daysAfter(today, 8), to: daysAfter(today, 30) },
+    later: { from: daysAfter(today, 31), to: ALL_TIME.to },
+  };
+}
+
+/** What Home counts: everything but "later". */
+export function dueSoonRange(today: IsoDate): DateRange {
+  return { from: ALL_TIME.from, to: periodRanges(today).month.to };
+}
+
+export function periodOf(on: IsoDate, today: IsoDate): Period {
+  const ranges = periodRanges(today);
+  return PERIODS.find((period) => on <= ranges[period].to) ?? 'later';
+}
+
+/** This calendar month and the eleven after it. */
+export function comingMonths(today: IsoDate): DateRange[] {
+  const first = `${today.slice(0, 8)}01`;
+  return Array.from({ length: 12 }, (_, index) => ({
+    from: monthsAfter(first, index),
+    to: daysAfter(monthsAfter(first, index + 1), -1),
+  }));
+}

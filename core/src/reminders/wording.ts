@@ -1,0 +1,34 @@
+import { daysBetween } from '../calendar/dates';
+import type { IsoDate } from '../records/common';
+import type { Equipment } from '../records/customer';
+
+/** "1 unit", "5,000 units" */
+export function counted(count: number, noun: string): string {
+  return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** "3 days late", "Today", "In 5 months" */
+export function howSoon(on: IsoDate, today: IsoDate): string {
+  const days = daysBetween(today, on);
+  if (days === 0) return 'Today';
+  if (days === 1) return 'Tomorrow';
+  const distance = Math.abs(days);
+  const span = distance > 60 ? counted(Math.round(distance / 30.44), 'month') : counted(distance, 'day');
+  return days < 0 ? `${span} late` : `In ${span}`;
+}
+
+export type NamedUnit = Pick<Equipment, 'manufacturer' | 'model' | 'serial' | 'location'>;
+
+/** An imported unit may have nothing but a date. */
+export function unitName({ manufacturer, model }: NamedUnit): string {
+  return `${manufacturer} ${model}`.trim() || 'Air conditioning';
+}
+
+/** "Roof · Serial E012345" */
+export function unitDetail({ location, serial }: NamedUnit): string {
+  return [location, serial && `Serial ${serial}`].filter(Boolean).join(' · ');
+}
+
+export function oneLine(address: string): string {
+  return address.trim().replace(/,?\s*\n\s*/g, ', ');
+}
