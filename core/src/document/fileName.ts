@@ -1,0 +1,18 @@
+const PART_BYTES = 60;
+const utf8 = new TextEncoder();
+
+function tidy(text: string): string {
+  const plain = text
+    .normalize('NFC')
+    .replace(/[/\\:*?"<>|%#\p{Cc}\p{Cf}\p{Cs}\s]+/gu, ' ')
+    .replace(/^[. ]+/, '');
+  // File systems limit a name's bytes, not its letters.
+  const letters = [...plain].slice(0, PART_BYTES);
+  while (utf8.encode(letters.join('')).length > PART_BYTES) letters.pop();
+  return letters.join('').replace(/[. ]+$/, '');
+}
+
+/** Up to three parts, as a name without its extension that every file system and mail app takes. */
+export function fileStem(...parts: string[]): string {
+  return parts.map(tidy).filter(Boolean).join(' - ');
+}
