@@ -1,0 +1,12 @@
+import { PAGE } from '@hvac/core/document/layout/marks';
+import { toHtml } from '@hvac/core/document/render/html';
+import type { Fonts, Printable } from '@hvac/core/document/render/printable';
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+
+export async function printToPdf(printable: Printable, fonts: Fonts): Promise<Uint8Array> {
+  // The default paper is US Letter, and Android would scale the text by the phone's own font setting.
+  const { uri } = await printToFileAsync({ html: toHtml(printable, fonts), ...PAGE, textZoom: 100 });
+  const file = new File(uri);
+  return file.bytes().finally(() => file.delete());
+}

@@ -1,0 +1,21 @@
+import { toPdf } from '@hvac/core/document/render/direct';
+import type { Letterer } from '@hvac/core/document/render/otherScripts';
+import type * as Phone from './pdf';
+
+/** Pixels a point: 432 dots an inch. */
+const DENSITY = 6;
+
+const letter: Letterer = (text, { size, bold, colour }, maxWidth) => {
+  const canvas = document.createElement('canvas');
+  const context = canvas.getContext('2d') as CanvasRenderingContext2D;
+  const font = `${bold ? 700 : 400} ${size * DENSITY}px sans-serif`;
+  context.font = font;
+  canvas.width = Math.max(1, Math.ceil(Math.min(context.measureText(text).width, maxWidth * DENSITY)));
+  canvas.height = Math.ceil(size * 1.4 * DENSITY);
+  // Sizing a canvas resets its context.
+  Object.assign(context, { font, fillStyle: colour });
+  context.fillText(text, 0, size * 1.05 * DENSITY, canvas.width);
+  return { png: canvas.toDataURL('image/png'), width: canvas.width / DENSITY };
+};
+
+export const printToPdf: typeof Phone.printToPdf = async (printable, fonts) => toPdf(printable, fonts, letter);
