@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { openPermissionSettings } from '../platform/settings';
-import { choose } from '../store/feedback';
+import { openSettings } from '../platform/settings';
 import { Notice } from './Notice';
 
 interface Props {
@@ -12,13 +11,8 @@ interface Props {
 
 /** Says what a refused permission stops, with a link to where it is granted. */
 export function PermissionNotice({ needs, title, children }: Props): ReactElement {
-  async function open(): Promise<void> {
-    if (await openPermissionSettings()) return;
-    const message = `Select the icon beside this page's address, open the site's settings and allow ${needs}.`;
-    await choose({ title: `Allow ${needs}`, message, answers: [], cancelLabel: 'OK' });
-  }
   return (
-    <Notice tone="warning" title={title} action={{ label: 'Open settings', onPress: open }}>
+    <Notice tone="warning" title={title} action={{ label: 'Open settings', onPress: () => openSettings(needs) }}>
       {children}
     </Notice>
   );

@@ -27,7 +27,7 @@ export function Select({ options, value, onChange, placeholder = 'Choose…', ..
       onValueChange={(chosen) => onChange(chosen || null)}
       dropdownIconColor={colours.heading}
       itemStyle={styles.wheel}
-      style={Platform.select({ web: [box, inputStyles.text], android: inputStyles.text })}
+      style={[Platform.OS === 'web' && box, inputStyles.text]}
     >
       {[{ value: '', label: placeholder }, ...options].map((option) => (
         <Picker.Item key={option.value} {...option} />

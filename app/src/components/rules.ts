@@ -2,11 +2,13 @@ import { isEmailAddress } from '@hvac/core/text/email';
 
 /** Rules for `FormText`. */
 interface Rule {
-  validate(text: string): true | string;
+  validate(value: unknown): true | string;
 }
 
-export const required = (message: string): Rule => ({ validate: (text) => text.trim() !== '' || message });
+const trimmed = (value: unknown): string => String(value ?? '').trim();
+
+export const required = (message: string): Rule => ({ validate: (value) => trimmed(value) !== '' || message });
 
 export const optionalEmail: Rule = {
-  validate: (text) => !text.trim() || isEmailAddress(text.trim()) || 'Enter an address like name@example.com.',
+  validate: (value) => !trimmed(value) || isEmailAddress(trimmed(value)) || 'Enter an address like name@example.com.',
 };

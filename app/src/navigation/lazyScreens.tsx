@@ -14,9 +14,11 @@ function deferred(load: () => Promise<{ default: ComponentType }>): ComponentTyp
   };
 }
 
-export const components = {
+const deferredScreens = Object.entries(screens).map(([name, load]) => [name, deferred(load)]);
+
+export const components: Record<RouteName, ComponentType> = {
   Home: HomeScreen,
-  ...Object.fromEntries(Object.entries(screens).map(([name, load]) => [name, deferred(load)])),
-} as Record<RouteName, ComponentType>;
+  ...Object.fromEntries(deferredScreens),
+};
 
 export const routeNames = Object.keys(components) as RouteName[];

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-/** Where a refused permission can be given after all. */
-export function openSettings(): Promise<void> {
+/** Where a refused permission can be given after all. `needs` reads as in a sentence: "the camera". */
+export function openSettings(_needs: string): Promise<void> {
   return Linking.openSettings();
 }

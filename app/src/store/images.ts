@@ -32,7 +32,8 @@ async function pictures(source: PhotoSource, ownerId: Id): Promise<string[]> {
   const uris = source === 'camera' ? await takePicture() : await choosePictures(true);
   if (uris !== 'denied') return uris;
   const message = 'Allow the camera in settings, or choose a photo from your library.';
-  if (await confirm({ title: 'The camera is off for this app', message, label: 'Open settings' })) await openSettings();
+  if (await confirm({ title: 'The camera is off for this app', message, label: 'Open settings' }))
+    await openSettings('the camera');
   return [];
 }
 

@@ -1,0 +1,57 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { launchServer } from './server';
+
+type Server = Awaited<ReturnType<typeof launchServer>>;
+
+function watch(context, faults) {
+  context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack ?? error.error().message}`));
+  context.on('request', (request) => {
+    const url = new URL(request.url());
+    if (/^(http|ws)/.test(url.protocol) && !['localhost', '127.0.0.1'].includes(url.hostname))
+      faults.push(`Outside request: ${url}`);
+  });
+  context.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) faults.push(message.text());
+  });
+}
+
+/** Every test runs against the real server, and fails on an uncaught error or a request to an outside host. */
+export const test = base.extend<
+  { faults: string[]; newDevice: (options?: BrowserContextOptions) => Promise<Page> },
+  { server: Server }
+>({
+  server: [
+    async ({}, provide) => {
+      const server = await launchServer();
+      await provide(server);
+      await server.dispose();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: async ({ server }, provide) => {
+    await server.start();
+    await provide(server.url);
+  },
+  faults: async ({}, provide) => {
+    const faults = [];
+    await provide(faults);
+    expect(faults).toEqual([]);
+  },
+  context: async ({ context, faults }, provide) => {
+    watch(context, faults);
+    await provide(context);
+  },
+  /** Another browser profile. */
+  newDevice: async ({ browser, baseURL, faults }, provide) => {
+    const contexts = [];
+    await provide(async (options) => {
+      const context = await browser.newContext({ baseURL, ...options });
+      contexts.push(context);
+      watch(context, faults);
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
+
+export { expect };

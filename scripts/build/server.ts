@@ -1,0 +1,25 @@
+import { build } from 'esbuild';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { root } from '../run';
+
+const manifest = JSON.parse(readFileSync(join(root, 'server/package.json'), 'utf8')) as {
+  dependencies: Record<string, string>;
+};
+
+export async function buildServer(): Promise<void> {
+  await build({
+    entryPoints: [join(root, 'server/src/cli.ts')],
+    outfile: join(root, 'dist/cli.js'),
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    // The workspace holds two versions of commander, so the server's own is bundled.
+    external: Object.keys(manifest.dependencies).filter((name) => !['@hvac/core', 'commander'].includes(name)),
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
+    logLevel: 'error',
+  });
+}
