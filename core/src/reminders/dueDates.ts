@@ -1,7 +1,7 @@
 import { daysAfter, monthsAfter } from '../calendar/dates';
 import type { Id, IsoDate } from '../records/common';
 import type { ImportedDate, Unit } from '../records/customer';
-import { standingVisits, type Visit } from './visits';
+import type { Visit } from './visits';
 
 /** A visit this soon before an imported date is the visit that the date asked for, whenever it was certified. */
 const EARLY_VISIT_DAYS = 30;
@@ -70,9 +70,8 @@ function stoppage(latest: Visit | undefined, retired: UnitPlans['retired']): Uni
   return retired && !(latest && latest.on > retired.on) ? { why: 'retired', ...retired } : null;
 }
 
-/** Depends on when each visit took place and never on when its certificate arrived. */
-export function dueDates(issued: readonly Visit[], plans: UnitPlans): UnitDue {
-  const history = standingVisits(issued);
+/** From one of `histories`, so it depends on when each visit took place and never on when its certificate arrived. */
+export function dueDates(history: readonly Visit[], plans: UnitPlans): UnitDue {
   const latest = history.at(-1);
   const removedAt = history.findLastIndex((visit) => visit.decommissioned);
   const visits = history.slice(removedAt + 1);

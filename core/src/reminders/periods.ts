@@ -1,4 +1,4 @@
-import { daysAfter, monthsAfter } from '../calendar/dates';
+import { daysAfter } from '../calendar/dates';
 import type { IsoDate } from '../records/common';
 
 export const PERIODS = ['overdue', 'week', 'month', 'later'] as const;
@@ -30,13 +30,4 @@ export function dueSoonRange(today: IsoDate): DateRange {
 export function periodOf(on: IsoDate, today: IsoDate): Period {
   const ranges = periodRanges(today);
   return PERIODS.find((period) => on <= ranges[period].to) ?? 'later';
-}
-
-/** This calendar month and the eleven after it. */
-export function comingMonths(today: IsoDate): DateRange[] {
-  const first = `${today.slice(0, 8)}01`;
-  return Array.from({ length: 12 }, (_, index) => ({
-    from: monthsAfter(first, index),
-    to: daysAfter(monthsAfter(first, index + 1), -1),
-  }));
 }

@@ -4,6 +4,7 @@ import type { Id, Instant, IsoDate } from '../records/common';
 /** What a certificate means for its unit's due dates. */
 export interface Visit {
   id: Id;
+  unitId: Id | null;
   corrects: Id | null;
   engineerId: Id;
   on: IsoDate;
@@ -20,6 +21,7 @@ export interface Visit {
 export type VisitSource = Pick<
   Certificate,
   | 'type'
+  | 'unitId'
   | 'corrects'
   | 'engineerId'
   | 'visitDate'
@@ -34,6 +36,7 @@ export function visitOf(id: Id, certificate: VisitSource, fgas: Snapshot['fgas']
   if (!certificate.visitDate) return null;
   return {
     id,
+    unitId: certificate.unitId,
     corrects: certificate.corrects?.id ?? null,
     engineerId: certificate.engineerId,
     on: certificate.visitDate,
@@ -51,8 +54,7 @@ export function visitOf(id: Id, certificate: VisitSource, fgas: Snapshot['fgas']
  * The visits that no correction has replaced, oldest first, in the same order on every device. Within a day a
  * correction takes its original's place, so that correcting the morning's visit does not undo the afternoon's.
  */
-export function standingVisits(visits: readonly Visit[]): Visit[] {
-  if (visits.length < 2) return [...visits];
+function standingVisits(visits: readonly Visit[]): Visit[] {
   const byId = new Map(visits.map((visit) => [visit.id, visit]));
   const corrected = new Set(visits.map((visit) => visit.corrects));
 
@@ -72,4 +74,15 @@ export function standingVisits(visits: readonly Visit[]): Visit[] {
     .map((visit) => ({ visit, rank: rank(visit) }))
     .sort((a, b) => (a.rank < b.rank ? -1 : 1))
     .map(({ visit }) => visit);
+}
+
+/** Each unit's standing visits. A correction may name another unit than its original did. */
+export function histories(visits: readonly Visit[]): Map<Id | null, Visit[]> {
+  const byUnit = new Map<Id | null, Visit[]>();
+  for (const visit of standingVisits(visits)) {
+    const history = byUnit.get(visit.unitId);
+    if (history) history.push(visit);
+    else byUnit.set(visit.unitId, [visit]);
+  }
+  return byUnit;
 }

@@ -1,0 +1,167 @@
+import { daysAfter } from '@hvac/core/calendar/dates';
+import type { Id, IsoDate } from '@hvac/core/records/common';
+import type { Bodies, Kind } from '@hvac/core/records/kinds';
+import type { DueDates } from '@hvac/core/reminders/dueDates';
+import type { DueUnit } from '@hvac/core/reminders/dueUnit';
+import { dueEvents, jobEvents, type CalendarEvent } from '@hvac/core/reminders/events';
+import { ALL_TIME, PERIODS, periodOf, periodRanges, type Period } from '@hvac/core/reminders/periods';
+import { NOTICE_DAYS, type DueItem } from '@hvac/core/reminders/plan';
+import type { Visit } from '@hvac/core/reminders/visits';
+import { workload, type MonthLoad, type Rhythm } from '@hvac/core/reminders/workload';
+import type { SqlValue } from '../ports';
+import type { Reader } from '../types';
+import { IN_SCOPE, countDue, type Scope } from './counts';
+import { IN_LIST, VISITS_OF_UNITS } from './projection';
+
+export interface DueFilter {
+  scope: Scope;
+  period: Period | null;
+  /** Only the units that this day's reminder was about. */
+  remindedOn: IsoDate | null;
+}
+
+export interface DueGroup {
+  period: Period;
+  siteId: Id;
+  units: [DueUnit, ...DueUnit[]];
+}
+
+export interface DueOverview {
+  counts: Record<Period, number>;
+  months: MonthLoad[];
+}
+
+type DueRow = DueDates & { id: Id; siteId: Id; dueOn: IsoDate };
+
+const COLUMNS = 'id, siteId, dueOn, serviceOn, snoozedFrom, leakCheckOn, recheckOn, bookedFor';
+
+/** Records sync one by one, and a date must show even before its customer has arrived. */
+const UNKNOWN_CUSTOMER: DueUnit['customer'] = { name: 'Unknown customer', email: '', phone: '' };
+
+function matching({ scope, period, remindedOn }: DueFilter, today: IsoDate): [where: string, params: SqlValue[]] {
+  const { from, to } = period ? periodRanges(today)[period] : ALL_TIME;
+  return [
+    `${IN_SCOPE} AND dueOn BETWEEN ?2 AND ?3 AND (?4 IS NULL OR serviceOn = ?4
+      OR (serviceOn = ?5 AND snoozedFrom IS NULL) OR leakCheckOn IN (?4, ?5) OR recheckOn IN (?4, ?5))`,
+    [scope, from, to, remindedOn, remindedOn && daysAfter(remindedOn, NOTICE_DAYS)],
+  ];
+}
+
+async function bodies<K extends Kind>(records: Reader, kind: K, ids: readonly Id[]): Promise<Map<Id, Bodies[K]>> {
+  const found = await records.getMany(kind, [...new Set(ids)]);
+  return new Map(found.map(({ id, body }) => [id, body]));
+}
+
+async function describe(records: Reader, rows: readonly DueRow[]): Promise<(DueUnit & DueRow)[]> {
+  const units = await bodies(
+    records,
+    'unit',
+    rows.map(({ id }) => id),
+  );
+  const sites = await bodies(
+    records,
+    'site',
+    rows.map(({ siteId }) => siteId),
+  );
+  const customers = await bodies(
+    records,
+    'customer',
+    [...sites.values()].map(({ customerId }) => customerId),
+  );
+  return rows.flatMap((row) => {
+    const unit = units.get(row.id);
+    const site = sites.get(row.siteId);
+    const customer = (site && customers.get(site.customerId)) ?? UNKNOWN_CUSTOMER;
+    return unit ? [{ ...row, unit, address: site?.address ?? '', customer }] : [];
+  });
+}
+
+/** Everything that matches, soonest first. */
+export async function dueUnits(records: Reader, filter: DueFilter, today: IsoDate): Promise<DueUnit[]> {
+  const [where, params] = matching(filter, today);
+  const sql = `SELECT ${COLUMNS} FROM due_units WHERE ${where} ORDER BY dueOn, siteId, id`;
+  return describe(records, await records.query<DueRow>(sql, params));
+}
+
+export async function dueUnitsById(records: Reader, ids: readonly Id[]): Promise<(DueUnit & DueRow)[]> {
+  const sql = `SELECT ${COLUMNS} FROM due_units WHERE id ${IN_LIST} ORDER BY dueOn, siteId, id`;
+  return describe(records, await records.query<DueRow>(sql, [JSON.stringify(ids)]));
+}
+
+/** The first `limit` sites, soonest first. A site appears in each period in which it has a unit. */
+export async function dueGroups(
+  records: Reader,
+  filter: DueFilter,
+  today: IsoDate,
+  limit: number,
+): Promise<DueGroup[]> {
+  const [where, params] = matching(filter, today);
+  const { overdue, week, month } = periodRanges(today);
+  const page = await records.query<{ ids: string }>(
+    `SELECT json_group_array(id) AS ids FROM due_units WHERE ${where}
+     GROUP BY (dueOn > ?6) + (dueOn > ?7) + (dueOn > ?8), siteId ORDER BY min(dueOn), siteId LIMIT ?9`,
+    [...params, overdue.to, week.to, month.to, limit],
+  );
+  const groups = new Map<string, DueGroup>();
+  for (const due of await dueUnitsById(
+    records,
+    page.flatMap(({ ids }) => JSON.parse(ids) as Id[]),
+  )) {
+    const period = periodOf(due.dueOn, today);
+    const group = groups.get(period + due.siteId);
+    if (group) group.units.push(due);
+    else groups.set(period + due.siteId, { period, siteId: due.siteId, units: [due] });
+  }
+  return [...groups.values()];
+}
+
+export async function dueOverview(records: Reader, scope: Scope, today: IsoDate): Promise<DueOverview> {
+  const ranges = periodRanges(today);
+  const counts = { overdue: 0, week: 0, month: 0, later: 0 };
+  for (const period of PERIODS) counts[period] = await countDue(records, scope, ranges[period]);
+  const monthOf = (column: string): string => `iif(${column} >= ?2, substr(${column}, 1, 7), NULL)`;
+  const rhythms = await records.query<Rhythm>(
+    `SELECT ${monthOf('serviceOn')} AS serviceIn, serviceMonths, ${monthOf('leakCheckOn')} AS leakCheckIn,
+       leakCheckMonths, ${monthOf('recheckOn')} AS recheckIn, count(*) AS units
+     FROM due_units WHERE ${IN_SCOPE} GROUP BY 1, 2, 3, 4, 5`,
+    [scope, today],
+  );
+  return { counts, months: workload(rhythms, today) };
+}
+
+/** Every date from today on. One row, because thousands would each cross the bridge. */
+export async function dueItems(records: Reader, scope: Scope, today: IsoDate): Promise<DueItem[]> {
+  const [row] = await records.query<{ units: string }>(
+    `SELECT json_group_array(json_array(id, serviceOn, snoozedFrom, leakCheckOn, recheckOn)) AS units
+     FROM due_units WHERE ${IN_SCOPE} AND (serviceOn >= ?2 OR leakCheckOn >= ?2 OR recheckOn >= ?2)`,
+    [scope, today],
+  );
+  type Dated = IsoDate | null;
+  const units = JSON.parse(row?.units ?? '[]') as [Id, Dated, Dated, Dated, Dated][];
+  return units.flatMap(([id, serviceOn, snoozedFrom, leakCheckOn, recheckOn]) => [
+    { id, dueOn: serviceOn, snoozed: snoozedFrom !== null },
+    { id, dueOn: leakCheckOn },
+    { id, dueOn: recheckOn },
+  ]);
+}
+
+/** What `histories` needs for that unit. */
+export async function issuedVisits(records: Reader, unitId: Id): Promise<Visit[]> {
+  const rows = await records.query<{ visit: string }>(VISITS_OF_UNITS, [JSON.stringify([unitId])]);
+  return rows.map(({ visit }) => JSON.parse(visit) as Visit);
+}
+
+/** The due dates in scope, and the company's scheduled jobs. */
+export async function calendarEvents(records: Reader, scope: Scope, today: IsoDate): Promise<CalendarEvent[]> {
+  const units = await dueUnits(records, { scope, period: null, remindedOn: null }, today);
+  const jobs = (await records.list('job')).filter(({ body }) => body.scheduledAt);
+  const customers = await bodies(
+    records,
+    'customer',
+    jobs.map(({ body }) => body.customerId),
+  );
+  return [
+    ...units.flatMap(dueEvents),
+    ...jobs.flatMap(({ id, body }) => jobEvents(id, body, customers.get(body.customerId))),
+  ];
+}

@@ -1,0 +1,26 @@
+import { writeCsv, type CsvCell } from '../csv/write';
+import type { DueUnit } from './dueUnit';
+import { oneLine } from './wording';
+
+/** Named as the customer import reads them. */
+const COLUMNS: Record<string, (due: DueUnit) => CsvCell> = {
+  Customer: (due) => due.customer.name,
+  Email: (due) => due.customer.email,
+  Phone: (due) => due.customer.phone,
+  'Site address': (due) => oneLine(due.address),
+  Manufacturer: (due) => due.unit.manufacturer,
+  Model: (due) => due.unit.model,
+  'Serial number': (due) => due.unit.serial,
+  'Unit location': (due) => due.unit.location,
+  Refrigerant: (due) => due.unit.refrigerant,
+  'Next service': (due) => due.snoozedFrom ?? due.serviceOn,
+  'Next leak check': (due) => due.leakCheckOn,
+  'Repair recheck': (due) => due.recheckOn,
+  'Booked for': (due) => due.bookedFor,
+  'Snoozed until': (due) => due.snoozedFrom && due.serviceOn,
+};
+
+export function writeDueCsv(units: readonly DueUnit[]): Uint8Array {
+  const cells = Object.values(COLUMNS);
+  return writeCsv([Object.keys(COLUMNS), ...units.map((due) => cells.map((cell) => cell(due)))]);
+}
