@@ -4,6 +4,7 @@ import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { useNav } from '../navigation/useNav';
 import { toast } from '../store/feedback';
 import { Button } from './Button';
+import { changedAndAll } from './formValues';
 import { Screen } from './Screen';
 
 interface Props<Values> {
@@ -28,12 +29,7 @@ export function FormScreen<Values extends FieldValues>({
   const markSaved = useLeaveGuard(isDirty);
 
   async function save(entered: Values): Promise<void> {
-    const all = Object.entries(entered).map(([name, value]): [string, unknown] => [
-      name,
-      typeof value === 'string' ? value.trim() : value,
-    ]);
-    const changed = all.filter(([name]) => name in dirtyFields);
-    await onSave(Object.fromEntries(changed) as Partial<Values>, Object.fromEntries(all) as Values);
+    await onSave(...changedAndAll(entered, dirtyFields));
     markSaved();
     toast('Saved');
     nav.back();

@@ -29,5 +29,7 @@ export interface GasMovement {
   grams: Grams;
   consignmentNote: string;
   note: string;
+  /** The line of a discarded draft that this stands in for, so that the two never both count. */
+  lineId?: Id;
   at: Instant;
 }

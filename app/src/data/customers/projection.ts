@@ -1,0 +1,77 @@
+import type { Id } from '@hvac/core/records/common';
+import type { Kind, Stored } from '@hvac/core/records/kinds';
+import { deleteRows, insertRows } from '../rows';
+import { searchKey, searchText, sortKey } from '../search';
+import type { Projection } from '../types';
+
+type Row = Record<string, string | number | null>;
+
+const customerRow = ({ id, body: { name, email, phone } }: Stored<'customer'>): Row => ({
+  id,
+  name,
+  email,
+  phone,
+  sortKey: sortKey(name),
+  search: searchText([name, email, phone]),
+});
+
+const siteRow = ({ id, body: { customerId, address, region } }: Stored<'site'>): Row => ({
+  id,
+  customerId,
+  address,
+  region,
+  search: searchText([address]),
+});
+
+function unitRow({ id, body }: Stored<'unit'>): Row {
+  const { siteId, manufacturer, model, serial, location, refrigerant, typedGwp, factoryChargeGrams, qrToken } = body;
+  const components = [body, ...body.modules, ...body.indoorUnits];
+  return {
+    id,
+    siteId,
+    manufacturer,
+    model,
+    serial,
+    location,
+    refrigerant,
+    typedGwp,
+    // The charge of several modules together says nothing about one model.
+    modelChargeGrams: body.modules.length === 0 ? factoryChargeGrams : null,
+    qrToken,
+    retired: body.retired ? 1 : 0,
+    modelKey: searchKey(model),
+    serialKey: searchKey(serial),
+    search: searchText([model, location, ...components.map((component) => component.serial)]),
+  };
+}
+
+export const customersProjection: Projection = {
+  name: 'customers',
+  version: 1,
+  kinds: ['customer', 'site', 'unit'],
+  tables: ['customers', 'sites', 'units'],
+  schema: `
+    CREATE TABLE customers (id TEXT PRIMARY KEY, name TEXT, email TEXT, phone TEXT, sortKey TEXT, search TEXT);
+    CREATE INDEX customers_order ON customers (sortKey, id, search);
+    CREATE TABLE sites (id TEXT PRIMARY KEY, customerId TEXT, address TEXT, region TEXT, search TEXT);
+    CREATE INDEX sites_customer ON sites (customerId, address);
+    CREATE TABLE units (
+      id TEXT PRIMARY KEY, siteId TEXT, manufacturer TEXT, model TEXT, serial TEXT, location TEXT, refrigerant TEXT,
+      typedGwp REAL, modelChargeGrams INTEGER, qrToken TEXT, retired INTEGER, modelKey TEXT, serialKey TEXT, search TEXT
+    );
+    CREATE INDEX units_site ON units (siteId, search);
+    CREATE INDEX units_token ON units (qrToken);
+    CREATE INDEX units_model ON units (modelKey);
+    CREATE INDEX units_serial ON units (serialKey);`,
+
+  async apply(sql, written, removed) {
+    async function update<K extends Kind>(kind: K, table: string, toRow: (record: Stored<K>) => Row): Promise<void> {
+      const gone: Id[] = removed.filter((record) => record.kind === kind).map(({ id }) => id);
+      await deleteRows(sql, table, 'id', gone);
+      await insertRows(sql, table, (written.filter((record) => record.kind === kind) as Stored<K>[]).map(toRow));
+    }
+    await update('customer', 'customers', customerRow);
+    await update('site', 'sites', siteRow);
+    await update('unit', 'units', unitRow);
+  },
+};

@@ -1,0 +1,62 @@
+import type { GasLine } from '@hvac/core/certificate/types';
+import { formatKg } from '@hvac/core/fgas/format';
+import { refrigerantName, sameGas } from '@hvac/core/fgas/refrigerants';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Chips } from '../../components/Choice';
+import { Stack } from '../../components/Layout';
+import type { CylinderRow } from '../../data/stock/ledger';
+import { getClient } from '../../store/client';
+import { useCylinders } from '../../store/stock';
+import { NewCylinderForm } from './CylinderForm';
+
+const NO_CYLINDER = 'none';
+
+interface Props {
+  refrigerant: string;
+  line: Pick<GasLine, 'direction' | 'cylinderId'>;
+  /** Fields to merge into the line. */
+  onChange(fields: Pick<GasLine, 'cylinderId' | 'cylinderNo'>): unknown;
+  error?: string;
+}
+
+function labelOf({ cylinderNo, use, grams }: CylinderRow): string {
+  return use === 'recovery' ? `${cylinderNo} (recovery), holds ${formatKg(grams)}` : `${cylinderNo}, ${formatKg(grams)} left`;
+}
+
+/** The cylinders in this member's van that suit the line, with what each holds once the line is counted. */
+export function CylinderPicker({ refrigerant, line, onChange, error }: Props): ReactElement {
+  const { memberId } = getClient();
+  const [adding, setAdding] = useState(false);
+  const recovering = line.direction === 'recovered';
+  const suits = ({ gas, use, returned }: CylinderRow): boolean =>
+    !returned && (!refrigerant.trim() || sameGas(gas, refrigerant)) && (!recovering || use === 'recovery');
+  const cylinders = (useCylinders(memberId, line.cylinderId).data ?? []).filter(
+    (cylinder) => cylinder.id === line.cylinderId || suits(cylinder),
+  );
+  const choose = (cylinder?: Pick<CylinderRow, 'id' | 'cylinderNo'>): unknown =>
+    onChange({ cylinderId: cylinder?.id ?? null, cylinderNo: cylinder?.cylinderNo ?? '' });
+
+  return (
+    <Stack gap="none">
+      <Chips
+        label={recovering ? 'Into cylinder' : 'From cylinder'}
+        options={[
+          ...cylinders.map((cylinder) => ({ value: cylinder.id, label: labelOf(cylinder) })),
+          { value: NO_CYLINDER, label: 'Not in my stock' },
+        ]}
+        value={line.cylinderId ?? NO_CYLINDER}
+        onChange={(id) => choose(cylinders.find((cylinder) => cylinder.id === id))}
+        error={error}
+      />
+      <Button variant="link" icon="add" label="Add cylinder" onPress={() => setAdding(true)} style={{ alignSelf: 'flex-start' }} />
+      {adding && (
+        <NewCylinderForm
+          start={{ memberId, gas: refrigerantName(refrigerant), use: recovering ? 'recovery' : 'supply' }}
+          onAdded={choose}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Stack>
+  );
+}

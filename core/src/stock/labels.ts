@@ -1,0 +1,14 @@
+import type { Cylinder } from '../records/stock';
+import type { EntryKind } from './entries';
+
+export const CYLINDER_USES: Record<Cylinder['use'], string> = { supply: 'Supply', recovery: 'Recovery' };
+
+export const ENTRY_LABELS: Record<EntryKind, string> = {
+  received: 'Received',
+  added: 'Added to a system',
+  recovered: 'Recovered from a system',
+  returned: 'Returned',
+  weighed: 'Weighed',
+  used: 'Used on a job',
+  adjusted: 'Adjusted',
+};
