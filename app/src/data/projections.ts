@@ -1,4 +1,6 @@
+import { customersProjection } from './customers/projection';
+import { stockProjection } from './stock/projection';
 import type { Projection } from './types';
 
 /** Applied in this order, so a projection may read the tables of those before it. */
-export const projections: readonly Projection[] = [];
+export const projections: readonly Projection[] = [customersProjection, stockProjection];

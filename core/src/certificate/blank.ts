@@ -117,6 +117,7 @@ export const blankGasLine = (id: Id, direction: GasLine['direction']): GasLine =
   cylinderId: null,
   cylinderNo: '',
   consignmentNote: '',
+  at: null,
 });
 
 export const blankPartLine = (id: Id): PartLine => ({ id, stockItemId: null, description: '', qty: 1 });

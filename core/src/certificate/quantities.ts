@@ -16,7 +16,8 @@ export type Quantity =
   | 'megohms'
   | 'ohms'
   | 'gwp'
-  | 'count';
+  | 'count'
+  | 'stockLevel';
 
 export interface QuantityRule {
   unit: string;
@@ -73,6 +74,7 @@ export const QUANTITIES: Record<Quantity, QuantityRule> = {
   ohms: { unit: 'Ω', min: 0, max: 999, typedUnits: worth(1, 'ω', 'ohm', 'ohms') },
   gwp: { unit: '', min: 0, max: 30_000, typedUnits: {} },
   count: { unit: '', min: 1, max: 9999, whole: true, typedUnits: {} },
+  stockLevel: { unit: '', min: 0, max: 99_999, whole: true, typedUnits: {} },
 };
 
 /** "1,440", "41.5", "−2". Up to `most` decimals, and at least `least`. */

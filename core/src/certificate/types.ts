@@ -100,6 +100,8 @@ export interface GasLine {
   cylinderId: Id | null;
   cylinderNo: string;
   consignmentNote: string;
+  /** When it first named a cylinder and a weight. A later weigh-in already includes it. */
+  at: Instant | null;
 }
 
 export interface PartLine {

@@ -28,7 +28,7 @@ function ContentsField(): ReactElement {
       label="Gas in it now (kg)"
       entry="decimal"
       hint={recovery ? 'Leave blank if it is empty.' : 'The gas alone, without the cylinder’s own weight.'}
-      rules={{ validate: (text: string, { use }) => (use === 'recovery' ? optionalFigure('kg') : figure('kg')).validate(text) }}
+      rules={recovery ? optionalFigure('kg') : figure('kg')}
     />
   );
 }
