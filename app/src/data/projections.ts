@@ -1,6 +1,7 @@
 import { customersProjection } from './customers/projection';
 import { stockProjection } from './stock/projection';
+import { dueProjection } from './reminders/projection';
 import type { Projection } from './types';
 
 /** Applied in this order, so a projection may read the tables of those before it. */
-export const projections: readonly Projection[] = [customersProjection, stockProjection];
+export const projections: readonly Projection[] = [customersProjection, stockProjection, dueProjection];

@@ -1,4 +1,10 @@
-import { ICalAlarmType, ICalCalendar, ICalEventTransparency, type ICalEventData } from 'ical-generator';
+import {
+  ICalAlarmType,
+  ICalCalendar,
+  ICalEventTransparency,
+  type ICalAlarmData,
+  type ICalEventData,
+} from 'ical-generator';
 import { daysAfter } from '../calendar/dates';
 import type { CalendarEvent } from './events';
 import { NOTICE_DAYS, REMINDER_HOUR } from './plan';
@@ -9,7 +15,7 @@ const HOUR_S = 3600;
 const FIRST_RELEASE_MS = Date.UTC(2025, 0, 1);
 
 function timing({ when, title }: CalendarEvent): ICalEventData {
-  const alarm = (secondsBefore: number): NonNullable<ICalEventData['alarms']>[number] => ({
+  const alarm = (secondsBefore: number): ICalAlarmData => ({
     type: ICalAlarmType.display,
     description: title,
     trigger: secondsBefore,

@@ -49,6 +49,7 @@ async function rederive(sql: Sql, unitIds: readonly Id[]): Promise<void> {
   });
   await deleteRows(sql, 'due_units', 'id', unitIds);
   await insertRows(sql, 'due_units', rows);
+  await sql.run('UPDATE due_revision SET revision = revision + 1');
 }
 
 /** `due_units` holds a row for each unit that is to be reminded of. Records may arrive in any order. */
@@ -56,7 +57,7 @@ export const dueProjection: Projection = {
   name: 'due',
   version: 1,
   kinds: ['certificate', 'unit'],
-  tables: ['due_visits', 'due_facts', 'due_units'],
+  tables: ['due_visits', 'due_facts', 'due_units', 'due_revision'],
   schema: `
     CREATE TABLE due_visits (id TEXT PRIMARY KEY, unitId TEXT, corrects TEXT, visit TEXT NOT NULL);
     CREATE INDEX due_visits_unit ON due_visits (unitId);
@@ -67,7 +68,9 @@ export const dueProjection: Projection = {
       serviceOn TEXT, snoozedFrom TEXT, leakCheckOn TEXT, recheckOn TEXT, bookedFor TEXT,
       serviceMonths INTEGER, leakCheckMonths INTEGER
     ) WITHOUT ROWID;
-    CREATE INDEX due_units_soonest ON due_units (dueOn, engineerId, siteId);`,
+    CREATE INDEX due_units_soonest ON due_units (dueOn, engineerId, siteId);
+    CREATE TABLE due_revision (revision INTEGER NOT NULL);
+    INSERT INTO due_revision VALUES (0);`,
 
   async apply(sql, written, removed) {
     const idsOf = (kind: string, records: typeof removed): Id[] =>

@@ -165,3 +165,9 @@ export async function calendarEvents(records: Reader, scope: Scope, today: IsoDa
     ...jobs.flatMap(({ id, body }) => jobEvents(id, body, customers.get(body.customerId))),
   ];
 }
+
+/** Changes whenever a unit or its dates may have, and stays as it is while a draft is typed. */
+export async function dueRevision(records: Reader): Promise<number> {
+  const [row] = await records.query<{ revision: number }>('SELECT revision FROM due_revision');
+  return row?.revision ?? 0;
+}
