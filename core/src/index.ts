@@ -3,3 +3,4 @@ export { expectedStandingBar } from './fgas/pressure';
 export { saturationC } from './fgas/saturation';
 export { fgasStatus } from './fgas/status';
 export { planReminders } from './reminders/plan';
+export { parseReading } from './certificate/reading';

@@ -24,3 +24,9 @@ export function withValue<T extends object>(root: T, path: Path, value: unknown)
   const next = rest.length > 0 ? withValue(child as object, rest.join('.'), value) : value;
   return Object.assign(Array.isArray(root) ? [...root] : { ...root }, { [key]: next }) as T;
 }
+
+/** Forgets what was typed at or under a path, so that its fields show their stored values again. */
+export function withoutTyped<T extends { typed: Record<Path, string> }>(draft: T, under: Path): T {
+  const kept = Object.entries(draft.typed).filter(([path]) => !`${path}.`.startsWith(`${under}.`));
+  return { ...draft, typed: Object.fromEntries(kept) };
+}

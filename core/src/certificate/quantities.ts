@@ -1,3 +1,5 @@
+import { formatKg } from '../fgas/format';
+
 export type Quantity =
   | 'bar'
   | 'strengthBar'
@@ -85,10 +87,8 @@ export function formatNumber(value: number, most: number = 3, least: number = 0)
   return sign + whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction && `.${fraction}`);
 }
 
-/** A figure with its unit: "41.5 bar", "0.80 kg". */
+/** A figure with its unit: "41.5 bar", "0.76 kg". */
 export function formatFigure(value: number, quantity: Quantity): string {
   const { unit, whole } = QUANTITIES[quantity];
-  return `${formatNumber(value, whole ? 0 : 3, unit === 'kg' ? 2 : 0)} ${unit}`.trim();
+  return unit === 'kg' ? formatKg(Math.round(value * 1000)) : `${formatNumber(value, whole ? 0 : 3)} ${unit}`.trim();
 }
-
-export const formatGrams = (grams: number): string => formatFigure(grams / 1000, 'kg');

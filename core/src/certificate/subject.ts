@@ -2,6 +2,7 @@ import { monthsAfter } from '../calendar/dates';
 import type { Id } from '../records/common';
 import type { Customer, Equipment, Site, Unit } from '../records/customer';
 import { blankEquipment } from './blank';
+import { withoutTyped } from './paths';
 import type { Certificate, Subject } from './types';
 
 interface Known<Body> {
@@ -23,11 +24,8 @@ function copyIn(certificate: Certificate, details: Partial<Subject>): Certificat
 
 /** Makes the draft about a known unit, or with null about a new one. */
 export function withUnit(certificate: Certificate, unit: Known<Unit> | null): Certificate {
-  const typed = Object.fromEntries(
-    Object.entries(certificate.typed).filter(([path]) => !path.startsWith('equipment.')),
-  );
   const equipment = unit ? equipmentOf(unit.body) : blankEquipment();
-  const next = copyIn({ ...certificate, typed, unitId: unit?.id ?? null }, { equipment });
+  const next = copyIn({ ...withoutTyped(certificate, 'equipment'), unitId: unit?.id ?? null }, { equipment });
   const months = unit?.body.serviceMonths;
   if (!months || !next.visitDate || next.serviceMonths === null) return next;
   return { ...next, serviceMonths: months, nextServiceDate: monthsAfter(next.visitDate, months) };
