@@ -1,0 +1,103 @@
+import { stateOf, type CertificateState } from '@hvac/core/certificate/state';
+import type { CertificateEvent, CertificateType } from '@hvac/core/certificate/types';
+import type { Id, IsoDate } from '@hvac/core/records/common';
+import type { Stored } from '@hvac/core/records/kinds';
+import { deleteRows, insertRows } from '../rows';
+import { searchText } from '../search';
+import type { Projection } from '../types';
+
+export interface CertificateRow {
+  id: Id;
+  state: CertificateState;
+  type: CertificateType;
+  number: string | null;
+  customer: string;
+  address: string;
+  equipment: string;
+  serial: string;
+  visitDate: IsoDate | null;
+  customerId: Id | null;
+  siteId: Id | null;
+  unitId: Id | null;
+  engineerId: Id;
+  correctsId: Id | null;
+  conflictOf: Id | null;
+  /** The number of the issued correction that replaces it. */
+  supersededBy: string | null;
+  /** 1 when it has its number, still stands, and has not been handed to a mail app. */
+  toEmail: number;
+  /** Newest first. Unique, so that it can serve as a page's cursor. */
+  sortKey: string;
+  search: string;
+}
+
+const EMAILED: readonly CertificateEvent['action'][] = ['openedInMail', 'mailSent', 'draftDownloaded', 'shared'];
+
+function rowOf({ id, body, issue }: Stored<'certificate'>): CertificateRow {
+  const { customer, site, equipment } = body;
+  const serials = [equipment, ...equipment.modules, ...equipment.indoorUnits].map(({ serial }) => serial);
+  return {
+    id,
+    state: stateOf(body.status, issue?.number),
+    type: body.type,
+    number: issue?.number ?? null,
+    customer: customer.name,
+    address: site.address,
+    equipment: `${equipment.manufacturer} ${equipment.model}`.trim(),
+    serial: equipment.serial,
+    visitDate: body.visitDate,
+    customerId: body.customerId,
+    siteId: body.siteId,
+    unitId: body.unitId,
+    engineerId: body.engineerId,
+    correctsId: body.corrects?.id ?? null,
+    conflictOf: body.conflictOf,
+    supersededBy: null,
+    toEmail: 0,
+    sortKey: `${body.updatedAt} ${id.slice(0, 8)}`,
+    search: searchText([issue?.number ?? '', customer.name, ...serials]),
+  };
+}
+
+const CORRECTION = `SELECT max(later.number) FROM certificates later WHERE later.correctsId = certificates.id`;
+
+export const certificatesProjection: Projection = {
+  name: 'certificates',
+  version: 1,
+  kinds: ['certificate', 'certificateEvent'],
+  tables: ['certificates', 'emailed'],
+  schema: `
+    CREATE TABLE certificates (
+      id TEXT PRIMARY KEY, state TEXT, type TEXT, number TEXT, customer TEXT, address TEXT, equipment TEXT, serial TEXT,
+      visitDate TEXT, customerId TEXT, siteId TEXT, unitId TEXT, engineerId TEXT, correctsId TEXT, conflictOf TEXT,
+      supersededBy TEXT, toEmail INTEGER, sortKey TEXT, search TEXT
+    );
+    CREATE INDEX certificates_order ON certificates (sortKey, search);
+    CREATE INDEX certificates_open ON certificates (state, sortKey) WHERE state <> 'issued';
+    CREATE INDEX certificates_to_email ON certificates (sortKey) WHERE toEmail = 1;
+    CREATE INDEX certificates_unit ON certificates (unitId);
+    CREATE INDEX certificates_customer ON certificates (customerId);
+    CREATE INDEX certificates_corrects ON certificates (correctsId) WHERE correctsId IS NOT NULL;
+    CREATE TABLE emailed (id TEXT PRIMARY KEY) WITHOUT ROWID;`,
+
+  async apply(sql, written, removed) {
+    const rows = written.flatMap((record) => (record.kind === 'certificate' ? rowOf(record) : []));
+    const emailed = written.flatMap(({ kind, body }) =>
+      kind === 'certificateEvent' && EMAILED.includes(body.action) ? { id: body.certificateId } : [],
+    );
+    await deleteRows(sql, 'certificates', 'id', removed.map(({ id }) => id));
+    await insertRows(sql, 'certificates', rows);
+    await insertRows(sql, 'emailed', emailed);
+
+    // A certificate, its correction and its mail events can arrive in any order, so each looks at the others afresh.
+    const touched = [...rows.flatMap(({ id, number, correctsId }) => (number ? [id, correctsId ?? id] : [])), ...emailed.map(({ id }) => id)];
+    if (touched.length === 0) return;
+    await sql.run(
+      `UPDATE certificates
+       SET supersededBy = (${CORRECTION}),
+           toEmail = number IS NOT NULL AND (${CORRECTION}) IS NULL AND id NOT IN (SELECT id FROM emailed)
+       WHERE id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify([...new Set(touched)])],
+    );
+  },
+};

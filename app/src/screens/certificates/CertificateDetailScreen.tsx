@@ -1,0 +1,26 @@
+import { DRAFT_LABEL } from '@hvac/core/certificate/state';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/States';
+import { useParams } from '../../navigation/useNav';
+import { useCertificateDetail } from '../../store/certificateLists';
+import { AuditLog } from './AuditLog';
+import { CertificateNotices } from './CertificateNotices';
+import { CertificateSummary } from './CertificateSummary';
+
+export default function CertificateDetailScreen(): ReactElement {
+  const live = useCertificateDetail(useParams('CertificateDetail').id);
+  return (
+    <Screen title={live.data ? (live.data.row.number ?? DRAFT_LABEL) : 'Certificate'}>
+      <Loaded live={live} what="certificate">
+        {(detail) => (
+          <>
+            <CertificateNotices {...detail} />
+            <CertificateSummary {...detail} />
+            <AuditLog {...detail} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { TYPE_LABELS } from '@hvac/core/certificate/state';
+import type { CertificateType } from '@hvac/core/certificate/types';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { Chips, type Option } from '../../components/Choice';
+import { Row, Stack } from '../../components/Layout';
+import { SearchField } from '../../components/TextField';
+import { colours, space } from '../../constants/theme';
+import type { CertificateQuery, StatusFilter } from '../../data/certificates/list';
+
+export type Filters = Pick<CertificateQuery, 'status' | 'type' | 'search'>;
+
+export const STATUSES: Option<StatusFilter | undefined>[] = [
+  { value: undefined, label: 'All' },
+  { value: 'draft', label: 'Draft' },
+  { value: 'pending', label: 'Pending' },
+  { value: 'issued', label: 'Issued' },
+  { value: 'toEmail', label: 'To email' },
+  { value: 'rejected', label: 'Rejected' },
+];
+
+const TYPES: Option<CertificateType | undefined>[] = [
+  { value: undefined, label: 'Any type' },
+  ...Object.entries(TYPE_LABELS).map(([value, label]) => ({ value: value as CertificateType, label })),
+];
+
+export function CertificateFilters({ filters, onChange }: { filters: Filters; onChange(changed: Filters): void }): ReactElement {
+  const [typesOpen, setTypesOpen] = useState(false);
+  return (
+    <Stack gap="sm">
+      <Row gap="xs">
+        <Stack grow>
+          <SearchField label="Number, customer or serial" value={filters.search ?? ''} onChangeText={(search) => onChange({ search })} />
+        </Stack>
+        <IconButton icon="tune" label="Filter by type" aria-expanded={typesOpen} colour={filters.type && colours.accentText} onPress={() => setTypesOpen(!typesOpen)} />
+      </Row>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.bleed} contentContainerStyle={styles.strip}>
+        <Chips bare label="Status" options={STATUSES} value={filters.status} onChange={(status) => onChange({ status })} />
+      </ScrollView>
+      {(typesOpen || filters.type) && <Chips bare label="Type" options={TYPES} value={filters.type} onChange={(type) => onChange({ type })} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ bleed: { marginHorizontal: -space.md }, strip: { paddingHorizontal: space.md } });

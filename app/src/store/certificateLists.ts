@@ -1,0 +1,39 @@
+import type { Id } from '@hvac/core/records/common';
+import type { Stored } from '@hvac/core/records/kinds';
+import { countCertificates, listCertificates, type CertificateCounts, type CertificateQuery } from '../data/certificates/list';
+import type { CertificateRow } from '../data/certificates/projection';
+import { useLive, type Live } from './live';
+
+const KINDS = ['certificate', 'certificateEvent'] as const;
+
+export function useCertificateRows(query: CertificateQuery): Live<CertificateRow[]> {
+  return useLive(KINDS, ({ records }) => listCertificates(records, query), [query]);
+}
+
+export function useCertificateCounts(): Live<CertificateCounts> {
+  return useLive(KINDS, ({ records }) => countCertificates(records));
+}
+
+export interface CertificateDetail {
+  certificate: Stored<'certificate'>;
+  row: CertificateRow;
+  /** Drafts included. */
+  corrections: CertificateRow[];
+  events: Stored<'certificateEvent'>[];
+}
+
+export function useCertificateDetail(id: Id): Live<CertificateDetail | null> {
+  return useLive(
+    KINDS,
+    async ({ records }) => {
+      const [certificate, [row], corrections, events] = await Promise.all([
+        records.get('certificate', id),
+        listCertificates(records, { ids: [id] }),
+        listCertificates(records, { correctsId: id }),
+        records.list('certificateEvent', { parentId: id }),
+      ]);
+      return certificate && row ? { certificate, row, corrections, events } : null;
+    },
+    [id],
+  );
+}
