@@ -1,7 +1,13 @@
+import { certificatesProjection } from './certificates/projection';
 import { customersProjection } from './customers/projection';
 import { stockProjection } from './stock/projection';
 import { dueProjection } from './reminders/projection';
 import type { Projection } from './types';
 
 /** Applied in this order, so a projection may read the tables of those before it. */
-export const projections: readonly Projection[] = [customersProjection, stockProjection, dueProjection];
+export const projections: readonly Projection[] = [
+  certificatesProjection,
+  customersProjection,
+  stockProjection,
+  dueProjection,
+];
