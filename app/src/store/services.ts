@@ -7,7 +7,7 @@ import { syncOnReturn } from './syncing';
 /** Work that goes on while an account is open. Returns the function that stops it. */
 export type Service = (client: Client) => () => void;
 
-const services: readonly (() => Promise<{ default: Service }>)[] = [];
+const services: readonly (() => Promise<{ default: Service }>)[] = [() => import('./reminderService')];
 
 export function useServices(): void {
   useEffect(() => {

@@ -6,4 +6,7 @@ export type ReminderParams = {
   ImportCustomers: undefined;
 };
 
-export const reminderScreens: ScreenMap<ReminderParams> = {};
+export const reminderScreens: ScreenMap<ReminderParams> = {
+  Due: () => import('./DueScreen'),
+  CalendarConnection: () => import('./CalendarScreen'),
+};

@@ -1,0 +1,54 @@
+import { formatDate } from '@hvac/core/calendar/dates';
+import type { IsoDate } from '@hvac/core/records/common';
+import type { DueDates } from '@hvac/core/reminders/dueDates';
+import { dutiesByDay, dutyNames } from '@hvac/core/reminders/duties';
+import type { ReactElement } from 'react';
+import { Icon, type IconName } from '../../components/Icon';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { colours } from '../../constants/theme';
+
+interface Line {
+  icon: IconName;
+  text: string;
+  colour: string;
+}
+
+export function dutyLines(due: DueDates, today: IsoDate): Line[] {
+  const lines = dutiesByDay(due).map((duties): Line => {
+    const legal = duties.some((duty) => duty.legal);
+    return {
+      icon: legal ? 'gavel' : 'event',
+      text: `${dutyNames(duties)} ${legal ? 'by ' : ''}${formatDate(duties[0].on)}`,
+      colour: duties[0].on < today ? colours.danger : colours.text,
+    };
+  });
+  if (due.snoozedFrom) {
+    lines.push({ icon: 'snooze', text: `Service snoozed from ${formatDate(due.snoozedFrom)}`, colour: colours.muted });
+  }
+  if (due.bookedFor) {
+    const missed = due.bookedFor < today;
+    lines.push({
+      icon: missed ? 'event-busy' : 'event-available',
+      text: `${missed ? 'Was booked' : 'Booked'} for ${formatDate(due.bookedFor)}`,
+      colour: missed ? colours.danger : colours.success,
+    });
+  }
+  return lines;
+}
+
+/** A unit's dates, and what has been done about them. */
+export function DutyLines({ due, today }: { due: DueDates; today: IsoDate }): ReactElement {
+  return (
+    <>
+      {dutyLines(due, today).map(({ icon, text, colour }) => (
+        <Row key={text}>
+          <Icon name={icon} size={16} colour={colour} />
+          <Text variant="muted" colour={colour}>
+            {text}
+          </Text>
+        </Row>
+      ))}
+    </>
+  );
+}

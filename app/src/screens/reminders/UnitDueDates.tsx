@@ -1,0 +1,70 @@
+import { formatDate } from '@hvac/core/calendar/dates';
+import type { Id, IsoDate } from '@hvac/core/records/common';
+import type { UnitDue } from '@hvac/core/reminders/dueDates';
+import type { DueUnit } from '@hvac/core/reminders/dueUnit';
+import { periodOf } from '@hvac/core/reminders/periods';
+import { howSoon } from '@hvac/core/reminders/wording';
+import { useState, type ReactElement } from 'react';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card, Section } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Loaded } from '../../components/States';
+import { Text } from '../../components/Text';
+import { resumeUnit } from '../../store/due';
+import { useReadOnly } from '../../store/readOnly';
+import { useToday } from '../../store/today';
+import { useUnitDue } from '../../store/unitDue';
+import { DueActions } from './DueActions';
+import { DutyLines } from './DutyLines';
+import { PERIOD_LOOKS } from './periodLooks';
+
+function Stopped({ unitId, stopped }: { unitId: Id; stopped: NonNullable<UnitDue['stopped']> }): ReactElement {
+  const readOnly = useReadOnly();
+  if (stopped.why === 'decommissioned') {
+    return <Notice tone="neutral">{`Decommissioned on ${formatDate(stopped.on)}, so nothing is due.`}</Notice>;
+  }
+  return (
+    <Notice
+      tone="neutral"
+      title={`Reminders stopped on ${formatDate(stopped.on)}`}
+      action={readOnly ? undefined : { label: 'Resume reminders', onPress: () => resumeUnit(unitId) }}
+    >
+      {stopped.reason}
+    </Notice>
+  );
+}
+
+function Dates({ due, today }: { due: DueUnit | undefined; today: IsoDate }): ReactElement {
+  const [managing, setManaging] = useState(false);
+  return (
+    <Card gap="sm">
+      {due ? (
+        <>
+          <DutyLines due={due} today={today} />
+          <Button variant="outline" icon="event" label="Book, snooze or stop" onPress={() => setManaging(true)} />
+          {managing && <DueActions onUnitPage units={[due]} today={today} onClose={() => setManaging(false)} />}
+        </>
+      ) : (
+        <Text variant="muted">Nothing is due. Issuing a certificate sets the next dates.</Text>
+      )}
+    </Card>
+  );
+}
+
+/** The "Due dates" section of a unit's page. */
+export function UnitDueDates({ unitId }: { unitId: Id }): ReactElement {
+  const today = useToday();
+  const live = useUnitDue(unitId);
+  const dueOn = live.data?.listed?.dueOn;
+  const badge = dueOn && <Badge label={howSoon(dueOn, today)} tone={PERIOD_LOOKS[periodOf(dueOn, today)].tone} />;
+  return (
+    <Section title="Due dates" aside={badge}>
+      <Loaded live={live}>
+        {({ due: { stopped }, listed }) =>
+          stopped ? <Stopped unitId={unitId} stopped={stopped} /> : <Dates due={listed} today={today} />
+        }
+      </Loaded>
+    </Section>
+  );
+}
