@@ -125,11 +125,11 @@ export function setting(label: string, path: Path, value: unknown): Change {
   return { label, apply: (certificate) => withoutTyped(withValue(certificate, path, value), path) };
 }
 
-export function adding(label: string, list: Path, item: (id: Id) => unknown): Change {
+export function adding(label: string, list: Path, item: (id: Id, certificate: Certificate) => unknown): Change {
   return {
     label,
     apply: (certificate, newId) =>
-      withValue(certificate, list, [...(valueAt(certificate, list) as unknown[]), item(newId())]),
+      withValue(certificate, list, [...(valueAt(certificate, list) as unknown[]), item(newId(), certificate)]),
   };
 }
 

@@ -77,8 +77,10 @@ export function outdoorSection(certificate: Certificate): Section {
 
 export function indoorSection(certificate: Certificate): Section {
   // The heads of a multi or a VRF are usually one model, so each new one starts with that of the last.
-  const model = certificate.equipment.indoorUnits.at(-1)?.model ?? '';
-  const add = adding('Add an indoor unit', 'equipment.indoorUnits', (id) => ({ ...blankComponent(id), model }));
+  const add = adding('Add an indoor unit', 'equipment.indoorUnits', (id, { equipment }) => ({
+    ...blankComponent(id),
+    model: equipment.indoorUnits.at(-1)?.model ?? '',
+  }));
   return {
     title: 'Indoor units',
     groups: [...componentGroups(certificate, 'indoorUnits', 'Indoor unit', 1), { key: 'add', fields: [], adds: [add] }],

@@ -82,8 +82,11 @@ function runningGroups({ equipment, running, type }: Certificate, data: RunningD
 
 export function runningSection(certificate: Certificate): Section {
   const { running } = certificate;
-  const otherMode = running[0]?.mode ? ({ cooling: 'heating', heating: 'cooling' } as const)[running[0].mode] : null;
-  const adds = [adding('Add a run in the other mode', 'running', () => blankRunning(otherMode))];
+  const adds = [
+    adding('Add a run in the other mode', 'running', (_, { running: [first] }) =>
+      blankRunning(first?.mode && (first.mode === 'cooling' ? 'heating' : 'cooling')),
+    ),
+  ];
   return {
     title: 'Running data',
     groups: [

@@ -1,9 +1,8 @@
 import { localDate } from '../../calendar/dates';
+import { isEmailAddress } from '../../text/email';
 import { choice, plain, setting, text, when, type Section } from '../fields';
 import { TYPE_LABELS } from '../state';
 import type { Certificate } from '../types';
-
-const EMAIL = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 
 export function visitSection({ visitDate, updatedAt }: Certificate): Section {
   const ahead = visitDate !== null && visitDate > localDate(new Date(updatedAt));
@@ -19,7 +18,7 @@ export function customerSection({ customer }: Certificate): Section {
   const fields = [
     text('customer.name', 'Customer name', 'name', { required: true }),
     text('customer.email', 'Email', 'email', {
-      ask: email !== '' && !EMAIL.test(email) && 'This does not look like an email address',
+      ask: email !== '' && !isEmailAddress(email) && 'This does not look like an email address',
     }),
     text('customer.phone', 'Phone', 'phone'),
   ];

@@ -1,0 +1,173 @@
+import { conflictCopy } from '@hvac/core/certificate/transitions';
+import type { Certificate } from '@hvac/core/certificate/types';
+import type { Id, Instant } from '@hvac/core/records/common';
+import type { Client } from '../../sync/types';
+import { createQueue } from '../queue';
+import { actorOf } from './actor';
+
+/** One member's edits that the database does not have yet, by draft. Writing is synchronous, so a reload cannot beat it. */
+export interface Journal {
+  write(id: Id, text: string): void;
+  remove(id: Id): void;
+  entries(): [id: Id, text: string][];
+}
+
+interface Unsaved {
+  format: 1;
+  /** The `updatedAt` of each stored version that this edit was made in knowledge of. */
+  known: Instant[];
+  draft: Certificate;
+}
+
+/** `kept` is a copy of another device's edit. `movedTo` is the new draft that holds this one. */
+type Outcome = { kept?: Id; movedTo?: Id };
+
+/** Never writes over a version that the edit has not seen. The later draft stays in place and the other is copied. */
+function save(client: Client, id: Id, { known, draft }: Unsaved): Promise<Outcome> {
+  return client.records.transaction(async (writer) => {
+    const stored = (await writer.get('certificate', id))?.body;
+    const open = stored?.status === 'draft';
+    if (stored?.updatedAt === draft.updatedAt) return {};
+    if (open && known.includes(stored.updatedAt)) return writer.put('certificate', id, draft).then(() => ({}));
+
+    const copyId = client.newId();
+    const wins = open && draft.updatedAt > stored.updatedAt;
+    await writer.put('certificate', copyId, conflictCopy(wins ? stored : draft, id, await actorOf(client, writer)));
+    if (!wins) return { movedTo: copyId };
+    await writer.put('certificate', id, draft);
+    return { kept: copyId };
+  });
+}
+
+function parse(text: string): Unsaved | null {
+  try {
+    return JSON.parse(text) as Unsaved;
+  } catch {
+    // The app died while writing it. The database holds the draft as it was a moment before.
+    return null;
+  }
+}
+
+/** Puts into the database what was typed just before the app last closed. */
+export async function recoverUnsaved(client: Client, journal: Journal): Promise<void> {
+  for (const [id, text] of journal.entries()) {
+    const unsaved = parse(text);
+    if (unsaved) await save(client, id, unsaved);
+    journal.remove(id);
+  }
+}
+
+export interface AutosaveEvents {
+  /** Another device changed the draft while nothing here was unsaved. Null when it was discarded. */
+  replaced(certificate: Certificate | null): void;
+  conflict(outcome: Outcome): void;
+  /** Null once a later save has worked. */
+  failed(error: Error | null): void;
+}
+
+const PAUSE_MS = 400;
+const LONGEST_WAIT_MS = 3000;
+
+/**
+ * Keeps an open draft saved. Each change goes to the journal at once, and to the database at the next pause in typing,
+ * since that also seals, indexes and sends it.
+ */
+export class Autosave {
+  private unsaved: Unsaved | null = null;
+  private unsavedSince = 0;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private readonly queue = createQueue();
+
+  constructor(
+    private readonly client: Client,
+    private readonly journal: Journal,
+    private readonly id: Id,
+    /** The `updatedAt` of the stored version that the editor shows. */
+    private seen: Instant,
+    private readonly events: AutosaveEvents,
+  ) {}
+
+  /** Gives the draft with its new `updatedAt`, which always moves forward, even if the clock does not. */
+  change(edited: Certificate): Certificate {
+    const now = this.client.clock.now().getTime();
+    const last = Date.parse(this.unsaved?.draft.updatedAt ?? this.seen);
+    const draft = { ...edited, updatedAt: new Date(Math.max(now, last + 1)).toISOString() };
+    if (!this.unsaved) this.unsavedSince = now;
+    this.unsaved = { format: 1, known: this.unsaved?.known ?? [this.seen], draft };
+    const urgent = !this.note(this.unsaved) || now - this.unsavedSince > LONGEST_WAIT_MS;
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => this.saveSoon(), urgent ? 0 : PAUSE_MS);
+    return draft;
+  }
+
+  /** Resolves once the database has everything, and rejects if it could not take it. */
+  flush(): Promise<void> {
+    clearTimeout(this.timer);
+    return this.queue(async () => {
+      const saving = this.unsaved;
+      if (!saving) return;
+      this.unsavedSince = this.client.clock.now().getTime();
+      // Typing goes on during the write, and the app may close between the commit and the journal's hearing of it.
+      this.unsaved = { ...saving, known: [this.seen, saving.draft.updatedAt] };
+      try {
+        await this.settle(saving.draft, await save(this.client, this.id, saving));
+        this.events.failed(null);
+      } catch (error) {
+        this.events.failed(error as Error);
+        throw error;
+      }
+    });
+  }
+
+  /** A failure is reported through `failed`. */
+  saveSoon(): void {
+    this.flush().catch(() => undefined);
+  }
+
+  /** Follows changes from other devices. Returns the function that stops it and saves what is left. */
+  watch(): () => void {
+    const look = (): Promise<void> =>
+      this.queue(async () => {
+        const stored = (await this.client.records.get('certificate', this.id))?.body ?? null;
+        if (this.unsaved || stored?.updatedAt === this.seen) return;
+        this.seen = stored?.updatedAt ?? this.seen;
+        this.events.replaced(stored);
+      });
+    const stop = this.client.records.subscribe(({ ids, source }) => {
+      if (source === 'server' && ids.has(this.id)) look().catch(this.events.failed);
+    });
+    return () => {
+      stop();
+      this.saveSoon();
+    };
+  }
+
+  private async settle(saved: Certificate, outcome: Outcome): Promise<void> {
+    const later = this.unsaved?.draft === saved ? null : this.unsaved;
+    this.seen = saved.updatedAt;
+    this.unsaved = later;
+    if (!later) this.journal.remove(this.id);
+    if (outcome.movedTo) await this.move(outcome.movedTo);
+    if (outcome.kept ?? outcome.movedTo) this.events.conflict(outcome);
+  }
+
+  /** What was typed while the copy was being made goes into the copy too. */
+  private async move(copyId: Id): Promise<void> {
+    while (this.unsaved) {
+      const { draft } = this.unsaved;
+      const copy = conflictCopy(draft, this.id, await actorOf(this.client, this.client.records));
+      await this.client.records.put('certificate', copyId, copy);
+      if (this.unsaved.draft === draft) this.unsaved = null;
+    }
+    this.journal.remove(this.id);
+  }
+
+  private note(unsaved: Unsaved): boolean {
+    try {
+      this.journal.write(this.id, JSON.stringify(unsaved));
+      return true;
+    } catch {
+      return false;
+    }
+  }
+}
