@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const NAVY = '#0B1E3F';
 const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'uk.hvaccertificates.app';
@@ -15,7 +16,11 @@ const config: ExpoConfig = {
   scheme: 'hvaccert',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true },
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    supportsTablet: true,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: IDENTIFIER,
     allowBackup: false,
@@ -59,7 +64,12 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
+    ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
   ],
 };
 
-export default config;
+// Reminders are local, so the push entitlement that expo-notifications adds is taken off again.
+export default withEntitlementsPlist(config, (result) => {
+  delete result.modResults['aps-environment'];
+  return result;
+});

@@ -1,24 +1,24 @@
-import { Suspense, lazy, type ComponentType, type ReactElement } from 'react';
-import { Loading } from '../components/States';
+import type { ComponentType, ReactElement } from 'react';
+import { deferred } from '../components/deferred';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import HomeScreen from '../screens/home/HomeScreen';
 import { screens, type RouteName } from './routes';
 
-function deferred(load: () => Promise<{ default: ComponentType }>): ComponentType {
-  const Loaded = lazy(load);
-  return function Deferred(): ReactElement {
+function guarded(Content: ComponentType): ComponentType {
+  return function Guarded(): ReactElement {
     return (
-      <Suspense fallback={<Loading />}>
-        <Loaded />
-      </Suspense>
+      <ErrorBoundary>
+        <Content />
+      </ErrorBoundary>
     );
   };
 }
 
-const deferredScreens = Object.entries(screens).map(([name, load]) => [name, deferred(load)]);
+const loadedOnUse = Object.entries(screens).map(([name, load]) => [name, guarded(deferred(load))]);
 
 export const components: Record<RouteName, ComponentType> = {
-  Home: HomeScreen,
-  ...Object.fromEntries(deferredScreens),
+  Home: guarded(HomeScreen),
+  ...Object.fromEntries(loadedOnUse),
 };
 
 export const routeNames = Object.keys(components) as RouteName[];

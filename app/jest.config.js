@@ -1,0 +1,35 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@sentry',
+  '@noble',
+  '@scure',
+  'uuid',
+  'jose',
+  'standard-navigation',
+];
+const SOURCE = '\\.[jt]sx?$';
+
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babel = {
+    ...preset.transform[SOURCE][1],
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  };
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/phone/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { ...preset.transform, [SOURCE]: ['babel-jest', babel] },
+    transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  };
+}
+
+process.env.TZ = 'Europe/London';
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
