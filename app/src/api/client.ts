@@ -1,45 +1,70 @@
-import axios, { isAxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
-import { Conflict, NoSignal, Refused, Unauthorised } from './failures';
+import type { Input, Reply, Route } from '@hvac/core/protocol/api';
+import type { RefusalBody } from '@hvac/core/protocol/errors';
+import { pack, unpack, WIRE_TYPE } from '@hvac/core/protocol/wire';
+import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
+import { failureOf, NoSignal } from './failures';
 
 export type Api = AxiosInstance;
 
-const TIMEOUT_MS = 30_000;
+const BYTES_TYPE = 'application/octet-stream';
+const TIMEOUT_MS = 20_000;
+/** For files and pages of records, which can take this long on one bar of signal. */
+const BULK_TIMEOUT_MS = 300_000;
+const BULK_BYTES = 64 * 1024;
 
-interface ErrorBody {
-  error?: unknown;
-  message?: unknown;
-}
-
-/** Every request goes through one of these. It rejects only with the failures in `failures.ts`. */
 export function createApi(serverUrl: string, token?: string): Api {
-  const api = axios.create({
+  return axios.create({
     baseURL: serverUrl,
-    timeout: TIMEOUT_MS,
     maxRedirects: 0,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    responseType: 'arraybuffer',
+    validateStatus: null,
+    headers: { Accept: WIRE_TYPE, ...(token && { Authorization: `Bearer ${token}` }) },
   });
-  api.interceptors.response.use(undefined, (error: unknown) => {
-    throw isAxiosError(error) && error.response ? failureOf(error.response) : new NoSignal();
-  });
-  return api;
 }
 
-function failureOf({ status, data }: AxiosResponse<unknown>): Error {
-  const { error: code, message } = bodyOf(data);
-  // An answer without the server's error body came from something on the way, such as a Wi-Fi sign-in page.
-  if (status >= 500 || typeof code !== 'string') return new NoSignal();
-  const text = typeof message === 'string' ? message : undefined;
-  if (status === 401) return new Unauthorised(text);
-  if (status === 409) return new Conflict(status, code, text ?? 'Someone else changed this first. Try again.', data);
-  return new Refused(status, code, text ?? 'The server could not accept that.', data);
+interface Parts {
+  params?: Record<string, string>;
+  query?: object;
+  body?: object;
 }
 
-/** A request for a file gets its error as bytes. */
-function bodyOf(data: unknown): ErrorBody {
-  if (!(data instanceof ArrayBuffer || data instanceof Uint8Array)) return data ?? {};
+/** Every request goes through here. It rejects only with the failures in `failures.ts`. */
+export async function call<Name extends Route>(
+  api: Api,
+  route: Name,
+  ...[input]: object extends Input<Name> ? [Input<Name>?] : [Input<Name>]
+): Promise<Reply<Name>> {
+  const { params = {}, query, body } = (input ?? {}) as Parts;
+  const [method, path] = route.split(' ') as [string, string];
+  const bytes = body instanceof Uint8Array ? body : body && pack(body);
+  const bulk = route === 'GET /media/:key' || route === 'GET /sync/pull' || (bytes?.length ?? 0) > BULK_BYTES;
+
+  const response = await api
+    .request<ArrayBuffer>({
+      method,
+      url: path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')),
+      params: query,
+      // Given a view, axios would send the whole buffer behind it.
+      data: bytes?.buffer.slice(bytes.byteOffset, bytes.byteOffset + bytes.length),
+      headers: bytes && { 'Content-Type': body === bytes ? BYTES_TYPE : WIRE_TYPE },
+      timeout: bulk ? BULK_TIMEOUT_MS : TIMEOUT_MS,
+    })
+    .catch(() => null);
+
+  const reply = response && bodyOf(response);
+  if (response?.status === 413 && !reply) throw failureOf({ error: 'tooLarge', message: 'That is too large to send.' });
+  if (!response || !reply) throw new NoSignal();
+  if (response.status !== 200) throw failureOf(reply as RefusalBody);
+  return reply as Reply<Name>;
+}
+
+/** Null for an answer that was cut short or came from something on the way, such as a Wi-Fi sign-in page. */
+function bodyOf({ headers, data, status }: AxiosResponse<ArrayBuffer>): unknown {
+  const type = String(headers['content-type']);
+  if (type.startsWith(BYTES_TYPE) && status === 200) return new Uint8Array(data);
   try {
-    return JSON.parse(new TextDecoder().decode(data)) ?? {};
+    return type.startsWith(WIRE_TYPE) ? unpack(data) : null;
   } catch {
-    return {};
+    return null;
   }
 }

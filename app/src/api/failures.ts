@@ -1,7 +1,9 @@
+import { REFUSALS, type RefusalBody, type RefusalCode } from '@hvac/core/protocol/errors';
+
 /** The request may or may not have arrived. Worth trying again. */
 export class NoSignal extends Error {
-  constructor(cause?: unknown) {
-    super("Can't reach the server, try again", { cause });
+  constructor() {
+    super("Can't reach the server, try again");
   }
 }
 
@@ -15,14 +17,23 @@ export class Unauthorised extends Error {
 /** The server understood and said no. `code` is for the app and `message` for its user. */
 export class Refused extends Error {
   constructor(
-    readonly status: number,
-    readonly code: string,
+    readonly code: RefusalCode,
     message: string,
-    readonly body: unknown = null,
   ) {
     super(message);
   }
 }
 
-/** A 409: someone else got there first. */
+/** A 409: something changed first. */
 export class Conflict extends Refused {}
+
+export function failureOf({ error, message }: RefusalBody): Error {
+  const status = REFUSALS[error];
+  if (status >= 500) return new NoSignal();
+  if (status === 401) return new Unauthorised(message);
+  return status === 409 ? new Conflict(error, message) : new Refused(error, message);
+}
+
+export function isRefusal(error: unknown, ...codes: RefusalCode[]): error is Refused {
+  return error instanceof Refused && codes.includes(error.code);
+}

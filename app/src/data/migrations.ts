@@ -11,18 +11,18 @@ const MIGRATIONS: readonly string[] = [
    CREATE INDEX records_by_parent ON records (kind, deleted, parent_id);
    CREATE INDEX records_with_links ON records (links, id) WHERE links IS NOT NULL;
 
-   CREATE TABLE accepted (id TEXT PRIMARY KEY, op TEXT, seq INTEGER, issue TEXT) WITHOUT ROWID;
+   CREATE TABLE accepted (id TEXT PRIMARY KEY, op TEXT NOT NULL, seq INTEGER NOT NULL, issue TEXT) WITHOUT ROWID;
 
    CREATE TABLE outbox (
      position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL, kind TEXT NOT NULL, op TEXT NOT NULL, base TEXT,
-     author TEXT NOT NULL, resend INTEGER NOT NULL, refusal TEXT, payload TEXT NOT NULL
+     author TEXT NOT NULL, refusal TEXT, payload TEXT NOT NULL
    );
    CREATE INDEX outbox_by_record ON outbox (id, refusal);
 
    CREATE TABLE ancestors (id TEXT PRIMARY KEY, op TEXT NOT NULL, author TEXT NOT NULL, payload TEXT NOT NULL);
 
-   CREATE TABLE files (id TEXT PRIMARY KEY, added_at TEXT NOT NULL, owed INTEGER NOT NULL) WITHOUT ROWID;
-   CREATE INDEX files_owed ON files (id) WHERE owed = 1;
+   CREATE TABLE files (id TEXT PRIMARY KEY, added_at TEXT NOT NULL, state TEXT NOT NULL) WITHOUT ROWID;
+   CREATE INDEX files_owed ON files (id) WHERE state = 'owed';
 
    CREATE TABLE attention (
      id TEXT PRIMARY KEY, reason TEXT NOT NULL, kind TEXT NOT NULL, record_id TEXT NOT NULL, at TEXT NOT NULL,

@@ -1,21 +1,19 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Sql, SqlValue } from './ports';
-import { insertRows } from './rows';
+import { deleteRows, insertRows } from './rows';
 import { AMONG, versionOf, type Version, type VersionRow } from './versions';
 
 /** A write that the server has not accepted. A record's entries form a chain, each based on the one before. */
 export interface Entry extends Version {
   position: number;
   base: Id | null;
-  /** A version that the server had accepted and then lost. */
-  resend: boolean;
   /** Why the server said no. It holds back the record's whole chain. */
   refusal: string | null;
 }
 
-export type NewEntry = Version & Pick<Entry, 'base'> & Partial<Pick<Entry, 'position' | 'resend'>>;
+export type NewEntry = Version & Pick<Entry, 'base'> & Partial<Pick<Entry, 'position'>>;
 
-type EntryRow = VersionRow & Pick<Entry, 'position' | 'base' | 'refusal'> & { resend: number };
+type EntryRow = VersionRow & Pick<Entry, 'position' | 'base' | 'refusal'>;
 
 export async function selectEntries(sql: Sql, where: string, params: SqlValue[]): Promise<Entry[]> {
   const rows = await sql.all<EntryRow>(`SELECT * FROM outbox WHERE ${where}`, params);
@@ -23,7 +21,6 @@ export async function selectEntries(sql: Sql, where: string, params: SqlValue[])
     ...versionOf(row),
     position: row.position,
     base: row.base,
-    resend: row.resend === 1,
     refusal: row.refusal,
   }));
 }
@@ -43,14 +40,13 @@ export function enqueue(sql: Sql, entries: readonly NewEntry[]): Promise<void> {
   return insertRows(
     sql,
     'outbox',
-    entries.map(({ position = null, id, kind, op, base, author, resend, text }) => ({
+    entries.map(({ position = null, id, kind, op, base, author, text }) => ({
       position,
       id,
       kind,
       op,
       base,
       author,
-      resend: Number(resend ?? false),
       payload: text,
     })),
   );
@@ -68,4 +64,9 @@ export function keepAncestors(sql: Sql, versions: readonly Version[]): Promise<v
 export async function ancestorOf(sql: Sql, { kind, id }: Version): Promise<Version | null> {
   const [row] = await sql.all<VersionRow>('SELECT ? AS kind, * FROM ancestors WHERE id = ?', [kind, id]);
   return row ? versionOf(row) : null;
+}
+
+export async function dropChains(sql: Sql, ids: readonly Id[]): Promise<void> {
+  await deleteRows(sql, 'outbox', 'id', ids);
+  await deleteRows(sql, 'ancestors', 'id', ids);
 }

@@ -49,8 +49,9 @@ export class Store {
   async write<T>(source: Change['source'], work: (tx: Transaction) => Promise<T>): Promise<T> {
     const tx = new Transaction(this.database, this.options, this.writer);
     const result = await this.read((sql) => atomically(sql, () => work(tx)));
-    if (tx.kinds.size > 0)
-      for (const listener of [...this.listeners]) listener({ kinds: tx.kinds, ids: tx.ids, source });
+    const { kinds, ids, statuses } = tx;
+    const change = { kinds, ids, source, autosave: statuses.size === 1 && statuses.has('draft') };
+    if (kinds.size > 0) for (const listener of [...this.listeners]) listener(change);
     return result;
   }
 

@@ -1,3 +1,4 @@
+import type { CertificateStatus } from '@hvac/core/certificate/types';
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
 import { linksOf, parentOf } from '@hvac/core/records/links';
@@ -19,6 +20,8 @@ export interface StoreOptions {
 export class Transaction {
   readonly kinds = new Set<ChangeKind>();
   readonly ids = new Set<Id>();
+  /** The statuses of the certificates that a writer saved. */
+  readonly statuses = new Set<CertificateStatus | null>();
 
   constructor(
     readonly sql: Sql,

@@ -28,15 +28,19 @@ export interface Writer extends Reader {
   setSetting(name: string, value: unknown): Promise<void>;
 }
 
+export type ChangeKind = Kind | 'setting' | 'attention' | 'file';
+
 export interface Change {
-  kinds: ReadonlySet<Kind | 'setting'>;
+  kinds: ReadonlySet<ChangeKind>;
   ids: ReadonlySet<Id>;
   source: 'local' | 'server';
+  /** A draft was saved, and no other certificate. */
+  autosave: boolean;
 }
 
 export interface Records extends Writer {
-  /** All or nothing. Inside it, use only the writer that it hands over. */
-  transaction<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
+  /** All or nothing. Inside it, use only the writer that it hands over. `afterTrial` is for erasing personal data. */
+  transaction<T>(work: (writer: Writer) => Promise<T>, options?: { afterTrial?: boolean }): Promise<T>;
   /** Called after each commit. Returns the function that stops it. */
   subscribe(listener: (change: Change) => void): () => void;
 }
@@ -64,4 +68,10 @@ export interface Media {
   /** From this device, or else from the server. Null when neither has it now. */
   read(id: Id): Promise<Uint8Array | null>;
   isOnDevice(id: Id): Promise<boolean>;
+  /** Puts back a file from a backup, under its own id. */
+  restore(id: Id, bytes: Uint8Array): Promise<void>;
+  /** Those of these files that this device has yet to upload. Changes of kind `file` tell when to ask again. */
+  unsent(ids: readonly Id[]): Promise<Id[]>;
+  /** Asks the server which of these files have not reached it, from any device. */
+  missingOnServer(ids: readonly Id[]): Promise<Id[]>;
 }

@@ -17,7 +17,7 @@ export interface Version {
 
 /** The version that this device shows, with what the server has said of the record. */
 export interface Held extends Version {
-  /** The server's version. Null before the first is accepted, and after a server restore until it is seen again. */
+  /** The server's version, or null before the first is accepted. */
   acceptedOp: Id | null;
   seq: number | null;
   issue: Issue | null;
@@ -71,7 +71,7 @@ export function heldPage(sql: Sql, after: Id, where = 'TRUE', params: SqlValue[]
   return selectHeld(sql, `r.id > ? AND ${where} ORDER BY r.id LIMIT ${PAGE}`, [after, ...params]);
 }
 
-export async function* pagesOf(page: (after: Id) => Promise<Held[]>): AsyncGenerator<Held[]> {
+export async function* pagesOf<T extends { id: Id }>(page: (after: Id) => Promise<T[]>): AsyncGenerator<T[]> {
   for (let held = await page(''); held.length > 0; held = await page(held.at(-1)?.id ?? '')) yield held;
 }
 

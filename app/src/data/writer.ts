@@ -1,13 +1,15 @@
+import { CHAT_KINDS } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
 import { statusOf } from '@hvac/core/records/links';
 import { SCHEMA } from '@hvac/core/records/payload';
+import { setRefusal } from './attention';
 import { CertificateIssued, RecordGone, TrialEnded, UpdateNeeded } from './errors';
 import { chainsOf, enqueue, keepAncestors, type Entry, type NewEntry } from './outbox';
 import { createReader } from './reader';
 import type { Transaction } from './transaction';
 import type { Writer } from './types';
-import { AMONG, heldById, type Held, type Version } from './versions';
+import { heldById, type Held, type Version } from './versions';
 
 export interface WriteRules {
   isReadOnly(): boolean;
@@ -25,7 +27,7 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
   function replaces(last: Entry, next: Version): boolean {
     const statuses = [last, next].map(({ kind, payload }) => statusOf(kind, payload.body));
     const sameStep = statuses[0] === statuses[1] && (statuses[0] === null || statuses[0] === 'draft');
-    return sameStep && !last.resend && (last.position > rules.sentThrough() || last.refusal !== null);
+    return sameStep && (last.position > rules.sentThrough() || last.refusal !== null);
   }
 
   async function write(kind: Kind, bodies: ReadonlyMap<Id, object | null>): Promise<void> {
@@ -41,6 +43,7 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
       if (held) assertEditable(kind, held);
       const body = fields && { ...(held?.payload.body as object | null), ...fields };
       const version = tx.compose(kind, id, body, held?.payload.edits ?? {});
+      if (kind === 'certificate') tx.statuses.add(statusOf(kind, body));
       const last = chains.get(id)?.at(-1);
       if (last && replaces(last, version)) entries.push({ ...version, position: last.position, base: last.base });
       else entries.push({ ...version, base: held?.op ?? null });
@@ -49,10 +52,8 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
     }
 
     // An edit may be what a refused record needed, so it is tried again.
-    const refused = unsent.filter((id) => chains.get(id)?.some(({ refusal }) => refusal !== null));
-    if (refused.length > 0) {
-      await tx.sql.run(`UPDATE outbox SET refusal = NULL WHERE id ${AMONG}`, [JSON.stringify(refused)]);
-      tx.kinds.add('attention');
+    for (const [id, chain] of chains) {
+      if (chain.some(({ refusal }) => refusal !== null)) await setRefusal(tx, { kind, id }, null);
     }
     await keepAncestors(tx.sql, ancestors);
     await enqueue(tx.sql, entries);
@@ -63,7 +64,11 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
     ...reader,
     put: (kind, id, body) => write(kind, new Map([[id, body]])),
     putMany: (kind, records) => write(kind, new Map(records.map(({ id, body }) => [id, body]))),
-    remove: (kind, id) => write(kind, new Map([[id, null]])),
+
+    async remove(kind, id) {
+      if (CHAT_KINDS.includes(kind)) throw new Error('Messages cannot be deleted.');
+      await write(kind, new Map([[id, null]]));
+    },
 
     async patch(kind, id, fields) {
       if (!(await reader.get(kind, id))) throw new RecordGone();

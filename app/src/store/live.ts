@@ -2,6 +2,7 @@ import type { Id } from '@hvac/core/records/common';
 import type { Kind, Stored } from '@hvac/core/records/kinds';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
+import type { ChangeKind } from '../data/types';
 import type { Client } from '../sync/types';
 import { getClient } from './client';
 
@@ -17,7 +18,7 @@ export interface Live<T> {
  * covered waits until it is shown, so that typing in the editor does not rerun the lists beneath it.
  */
 export function useLive<T>(
-  kinds: readonly (Kind | 'setting')[],
+  kinds: readonly ChangeKind[],
   load: (client: Client) => Promise<T>,
   inputs: readonly unknown[] = [],
 ): Live<T> {

@@ -1,6 +1,11 @@
-import type { Id, Instant } from '@hvac/core/records/common';
+import type { CompanyStanding } from '@hvac/core/protocol/company';
+import type { Id } from '@hvac/core/records/common';
+import type { Api } from '../api/client';
+import type { Attention } from '../data/attention';
 import type { Clock } from '../data/ports';
 import type { Media, Records } from '../data/types';
+import type { Archive } from './archive';
+import type { Keys } from './seal';
 
 /** A value that changes. Its shape suits React's `useSyncExternalStore`. */
 export interface Observable<T> {
@@ -9,17 +14,15 @@ export interface Observable<T> {
 }
 
 /** What the server last said of this member and company. Kept on the device for offline starts. */
-export interface Standing {
-  role: 'master' | 'engineer';
-  plan: 'solo' | 'small' | 'team' | 'business';
-  trialEndsAt: Instant | null;
-}
+export type Standing = CompanyStanding;
 
 export interface SyncStatus {
   phase: 'synced' | 'syncing' | 'offline' | 'unauthorised';
   /** Records and files that the server does not have yet. */
   unsent: number;
   needsAttention: number;
+  /** Why the last round failed, when it was not for lack of signal. */
+  problem: string | null;
 }
 
 export interface Sync {
@@ -33,9 +36,7 @@ export interface Sync {
 }
 
 /** The company's keys, one a version. */
-export interface KeyRing {
-  currentVersion(): number;
-  key(version: number): Uint8Array | null;
+export interface KeyRing extends Keys {
   /** Fetches and replays the rotations that this device has not seen. */
   catchUp(): Promise<void>;
 }
@@ -44,11 +45,14 @@ export interface KeyRing {
 export interface Client {
   companyId: Id;
   memberId: Id;
-  standing: Observable<Standing>;
+  standing: Observable<Standing> & { set(standing: Standing): Promise<void> };
   /** Putting a certificate whose status is `issued` queues it for its number. */
   records: Records;
   media: Media;
   sync: Sync;
+  attention: Attention;
+  archive: Archive;
+  api: Api;
   keys: KeyRing;
   clock: Clock;
   newId(): Id;

@@ -1,0 +1,59 @@
+import type { Id, Instant } from '@hvac/core/records/common';
+import type { Clash } from '@hvac/core/records/conflicts';
+import type { Kind } from '@hvac/core/records/kinds';
+import type { Sql } from './ports';
+import { insertRows } from './rows';
+import type { Transaction } from './transaction';
+
+export type Note =
+  /** The server refused this device's change, which stays in the outbox. */
+  | { reason: 'refused'; message: string }
+  /** The record is the marked draft. */
+  | { reason: 'copied' }
+  | { reason: 'overtaken' }
+  | ({ reason: 'clash' } & Clash)
+  /** Set aside: `record` is as the server sent it, packed and in base64. */
+  | { reason: 'unreadable' | 'newerSchema' | 'issuedChanged'; record: string };
+
+export type AttentionItem = Note & { id: string; kind: Kind; recordId: Id; at: Instant | null };
+
+/** What sync could not settle on its own. Changes of kind `attention` tell when to read it again. */
+export interface Attention {
+  list(): Promise<AttentionItem[]>;
+  /** Why, by record id. An unsent message is `failed` when it is here, and `queued` otherwise. */
+  refusals(): Promise<Map<Id, string>>;
+  /** Sends a refused record again. */
+  retry(recordId: Id): Promise<void>;
+  /** Gives up a refused change and returns to the server's version. A certificate's content is kept as a draft. */
+  discard(recordId: Id): Promise<void>;
+  /** Refused and set-aside records cannot be dismissed. */
+  dismiss(id: string): Promise<void>;
+}
+
+export const SET_ASIDE = "('unreadable', 'newerSchema', 'issuedChanged')";
+
+/** A record has one note a reason and field, and one set-aside version. */
+export async function addNote(tx: Transaction, { kind, id }: { kind: Kind; id: Id }, note: Note): Promise<void> {
+  const topic = 'record' in note ? 'aside' : 'field' in note ? `clash.${note.field}` : note.reason;
+  const at = tx.options.clock.now().toISOString();
+  await insertRows(tx.sql, 'attention', [
+    { id: `${id}.${topic}`, reason: note.reason, kind, record_id: id, at, detail: JSON.stringify(note) },
+  ]);
+  tx.kinds.add('attention');
+}
+
+export async function listAttention(sql: Sql): Promise<AttentionItem[]> {
+  const rows = await sql.all<Pick<AttentionItem, 'id' | 'kind' | 'recordId' | 'at'> & { detail: string }>(
+    `SELECT id, kind, id AS recordId, NULL AS at, json_object('reason', 'refused', 'message', refusal) AS detail
+       FROM outbox WHERE refusal IS NOT NULL GROUP BY id
+     UNION ALL SELECT * FROM (SELECT id, kind, record_id, at, detail FROM attention ORDER BY at DESC)`,
+  );
+  return rows.map(({ detail, ...row }) => ({ ...row, ...(JSON.parse(detail) as Note) }));
+}
+
+/** With null, the record is free to be sent again. */
+export async function setRefusal(tx: Transaction, record: { kind: Kind; id: Id }, message: string | null): Promise<void> {
+  await tx.sql.run('UPDATE outbox SET refusal = ? WHERE id = ?', [message, record.id]);
+  tx.touch(record);
+  tx.kinds.add('attention');
+}

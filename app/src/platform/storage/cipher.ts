@@ -1,0 +1,23 @@
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, getRandomValues } from 'expo-crypto';
+import type { Cipher } from '../../data/ports';
+
+const imported = new WeakMap<Uint8Array, Promise<AESEncryptionKey>>();
+
+function keyOf(bytes: Uint8Array): Promise<AESEncryptionKey> {
+  const key = imported.get(bytes) ?? AESEncryptionKey.import(bytes);
+  imported.set(bytes, key);
+  return key;
+}
+
+export const cipher: Cipher = {
+  // Not `getRandomBytes`, which is `Math.random` in development builds.
+  randomBytes: (length) => getRandomValues(new Uint8Array(length)),
+
+  async seal(key, plain, additionalData) {
+    return (await aesEncryptAsync(plain, await keyOf(key), { additionalData })).combined();
+  },
+
+  async open(key, sealed, additionalData) {
+    return aesDecryptAsync(AESSealedData.fromCombined(sealed), await keyOf(key), { additionalData });
+  },
+};

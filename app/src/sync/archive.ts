@@ -1,0 +1,82 @@
+import type { Id } from '@hvac/core/records/common';
+import type { Issue, Kind } from '@hvac/core/records/kinds';
+import { SCHEMA, type Payload } from '@hvac/core/records/payload';
+import { chainsOf } from '../data/outbox';
+import type { Sql } from '../data/ports';
+import type { Queue } from '../data/queue';
+import type { Transaction } from '../data/transaction';
+import { heldById, heldPage, pagesOf, type Held, type Version } from '../data/versions';
+import { SETTINGS, type Context } from './context';
+import { follows, reconcile, resolutionOf } from './reconcile';
+import { acceptedVersion } from './resend';
+import { applyResolution, writeOver } from './resolve';
+
+export interface ArchivedVersion {
+  op: Id;
+  author: Id;
+  payload: Payload;
+}
+
+/** Plain JSON. The record as its device showed it is the last of `unsent`, or else `accepted`. */
+export interface ArchivedRecord {
+  kind: Kind;
+  id: Id;
+  accepted: (ArchivedVersion & { seq: number; issue: Issue | null }) | null;
+  unsent: ArchivedVersion[];
+}
+
+export interface Archive {
+  /** Every record, deletions included, a page at a time. */
+  read(): AsyncIterable<ArchivedRecord[]>;
+  /** Adds what this device lacks, by the conflict rules, and undoes nothing later. Returns how many records changed. */
+  merge(records: readonly ArchivedRecord[]): Promise<number>;
+}
+
+export function createArchive({ store }: Context, rounds: Queue): Archive {
+  return {
+    read: () => pagesOf((after) => store.read(async (sql) => archived(sql, await heldPage(sql, after)))),
+    merge: (records) => rounds(() => store.write('local', (tx) => merge(tx, records))),
+  };
+}
+
+async function archived(sql: Sql, page: readonly Held[]): Promise<ArchivedRecord[]> {
+  const chains = await chainsOf(sql, page.filter(({ unsent }) => unsent).map(({ id }) => id));
+  const plain = ({ op, author, payload }: Version): ArchivedVersion => ({ op, author, payload });
+  const records: ArchivedRecord[] = [];
+  for (const held of page) {
+    const version = await acceptedVersion(sql, held);
+    const accepted = version && { ...plain(version), seq: version.seq, issue: version.issue };
+    records.push({ kind: held.kind, id: held.id, accepted, unsent: (chains.get(held.id) ?? []).map(plain) });
+  }
+  return records;
+}
+
+function revive<V extends ArchivedVersion>({ kind, id }: ArchivedRecord, version: V): V & Version {
+  return { ...version, kind, id, text: JSON.stringify(version.payload) };
+}
+
+async function merge(tx: Transaction, records: readonly ArchivedRecord[]): Promise<number> {
+  await reconcile(tx, records.flatMap((record) => (record.accepted ? [revive(record, record.accepted)] : [])));
+  // The server may have lost them too, and is offered them again.
+  if (tx.ids.size > 0) await tx.remember(SETTINGS.resend, true);
+  for (const record of records) await mergeUnsent(tx, record);
+  return tx.ids.size;
+}
+
+async function mergeUnsent(tx: Transaction, record: ArchivedRecord): Promise<void> {
+  const chain = record.unsent.map((version) => revive(record, version));
+  const mine = chain.at(-1);
+  if (!mine) return;
+  const shown = async (): Promise<Held | undefined> => (await heldById(tx.sql, [record.id])).get(record.id);
+  const theirs = await shown();
+  const history = [...(record.accepted ? [revive(record, record.accepted)] : []), ...chain];
+
+  if (!theirs || history.some(({ op }) => op === theirs.op)) {
+    // Each step keeps its op, so one that did reach the server is not applied twice.
+    const rest = theirs ? history.slice(history.findIndex(({ op }) => op === theirs.op) + 1) : chain;
+    for (const version of rest) await writeOver(tx, await shown(), version);
+  } else if (!follows(theirs, mine) && theirs.payload.schema <= SCHEMA && record.kind !== 'member') {
+    const ancestor = history.findLast((version) => follows(theirs, version));
+    await applyResolution(tx, mine, theirs, resolutionOf(mine, theirs, ancestor));
+  }
+}

@@ -1,0 +1,64 @@
+import type { Certificate } from '@hvac/core/certificate/types';
+import { sameContent } from '@hvac/core/records/conflicts';
+import { statusOf } from '@hvac/core/records/links';
+import type { Id } from '@hvac/core/records/common';
+import { listAttention, setRefusal, SET_ASIDE, type Attention } from '../data/attention';
+import { chainsOf, dropChains } from '../data/outbox';
+import type { Queue } from '../data/queue';
+import { deleteRows } from '../data/rows';
+import type { Transaction } from '../data/transaction';
+import { heldById, type Held } from '../data/versions';
+import { heldOf } from './accept';
+import type { Context } from './context';
+import { retrySetAside } from './receive';
+import { acceptedVersion } from './resend';
+import { keepAsDraft } from './resolve';
+
+export function createAttention(context: Context, rounds: Queue): Attention {
+  const { store } = context;
+
+  const withRefused = (id: Id, work: (tx: Transaction, held: Held) => Promise<void>): Promise<void> =>
+    store.write('local', async (tx) => {
+      const held = (await heldById(tx.sql, [id])).get(id);
+      const chain = (await chainsOf(tx.sql, [id])).get(id);
+      if (held && chain?.some(({ refusal }) => refusal !== null)) await work(tx, held);
+    });
+
+  return {
+    list: () => store.read(listAttention),
+
+    async refusals() {
+      const rows = await store.read((sql) =>
+        sql.all<{ id: Id; refusal: string }>('SELECT id, refusal FROM outbox WHERE refusal IS NOT NULL'),
+      );
+      return new Map(rows.map(({ id, refusal }) => [id, refusal]));
+    },
+
+    retry: (id) => withRefused(id, (tx, held) => setRefusal(tx, held, null)),
+
+    async discard(id) {
+      await withRefused(id, undo);
+      rounds(() => retrySetAside(context)).catch(() => undefined);
+    },
+
+    dismiss: (id) =>
+      store.write('local', async ({ sql, kinds }) => {
+        await sql.run(`DELETE FROM attention WHERE id = ? AND reason NOT IN ${SET_ASIDE}`, [id]);
+        kinds.add('attention');
+      }),
+  };
+}
+
+async function undo(tx: Transaction, held: Held): Promise<void> {
+  const accepted = await acceptedVersion(tx.sql, held);
+  await dropChains(tx.sql, [held.id]);
+  tx.kinds.add('attention');
+  if (accepted) await tx.show([heldOf(accepted)]);
+  else {
+    await deleteRows(tx.sql, 'records', 'id', [held.id]);
+    await tx.announce([{ ...held, payload: { ...held.payload, body: null } }]);
+  }
+  if (statusOf(held.kind, held.payload.body) === null) return;
+  const [mine, theirs] = [held.payload.body as Certificate, accepted?.payload.body as Certificate | null | undefined];
+  if (!theirs || !sameContent(mine, theirs)) await keepAsDraft(tx, held);
+}

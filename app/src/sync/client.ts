@@ -1,0 +1,76 @@
+import { isReadOnly } from '@hvac/core/plans/plans';
+import type { Cursor } from '@hvac/core/protocol/wire';
+import type { Id } from '@hvac/core/records/common';
+import { v4 as uuid } from 'uuid';
+import { createApi } from '../api/client';
+import type { Device } from '../data/ports';
+import { projections } from '../data/projections';
+import { createRecords, Store } from '../data/store';
+import { createArchive } from './archive';
+import { createAttention } from './attention';
+import { SETTINGS, type Context } from './context';
+import { Engine } from './engine';
+import { MediaStore } from './media';
+import { observable, sameFields } from './observable';
+import { scopeOf, type Account } from './scope';
+import type { Client, KeyRing, Standing } from './types';
+
+export interface ClientOptions extends Account {
+  device: Device;
+  token: string;
+  /** Used until the server has been heard from. After that the database holds the latest. */
+  standing: Standing;
+  keys: KeyRing;
+}
+
+/** Needs no signal. Nothing is sent until `sync.start()` or `sync.run()`. */
+export async function openClient(options: ClientOptions): Promise<Client> {
+  const { device, serverUrl, token, companyId, memberId, keys } = options;
+  const { cipher, clock } = device;
+  const scope = scopeOf(options);
+  const newId = (): Id => uuid({ random: cipher.randomBytes(16) });
+  const files = await device.openFiles(scope);
+  const store = await Store.open(await device.openDatabase(scope), { memberId, projections, clock, newId });
+  const records = createRecords(store, () => isReadOnly(standing.get(), clock.now()));
+
+  const known = observable((await records.setting<Standing>(SETTINGS.standing)) ?? options.standing);
+  const standing: Client['standing'] = {
+    ...known,
+    async set(next) {
+      if (sameFields(known.get(), next)) return;
+      known.set(next);
+      await store.write('server', (tx) => tx.remember(SETTINGS.standing, next));
+    },
+  };
+
+  const api = createApi(serverUrl, token);
+  const requests = new AbortController();
+  api.defaults.signal = requests.signal;
+  const cursor = await records.setting<Cursor>(SETTINGS.cursor);
+  const context: Context = { companyId, api, store, cipher, keys, standing, cursor, behind: true };
+  const media = new MediaStore(context, files);
+  const socketUrl = `${serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;
+  const engine = new Engine(context, media, () => device.openSocket(socketUrl), token);
+  await engine.board.recount();
+
+  return {
+    companyId,
+    memberId,
+    standing,
+    records,
+    media,
+    sync: engine,
+    attention: createAttention(context, engine.rounds),
+    archive: createArchive(context, engine.rounds),
+    api,
+    keys,
+    clock,
+    newId,
+    randomBytes: (length) => cipher.randomBytes(length),
+    async close() {
+      engine.stop();
+      requests.abort();
+      await store.close();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import type { Cursor } from '@hvac/core/protocol/wire';
+import type { Id } from '@hvac/core/records/common';
+import type { Api } from '../api/client';
+import type { Cipher } from '../data/ports';
+import type { Store } from '../data/store';
+import type { Transaction } from '../data/transaction';
+import type { Client, KeyRing } from './types';
+
+/** What the parts of the engine share. */
+export interface Context {
+  companyId: Id;
+  api: Api;
+  store: Store;
+  cipher: Cipher;
+  keys: KeyRing;
+  standing: Client['standing'];
+  /** As last committed. */
+  cursor: Cursor | null;
+  /** The server may have changes that this device has not seen. */
+  behind: boolean;
+}
+
+export const SETTINGS = { cursor: 'sync.cursor', standing: 'sync.standing', resend: 'sync.resend' } as const;
+
+/** Commits what came from the server together with the cursor that it leads to, if any. */
+export async function commit(
+  context: Context,
+  cursor: Cursor | null,
+  work: (tx: Transaction) => Promise<void>,
+): Promise<void> {
+  await context.store.write('server', async (tx) => {
+    await work(tx);
+    if (cursor !== null && cursor !== context.cursor) await tx.remember(SETTINGS.cursor, cursor);
+  });
+  context.cursor = cursor ?? context.cursor;
+}
+
+export async function ensureKey({ keys }: Pick<Context, 'keys'>, version: number): Promise<void> {
+  if (version > keys.currentVersion()) await keys.catchUp();
+}

@@ -1,0 +1,105 @@
+import { ERASABLE_KINDS } from '@hvac/core/protocol/wire';
+import { resolveConflict, type Resolution } from '@hvac/core/records/conflicts';
+import type { Kind } from '@hvac/core/records/kinds';
+import { statusOf } from '@hvac/core/records/links';
+import { includesEdits, mediaIn, SCHEMA } from '@hvac/core/records/payload';
+import { moveFiles } from '../data/files';
+import { ancestorOf, chainsOf, dropChains } from '../data/outbox';
+import type { Transaction } from '../data/transaction';
+import { heldById, selectHeld, type Held, type Version } from '../data/versions';
+import { acknowledge, heldOf, noteAccepted, type Accepted } from './accept';
+import { applyResolution, writeOver } from './resolve';
+
+export interface SetAside {
+  version: Accepted;
+  reason: 'newerSchema' | 'issuedChanged';
+}
+
+/** Member records are also written by joining and by key changes, and read markers keep no history. */
+const UNTRACKED: readonly Kind[] = ['member', 'readMarker'];
+const REFERABLE: readonly Kind[] = ['customer', 'site', 'unit'];
+
+/** Whether `later` was made in knowledge of `earlier`. */
+export function follows(later: Version, earlier: Version): boolean {
+  return !UNTRACKED.includes(later.kind) && includesEdits(later.payload.edits, earlier.payload.edits);
+}
+
+const isErased = ({ kind, payload }: Version): boolean => payload.body === null && ERASABLE_KINDS.includes(kind);
+
+/**
+ * Takes in the server's versions, at most one a record. `current` says that they answer a push, and so are the
+ * server's latest even if this device has seen later ones. Returns those that it would not take.
+ */
+export async function reconcile(tx: Transaction, incoming: readonly Accepted[], current = false): Promise<SetAside[]> {
+  if (incoming.length === 0) return [];
+  const local = await heldById(tx.sql, incoming.map(({ id }) => id));
+  const plain: Accepted[] = [];
+  const contested: [Held, Accepted][] = [];
+  const setAside: SetAside[] = [];
+
+  for (const theirs of incoming) {
+    const held = local.get(theirs.id);
+    if (!held) plain.push(theirs);
+    else if (held.acceptedOp === theirs.op && held.issue?.number === theirs.issue?.number) {
+      if (held.seq !== theirs.seq && !held.unsent) plain.push(theirs);
+    } else if (!current && theirs.seq < (held.seq ?? 0) && !theirs.issue) continue;
+    else if (held.issue) setAside.push({ version: theirs, reason: 'issuedChanged' });
+    else if (!held.unsent && (UNTRACKED.includes(held.kind) || isErased(theirs) || follows(theirs, held))) {
+      plain.push(theirs);
+    } else if (theirs.payload.schema > SCHEMA) setAside.push({ version: theirs, reason: 'newerSchema' });
+    else contested.push([held, theirs]);
+  }
+
+  await adopt(tx, plain);
+  for (const [held, theirs] of contested) await settle(tx, held, theirs);
+  for (const theirs of plain) {
+    const held = local.get(theirs.id);
+    if (held?.payload.body && !theirs.payload.body) await reviveIfNeeded(tx, held, theirs);
+  }
+  return setAside;
+}
+
+async function adopt(tx: Transaction, versions: readonly Accepted[]): Promise<void> {
+  await noteAccepted(tx, versions);
+  await tx.show(versions.map(heldOf));
+  await moveFiles(tx, versions.flatMap(({ payload }) => mediaIn(payload.body)), 'owed', 'kept');
+}
+
+/** The device has a version that the server's may not account for. */
+async function settle(tx: Transaction, mine: Held, theirs: Accepted): Promise<void> {
+  const chain = (await chainsOf(tx.sql, [mine.id])).get(mine.id) ?? [];
+  const sent = chain.find(({ op }) => op === theirs.op);
+  if (sent) return acknowledge(tx, [{ ...sent, seq: theirs.seq, issue: theirs.issue }]);
+
+  const start = await ancestorOf(tx.sql, mine);
+  const ancestor = UNTRACKED.includes(mine.kind)
+    ? start
+    : [start, ...chain].findLast((version) => version && follows(theirs, version));
+  await dropChains(tx.sql, [mine.id]);
+  await adopt(tx, [theirs]);
+  if (chain.some(({ refusal }) => refusal !== null)) tx.kinds.add('attention');
+  if (isErased(theirs) || follows(theirs, mine)) return;
+  await applyResolution(tx, mine, heldOf(theirs), resolutionOf(mine, theirs, ancestor));
+}
+
+export function resolutionOf(mine: Version, theirs: Version, ancestor: Version | null | undefined): Resolution {
+  const [body, status] = [mine.payload.body, statusOf(theirs.kind, theirs.payload.body)];
+  // The server has gone back to a version that this one was made from.
+  if (follows(mine, theirs) && status !== 'issued') return { write: { body } };
+  return resolveConflict(mine.kind, { mine: body, theirs: theirs.payload.body, ancestor: ancestor?.payload.body ?? null });
+}
+
+/** A deletion does not stand against a certificate that is submitted, or that its deleter could not have seen. */
+async function reviveIfNeeded(tx: Transaction, held: Held, tombstone: Accepted): Promise<void> {
+  if (!REFERABLE.includes(held.kind)) return;
+  const referring = await selectHeld(
+    tx.sql,
+    'r.id IN (SELECT id FROM records WHERE links IS NOT NULL AND instr(links, ?))',
+    [held.id],
+  );
+  const needed = referring.some(
+    ({ kind, payload, unsent, seq }) => unsent || (seq ?? 0) > tombstone.seq || statusOf(kind, payload.body) !== 'draft',
+  );
+  if (!needed) return;
+  await writeOver(tx, heldOf(tombstone), tx.compose(held.kind, held.id, held.payload.body, tombstone.payload.edits));
+}

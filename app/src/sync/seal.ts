@@ -1,0 +1,121 @@
+import type { Envelope, Header } from '@hvac/core/protocol/records';
+import { associatedData, CHAT_KINDS, isErasure, RECORD_FORMAT } from '@hvac/core/protocol/wire';
+import type { Id } from '@hvac/core/records/common';
+import type { Bodies, Kind } from '@hvac/core/records/kinds';
+import { parentOf, statusOf } from '@hvac/core/records/links';
+import type { Conversation } from '@hvac/core/records/message';
+import { isPayload, mediaIn, SCHEMA } from '@hvac/core/records/payload';
+import type { Cipher } from '../data/ports';
+import type { Version } from '../data/versions';
+
+export interface Keys {
+  currentVersion(): number;
+  key(version: number): Uint8Array | null;
+}
+
+export class Unreadable extends Error {
+  constructor() {
+    super('This could not be decrypted with the keys on this device.');
+  }
+}
+
+const encoder = new TextEncoder();
+const decoder = new TextDecoder();
+
+function keyOf(keys: Keys, version: number): Uint8Array {
+  const key = keys.key(version);
+  if (!key) throw new Unreadable();
+  return key;
+}
+
+/** Seals with the current key. */
+export async function sealVersion(
+  cipher: Cipher,
+  keys: Keys,
+  companyId: Id,
+  { kind, id, op, base, author, text, payload: { body } }: Version & { base: Id | null },
+): Promise<Envelope> {
+  const header: Header = {
+    format: RECORD_FORMAT,
+    companyId,
+    id,
+    kind,
+    op,
+    base,
+    author,
+    keyVersion: keys.currentVersion(),
+    status: statusOf(kind, body),
+    conversationId: CHAT_KINDS.includes(kind) ? (parentOf(kind, body) ?? id) : null,
+    members: kind === 'conversation' ? (body as Conversation).memberIds : null,
+    media: mediaIn(body),
+    deleted: body === null,
+  };
+  const sealed = await cipher.seal(keyOf(keys, header.keyVersion), encoder.encode(text), associatedData(header));
+  return { ...header, sealed };
+}
+
+/** Throws `Unreadable` unless the record is exactly as a holder of the key sealed it. */
+export async function openVersion(cipher: Cipher, keys: Keys, envelope: Envelope): Promise<Version> {
+  const { kind, id, op, author, keyVersion, sealed } = envelope;
+  try {
+    const text = isErasure(envelope)
+      ? JSON.stringify({ schema: SCHEMA, edits: {}, body: null })
+      : decoder.decode(await cipher.open(keyOf(keys, keyVersion), sealed, associatedData(envelope)));
+    const payload: unknown = JSON.parse(text);
+    if (isPayload(payload)) return { kind, id, op, author, text, payload };
+  } catch {
+    // Each cipher has its own error for a bad tag.
+  }
+  throw new Unreadable();
+}
+
+/** For a record that goes straight to the server with an account request, and not through the outbox. */
+export function sealRecord<K extends Kind>(
+  cipher: Cipher,
+  keys: Keys,
+  header: Pick<Header, 'companyId' | 'id' | 'op' | 'base' | 'author'> & { kind: K },
+  body: Bodies[K],
+): Promise<Envelope> {
+  const payload = { schema: SCHEMA, edits: { [header.op.slice(-12)]: 1 }, body };
+  return sealVersion(cipher, keys, header.companyId, { ...header, payload, text: JSON.stringify(payload) });
+}
+
+/** The body of a record that must be of this kind and not deleted. */
+export async function openRecord<K extends Kind>(
+  cipher: Cipher,
+  keys: Keys,
+  kind: K,
+  envelope: Envelope,
+): Promise<Bodies[K]> {
+  const { body } = (await openVersion(cipher, keys, envelope)).payload;
+  if (envelope.kind !== kind || !body) throw new Unreadable();
+  return body as Bodies[K];
+}
+
+const FILE_FORMAT = 1;
+/** A format byte, then the key version. */
+const FILE_HEADER = 5;
+
+const fileBinding = (companyId: Id, id: Id): Uint8Array => encoder.encode(JSON.stringify(['file', companyId, id]));
+
+export async function sealFile(cipher: Cipher, keys: Keys, companyId: Id, id: Id, bytes: Uint8Array): Promise<Uint8Array> {
+  const version = keys.currentVersion();
+  const sealed = await cipher.seal(keyOf(keys, version), bytes, fileBinding(companyId, id));
+  const file = new Uint8Array(FILE_HEADER + sealed.length);
+  file[0] = FILE_FORMAT;
+  new DataView(file.buffer).setUint32(1, version);
+  file.set(sealed, FILE_HEADER);
+  return file;
+}
+
+export function keyVersionOfFile(file: Uint8Array): number {
+  if (file.length < FILE_HEADER || file[0] !== FILE_FORMAT) throw new Unreadable();
+  return new DataView(file.buffer, file.byteOffset).getUint32(1);
+}
+
+export async function openFile(cipher: Cipher, keys: Keys, companyId: Id, id: Id, file: Uint8Array): Promise<Uint8Array> {
+  const key = keyOf(keys, keyVersionOfFile(file));
+  return cipher.open(key, file.subarray(FILE_HEADER), fileBinding(companyId, id)).catch(() => {
+    throw new Unreadable();
+  });
+}

@@ -1,0 +1,114 @@
+import type { ClientFrame, ServerFrame } from '@hvac/core/protocol/frames';
+import { LIMITS } from '@hvac/core/protocol/limits';
+import type { Envelope, PushReply } from '@hvac/core/protocol/records';
+import { pack, unpack } from '@hvac/core/protocol/wire';
+import { failureOf, NoSignal } from '../api/failures';
+
+const PING_MS = 25_000;
+/** A connection that has lost its signal can stay open for minutes, so silence this long ends it. */
+const ANSWER_MS = 8_000;
+
+export interface SocketEvents {
+  onFrame(frame: ServerFrame): void;
+  onClose(): void;
+}
+
+type Timer = ReturnType<typeof setTimeout>;
+
+/** One connection to `/ws` at a time. The engine decides when to open another. */
+export class Socket {
+  private socket: WebSocket | null = null;
+  private ready = false;
+  private lastRef = 0;
+  private readonly waiting = new Map<number, { resolve(reply: PushReply): void; reject(error: Error): void }>();
+  private pinger?: Timer;
+  private deadline?: Timer;
+
+  constructor(
+    private readonly connect: () => WebSocket,
+    private readonly token: string,
+    private readonly events: SocketEvents,
+  ) {}
+
+  get isReady(): boolean {
+    return this.ready;
+  }
+
+  /** Connects, or checks that the connection is still alive. */
+  open(): void {
+    if (this.ready) this.send({ type: 'ping' });
+    if (this.socket) return;
+    const socket = (this.socket = this.connect());
+    socket.binaryType = 'arraybuffer';
+    socket.onopen = () => this.send({ type: 'auth', token: this.token });
+    socket.onmessage = ({ data }) => this.hear(data as ArrayBuffer);
+    socket.onclose = socket.onerror = () => this.lose();
+    this.expectAnswer();
+  }
+
+  close(): void {
+    const { socket } = this;
+    [this.socket, this.ready] = [null, false];
+    this.clearTimers();
+    for (const { reject } of this.waiting.values()) reject(new NoSignal());
+    this.waiting.clear();
+    if (!socket) return;
+    socket.onopen = socket.onmessage = socket.onclose = null;
+    socket.onerror = () => undefined;
+    socket.close();
+  }
+
+  /** Null when the socket is not ready, or the records are better sent as a request. */
+  push(epoch: number | null, records: Envelope[]): Promise<PushReply> | null {
+    const bytes = records.reduce((sum, { sealed, media }) => sum + sealed.length + 40 * media.length + 500, 0);
+    if (!this.ready || bytes > LIMITS.frameBytes / 8) return null;
+    const ref = ++this.lastRef;
+    const record = records.length === 1 ? records[0] : undefined;
+    return new Promise((resolve, reject) => {
+      this.waiting.set(ref, { resolve, reject });
+      if (record?.kind === 'message') this.send({ type: 'message.send', ref, epoch, record });
+      else if (record?.kind === 'readMarker') this.send({ type: 'message.read', ref, epoch, record });
+      else this.send({ type: 'push', ref, epoch, records });
+    });
+  }
+
+  private send(frame: ClientFrame): void {
+    this.socket?.send(pack(frame) as Uint8Array<ArrayBuffer>);
+    this.expectAnswer();
+  }
+
+  private hear(data: ArrayBuffer): void {
+    let frame: ServerFrame;
+    try {
+      frame = unpack(data) as ServerFrame;
+    } catch {
+      return this.lose();
+    }
+    if (frame.type === 'ready') this.ready = true;
+    if (frame.type === 'ack' || frame.type === 'refused') {
+      const request = this.waiting.get(frame.ref);
+      this.waiting.delete(frame.ref);
+      if (frame.type === 'ack') request?.resolve(frame);
+      else request?.reject(failureOf(frame));
+    }
+    this.clearTimers();
+    this.pinger = setTimeout(() => this.send({ type: 'ping' }), PING_MS);
+    if (this.waiting.size > 0) this.expectAnswer();
+    this.events.onFrame(frame);
+  }
+
+  private expectAnswer(): void {
+    this.deadline ??= setTimeout(() => this.lose(), ANSWER_MS);
+  }
+
+  private clearTimers(): void {
+    clearTimeout(this.pinger);
+    clearTimeout(this.deadline);
+    this.deadline = undefined;
+  }
+
+  private lose(): void {
+    this.close();
+    this.events.onClose();
+  }
+}

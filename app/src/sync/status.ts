@@ -1,0 +1,38 @@
+import { NoSignal, Unauthorised } from '../api/failures';
+import type { Store } from '../data/store';
+import { observable, sameFields } from './observable';
+import type { SyncStatus } from './types';
+
+type Counts = Pick<SyncStatus, 'unsent' | 'needsAttention'> & { owedFiles: number };
+
+export class StatusBoard {
+  readonly status = observable<SyncStatus>({ phase: 'syncing', unsent: 0, needsAttention: 0, problem: null });
+  private counting: Promise<Counts> | null = null;
+
+  constructor(private readonly store: Store) {}
+
+  show(fields: Partial<SyncStatus>): void {
+    const next = { ...this.status.get(), ...fields };
+    if (!sameFields(this.status.get(), next)) this.status.set(next);
+  }
+
+  showFailure(error: unknown): void {
+    if (error instanceof Unauthorised) this.show({ phase: 'unauthorised', problem: null });
+    else this.show({ phase: 'offline', problem: error instanceof NoSignal ? null : (error as Error).message });
+  }
+
+  /** Calls made while a count waits its turn share it. */
+  recount(): Promise<Counts> {
+    return (this.counting ??= this.store.read(async (sql) => {
+      this.counting = null;
+      const [counts = { unsent: 0, needsAttention: 0, owedFiles: 0 }] = await sql.all<Counts>(
+        `SELECT (SELECT count(DISTINCT id) FROM outbox) + owedFiles AS unsent, owedFiles,
+           (SELECT count(*) FROM attention) + (SELECT count(DISTINCT id) FROM outbox WHERE refusal IS NOT NULL)
+             AS needsAttention
+         FROM (SELECT count(*) AS owedFiles FROM files WHERE state = 'owed')`,
+      );
+      this.show({ unsent: counts.unsent, needsAttention: counts.needsAttention });
+      return counts;
+    }));
+  }
+}
