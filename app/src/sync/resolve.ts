@@ -21,7 +21,7 @@ export async function keepAsDraft(tx: Transaction, loser: Version): Promise<void
   if ((await heldById(tx.sql, [id])).has(id)) return;
   const { memberId, clock } = tx.options;
   const member = await createReader(tx.sql).get('member', memberId);
-  const actor = { memberId, memberName: member?.body.displayName ?? '', now: clock.now() };
+  const actor = { memberId, memberName: member?.body.displayName ?? '', at: clock.now().toISOString() };
   const copy = tx.compose('certificate', id, conflictCopy(loser.payload.body as Certificate, loser.id, actor));
   await writeOver(tx, undefined, copy);
   await addNote(tx, copy, { reason: 'copied' });
