@@ -44,6 +44,12 @@ export const nodeCipher: Cipher = {
 
 const plainBytes = ({ buffer, byteOffset, length }: Buffer): Uint8Array => new Uint8Array(buffer, byteOffset, length);
 
+/** As expo-sqlite binds them: a whole number as an integer, and `?1` by position. */
+function bound(sql: string, params: SqlValue[] = []): unknown {
+  const values = params.map((value) => (Number.isInteger(value) ? BigInt(value as number) : value));
+  return /\?1/.test(sql) ? Object.fromEntries(values.map((value, index) => [index + 1, value])) : values;
+}
+
 function databaseOf(sqlite: Sqlite.Database, close: () => void): Database {
   const statements = new Map<string, Sqlite.Statement>();
   const prepare = (sql: string): Sqlite.Statement => {
@@ -51,13 +57,10 @@ function databaseOf(sqlite: Sqlite.Database, close: () => void): Database {
     statements.set(sql, statement);
     return statement;
   };
-  // expo-sqlite binds a whole number as an integer, and better-sqlite3 as a real.
-  const bound = (params: SqlValue[] = []): unknown[] =>
-    params.map((value) => (Number.isInteger(value) ? BigInt(value as number) : value));
   return {
     exec: async (sql) => void sqlite.exec(sql),
-    run: async (sql, params) => void prepare(sql).run(bound(params)),
-    all: async <Row>(sql: string, params?: SqlValue[]) => prepare(sql).all(bound(params)) as Row[],
+    run: async (sql, params) => void prepare(sql).run(bound(sql, params)),
+    all: async <Row>(sql: string, params?: SqlValue[]) => prepare(sql).all(bound(sql, params)) as Row[],
     close: async () => close(),
   };
 }
