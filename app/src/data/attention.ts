@@ -42,6 +42,11 @@ export async function addNote(tx: Transaction, { kind, id }: { kind: Kind; id: I
   tx.kinds.add('attention');
 }
 
+export async function removeNote(tx: Transaction, id: string): Promise<void> {
+  await tx.sql.run(`DELETE FROM attention WHERE id = ? AND reason NOT IN ${SET_ASIDE}`, [id]);
+  tx.kinds.add('attention');
+}
+
 export async function listAttention(sql: Sql): Promise<AttentionItem[]> {
   const rows = await sql.all<Pick<AttentionItem, 'id' | 'kind' | 'recordId' | 'at'> & { detail: string }>(
     `SELECT id, kind, id AS recordId, NULL AS at, json_object('reason', 'refused', 'message', refusal) AS detail
@@ -52,7 +57,11 @@ export async function listAttention(sql: Sql): Promise<AttentionItem[]> {
 }
 
 /** With null, the record is free to be sent again. */
-export async function setRefusal(tx: Transaction, record: { kind: Kind; id: Id }, message: string | null): Promise<void> {
+export async function setRefusal(
+  tx: Transaction,
+  record: { kind: Kind; id: Id },
+  message: string | null,
+): Promise<void> {
   await tx.sql.run('UPDATE outbox SET refusal = ? WHERE id = ?', [message, record.id]);
   tx.touch(record);
   tx.kinds.add('attention');

@@ -1,9 +1,10 @@
+import type { Certificate } from '@hvac/core/certificate/types';
 import { CHAT_KINDS } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
 import { statusOf } from '@hvac/core/records/links';
 import { SCHEMA } from '@hvac/core/records/payload';
-import { setRefusal } from './attention';
+import { removeNote, setRefusal } from './attention';
 import { CertificateIssued, RecordGone, TrialEnded, UpdateNeeded } from './errors';
 import { chainsOf, enqueue, keepAncestors, type Entry, type NewEntry } from './outbox';
 import { createReader } from './reader';
@@ -44,6 +45,7 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
       const body = fields && { ...(held?.payload.body as object | null), ...fields };
       const version = tx.compose(kind, id, body, held?.payload.edits ?? {});
       if (kind === 'certificate') tx.statuses.add(statusOf(kind, body));
+      if (isCopy(held) && statusOf(kind, body) !== 'draft') await removeNote(tx, `${id}.copied`);
       const last = chains.get(id)?.at(-1);
       if (last && replaces(last, version)) entries.push({ ...version, position: last.position, base: last.base });
       else entries.push({ ...version, base: held?.op ?? null });
@@ -81,6 +83,10 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
       tx.ids.add(name);
     },
   };
+}
+
+function isCopy(held: Held | undefined): boolean {
+  return held?.kind === 'certificate' && Boolean((held.payload.body as Certificate | null)?.conflictOf);
 }
 
 function assertEditable(kind: Kind, held: Held): void {

@@ -1,4 +1,5 @@
 import { accountScreens, type AccountParams } from '../screens/account/routes';
+import { attentionScreens, type AttentionParams } from '../screens/attention/routes';
 import { certificateScreens, type CertificateParams } from '../screens/certificates/routes';
 import { customerScreens, type CustomerParams } from '../screens/customers/routes';
 import { documentScreens, type DocumentParams } from '../screens/documents/routes';
@@ -12,6 +13,7 @@ import { teamScreens, type TeamParams } from '../screens/team/routes';
 import type { ScreenMap } from './screenMap';
 
 type LoadedParams = AccountParams &
+  AttentionParams &
   CertificateParams &
   CustomerParams &
   DocumentParams &
@@ -29,6 +31,7 @@ export type RouteName = keyof Params;
 
 export const screens: ScreenMap<LoadedParams> = {
   ...accountScreens,
+  ...attentionScreens,
   ...certificateScreens,
   ...customerScreens,
   ...documentScreens,

@@ -1,3 +1,4 @@
+import { CHAT_KINDS } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import type { Issue } from '@hvac/core/records/kinds';
 import { mediaIn } from '@hvac/core/records/payload';
@@ -44,10 +45,26 @@ export async function acknowledge(tx: Transaction, entries: readonly (Entry & Ac
 
   await sql.run(`DELETE FROM outbox WHERE position ${AMONG}`, [JSON.stringify(done)]);
   await noteAccepted(tx, versions);
-  await deleteRows(sql, 'ancestors', 'id', settled.map(({ id }) => id));
-  await keepAncestors(sql, versions.filter(({ id }) => editedSince.has(id)));
+  await deleteRows(
+    sql,
+    'ancestors',
+    'id',
+    settled.map(({ id }) => id),
+  );
+  await keepAncestors(
+    sql,
+    versions.filter(({ id }) => editedSince.has(id)),
+  );
   // Even a file that was uploaded before: the server drops those that no record named for a while.
-  await moveFiles(tx, versions.flatMap(({ payload }) => mediaIn(payload.body)), 'owed');
+  await moveFiles(
+    tx,
+    versions.flatMap(({ payload }) => mediaIn(payload.body)),
+    'owed',
+  );
   const edited = editedSince.size > 0 ? (await heldById(sql, [...editedSince])).values() : [];
-  await tx.announce([...settled.map(heldOf), ...edited]);
+  // No body changed, so projections hear only of a number or of a chat's order.
+  const projected = ({ kind, issue }: Pick<Held, 'kind' | 'issue'>): boolean =>
+    issue !== null || CHAT_KINDS.includes(kind);
+  await tx.announce([...settled.filter(projected).map(heldOf), ...[...edited].filter(projected)]);
+  for (const version of versions) tx.touch(version);
 }

@@ -2,7 +2,7 @@ import type { Certificate } from '@hvac/core/certificate/types';
 import { sameContent } from '@hvac/core/records/conflicts';
 import { statusOf } from '@hvac/core/records/links';
 import type { Id } from '@hvac/core/records/common';
-import { listAttention, setRefusal, SET_ASIDE, type Attention } from '../data/attention';
+import { listAttention, removeNote, setRefusal, type Attention } from '../data/attention';
 import { chainsOf, dropChains } from '../data/outbox';
 import type { Queue } from '../data/queue';
 import { deleteRows } from '../data/rows';
@@ -41,11 +41,7 @@ export function createAttention(context: Context, rounds: Queue): Attention {
       rounds(() => retrySetAside(context)).catch(() => undefined);
     },
 
-    dismiss: (id) =>
-      store.write('local', async ({ sql, kinds }) => {
-        await sql.run(`DELETE FROM attention WHERE id = ? AND reason NOT IN ${SET_ASIDE}`, [id]);
-        kinds.add('attention');
-      }),
+    dismiss: (id) => store.write('local', (tx) => removeNote(tx, id)),
   };
 }
 

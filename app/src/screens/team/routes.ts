@@ -5,7 +5,6 @@ export type TeamParams = {
   Approvals: undefined;
   Plan: undefined;
   RecoveryCode: undefined;
-  NeedsAttention: undefined;
 };
 
 export const teamScreens: ScreenMap<TeamParams> = {};
