@@ -1,4 +1,5 @@
 export { monthsAfter } from './calendar/dates';
+export { readCustomerCsv } from './csv/customers';
 export { expectedStandingBar } from './fgas/pressure';
 export { saturationC } from './fgas/saturation';
 export { fgasStatus } from './fgas/status';
