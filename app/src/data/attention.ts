@@ -32,9 +32,9 @@ export interface Attention {
 
 export const SET_ASIDE = "('unreadable', 'newerSchema', 'issuedChanged')";
 
-/** A record has one note a reason and field, and one set-aside version. */
+/** A record has one set-aside version and one note a reason, except that every overwritten value is kept. */
 export async function addNote(tx: Transaction, { kind, id }: { kind: Kind; id: Id }, note: Note): Promise<void> {
-  const topic = 'record' in note ? 'aside' : 'field' in note ? `clash.${note.field}` : note.reason;
+  const topic = 'record' in note ? 'aside' : 'field' in note ? tx.options.newId() : note.reason;
   const at = tx.options.clock.now().toISOString();
   await insertRows(tx.sql, 'attention', [
     { id: `${id}.${topic}`, reason: note.reason, kind, record_id: id, at, detail: JSON.stringify(note) },
