@@ -9,8 +9,10 @@ import { shareFile } from './share';
 /** The most that is known of what became of a draft. */
 export type MailOutcome = Exclude<CertificateEvent['action'], 'labelPrinted'> | 'cancelled';
 
+export type MailRoute = 'composer' | 'shareSheet' | 'download';
+
 /** What `composeMail` will do, so that a screen can say so first. */
-export async function mailRoute(): Promise<'composer' | 'shareSheet' | 'download'> {
+export async function mailRoute(): Promise<MailRoute> {
   return (await isAvailableAsync()) ? 'composer' : 'shareSheet';
 }
 

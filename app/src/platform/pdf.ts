@@ -3,10 +3,19 @@ import { toHtml } from '@hvac/core/document/render/html';
 import type { Fonts, Printable } from '@hvac/core/document/render/printable';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import { startPrinting } from './print';
+import { scratchFile } from './scratch';
 
 export async function printToPdf(printable: Printable, fonts: Fonts): Promise<Uint8Array> {
   // The default paper is US Letter, and Android would scale the text by the phone's own font setting.
   const { uri } = await printToFileAsync({ html: toHtml(printable, fonts), ...PAGE, textZoom: 100 });
   const file = new File(uri);
   return file.bytes().finally(() => file.delete());
+}
+
+/** Prints the PDF, not the HTML, so that the pages are the same on whatever paper the printer holds. */
+export async function printPages(printable: Printable, fonts: Fonts): Promise<void> {
+  const file = scratchFile('Certificate.pdf');
+  file.write(await printToPdf(printable, fonts));
+  await startPrinting({ uri: file.uri });
 }

@@ -1,6 +1,8 @@
 import { toPdf } from '@hvac/core/document/render/direct';
+import { toHtml } from '@hvac/core/document/render/html';
 import type { Letterer } from '@hvac/core/document/render/otherScripts';
 import type * as Phone from './pdf';
+import { printHtml } from './print';
 
 /** Pixels a point: 432 dots an inch. */
 const DENSITY = 6;
@@ -19,3 +21,7 @@ const letter: Letterer = (text, { size, bold, colour }, maxWidth) => {
 };
 
 export const printToPdf: typeof Phone.printToPdf = async (printable, fonts) => toPdf(printable, fonts, letter);
+
+export const printPages: typeof Phone.printPages = async (printable, fonts) => {
+  await printHtml(toHtml(printable, fonts));
+};

@@ -44,31 +44,39 @@ export type OnProgress = (fraction: number) => void;
 
 const photosOn = (page: Page): ImageMark[] => imagesOn(page).filter(({ picture }) => picture.role === 'photo');
 
-export const photoCount = ({ pages }: PdfPart): number => pages.flatMap(photosOn).length;
-
 /** The size to expect, before the file is made. */
 export function expectedBytes({ pages }: PdfPart): number {
   const sizes = pages.flatMap(photosOn).map(({ picture }) => ('ref' in picture ? picture.ref.bytes : 0));
   return sizes.reduce((sum, size) => sum + Math.min(size, PHOTO_BYTES), 150_000 + pages.length * 5_000);
 }
 
-/** The document and its photo annexes. Page numbers run on through them. */
-export function splitIntoFiles(stem: string, title: string, pages: readonly Page[]): [PdfPart, ...PdfPart[]] {
-  let part: PdfPart = { fileName: `${stem}.pdf`, title, pages: [] };
-  const parts: [PdfPart, ...PdfPart[]] = [part];
+/** Consecutive pages, in runs that each hold no more than that many photos. */
+export function runsOfPages(pages: readonly Page[], photosEach: number): [Page[], ...Page[][]] {
+  let run: Page[] = [];
+  const runs: [Page[], ...Page[][]] = [run];
   let photos = 0;
   for (const page of pages) {
     const count = photosOn(page).length;
-    if (photos + count > PHOTOS_PER_FILE) {
-      const annex = `Photo annex ${parts.length}`;
-      part = { fileName: `${stem} - ${annex}.pdf`, title: `${title}, ${annex}`, pages: [] };
-      parts.push(part);
+    if (photos + count > photosEach) {
+      run = [];
+      runs.push(run);
       photos = 0;
     }
-    part.pages.push(page);
+    run.push(page);
     photos += count;
   }
-  return parts;
+  return runs;
+}
+
+/** The document and its photo annexes. Page numbers run on through them. */
+export function splitIntoFiles(stem: string, title: string, pages: readonly Page[]): [PdfPart, ...PdfPart[]] {
+  const [first, ...rest] = runsOfPages(pages, PHOTOS_PER_FILE);
+  const annexes = rest.map((run, n) => ({
+    fileName: `${stem} - Photo annex ${n + 1}.pdf`,
+    title: `${title}, photo annex ${n + 1}`,
+    pages: run,
+  }));
+  return [{ fileName: `${stem}.pdf`, title, pages: first }, ...annexes];
 }
 
 async function sized({ picture }: ImageMark, source: PictureSource, photoBytes: number): Promise<Bitmap | null> {

@@ -1,4 +1,4 @@
-import { proseRows, tableBlock, wideFactRows, type Fact, type Table } from './layout/blocks';
+import { proseRows, tableBlock, underTitle, wideFactRows, type Fact, type Table } from './layout/blocks';
 import type { Page } from './layout/marks';
 import { layOut, type Brand } from './layout/sheets';
 import { WIDTH, type } from './layout/style';
@@ -18,7 +18,7 @@ export function reportPages(report: Report, brand: Brand): Page[] {
   return layOut({ brand, title, reference: [title, subtitle].filter(Boolean).join(' · ') }, [
     { rows: [...textLines(title, type.title, WIDTH), ...proseRows(subtitle)] },
     { rows: wideFactRows(facts) },
-    ...tables.map(tableBlock),
+    ...tables.flatMap((table) => (table.title ? underTitle(table.title, [tableBlock(table)]) : tableBlock(table))),
     { rows: proseRows(note, WIDTH, type.label) },
   ]);
 }

@@ -9,4 +9,10 @@ export type DocumentParams = {
   EmailTemplate: undefined;
 };
 
-export const documentScreens: ScreenMap<DocumentParams> = {};
+export const documentScreens: ScreenMap<DocumentParams> = {
+  Preview: () => import('./PreviewScreen'),
+  EmailCertificates: () => import('./EmailScreen'),
+  ExportCertificates: () => import('./ExportScreen'),
+  Branding: () => import('./BrandingScreen'),
+  EmailTemplate: () => import('./EmailTemplateScreen'),
+};

@@ -1,3 +1,5 @@
+import { isEmailAddress } from '../../text/email';
+
 export interface Attachment {
   name: string;
   mime: string;
@@ -13,9 +15,6 @@ export interface MailDraft {
   attachments?: readonly Attachment[];
 }
 
-const ADDRESS = /^[\p{L}\p{N}.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u;
-const MAX_ADDRESS = 254;
-
 export const oneLine = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
 /** Reads one address or several, as people type and paste them: "Jo <jo@example.com>; office@example.com". */
@@ -23,10 +22,10 @@ export function parseAddresses(text: string): { addresses: string[] } | { error:
   const addresses = text
     .replace(/"[^"]*"/g, '')
     .split(/[,;\n]/)
-    .flatMap((entry) => (/<([^<>]*)>\s*$/.exec(entry)?.[1] ?? entry).split(/\s+/))
+    .flatMap((entry) => (/<([^<>]*)>\s*$/.exec(entry)?.[1] ?? entry).split(/[\s\p{Cc}]+/u))
     .map((address) => address.replace(/^mailto:/i, ''))
     .filter(Boolean);
-  const wrong = addresses.find((address) => address.length > MAX_ADDRESS || !ADDRESS.test(address));
+  const wrong = addresses.find((address) => !isEmailAddress(address));
   if (wrong) return { error: `“${wrong.slice(0, 60)}” is not an email address` };
   return addresses.length > 0 ? { addresses: [...new Set(addresses)] } : { error: 'Enter an email address' };
 }

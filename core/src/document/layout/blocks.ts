@@ -6,6 +6,9 @@ import { textLines, textWidth } from './text';
 export interface Fact {
   label: string;
   value: string;
+  /** How the value was worked out. */
+  working?: readonly string[];
+  alert?: boolean;
 }
 
 export interface Table {
@@ -18,10 +21,12 @@ export interface Table {
   empty?: string;
 }
 
-const PAD = 2.4;
+const PAD = 2;
 const CELL_PAD = 5;
 /** A row taller than this could not be sure of fitting a page, so it alone may be divided, between lines. */
-const TALLEST_ROW = 480;
+const TALLEST_ROW = 420;
+/** Side-by-side columns move to the next page together, which beyond this would leave too large a hole. */
+const TALLEST_COLUMN = 260;
 
 export const paragraph = (text: string, style: TextStyle, width: number, across?: number): Piece =>
   stack(textLines(text, style, width, across));
@@ -54,43 +59,70 @@ export function titled(title: string, rows: Piece[], width: number = WIDTH): Blo
   return { head: heading(title, width), headAgain: heading(`${title} (continued)`, width), rows };
 }
 
-/** Labels on the left and values on the right. A long value takes the room that a short label leaves. */
-export function factRows(facts: readonly Fact[], width: number): Piece[] {
-  return facts.flatMap(({ label, value }) => {
-    const labelWidth = Math.min(
-      textWidth(label, type.label),
-      Math.max(width * 0.45, width - textWidth(value, type.strong) - 10),
-    );
-    const start = labelWidth + 10;
-    const labels = shifted(textLines(label, type.label, labelWidth), 0, 0.5);
-    if (textWidth(value, type.strong) <= width - start && !value.includes('\n')) {
-      return ruled([labels, textLines(value, type.strong, width, 1)], width);
-    }
-    const indent = Math.max(start, Math.min(width * 0.3, 110));
-    return ruled([labels, shifted(textLines(value, type.body, width - indent), indent)], width);
-  });
+/** Blocks that follow each other closely under one title, which returns wherever they reach a new page. */
+export function underTitle(title: string, parts: readonly Block[]): Block[] {
+  const [first, again] = [heading(title, WIDTH), heading(`${title} (continued)`, WIDTH)];
+  return parts
+    .filter(({ rows }) => rows.length > 0)
+    .map(({ head = gap(0), rows }, n, all) => ({
+      head: n === 0 ? stack([first, head]) : head,
+      headAgain: stack([again, head]),
+      rows,
+      follows: n > 0,
+      gapAfter: n < all.length - 1 ? 4 : undefined,
+    }));
 }
+
+export const subheading = (title: string, width: number): Piece =>
+  inset(paragraph(title, type.subheading, width), 0, 4, 0);
+
+/** A label on the left and its value on the right, above the working. A value too long for that starts after the label. */
+function factRow({ label, value, working = [], alert }: Fact, width: number): Piece[] {
+  const style = alert ? { ...type.strong, colour: ink.fail } : type.strong;
+  const valueWidth = textWidth(value, style);
+  const labelWidth = Math.min(textWidth(label, type.label), Math.max(width * 0.45, width - valueWidth - 10));
+  const indent = Math.max(labelWidth + 10, Math.min(width * 0.3, 110));
+  const values =
+    valueWidth <= width - labelWidth - 10 && !value.includes('\n')
+      ? textLines(value, style, width, 1)
+      : shifted(textLines(value, alert ? style : type.body, width - indent), indent);
+  const labels = shifted(textLines(label, type.label, labelWidth), 0, 0.5);
+  const sums = working.flatMap((line) => textLines(line, type.small, width, 1));
+  const rows = across([labels, values], gap(0));
+  const last = stack([...rows.splice(-1), ...sums.splice(0, 12)]);
+  const whole = [...rows, last, ...sums];
+  return whole.map((row, n) => (n < whole.length - 1 ? row : stack([row, gap(PAD), rule(width, ink.line)])));
+}
+
+export const factRows = (facts: readonly Fact[], width: number): Piece[] =>
+  facts.flatMap((fact) => factRow(fact, width));
 
 export const sideBySide = (left: Piece, right: Piece): Piece => overlay([left, inset(right, HALF + GUTTER)]);
 
 /** Half-width rows, read down the left column and then down the right, or across when they are too many for that. */
 export function twoColumns(rows: readonly Piece[]): Piece[] {
-  const half = Math.ceil(rows.length / 2);
-  const whole = sideBySide(stack(rows.slice(0, half)), stack(rows.slice(half)));
-  if (whole.height <= TALLEST_ROW) return rows.length > 0 ? [whole] : [];
-  return rows.slice(0, half).map((_, n) => sideBySide(rows[2 * n] ?? gap(0), rows[2 * n + 1] ?? gap(0)));
+  const total = rows.reduce((sum, row) => sum + row.height, 0);
+  let used = 0;
+  const inLeft = rows.filter((row) => (used += row.height) - row.height / 2 <= total / 2 + 1).length;
+  const whole = sideBySide(stack(rows.slice(0, inLeft)), stack(rows.slice(inLeft)));
+  if (whole.height <= TALLEST_COLUMN) return rows.length > 0 ? [whole] : [];
+  return rows
+    .slice(0, Math.ceil(rows.length / 2))
+    .map((_, n) => sideBySide(rows[2 * n] ?? gap(0), rows[2 * n + 1] ?? gap(0)));
 }
 
 /** Facts over the whole width: in two columns while they are short enough to be kept whole. */
 export function wideFactRows(facts: readonly Fact[]): Piece[] {
   const rows = factRows(facts, HALF);
-  return rows.length === facts.length ? twoColumns(rows) : factRows(facts, WIDTH);
+  return rows.length === facts.length && rows.every(({ height }) => height < 90)
+    ? twoColumns(rows)
+    : factRows(facts, WIDTH);
 }
 
 /** Two half-width blocks side by side, or null when either is too long to be kept whole. */
 export function pair(left: Block, right: Block): Block | null {
   const both = sideBySide(wholeBlock(left), wholeBlock(right));
-  return both.height <= 260 ? { rows: [both] } : null;
+  return both.height <= TALLEST_COLUMN ? { rows: [both] } : null;
 }
 
 /** Narrow columns get all that they need, and the wide ones share the rest. */
@@ -113,6 +145,7 @@ function columnWidths({ columns, rows }: Table): number[] {
   return wanted.map((width) => Math.min(width, cap) + spare);
 }
 
+/** The column names are the block's head. */
 export function tableBlock(table: Table): Block {
   const widths = columnWidths(table);
   const cells = (texts: readonly string[], style: TextStyle): Piece[][] => {
@@ -123,12 +156,12 @@ export function tableBlock(table: Table): Block {
       return shifted(lines, x - width + CELL_PAD);
     });
   };
-  const names = onPanel(stack(across(cells(table.columns, type.column), gap(3), 3)), WIDTH, { fill: ink.panel });
-  const head = (suffix: string): Piece => (table.title ? stack([heading(table.title + suffix, WIDTH), names]) : names);
+  const head = onPanel(stack(across(cells(table.columns, type.column), gap(3), 3)), WIDTH, { fill: ink.panel });
   const rows = table.rows.flatMap((row) => ruled(cells(row, type.body), WIDTH));
-  if (rows.length === 0 && table.empty)
-    rows.push(...ruled([shifted(textLines(table.empty, type.label, WIDTH - CELL_PAD), CELL_PAD)], WIDTH));
-  return { head: head(''), headAgain: head(' (continued)'), rows };
+  const none = table.empty
+    ? ruled([shifted(textLines(table.empty, type.label, WIDTH - CELL_PAD), CELL_PAD)], WIDTH)
+    : [];
+  return { head, rows: rows.length > 0 ? rows : none };
 }
 
 export function proseRows(text: string, width: number = WIDTH, style: TextStyle = type.body): Piece[] {

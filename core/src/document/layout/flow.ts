@@ -7,6 +7,9 @@ export interface Block {
   headAgain?: Piece;
   rows: Piece[];
   startsPage?: boolean;
+  /** It carries on from the block before, so at the top of a page it has `headAgain`. */
+  follows?: boolean;
+  gapAfter?: number;
 }
 
 export interface Area {
@@ -16,7 +19,7 @@ export interface Area {
   bottom: number;
 }
 
-export const BLOCK_GAP = 11;
+const BLOCK_GAP = 12;
 /** A block this short moves whole to the next page sooner than being divided. */
 const KEEP_WHOLE = 130;
 
@@ -38,13 +41,14 @@ export function paginate(blocks: readonly Block[], area: Area): Page[] {
     y += piece.height;
   };
 
-  for (const { head, headAgain = head, rows, startsPage } of blocks) {
+  for (const { head, headAgain = head, rows, startsPage, follows, gapAfter = BLOCK_GAP } of blocks) {
     if (rows.length === 0) continue;
     const headHeight = head?.height ?? 0;
     const whole = rows.reduce((sum, row) => sum + row.height, headHeight);
     const needed = whole <= KEEP_WHOLE ? whole : headHeight + (rows[0]?.height ?? 0);
-    if (y > area.top && (startsPage || y + needed > area.bottom)) turn();
-    place(head);
+    const turns = y > area.top && (startsPage || y + needed > area.bottom);
+    if (turns) turn();
+    place(turns && follows ? headAgain : head);
     for (const row of rows) {
       if (y + row.height > area.bottom) {
         if (row.marks.length === 0) continue;
@@ -53,7 +57,7 @@ export function paginate(blocks: readonly Block[], area: Area): Page[] {
       }
       place(row);
     }
-    y += BLOCK_GAP;
+    y += gapAfter;
   }
   return pages;
 }

@@ -1,8 +1,9 @@
 import type { Snapshot } from '../../certificate/types';
+import { accentOf } from '../accent';
 import { across, paragraph, shifted } from './blocks';
 import { paginate, type Block } from './flow';
 import { PAGE, fitted, gap, inset, moved, onPanel, overlay, rule, stack, type Page, type Piece } from './marks';
-import { MARGIN, WIDTH, accentOf, ink, type } from './style';
+import { MARGIN, WIDTH, ink, type } from './style';
 import { shortened, textLines, textWidth } from './text';
 
 export type Brand = Snapshot['company'];

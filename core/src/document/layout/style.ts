@@ -5,8 +5,6 @@ export const WIDTH = 523;
 export const GUTTER = 17;
 export const HALF: number = (WIDTH - GUTTER) / 2;
 
-export const DEFAULT_ACCENT = '#FF6B00';
-
 export const ink = {
   heading: '#0B1E3F',
   text: '#1E293B',
@@ -25,14 +23,10 @@ export const type = {
   figure: { size: 12, bold: true, colour: ink.heading },
   name: { size: 10.5, bold: true, colour: ink.heading },
   heading: { size: 9.5, bold: true, colour: ink.heading },
+  subheading: { size: 8, bold: true, colour: ink.heading },
   body: { size: 8.5, colour: ink.text },
   strong: { size: 8.5, bold: true, colour: ink.text },
   label: { size: 8, colour: ink.muted },
   small: { size: 7, colour: ink.muted },
   column: { size: 7, bold: true, colour: ink.muted },
 } as const satisfies Record<string, TextStyle>;
-
-/** The accent is used for rules only, never for or behind text, so any colour reads and survives a grey printer. */
-export function accentOf(colour: string): string {
-  return /^#[0-9a-f]{6}$/i.test(colour) ? colour : DEFAULT_ACCENT;
-}

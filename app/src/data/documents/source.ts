@@ -1,0 +1,37 @@
+import { snapshotOf } from '@hvac/core/certificate/submit';
+import type { Certificate, Snapshot } from '@hvac/core/certificate/types';
+import type { CertificateSource } from '@hvac/core/document/certificate/source';
+import type { Id } from '@hvac/core/records/common';
+import type { Company, Member } from '@hvac/core/records/company';
+import { listCertificates } from '../certificates/list';
+import type { Reader } from '../types';
+
+interface Account {
+  records: Reader;
+  companyId: Id;
+}
+
+const UNKNOWN: Member = { displayName: '', fgasOperativeNo: '', category: null, instruments: [], publicKey: '' };
+
+export async function companyOf({ records, companyId }: Account): Promise<Company> {
+  const company = await records.get('company', companyId);
+  if (!company) throw new Error('The company’s details have not reached this device yet.');
+  return company.body;
+}
+
+/** The snapshot that the certificate would get if it were submitted now. */
+export async function snapshotNow(account: Account, certificate: Certificate): Promise<Snapshot> {
+  const engineer = await account.records.get('member', certificate.engineerId);
+  return snapshotOf(certificate, await companyOf(account), engineer?.body ?? UNKNOWN);
+}
+
+/** A stored certificate, ready for `certificateParts`. */
+export async function certificateSource(account: Account, id: Id): Promise<CertificateSource> {
+  const [stored, [row]] = await Promise.all([
+    account.records.get('certificate', id),
+    listCertificates(account.records, { ids: [id] }),
+  ]);
+  if (!stored) throw new Error('This certificate has been deleted, or has not reached this device yet.');
+  const snapshot = stored.body.snapshot ?? (await snapshotNow(account, stored.body));
+  return { certificate: { ...stored.body, snapshot }, issue: stored.issue, supersededBy: row?.supersededBy ?? null };
+}

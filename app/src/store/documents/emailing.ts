@@ -1,0 +1,70 @@
+import type { CertificateEvent } from '@hvac/core/certificate/types';
+import { certificateParts } from '@hvac/core/document/certificate/pages';
+import { safeDraft, type MailDraft } from '@hvac/core/document/email/draft';
+import { makePdf, type OnProgress, type Pdf } from '@hvac/core/document/files';
+import { isReadOnly } from '@hvac/core/plans/plans';
+import type { Id } from '@hvac/core/records/common';
+import { recordEvents, type PlannedEmail } from '../../data/documents/emails';
+import { certificateSource } from '../../data/documents/source';
+import { composeMail, type MailOutcome } from '../../platform/mail';
+import { saveFile } from '../../platform/share';
+import { getClient } from '../client';
+import { confirm } from '../feedback';
+import { press } from './press';
+
+/** After the trial, certificates can still be sent, but nothing can be written. */
+function writable(): boolean {
+  const { standing, clock } = getClient();
+  return !isReadOnly(standing.get().trialEndsAt, clock.now());
+}
+
+export async function noteEvent(ids: readonly Id[], action: CertificateEvent['action'], detail: string): Promise<void> {
+  if (writable()) await recordEvents(getClient(), ids, action, detail);
+}
+
+/** Null when a picture is missing and the user would sooner wait for it. */
+async function attachmentsFor({ files }: PlannedEmail, onProgress: OnProgress): Promise<Pdf[] | null> {
+  const pdfs: Pdf[] = [];
+  for (const [done, { certificateId, part }] of files.entries()) {
+    const parts = certificateParts(await certificateSource(getClient(), certificateId));
+    pdfs.push(
+      await makePdf(parts[part] ?? parts[0], press, (fraction) => onProgress((done + fraction) / files.length)),
+    );
+  }
+  const missing = pdfs.flatMap((pdf) => pdf.missing);
+  if (missing.length === 0) return pdfs;
+  const names = missing.slice(0, 5).join(', ') + (missing.length > 5 ? ` and ${missing.length - 5} more` : '');
+  const goOn = await confirm({
+    title: 'Some pictures are not on this device',
+    message: `The PDF will name these as missing: ${names}. They arrive once this device and the one that took them have synced.`,
+    label: 'Send without them',
+    cancelLabel: 'Not now',
+  });
+  return goOn ? pdfs : null;
+}
+
+/** With `pdfOnly` the files are downloaded, for a user of webmail to attach. */
+export async function sendEmail(
+  email: PlannedEmail,
+  entered: MailDraft,
+  pdfOnly: boolean,
+  onProgress: OnProgress,
+): Promise<MailOutcome> {
+  const draft = safeDraft(entered);
+  const [address] = draft.to;
+  if (email.askingFor && address && writable())
+    await getClient().records.patch('customer', email.askingFor, { email: address });
+  const attachments = await attachmentsFor(email, onProgress);
+  if (!attachments) return 'cancelled';
+  if (pdfOnly) for (const pdf of attachments) await saveFile(pdf);
+  const outcome = pdfOnly ? 'downloadedToAttach' : await composeMail({ ...draft, attachments });
+  if (outcome === 'cancelled') return outcome;
+  // The mail app lets the user change the address, so this is only what was filled in.
+  const detail = pdfOnly || outcome === 'shared' ? '' : `Addressed to ${[...draft.to, ...draft.cc].join(', ')}`;
+  await noteEvent(
+    email.files.flatMap(({ certificateId, part }) => (part === 0 ? certificateId : [])),
+    outcome,
+    detail,
+  );
+  return outcome;
+}

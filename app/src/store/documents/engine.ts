@@ -1,0 +1,7 @@
+/** Everything that needs layout, fonts or the PDF library, behind the one `import()` in `store/documents.ts`. */
+export { planEmails } from '../../data/documents/emails';
+export { mailRoute } from '../../platform/mail';
+export { sendEmail } from './emailing';
+export { exportCertificates, printPdf, savePdf, saveReport, sharePdf } from './outputs';
+export { press } from './press';
+export { brandingPreview, previewOf } from './previews';

@@ -1,0 +1,81 @@
+import { writeArchive } from '@hvac/core/document/certificate/archive';
+import { certificateParts } from '@hvac/core/document/certificate/pages';
+import { stemOf } from '@hvac/core/document/certificate/source';
+import { fileStem } from '@hvac/core/document/fileName';
+import { makePdf, splitIntoFiles, withPictures, type OnProgress, type PdfPart } from '@hvac/core/document/files';
+import { reportPages, type Report } from '@hvac/core/document/report';
+import { MAX_ZIP_FILES } from '@hvac/core/document/zip';
+import type { Id } from '@hvac/core/records/common';
+import { Platform } from 'react-native';
+import { certificateSource, companyOf } from '../../data/documents/source';
+import { loadFonts } from '../../platform/fonts';
+import { printPages } from '../../platform/pdf';
+import { saveFile, saveStream, shareFile } from '../../platform/share';
+import { getClient } from '../client';
+import { choose, toast } from '../feedback';
+import { noteEvent } from './emailing';
+import { press } from './press';
+
+function warnOfMissing(count: number): void {
+  if (count === 0) return;
+  const what = count === 1 ? 'One picture is' : `${count} pictures are`;
+  toast(
+    `${what} not on this device, and named as missing in the PDF. Try again once the devices have synced.`,
+    'warning',
+  );
+}
+
+export async function saveReport(report: Report, name: string): Promise<void> {
+  const [part] = splitIntoFiles(fileStem(name), report.title, reportPages(report, await companyOf(getClient())));
+  await saveFile(await makePdf(part, press));
+}
+
+/** `name` has no extension. */
+export async function exportCertificates(ids: readonly Id[], name: string, onProgress: OnProgress): Promise<void> {
+  if (ids.length >= MAX_ZIP_FILES) throw new Error('This is more than one ZIP file can hold. Export a shorter period.');
+  const client = getClient();
+  let missing = 0;
+  await saveStream({ name: `${name}.zip`, mime: 'application/zip' }, async (write) => {
+    missing = await writeArchive(ids, (id) => certificateSource(client, id), press, write, onProgress);
+  });
+  warnOfMissing(missing);
+}
+
+/** A certificate with photo annexes is saved as one ZIP. */
+export async function savePdf(id: Id, onProgress: OnProgress): Promise<void> {
+  const source = await certificateSource(getClient(), id);
+  const [part, ...annexes] = certificateParts(source);
+  if (annexes.length > 0) return exportCertificates([id], stemOf(source), onProgress);
+  const pdf = await makePdf(part, press, onProgress);
+  await saveFile(pdf);
+  warnOfMissing(pdf.missing.length);
+}
+
+function whichPart(parts: [PdfPart, ...PdfPart[]]): Promise<PdfPart | null> | PdfPart {
+  if (parts.length === 1) return parts[0];
+  return choose({
+    title: 'Which file?',
+    message: 'This certificate has too many photos for one file. Save PDF gives them all in a ZIP.',
+    answers: parts.map((value, n) => ({ value, label: n === 0 ? 'The certificate' : `Photo annex ${n}` })),
+  });
+}
+
+export async function sharePdf(id: Id, onProgress: OnProgress): Promise<void> {
+  const source = await certificateSource(getClient(), id);
+  const parts = certificateParts(source);
+  const part = await whichPart(parts);
+  if (!part) return;
+  const pdf = await makePdf(part, press, onProgress);
+  await shareFile(pdf);
+  warnOfMissing(pdf.missing.length);
+  // A browser may only have downloaded it.
+  if (source.issue && part === parts[0] && Platform.OS !== 'web') await noteEvent([id], 'shared', '');
+}
+
+export async function printPdf(id: Id, onProgress: OnProgress): Promise<void> {
+  const part = await whichPart(certificateParts(await certificateSource(getClient(), id)));
+  if (!part) return;
+  const printable = await withPictures(part, press, onProgress);
+  warnOfMissing(printable.missing.length);
+  await printPages(printable, await loadFonts());
+}

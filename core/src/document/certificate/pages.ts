@@ -1,0 +1,33 @@
+import { shortFingerprint } from '../../certificate/fingerprint';
+import { splitIntoFiles, type PdfPart } from '../files';
+import type { Page } from '../layout/marks';
+import { layOut } from '../layout/sheets';
+import { cover } from './cover';
+import { photoBlocks } from './photos';
+import { sectionBlocks } from './sections';
+import { signOff } from './signOff';
+import { kindOf, markingOf, numberOf, stemOf, type CertificateSource } from './source';
+
+const titleOf = (source: CertificateSource): string => `${kindOf(source)} ${numberOf(source)}`;
+
+export function certificatePages(source: CertificateSource): Page[] {
+  const { certificate } = source;
+  const stationery = {
+    brand: certificate.snapshot.company,
+    title: titleOf(source),
+    reference: `${numberOf(source)} · Fingerprint ${shortFingerprint(certificate)}`,
+    marking: markingOf(source),
+  };
+  const blocks = [
+    ...cover(source),
+    ...sectionBlocks(certificate),
+    ...signOff(source),
+    ...photoBlocks(certificate.photos),
+  ];
+  return layOut(stationery, blocks);
+}
+
+/** The certificate, then any photo annexes. `makePdf` turns each into its file. */
+export function certificateParts(source: CertificateSource): [PdfPart, ...PdfPart[]] {
+  return splitIntoFiles(stemOf(source), titleOf(source), certificatePages(source));
+}

@@ -1,0 +1,102 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { encode as encodePng } from 'fast-png';
+import jpeg from 'jpeg-js';
+import { submit } from '../src/certificate/submit';
+import { toPdf } from '../src/document/render/direct';
+import { actor, company, engineer } from './certificates';
+
+const font = (name) => readFileSync(new URL(`../fonts/${name}.ttf`, import.meta.url), 'base64');
+export const fonts = { regular: font('Inter-Regular'), bold: font('Inter-Bold') };
+
+export const issue = { number: 'PA-2027-00001', issuedAt: '2027-01-06T15:31:00.000Z', receipt: '' };
+
+export function sourceOf(draft, brand = {}) {
+  const certificate = submit(draft, { actor, company: { ...company, ...brand }, engineer, needsApproval: false });
+  return { certificate, issue, supersededBy: null } as any;
+}
+
+/** `grain` makes it weigh what a photograph does. */
+export function jpegOf(seed, width = 64, height = 48, grain = 0) {
+  const data = Buffer.alloc(width * height * 4, 255);
+  let noise = seed + 1;
+  for (let at = 0; at < width * height; at++) {
+    noise = (noise * 48271) % 2147483647;
+    const speck = grain ? noise % grain : 0;
+    data[at * 4] = ((seed * 37) % 200) + speck;
+    data[at * 4 + 1] = ((at % width) / width) * 200 + speck;
+    data[at * 4 + 2] = (at / width / height) * 200 + speck;
+  }
+  return new Uint8Array(jpeg.encode({ data, width, height }, 80).data);
+}
+
+/** Blue stripes on a transparent ground. */
+export function pngOf(width, height) {
+  const data = new Uint8Array(width * height * 4).map(
+    (_, at) => [0, 90, 200, ((at >> 2) % width) % 20 < 12 ? 255 : 0][at % 4],
+  );
+  return encodePng({ width, height, data, channels: 4 });
+}
+
+/** Media kept in memory, with a press that reads it. */
+export function mediaStore() {
+  const files = new Map();
+  const readMedia = async (id) => files.get(id) ?? null;
+  function keep(bytes, mime, width, height) {
+    const id = `media-${files.size}`;
+    files.set(id, bytes);
+    return { id, mime, bytes: bytes.length, width, height };
+  }
+  return {
+    files,
+    keep,
+    logo: (width, height) => keep(pngOf(width, height), 'image/png', width, height),
+    photo: (caption = '') => ({ image: keep(jpegOf(files.size), 'image/jpeg', 64, 48), caption, takenAt: actor.at }),
+    press: { readMedia, print: (printable) => toPdf(printable, fonts) },
+  };
+}
+
+/** What Poppler and qpdf make of a PDF. */
+export function readPdf(bytes) {
+  const folder = mkdtempSync(join(tmpdir(), 'hvac-pdf-'));
+  const path = join(folder, 'read.pdf');
+  writeFileSync(path, bytes);
+  const complaints = [];
+  function run(program, ...args) {
+    const { stdout, stderr, status, error } = spawnSync(program, args, { encoding: 'utf8', maxBuffer: 1e8 });
+    if (status !== 0 || stderr) complaints.push(`${program}: ${error ?? stderr}`);
+    return stdout;
+  }
+  run('qpdf', '--check', path);
+  const info = run('pdfinfo', '-l', '9999', path);
+  const pages = run('pdftotext', '-raw', path, '-')
+    .split('\f')
+    .slice(0, -1)
+    .map((page) => page.replace(/\s+/g, ' '));
+  const listed = (program, ...args) =>
+    run(program, ...args, path)
+      .trim()
+      .split('\n')
+      .slice(2)
+      .map((row) => row.trim().split(/\s+/));
+  const images = listed('pdfimages', '-list')
+    .filter(([, , kind]) => kind === 'image')
+    .map(([page, , , width, height]) => ({ page: Number(page), width: Number(width), height: Number(height) }));
+  const embedded = listed('pdffonts').map((row) => row.at(-5) === 'yes');
+  rmSync(folder, { recursive: true });
+  return {
+    complaints,
+    pages,
+    text: pages.join('\n'),
+    pageCount: pages.length,
+    sizes: [...info.matchAll(/size: +([\d.]+) x ([\d.]+) pts/g)].map(([, across, down]) => [
+      Math.round(+across),
+      Math.round(+down),
+    ]),
+    title: /^Title: +(.*)$/m.exec(info)?.[1],
+    images,
+    fontsEmbedded: embedded.every(Boolean),
+  };
+}
