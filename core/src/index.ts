@@ -5,3 +5,4 @@ export { saturationC } from './fgas/saturation';
 export { fgasStatus } from './fgas/status';
 export { planReminders } from './reminders/plan';
 export { parseReading } from './certificate/reading';
+export { parsePlate } from './plate/parse';
