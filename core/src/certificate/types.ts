@@ -230,7 +230,7 @@ export interface Actor {
 /** Something that happened to a certificate after it was locked. Append-only. */
 export interface CertificateEvent {
   certificateId: Id;
-  action: 'openedInMail' | 'mailSent' | 'draftDownloaded' | 'shared' | 'labelPrinted';
+  action: 'openedInMail' | 'mailSent' | 'draftDownloaded' | 'downloadedToAttach' | 'shared' | 'labelPrinted';
   memberName: string;
   at: Instant;
   detail: string;

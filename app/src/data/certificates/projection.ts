@@ -31,7 +31,13 @@ export interface CertificateRow {
   search: string;
 }
 
-const EMAILED: readonly CertificateEvent['action'][] = ['openedInMail', 'mailSent', 'draftDownloaded', 'shared'];
+const EMAILED: readonly CertificateEvent['action'][] = [
+  'openedInMail',
+  'mailSent',
+  'draftDownloaded',
+  'downloadedToAttach',
+  'shared',
+];
 
 function rowOf({ id, body, issue }: Stored<'certificate'>): CertificateRow {
   const { customer, site, equipment } = body;
@@ -85,12 +91,20 @@ export const certificatesProjection: Projection = {
     const emailed = written.flatMap(({ kind, body }) =>
       kind === 'certificateEvent' && EMAILED.includes(body.action) ? { id: body.certificateId } : [],
     );
-    await deleteRows(sql, 'certificates', 'id', removed.map(({ id }) => id));
+    await deleteRows(
+      sql,
+      'certificates',
+      'id',
+      removed.map(({ id }) => id),
+    );
     await insertRows(sql, 'certificates', rows);
     await insertRows(sql, 'emailed', emailed);
 
     // A certificate, its correction and its mail events can arrive in any order, so each looks at the others afresh.
-    const touched = [...rows.flatMap(({ id, number, correctsId }) => (number ? [id, correctsId ?? id] : [])), ...emailed.map(({ id }) => id)];
+    const touched = [
+      ...rows.flatMap(({ id, number, correctsId }) => (number ? [id, correctsId ?? id] : [])),
+      ...emailed.map(({ id }) => id),
+    ];
     if (touched.length === 0) return;
     await sql.run(
       `UPDATE certificates

@@ -10,6 +10,7 @@ const EVENT_LABELS: Record<CertificateEvent['action'], string> = {
   openedInMail: 'Opened in mail app',
   mailSent: 'Handed to the mail app to send',
   draftDownloaded: 'Email draft downloaded',
+  downloadedToAttach: 'Downloaded to attach to an email',
   shared: 'Opened in share sheet',
   labelPrinted: 'Label sent to a printer',
 };
@@ -18,7 +19,9 @@ export function AuditLog({ certificate: { body, issue }, events }: CertificateDe
   const entries = [
     ...body.audit.map((entry) => ({ ...entry, title: AUDIT_LABELS[entry.action] })),
     ...(issue ? [{ title: `Numbered ${issue.number}`, memberName: 'Server', at: issue.issuedAt, detail: '' }] : []),
-    ...events.map(({ body: event }) => ({ ...event, title: EVENT_LABELS[event.action] })).sort((a, b) => a.at.localeCompare(b.at)),
+    ...events
+      .map(({ body: event }) => ({ ...event, title: EVENT_LABELS[event.action] }))
+      .sort((a, b) => a.at.localeCompare(b.at)),
   ];
   return (
     <Section title="Audit log">

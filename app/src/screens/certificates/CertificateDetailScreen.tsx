@@ -4,6 +4,8 @@ import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { useParams } from '../../navigation/useNav';
 import { useCertificateDetail } from '../../store/certificateLists';
+import { CertificatePages } from '../documents/CertificatePages';
+import { EmailButton } from '../documents/DocumentActions';
 import { AuditLog } from './AuditLog';
 import { CertificateNotices } from './CertificateNotices';
 import { CertificateSummary } from './CertificateSummary';
@@ -11,12 +13,16 @@ import { CertificateSummary } from './CertificateSummary';
 export default function CertificateDetailScreen(): ReactElement {
   const live = useCertificateDetail(useParams('CertificateDetail').id);
   return (
-    <Screen title={live.data ? (live.data.row.number ?? DRAFT_LABEL) : 'Certificate'}>
+    <Screen
+      title={live.data ? (live.data.row.number ?? DRAFT_LABEL) : 'Certificate'}
+      footer={live.data?.row.number ? <EmailButton id={live.data.row.id} /> : null}
+    >
       <Loaded live={live} what="certificate">
         {(detail) => (
           <>
             <CertificateNotices {...detail} />
             <CertificateSummary {...detail} />
+            <CertificatePages id={detail.row.id} />
             <AuditLog {...detail} />
           </>
         )}

@@ -15,7 +15,7 @@ import { press } from './press';
 /** After the trial, certificates can still be sent, but nothing can be written. */
 function writable(): boolean {
   const { standing, clock } = getClient();
-  return !isReadOnly(standing.get().trialEndsAt, clock.now());
+  return !isReadOnly(standing.get(), clock.now());
 }
 
 export async function noteEvent(ids: readonly Id[], action: CertificateEvent['action'], detail: string): Promise<void> {
