@@ -4,12 +4,15 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { FeedbackHost } from './components/FeedbackHost';
 import { colours, isDark } from './constants/theme';
 import { AppNavigator } from './navigation/AppNavigator';
+import { AuthGate } from './screens/auth/AuthGate';
 
 export function App(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: colours.page }}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <AppNavigator />
+      <AuthGate>
+        <AppNavigator />
+      </AuthGate>
       <FeedbackHost />
     </SafeAreaProvider>
   );

@@ -7,7 +7,10 @@ import { syncOnReturn } from './syncing';
 /** Work that goes on while an account is open. Returns the function that stops it. */
 export type Service = (client: Client) => () => void;
 
-const services: readonly (() => Promise<{ default: Service }>)[] = [() => import('./reminderService')];
+const services: readonly (() => Promise<{ default: Service }>)[] = [
+  () => import('./keyService'),
+  () => import('./reminderService'),
+];
 
 export function useServices(): void {
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { formatDate } from '@hvac/core/calendar/dates';
 import { DRAFT_LABEL, STATE_LABELS, TYPE_LABELS, type CertificateState } from '@hvac/core/certificate/state';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Row } from '../../components/Layout';
 import { ListCard } from '../../components/ListCard';
@@ -17,16 +17,19 @@ const STATE_TONES: Record<CertificateState, Tone> = {
 };
 
 export function stateBadge({ state, supersededBy }: CertificateRow): BadgeProps {
-  return supersededBy ? { label: 'Superseded', tone: 'neutral' } : { label: STATE_LABELS[state], tone: STATE_TONES[state] };
+  return supersededBy
+    ? { label: 'Superseded', tone: 'neutral' }
+    : { label: STATE_LABELS[state], tone: STATE_TONES[state] };
 }
 
 interface Props {
   row: CertificateRow;
   selected?: boolean;
   onPress: Action;
+  children?: ReactNode;
 }
 
-export function CertificateCard({ row, ...card }: Props): ReactElement {
+export function CertificateCard({ row, children, ...card }: Props): ReactElement {
   const marks = [
     row.toEmail === 1 && 'To email',
     row.state !== 'issued' && row.conflictOf && 'Conflict copy',
@@ -39,11 +42,15 @@ export function CertificateCard({ row, ...card }: Props): ReactElement {
       title={row.customer || 'No customer yet'}
       badge={stateBadge(row)}
       lines={[
-        { icon: 'event', text: [TYPE_LABELS[row.type], row.visitDate && formatDate(row.visitDate)].filter(Boolean).join(' · ') },
+        {
+          icon: 'event',
+          text: [TYPE_LABELS[row.type], row.visitDate && formatDate(row.visitDate)].filter(Boolean).join(' · '),
+        },
         { icon: 'place', text: row.address.replace(/\s*\n\s*/g, ', ') },
         { icon: 'ac-unit', text: [row.equipment, row.serial].filter(Boolean).join(' · ') },
       ]}
     >
+      {children}
       {marks.length > 0 && (
         <Row wrap>
           {marks.map((mark) => (

@@ -6,16 +6,18 @@ import { useParams } from '../../navigation/useNav';
 import { useCertificateDetail } from '../../store/certificateLists';
 import { CertificatePages } from '../documents/CertificatePages';
 import { EmailButton } from '../documents/DocumentActions';
+import { ApprovalActions, useAwaitsMe } from '../team/ApprovalActions';
 import { AuditLog } from './AuditLog';
 import { CertificateNotices } from './CertificateNotices';
 import { CertificateSummary } from './CertificateSummary';
 
 export default function CertificateDetailScreen(): ReactElement {
   const live = useCertificateDetail(useParams('CertificateDetail').id);
+  const toApprove = useAwaitsMe(live.data?.certificate);
   return (
     <Screen
       title={live.data ? (live.data.row.number ?? DRAFT_LABEL) : 'Certificate'}
-      footer={live.data?.row.number ? <EmailButton id={live.data.row.id} /> : null}
+      footer={toApprove ? <ApprovalActions certificate={toApprove} /> : live.data?.row.number ? <EmailButton id={live.data.row.id} /> : null}
     >
       <Loaded live={live} what="certificate">
         {(detail) => (

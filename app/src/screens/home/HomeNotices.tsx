@@ -3,6 +3,7 @@ import { MenuGroup, MenuRow } from '../../components/Menu';
 import type { CertificateCounts } from '../../data/certificates/list';
 import { useNav } from '../../navigation/useNav';
 import { getClient, useObservable } from '../../store/client';
+import { RestoredNotice } from '../team/RestoredNotice';
 import { TrialNotice } from '../team/TrialNotice';
 
 /** Whatever waits on this member, beyond the three counts. */
@@ -37,6 +38,7 @@ export function HomeNotices({ counts }: { counts: CertificateCounts | undefined 
   );
   return (
     <>
+      <RestoredNotice />
       {rows.length > 0 && <MenuGroup>{rows}</MenuGroup>}
       <TrialNotice />
     </>

@@ -5,6 +5,13 @@ export type TeamParams = {
   Approvals: undefined;
   Plan: undefined;
   RecoveryCode: undefined;
+  ConfirmCompany: undefined;
 };
 
-export const teamScreens: ScreenMap<TeamParams> = {};
+export const teamScreens: ScreenMap<TeamParams> = {
+  Team: () => import('./TeamScreen'),
+  Approvals: () => import('./ApprovalsScreen'),
+  Plan: () => import('./PlanScreen'),
+  RecoveryCode: () => import('./RecoveryCodeScreen'),
+  ConfirmCompany: () => import('./ConfirmCompanyScreen'),
+};

@@ -1,0 +1,124 @@
+import { readCounter, readPrefix, suggestPrefix } from '@hvac/core/company/numbering';
+import { PLANS, PLAN_IDS, TRIAL_DAYS, type Plan } from '@hvac/core/plans/plans';
+import { MAX_NUMBER, certificateNumber } from '@hvac/core/protocol/terms';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useForm, useFormContext, useWatch } from 'react-hook-form';
+import { Button } from '../../components/Button';
+import { Chips } from '../../components/Choice';
+import { FormText } from '../../components/FormText';
+import { Card, Section } from '../../components/Layout';
+import { LogoField } from '../../components/LogoField';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { ImageBytes } from '../../platform/images';
+import { setUpCompany, switchAccount } from '../../store/onboarding';
+import { CompanyFields, type CompanyValues } from '../more/CompanyFields';
+import { ProfileFields, type ProfileValues } from '../more/ProfileFields';
+import { DormantNotice } from './DormantNotice';
+import type { SignedIn } from './Entrance';
+import { SignInId } from './SignInId';
+import { trimmed } from './trimmed';
+import { askingFirst, useWayBack } from './useWayBack';
+
+type Values = CompanyValues & ProfileValues & { prefix: string; firstNumber: string };
+
+const BLANK = { name: '', address: '', phone: '', email: '', fgasCertNo: '', fgasOperativeNo: '', prefix: '' };
+
+function NumberingFields(): ReactElement {
+  const { control } = useFormContext<Values>();
+  const [name, prefix, first] = useWatch({ control, name: ['name', 'prefix', 'firstNumber'] });
+  const suggested = suggestPrefix(name);
+  const example = certificateNumber(readPrefix(prefix) ?? suggested, new Date().getFullYear(), readCounter(first) || 1);
+  return (
+    <>
+      <FormText
+        control={control}
+        name="prefix"
+        label="Certificate prefix"
+        entry="code"
+        placeholder={suggested}
+        maxLength={20}
+        rules={{ validate: (text) => !text?.trim() || !!readPrefix(text) || 'Use 1 to 10 letters or digits.' }}
+      />
+      <FormText
+        control={control}
+        name="firstNumber"
+        label="First number"
+        entry="whole"
+        maxLength={12}
+        hint={`Your first certificate will be ${example}. If you have issued some before, start after the last.`}
+        rules={{
+          validate: (text) =>
+            !!readCounter(text ?? '') || `Enter a whole number from 1 to ${MAX_NUMBER.toLocaleString('en-GB')}.`,
+        }}
+      />
+    </>
+  );
+}
+
+export function SetupScreen({ stage, onJoin }: { stage: SignedIn; onJoin: () => void }): ReactElement {
+  const defaultValues = { ...BLANK, displayName: stage.personName, category: null, firstNumber: '1' };
+  const form = useForm<Values>({ defaultValues });
+  const [logo, setLogo] = useState<ImageBytes | null>(null);
+  const [plan, setPlan] = useState<Plan>('solo');
+  const { isDirty } = form.formState;
+  const back = useWayBack(isDirty, () => switchAccount(stage.login));
+
+  function submit(values: Values): Promise<void> {
+    const { displayName, fgasOperativeNo, category, prefix, firstNumber, ...company } = trimmed(values);
+    const numbering = {
+      prefix: readPrefix(prefix) ?? suggestPrefix(company.name),
+      firstNumber: readCounter(firstNumber) ?? 1,
+    };
+    const profile = { displayName, fgasOperativeNo, category };
+    return setUpCompany(stage.login, { company, profile, plan, ...numbering }, logo);
+  }
+
+  return (
+    <Screen
+      title="Company Setup"
+      subtitle="You can change these details later"
+      onBack={back}
+      footer={<Button variant="accent" label="Start free trial" onPress={form.handleSubmit(submit)} />}
+    >
+      <DormantNotice title="This sign-in has no company">
+        The device still holds work from an earlier session. If it is yours, go back and use the same sign-in as before.
+      </DormantNotice>
+      <Notice action={{ label: 'Join with an invite', onPress: askingFirst(isDirty, onJoin) }}>
+        Does your company already use this app?
+      </Notice>
+      <FormProvider {...form}>
+        <Section title="Company">
+          <Card>
+            <CompanyFields />
+            <LogoField value={logo} onChange={setLogo} />
+          </Card>
+        </Section>
+        <Section title="You">
+          <Card>
+            <ProfileFields />
+          </Card>
+        </Section>
+        <Section title="Numbering">
+          <Card>
+            <NumberingFields />
+          </Card>
+        </Section>
+      </FormProvider>
+      <Section title="Free trial">
+        <Card>
+          <Chips
+            label="Plan"
+            options={PLAN_IDS.map((value) => ({ value, label: PLANS[value].name }))}
+            value={plan}
+            onChange={setPlan}
+            hint={`${PLANS[plan].suits}.`}
+          />
+          <Text variant="muted">{`Free for ${TRIAL_DAYS} days, with no card. Certificates and photos are unlimited.`}</Text>
+        </Card>
+      </Section>
+      <SignInId id={stage.identityId} />
+    </Screen>
+  );
+}

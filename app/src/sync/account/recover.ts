@@ -1,0 +1,42 @@
+import type { Membership } from '@hvac/core/protocol/company';
+import { call, createApi } from '../../api/client';
+import { withRotations } from '../keys/keys';
+import { readVault, writeVault, type Vault } from '../keys/vault';
+import { unwrapRing, type Ring } from '../keys/wrap';
+import { scopeOf } from '../scope';
+import type { Login } from './open';
+
+export class WrongCode extends Error {
+  constructor() {
+    super("That isn't this account's recovery code. If you have replaced the code, enter the newest one.");
+  }
+}
+
+function ringUnder(login: Login, { companyId, wrappedRing }: Membership, secret: Uint8Array): Promise<Ring | null> {
+  return unwrapRing(login.device.cipher, { use: 'ring', secret, companyId }, wrappedRing);
+}
+
+/** Whether the keys on this device are still the member's, or a recovery code is needed. */
+export async function holdsKeys(login: Login, membership: Membership): Promise<boolean> {
+  const vault = await readVault(login.device.secrets, scopeOf({ ...login, ...membership }));
+  if (!vault) return false;
+  // A restored server may hold the ring under a code that has since been replaced.
+  const { epoch, keyVersion } = membership.standing;
+  if (epoch > 1 && vault.ring.length >= keyVersion) return true;
+  for (const code of [vault.code, vault.nextCode]) if (code && (await ringUnder(login, membership, code))) return true;
+  return false;
+}
+
+/** Opens the member's ring with their recovery code, replays the rotations since, and keeps the keys on this device. */
+export async function recoverKeys(login: Login, code: Uint8Array): Promise<Membership> {
+  const api = createApi(login.serverUrl, login.token);
+  const { membership } = await call(api, 'GET /account');
+  if (!membership) throw new Error('This account no longer belongs to a company.');
+  const ring = await ringUnder(login, membership, code);
+  if (!ring) throw new WrongCode();
+  const account = { ...login, ...membership, api };
+  const stored: Vault = { ring, code, codeSaved: true, nextCode: null };
+  const vault = ring.length < membership.standing.keyVersion ? await withRotations(account, stored) : stored;
+  await writeVault(login.device.secrets, scopeOf(account), vault);
+  return membership;
+}

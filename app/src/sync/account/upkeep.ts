@@ -1,0 +1,39 @@
+import type { OpenAccount } from './open';
+import { makeOwedRotation } from './rotation';
+
+const RETRY_MS = 60_000;
+
+async function settle(account: OpenAccount): Promise<void> {
+  const { keyVersion, rotationOwed, role, unconfirmed } = account.client.standing.get();
+  if (unconfirmed) return;
+  if (keyVersion > account.keys.currentVersion()) await account.keys.catchUp();
+  if (rotationOwed && role === 'master') await makeOwedRotation(account);
+}
+
+/** Fetches each new company key and, on a master's device, makes the rotations that the company is owed. */
+export function keepKeysFresh(account: OpenAccount): () => void {
+  let [busy, again, stopped] = [false, false, false];
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  async function check(): Promise<void> {
+    again = true;
+    if (busy) return;
+    busy = true;
+    while (again && !stopped) {
+      again = false;
+      clearTimeout(retry);
+      await settle(account).catch(() => {
+        if (!stopped) retry = setTimeout(check, RETRY_MS);
+      });
+    }
+    busy = false;
+  }
+
+  const stop = account.client.standing.subscribe(check);
+  void check();
+  return () => {
+    stopped = true;
+    clearTimeout(retry);
+    stop();
+  };
+}

@@ -1,0 +1,86 @@
+import type { ServerRecord } from '@hvac/core/protocol/records';
+import { call, type Api } from '../../api/client';
+import type { Device } from '../../data/ports';
+import { scopeOf, type Account } from '../scope';
+import { openRecord, type Keys as SealingKeys } from '../seal';
+import type { KeyRing } from '../types';
+import { writeVault, type Vault } from './vault';
+import { loadIdentity, type Ring } from './wrap';
+
+/** This device's recovery code has been replaced elsewhere, so it cannot open the newest key. */
+export class KeysOutOfDate extends Error {
+  constructor() {
+    super('Your recovery code has changed. Enter the new one to carry on.');
+  }
+}
+
+export interface Keys extends KeyRing {
+  vault(): Vault;
+  /** Stored before it takes effect. Changes are made one at a time. */
+  update(change: (vault: Vault) => Vault | Promise<Vault>): Promise<void>;
+}
+
+export interface KeysOptions extends Account {
+  device: Device;
+  api: Api;
+  onOutOfDate?: () => void;
+  onChange?: (vault: Vault) => void;
+}
+
+/** A ring that never changes, for records that are sealed or read before an account is open. */
+export function fixedKeys(ring: Ring): SealingKeys {
+  return { currentVersion: () => ring.length, key: (version) => ring[version - 1] ?? null };
+}
+
+async function replay(options: KeysOptions, vault: Vault, record: ServerRecord): Promise<Vault> {
+  const { device, companyId, memberId } = options;
+  const version = vault.ring.length + 1;
+  // Only the newest key may vouch for the next: a leaver still holds the older ones.
+  const inTurn = record.keyVersion === vault.ring.length;
+  const rotation = inTurn ? await openRecord(device.cipher, fixedKeys(vault.ring), 'keyRotation', record) : null;
+  if (rotation?.version !== version) throw new Error('The server sent a company key out of order.');
+
+  const wrapped = rotation.wrapped[memberId];
+  const { unwrapKey } = await loadIdentity();
+  for (const code of [vault.code, vault.nextCode]) {
+    const key = code && wrapped && (await unwrapKey(device.cipher, { companyId, memberId, version }, code, wrapped));
+    if (!key) continue;
+    const ring = [...vault.ring, key];
+    return code === vault.code ? { ...vault, ring } : { ring, code, codeSaved: false, nextCode: null };
+  }
+  options.onOutOfDate?.();
+  throw new KeysOutOfDate();
+}
+
+/** The vault after every rotation that the server has and it lacks. */
+export async function withRotations(options: KeysOptions, vault: Vault): Promise<Vault> {
+  const { records } = await call(options.api, 'GET /keys/rotations', { query: { from: vault.ring.length } });
+  let current = vault;
+  for (const record of records) current = await replay(options, current, record);
+  return current;
+}
+
+export function openKeys(options: KeysOptions, stored: Vault): Keys {
+  let vault = stored;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  const update: Keys['update'] = (change) => {
+    const done = queue.then(async () => {
+      const changed = await change(vault);
+      if (changed === vault) return;
+      await writeVault(options.device.secrets, scopeOf(options), changed);
+      vault = changed;
+      options.onChange?.(vault);
+    });
+    queue = done.catch(() => {});
+    return done;
+  };
+
+  return {
+    currentVersion: () => vault.ring.length,
+    key: (version) => vault.ring[version - 1] ?? null,
+    catchUp: () => update((current) => withRotations(options, current)),
+    vault: () => vault,
+    update,
+  };
+}
