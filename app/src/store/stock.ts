@@ -4,15 +4,17 @@ import type { Grams, Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
 import type { Cylinder, StockItem } from '@hvac/core/records/stock';
 import { levelWarning } from '@hvac/core/stock/levels';
+import type { Movement } from '@hvac/core/stock/movements';
 import { gasLineProblems, gasOnlyOn, partWarnings } from '../data/stock/certificateLines';
 import * as commands from '../data/stock/commands';
+import { movementsOf } from '../data/stock/history';
 import { listCylinders, listItems, type CylinderRow, type ItemRow } from '../data/stock/ledger';
 import { getClient } from './client';
 import { choose, confirm, toast } from './feedback';
 import { useLive, type Live } from './live';
 
-export const GAS_KINDS: readonly Kind[] = ['cylinder', 'gasMovement', 'certificate'];
-export const PART_KINDS: readonly Kind[] = ['stockItem', 'stockMovement', 'certificate'];
+const GAS_KINDS: readonly Kind[] = ['cylinder', 'gasMovement', 'certificate'];
+const PART_KINDS: readonly Kind[] = ['stockItem', 'stockMovement', 'certificate'];
 
 /** One van's, and with them `alsoId` wherever it is. */
 export function useCylinders(memberId: Id, alsoId: Id | null = null): Live<CylinderRow[]> {
@@ -21,6 +23,28 @@ export function useCylinders(memberId: Id, alsoId: Id | null = null): Live<Cylin
 
 export function useStockItems(memberId: Id, alsoId: Id | null = null): Live<ItemRow[]> {
   return useLive(PART_KINDS, ({ records }) => listItems(records, { memberId, ids: [alsoId] }), [memberId, alsoId]);
+}
+
+export function useCylinder(id: Id): Live<(CylinderRow & { movements: Movement[] }) | null> {
+  return useLive(
+    GAS_KINDS,
+    async ({ records }) => {
+      const [cylinder] = await listCylinders(records, { ids: [id] });
+      return cylinder ? { ...cylinder, movements: await movementsOf(records, id) } : null;
+    },
+    [id],
+  );
+}
+
+export function useStockItem(id: Id, limit: number): Live<(ItemRow & { movements: Movement[] }) | null> {
+  return useLive(
+    PART_KINDS,
+    async ({ records }) => {
+      const [item] = await listItems(records, { ids: [id] });
+      return item ? { ...item, movements: await movementsOf(records, id, limit) } : null;
+    },
+    [id, limit],
+  );
 }
 
 /** Each member's van, by name. */

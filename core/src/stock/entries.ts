@@ -92,3 +92,8 @@ export function withBalances<T extends Pick<Entry, 'kind' | 'amount'>>(
     return { ...entry, change, balance };
   });
 }
+
+/** From then on a cylinder is part of the five-year record. */
+export function hasBeenUsed(entries: readonly Pick<Entry, 'kind'>[]): boolean {
+  return entries.some(({ kind }) => kind !== 'received' && kind !== 'weighed');
+}

@@ -1,6 +1,7 @@
 import { refrigerantName } from '@hvac/core/fgas/refrigerants';
 import type { Grams, Id, Instant } from '@hvac/core/records/common';
 import type { Cylinder, GasMovement, StockItem } from '@hvac/core/records/stock';
+import { hasBeenUsed } from '@hvac/core/stock/entries';
 import { overdrawMessage } from '@hvac/core/stock/gasLines';
 import type { Client } from '../../sync/types';
 import { RecordGone } from '../errors';
@@ -75,7 +76,7 @@ export function adjustItem(client: Keeper, id: Id, to: { change: number } | { qt
 /** Only one that no gas has gone into or out of on a job: the others are part of the five-year record. */
 export function deleteCylinder(client: Keeper, id: Id): Promise<void> {
   return client.records.transaction(async (writer) => {
-    if ((await ledgerOf(writer, id)).some(({ kind }) => kind !== 'received' && kind !== 'weighed')) {
+    if (hasBeenUsed(await ledgerOf(writer, id))) {
       throw new Error('This cylinder has been used, so its record must be kept. Mark it as returned instead.');
     }
     await writer.remove('cylinder', id);

@@ -7,4 +7,8 @@ export type StockParams = {
   Cylinder: { id: Id };
 };
 
-export const stockScreens: ScreenMap<StockParams> = {};
+export const stockScreens: ScreenMap<StockParams> = {
+  Stock: () => import('./StockScreen'),
+  StockItem: () => import('./StockItemScreen'),
+  Cylinder: () => import('./CylinderScreen'),
+};

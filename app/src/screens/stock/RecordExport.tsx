@@ -1,0 +1,27 @@
+import type { Id } from '@hvac/core/records/common';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Card, Row, Section } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { saveFgasRecord } from '../../store/fgasRecords';
+
+const RECORDS = {
+  log: { title: 'F-Gas log', about: 'Every charge, recovery and leak check on this unit’s issued certificates.' },
+  statement: { title: 'Cylinder statement', about: 'Every movement of gas in and out of this cylinder.' },
+};
+
+/** A unit's log or a cylinder's statement. Both stay available after the trial. */
+export function RecordExport({ record, id }: { record: keyof typeof RECORDS; id: Id }): ReactElement {
+  const { title, about } = RECORDS[record];
+  return (
+    <Section title={title}>
+      <Card>
+        <Text variant="muted">{`${about} Keep it for five years.`}</Text>
+        <Row>
+          <Button grow variant="outline" icon="picture-as-pdf" label="Save PDF" onPress={() => saveFgasRecord(record, id, 'pdf')} />
+          <Button grow variant="outline" icon="grid-on" label="Save CSV" onPress={() => saveFgasRecord(record, id, 'csv')} />
+        </Row>
+      </Card>
+    </Section>
+  );
+}
