@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card, Row, Section } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { saveFgasRecord } from '../../store/fgasRecords';
 
 const RECORDS = {
   log: { title: 'F-Gas log', about: 'Every charge, recovery and leak check on this unit’s issued certificates.' },
@@ -13,13 +12,15 @@ const RECORDS = {
 /** A unit's log or a cylinder's statement. Both stay available after the trial. */
 export function RecordExport({ record, id }: { record: keyof typeof RECORDS; id: Id }): ReactElement {
   const { title, about } = RECORDS[record];
+  const save = async (format: 'pdf' | 'csv'): Promise<void> =>
+    (await import('../../store/fgasExport')).saveFgasRecord(record, id, format);
   return (
     <Section title={title}>
       <Card>
         <Text variant="muted">{`${about} Keep it for five years.`}</Text>
         <Row>
-          <Button grow variant="outline" icon="picture-as-pdf" label="Save PDF" onPress={() => saveFgasRecord(record, id, 'pdf')} />
-          <Button grow variant="outline" icon="grid-on" label="Save CSV" onPress={() => saveFgasRecord(record, id, 'csv')} />
+          <Button grow variant="outline" icon="picture-as-pdf" label="Save PDF" onPress={() => save('pdf')} />
+          <Button grow variant="outline" icon="grid-on" label="Save CSV" onPress={() => save('csv')} />
         </Row>
       </Card>
     </Section>

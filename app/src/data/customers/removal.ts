@@ -1,0 +1,67 @@
+import type { Id } from '@hvac/core/records/common';
+import type { Kind } from '@hvac/core/records/kinds';
+import type { Reader, Records, Writer } from '../types';
+
+export type Removable = 'customer' | 'site' | 'unit' | 'job';
+
+const CHILDREN: { [K in Kind]?: readonly Kind[] } = { customer: ['site', 'job'], site: ['unit'], job: ['jobItem'] };
+
+const ERASED_NAME = 'Erased customer';
+
+/** A certificate belongs to the customer and site that it names, and to those where its unit now stands. */
+const CERTIFICATES_OF: Record<Removable, string> = {
+  customer: `customerId = ?1 OR unitId IN (SELECT u.id FROM sites s JOIN units u ON u.siteId = s.id WHERE s.customerId = ?1)`,
+  site: `siteId = ?1 OR unitId IN (SELECT id FROM units WHERE siteId = ?1)`,
+  unit: 'unitId = ?1',
+  job: '?1 IS NULL',
+};
+
+async function certificateCounts(reader: Reader, kind: Removable, id: Id): Promise<{ issued: number; open: number }> {
+  const rows = await reader.query<{ state: string }>(`SELECT state FROM certificates WHERE ${CERTIFICATES_OF[kind]}`, [id]);
+  const issued = rows.filter(({ state }) => state === 'issued' || state === 'awaitingNumber').length;
+  return { issued, open: rows.length - issued };
+}
+
+function unfinished(kind: Removable, open: number): Error {
+  const them = open === 1 ? 'an unfinished certificate. Issue or discard it' : `${open} unfinished certificates. Issue or discard them`;
+  return new Error(`This ${kind} has ${them} first.`);
+}
+
+export async function requireRemovable(reader: Reader, kind: Removable, id: Id): Promise<void> {
+  const { issued, open } = await certificateCounts(reader, kind, id);
+  if (issued > 0) {
+    const instead = { customer: ' You can erase their contact details instead.', unit: ' You can stop its reminders instead.' };
+    const advice = kind === 'customer' || kind === 'unit' ? instead[kind] : '';
+    throw new Error(`This ${kind} has issued certificates, so it cannot be deleted.${advice}`);
+  }
+  if (open > 0) throw unfinished(kind, open);
+}
+
+async function removeTree(writer: Writer, kind: Kind, id: Id): Promise<void> {
+  for (const childKind of CHILDREN[kind] ?? []) {
+    for (const child of await writer.list(childKind, { parentId: id })) await removeTree(writer, childKind, child.id);
+  }
+  await writer.remove(kind, id);
+}
+
+/** With everything beneath it. Refused while any certificate refers to one of them. */
+export function removeWithChildren(records: Records, kind: Removable, id: Id): Promise<void> {
+  return records.transaction(async (writer) => {
+    await requireRemovable(writer, kind, id);
+    await removeTree(writer, kind, id);
+  });
+}
+
+/** An unfinished certificate holds its own copy of the details, and would carry them into a new legal record. */
+export async function requireErasable(reader: Reader, id: Id): Promise<void> {
+  const { open } = await certificateCounts(reader, 'customer', id);
+  if (open > 0) throw unfinished('customer', open);
+}
+
+/** Issued certificates stay as they were signed. So do sites and units, which the F-Gas record needs. */
+export function eraseContactDetails(records: Records, id: Id, nameToo: boolean): Promise<void> {
+  return records.transaction(async (writer) => {
+    await requireErasable(writer, id);
+    await writer.patch('customer', id, { email: '', phone: '', notes: '', ...(nameToo && { name: ERASED_NAME }) });
+  });
+}

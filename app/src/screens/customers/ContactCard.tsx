@@ -1,0 +1,25 @@
+import type { Customer } from '@hvac/core/records/customer';
+import type { ReactElement } from 'react';
+import { Card } from '../../components/Layout';
+import { MenuGroup, MenuRow } from '../../components/Menu';
+import { Text } from '../../components/Text';
+import { callNumber, emailAddress } from '../../store/contact';
+
+export function ContactCard({ customer: { email, phone, notes } }: { customer: Customer }): ReactElement {
+  return (
+    <>
+      {phone || email ? (
+        <MenuGroup>
+          {phone ? <MenuRow icon="call" label={phone} detail="Call" onPress={() => callNumber(phone)} /> : null}
+          {email ? <MenuRow icon="mail" label={email} detail="Email" onPress={() => emailAddress(email)} /> : null}
+        </MenuGroup>
+      ) : null}
+      {notes ? (
+        <Card gap="xs">
+          <Text variant="caps">Notes</Text>
+          <Text selectable>{notes}</Text>
+        </Card>
+      ) : null}
+    </>
+  );
+}

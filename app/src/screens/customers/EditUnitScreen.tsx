@@ -1,0 +1,47 @@
+import { equipmentOf } from '@hvac/core/certificate/subject';
+import type { Id } from '@hvac/core/records/common';
+import { oneLine } from '@hvac/core/text/lines';
+import type { ReactElement } from 'react';
+import { FormChoice } from '../../components/FormChoice';
+import { FormScreen } from '../../components/FormScreen';
+import { Screen } from '../../components/Screen';
+import { Loaded } from '../../components/States';
+import { useParams } from '../../navigation/useNav';
+import { editRecord, useUnit } from '../../store/customerRecords';
+import { useSites } from '../../store/customers';
+import { UnitFields } from './UnitFields';
+import { equipmentFrom, valuesOf, type UnitValues } from './unitValues';
+
+type Values = UnitValues & { siteId: Id };
+
+function SiteField({ customerId }: { customerId: Id | null }): ReactElement | null {
+  const options = useSites(customerId).data?.map(({ id, address }) => ({ value: id, label: oneLine(address) })) ?? [];
+  return options.length > 1 ? <FormChoice name="siteId" label="Site" options={options} /> : null;
+}
+
+export default function EditUnitScreen(): ReactElement {
+  const { id } = useParams('EditUnit');
+  const live = useUnit(id);
+  if (!live.data) {
+    return (
+      <Screen title="Edit unit">
+        <Loaded live={live} what="unit">
+          {() => null}
+        </Loaded>
+      </Screen>
+    );
+  }
+
+  function save(changed: Partial<Values>, all: Values): Promise<void> {
+    const fields = Object.entries(equipmentFrom(all)).filter(([name]) => name in changed);
+    return editRecord('unit', id, Object.fromEntries(fields));
+  }
+
+  const { unit, customerId } = live.data;
+  return (
+    <FormScreen title="Edit unit" values={{ ...valuesOf(equipmentOf(unit)), siteId: unit.siteId }} onSave={save}>
+      <SiteField customerId={customerId} />
+      <UnitFields unitId={id} />
+    </FormScreen>
+  );
+}

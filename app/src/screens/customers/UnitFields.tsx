@@ -1,0 +1,83 @@
+import { blankComponent } from '@hvac/core/certificate/blank';
+import { findRefrigerant } from '@hvac/core/fgas/refrigerants';
+import type { Id } from '@hvac/core/records/common';
+import type { ReactElement } from 'react';
+import { useController, useFieldArray, useWatch } from 'react-hook-form';
+import { Button, IconButton } from '../../components/Button';
+import { FormText } from '../../components/FormText';
+import { Card, Row, Section } from '../../components/Layout';
+import { required } from '../../components/rules';
+import { Text } from '../../components/Text';
+import { Toggle } from '../../components/Toggle';
+import { getClient } from '../../store/client';
+import { useUnitsWithSerial } from '../../store/customers';
+import { optionalFigure } from '../stock/figures';
+import { RefrigerantField } from '../stock/RefrigerantField';
+import { unitName } from './unitNames';
+
+function Flag({ name, ...caption }: { name: string; label: string; hint?: string }): ReactElement {
+  const { value, onChange } = useController({ name }).field;
+  return <Toggle {...caption} value={value} onChange={onChange} />;
+}
+
+function Components({ name, heading, first }: { name: string; heading: string; first: number }): ReactElement {
+  const { fields, append, remove } = useFieldArray({ name });
+  return (
+    <>
+      {fields.map(({ id }, index) => {
+        const title = `${heading} ${index + first}`;
+        return (
+          <Card key={id} role="group" aria-label={title}>
+            <Row spread>
+              <Text variant="strong">{title}</Text>
+              <IconButton icon="delete" label={`Remove ${title.toLowerCase()}`} onPress={() => remove(index)} />
+            </Row>
+            <FormText name={`${name}.${index}.model`} label="Model" entry="code" maxLength={100} />
+            <FormText name={`${name}.${index}.serial`} label="Serial number" entry="code" maxLength={100} />
+            <FormText name={`${name}.${index}.location`} label="Location" maxLength={200} />
+          </Card>
+        );
+      })}
+      <Button variant="outline" icon="add" label={`Add ${heading.toLowerCase()}`} onPress={() => append(blankComponent(getClient().newId()))} />
+    </>
+  );
+}
+
+export function UnitFields({ unitId }: { unitId?: Id }): ReactElement {
+  const [serial, refrigerant]: string[] = useWatch({ name: ['serial', 'refrigerant'] });
+  const twin = useUnitsWithSerial(serial ?? '').find(({ id }) => id !== unitId);
+  const unlisted = refrigerant?.trim() && !findRefrigerant(refrigerant);
+  return (
+    <>
+      <Section title="Outdoor unit">
+        <Card>
+          <FormText name="manufacturer" label="Manufacturer" entry="name" maxLength={100} />
+          <FormText name="model" label="Model" entry="code" maxLength={100} />
+          <FormText
+            name="serial"
+            label="Serial number"
+            entry="code"
+            maxLength={100}
+            hint={twin && `Another unit on record has this serial number: ${unitName(twin)}.`}
+            rules={required('Enter the serial number from the data plate.')}
+          />
+          <FormText name="location" label="Location" maxLength={200} />
+        </Card>
+        <Components name="modules" heading="Outdoor module" first={2} />
+      </Section>
+      <Section title="Gas">
+        <Card>
+          <RefrigerantField name="refrigerant" optional />
+          {unlisted ? <FormText name="typedGwp" label="GWP" entry="decimal" rules={optionalFigure('gwp')} /> : null}
+          <FormText name="factoryChargeGrams" label="Factory charge (kg)" entry="decimal" rules={optionalFigure('kg')} />
+          <FormText name="additionalChargeGrams" label="Added at installation (kg)" entry="decimal" rules={optionalFigure('kg')} />
+          <Flag name="hermetic" label="Hermetically sealed" hint="Only if its label says so. A flared split is not." />
+          <Flag name="leakDetection" label="Fixed leak detection" />
+        </Card>
+      </Section>
+      <Section title="Indoor units">
+        <Components name="indoorUnits" heading="Indoor unit" first={1} />
+      </Section>
+    </>
+  );
+}

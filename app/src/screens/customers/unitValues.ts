@@ -1,0 +1,37 @@
+import { kgText } from '@hvac/core/fgas/format';
+import { findRefrigerant, refrigerantName } from '@hvac/core/fgas/refrigerants';
+import type { Component, Equipment } from '@hvac/core/records/customer';
+import { figureOf, gramsOf } from '../stock/figures';
+
+type Figure = 'typedGwp' | 'factoryChargeGrams' | 'additionalChargeGrams';
+
+/** Equipment as its form holds it: figures as typed, charges in kg. */
+export type UnitValues = Omit<Equipment, Figure> & Record<Figure, string>;
+
+export function valuesOf(equipment: Equipment): UnitValues {
+  const kg = (grams: number | null): string => (grams === null ? '' : kgText(grams));
+  return {
+    ...equipment,
+    typedGwp: String(equipment.typedGwp ?? ''),
+    factoryChargeGrams: kg(equipment.factoryChargeGrams),
+    additionalChargeGrams: kg(equipment.additionalChargeGrams),
+  };
+}
+
+function filledIn(components: readonly Component[]): Component[] {
+  return components
+    .map(({ id, model, serial, location }) => ({ id, model: model.trim(), serial: serial.trim(), location: location.trim() }))
+    .filter(({ model, serial, location }) => model || serial || location);
+}
+
+export function equipmentFrom(values: UnitValues): Equipment {
+  return {
+    ...values,
+    refrigerant: refrigerantName(values.refrigerant),
+    typedGwp: findRefrigerant(values.refrigerant) ? null : figureOf(values.typedGwp, 'gwp'),
+    factoryChargeGrams: gramsOf(values.factoryChargeGrams),
+    additionalChargeGrams: gramsOf(values.additionalChargeGrams),
+    modules: filledIn(values.modules),
+    indoorUnits: filledIn(values.indoorUnits),
+  };
+}
