@@ -1,9 +1,16 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Customer, Equipment, Site } from '@hvac/core/records/customer';
 import type { Bodies } from '@hvac/core/records/kinds';
+import { Linking } from 'react-native';
 import { customerDetail, unitDetail, type CustomerDetail, type UnitDetail } from '../data/customers/details';
 import { newUnit } from '../data/customers/newUnit';
-import { eraseContactDetails, removeWithChildren, requireErasable, requireRemovable, type Removable } from '../data/customers/removal';
+import {
+  eraseContactDetails,
+  removeWithChildren,
+  requireErasable,
+  requireRemovable,
+  type Removable,
+} from '../data/customers/removal';
 import { getClient } from './client';
 import { CUSTOMER_KINDS } from './customers';
 import { choose, toast } from './feedback';
@@ -35,7 +42,8 @@ export async function addRecord<K extends Removable>(kind: K, body: Bodies[K]): 
   return id;
 }
 
-export const addUnit = (siteId: Id, equipment: Equipment): Promise<Id> => addRecord('unit', newUnit(getClient(), siteId, equipment));
+export const addUnit = (siteId: Id, equipment: Equipment): Promise<Id> =>
+  addRecord('unit', newUnit(getClient(), siteId, equipment));
 
 export const editRecord = <K extends Removable>(kind: K, id: Id, fields: Partial<Bodies[K]>): Promise<void> =>
   getClient().records.patch(kind, id, fields);
@@ -64,4 +72,10 @@ export async function askToErase(id: Id): Promise<void> {
   if (!answer) return;
   await eraseContactDetails(records, id, answer === 'name');
   toast('Contact details erased');
+}
+
+export async function writeTo(email: string): Promise<void> {
+  await Linking.openURL(`mailto:${encodeURIComponent(email).replace('%40', '@')}`).catch((cause: unknown) => {
+    throw new Error('This device has no mail app to write with.', { cause });
+  });
 }

@@ -9,12 +9,10 @@ export type FgasVisit = Pick<
   'type' | 'equipment' | 'site' | 'visitDate' | 'gasLines' | 'leakCheck' | 'decommissioned'
 >;
 
-/** Recharging "after a leak repair" counts too, so the recheck is not lost when the leak check was left blank. */
+/** Recharging "after a leak repair" counts too, unless the leak check says that the leak is still there. */
 export function repairedLeak({ leakCheck, gasLines }: FgasVisit): boolean {
-  return (
-    (leakCheck.result === 'leakFound' && leakCheck.repaired) ||
-    gasLines.some((line) => line.direction === 'added' && line.reason === 'leakRepair')
-  );
+  if (leakCheck.result === 'leakFound') return leakCheck.repaired;
+  return gasLines.some((line) => line.direction === 'added' && line.reason === 'leakRepair');
 }
 
 /** A visit that made no leak check gives no next date, so the date from the last check stands. */

@@ -2,7 +2,7 @@ import { GAS_ORIGINS, GAS_REASONS } from '../certificate/sections/refrigerant';
 import type { GasLine, Snapshot } from '../certificate/types';
 import type { CsvCell } from '../csv/write';
 import type { Report } from '../document/report';
-import { oneLine } from '../text/lines';
+import { oneLine } from '../reminders/wording';
 
 /** A record that is kept five years, in both of its forms. */
 export interface RecordSheet {
@@ -53,7 +53,11 @@ export function engineerColumns<Row>(engineerOf: (row: Row) => Engineer): Column
 }
 
 export function gasLineText({ reason, origin, facility }: GasLine): string {
-  const handledBy = phrase(facility.name, oneLine(facility.address), facility.certNo && `certificate ${facility.certNo}`);
+  const handledBy = phrase(
+    facility.name,
+    oneLine(facility.address),
+    facility.certNo && `certificate ${facility.certNo}`,
+  );
   return lines(
     phrase(reason && GAS_REASONS[reason], origin && `${GAS_ORIGINS[origin].toLowerCase()} gas`),
     handledBy && `Facility: ${handledBy}`,
@@ -61,5 +65,8 @@ export function gasLineText({ reason, origin, facility }: GasLine): string {
 }
 
 export function engineerText(engineer: Engineer): string {
-  return lines(engineer?.displayName, phrase(engineer?.fgasOperativeNo, engineer?.category && `category ${engineer.category}`));
+  return lines(
+    engineer?.displayName,
+    phrase(engineer?.fgasOperativeNo, engineer?.category && `category ${engineer.category}`),
+  );
 }

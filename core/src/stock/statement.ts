@@ -3,11 +3,21 @@ import { formatKg, kgText } from '../fgas/format';
 import type { IsoDate } from '../records/common';
 import type { Company } from '../records/company';
 import type { Cylinder } from '../records/stock';
-import { oneLine } from '../text/lines';
+import { oneLine } from '../reminders/wording';
 import type { EntryKind } from './entries';
 import { CYLINDER_USES, ENTRY_LABELS } from './labels';
 import { certificateReference, movementDate, signed, type Movement } from './movements';
-import { csvOf, engineerColumns, engineerText, factsOf, gasLineColumns, gasLineText, lines, phrase, type RecordSheet } from './recordSheet';
+import {
+  csvOf,
+  engineerColumns,
+  engineerText,
+  factsOf,
+  gasLineColumns,
+  gasLineText,
+  lines,
+  phrase,
+  type RecordSheet,
+} from './recordSheet';
 
 interface Subject {
   cylinder: Cylinder;

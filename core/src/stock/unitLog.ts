@@ -7,9 +7,19 @@ import { formatKg, formatTonnes, kgText } from '../fgas/format';
 import type { Grams, IsoDate } from '../records/common';
 import type { Equipment, Site } from '../records/customer';
 import type { Stored } from '../records/kinds';
-import { oneLine } from '../text/lines';
+import { oneLine } from '../reminders/wording';
 import { certificateReference } from './movements';
-import { csvOf, engineerColumns, engineerText, factsOf, gasLineColumns, gasLineText, lines, phrase, type RecordSheet } from './recordSheet';
+import {
+  csvOf,
+  engineerColumns,
+  engineerText,
+  factsOf,
+  gasLineColumns,
+  gasLineText,
+  lines,
+  phrase,
+  type RecordSheet,
+} from './recordSheet';
 
 interface Subject {
   unit: Equipment;
@@ -34,9 +44,12 @@ interface LogEntry {
 
 function standing(certificates: Subject['certificates']): Stored<'certificate'>[] {
   const issued = certificates.filter(({ body }) => body.status === 'issued');
-  const order = ({ body, issue }: Stored<'certificate'>): string => `${issue?.issuedAt ?? '~'}${issue?.number ?? body.updatedAt}`;
+  const order = ({ body, issue }: Stored<'certificate'>): string =>
+    `${issue?.issuedAt ?? '~'}${issue?.number ?? body.updatedAt}`;
   // Of two corrections of one certificate, the later stands.
-  const latest = new Map([...issued].sort((a, b) => (order(a) < order(b) ? -1 : 1)).map((each) => [each.body.corrects?.id, each.id]));
+  const latest = new Map(
+    [...issued].sort((a, b) => (order(a) < order(b) ? -1 : 1)).map((each) => [each.body.corrects?.id, each.id]),
+  );
   return issued
     .filter(({ id, body }) => !latest.has(id) && (!body.corrects || latest.get(body.corrects.id) === id))
     .sort((a, b) => (`${a.body.visitDate}${order(a)}` < `${b.body.visitDate}${order(b)}` ? -1 : 1));
@@ -98,7 +111,8 @@ function reportRow({ visit, reference, opens, record, grams, details }: LogEntry
 
 function csvRows(entries: readonly LogEntry[]): RecordSheet['csv'] {
   const kg = (grams: Grams | null | undefined): number | null => (typeof grams === 'number' ? grams / 1000 : null);
-  const tonnes = (value: number | null | undefined): number | null => (typeof value === 'number' ? Number(formatTonnes(value)) : null);
+  const tonnes = (value: number | null | undefined): number | null =>
+    typeof value === 'number' ? Number(formatTonnes(value)) : null;
   return csvOf<LogEntry>(
     [
       ['Date', ({ visit }) => visit.visitDate],

@@ -13,9 +13,11 @@ export interface CustomerRow extends Pick<Customer, 'name' | 'email' | 'phone'> 
 
 export type SiteRow = Site & { id: Id };
 
-export interface UnitRow extends Pick<Unit, 'siteId' | 'manufacturer' | 'model' | 'serial' | 'location' | 'refrigerant'> {
+export interface UnitRow extends Pick<
+  Unit,
+  'siteId' | 'manufacturer' | 'model' | 'serial' | 'location' | 'refrigerant'
+> {
   id: Id;
-  retired: 0 | 1;
 }
 
 export interface KnownModel extends Pick<Unit, 'manufacturer' | 'model' | 'refrigerant' | 'typedGwp'> {

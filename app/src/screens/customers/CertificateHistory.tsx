@@ -9,11 +9,12 @@ import type { CertificateRow } from '../../data/certificates/projection';
 import { useNav } from '../../navigation/useNav';
 import { useCertificateRows } from '../../store/certificateLists';
 import { stateBadge } from '../certificates/CertificateCard';
-import { dotted } from './unitNames';
+import { dotted } from './dotted';
 
 const PAGE = 10;
 
-const latestVisitFirst = (a: CertificateRow, b: CertificateRow): number => (b.visitDate ?? '9999').localeCompare(a.visitDate ?? '9999');
+const latestVisitFirst = (a: CertificateRow, b: CertificateRow): number =>
+  (b.visitDate ?? '9999').localeCompare(a.visitDate ?? '9999');
 
 /** A unit's or a customer's certificates, by the date of the visit. */
 export function CertificateHistory({ of }: { of: { unitId: Id } | { customerId: Id } }): ReactElement {
@@ -37,12 +38,20 @@ export function CertificateHistory({ of }: { of: { unitId: Id } | { customerId: 
     <Loaded live={useCertificateRows(of)}>
       {(rows) =>
         rows.length === 0 ? (
-          <EmptyState icon="assignment" title="No certificates yet" message="Each visit that you certify appears here." />
+          <EmptyState
+            icon="assignment"
+            title="No certificates yet"
+            message="Each visit that you certify appears here."
+          />
         ) : (
           <>
             <Timeline entries={[...rows].sort(latestVisitFirst).slice(0, shown).map(entry)} />
             {rows.length > shown && (
-              <Button variant="link" label={`Show earlier visits (${rows.length - shown})`} onPress={() => setShown(shown * 3)} />
+              <Button
+                variant="link"
+                label={`Show earlier visits (${rows.length - shown})`}
+                onPress={() => setShown(shown * 3)}
+              />
             )}
           </>
         )

@@ -3,15 +3,16 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Text } from '../../components/Text';
-import { callNumber, emailAddress } from '../../store/contact';
+import { writeTo } from '../../store/customerRecords';
+import { callCustomer } from '../../store/due';
 
 export function ContactCard({ customer: { email, phone, notes } }: { customer: Customer }): ReactElement {
   return (
     <>
       {phone || email ? (
         <MenuGroup>
-          {phone ? <MenuRow icon="call" label={phone} detail="Call" onPress={() => callNumber(phone)} /> : null}
-          {email ? <MenuRow icon="mail" label={email} detail="Email" onPress={() => emailAddress(email)} /> : null}
+          {phone ? <MenuRow icon="call" label={phone} detail="Call" onPress={() => callCustomer(phone)} /> : null}
+          {email ? <MenuRow icon="mail" label={email} detail="Email" onPress={() => writeTo(email)} /> : null}
         </MenuGroup>
       ) : null}
       {notes ? (

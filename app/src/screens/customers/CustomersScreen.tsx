@@ -1,5 +1,5 @@
 import type { Id } from '@hvac/core/records/common';
-import { oneLine } from '@hvac/core/text/lines';
+import { counted, oneLine } from '@hvac/core/reminders/wording';
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
@@ -15,8 +15,6 @@ import { useReadOnly } from '../../store/readOnly';
 import { NewCustomerForm } from './CustomerForm';
 
 const PAGE = 30;
-
-const counted = (count: number, thing: string): string => `${count} ${thing}${count === 1 ? '' : 's'}`;
 
 function CustomerCard({ row, ...card }: { row: CustomerRow; selected: boolean; onPress(): void }): ReactElement {
   const { name, address, phone, email, siteCount, unitCount } = row;
@@ -70,13 +68,19 @@ function CustomerList({ open, shown }: { open(id: Id): void; shown: Id | null })
     />
   );
   return (
-    <Screen title="Customers" scroll={false} actions={add && <IconButton icon="add" label="Add customer" onPress={add} />}>
+    <Screen
+      title="Customers"
+      scroll={false}
+      actions={add && <IconButton icon="add" label="Add customer" onPress={add} />}
+    >
       <List
         data={rows.data ?? []}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={<SearchField label="Search name, address or serial" value={text} onChangeText={search} />}
         ListEmptyComponent={<Loaded live={rows}>{() => (text.trim() ? noMatch : <NoCustomers onAdd={add} />)}</Loaded>}
-        renderItem={({ item }) => <CustomerCard row={item} selected={item.id === shown} onPress={() => open(item.id)} />}
+        renderItem={({ item }) => (
+          <CustomerCard row={item} selected={item.id === shown} onPress={() => open(item.id)} />
+        )}
         onEndReached={() => rows.data?.length === limit && setLimit(limit * 2)}
       />
       {adding && <NewCustomerForm onAdded={open} onClose={() => setAdding(false)} />}

@@ -1,6 +1,6 @@
 import { equipmentOf } from '@hvac/core/certificate/subject';
 import type { Id } from '@hvac/core/records/common';
-import { oneLine } from '@hvac/core/text/lines';
+import { oneLine } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
 import { FormChoice } from '../../components/FormChoice';
 import { FormScreen } from '../../components/FormScreen';

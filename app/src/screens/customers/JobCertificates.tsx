@@ -16,14 +16,19 @@ import { useCertificateRows } from '../../store/certificateLists';
 import { linkCertificate, removeFromJob } from '../../store/jobs';
 import { stateBadge } from '../certificates/CertificateCard';
 import { RemovableRow } from './RemovableRow';
-import { dotted } from './unitNames';
+import { dotted } from './dotted';
 
 const MOST_OFFERED = 30;
 
 const nameOf = (row: CertificateRow): string => row.number ?? stateBadge(row).label;
 
 function CertificateLine({ row, onPress }: { row: CertificateRow; onPress: Action }): ReactElement {
-  const detail = dotted(TYPE_LABELS[row.type], row.visitDate && formatDate(row.visitDate), row.serial, row.supersededBy && 'Superseded');
+  const detail = dotted(
+    TYPE_LABELS[row.type],
+    row.visitDate && formatDate(row.visitDate),
+    row.serial,
+    row.supersededBy && 'Superseded',
+  );
   return <MenuRow icon="assignment" label={nameOf(row)} detail={detail} onPress={onPress} />;
 }
 
@@ -66,7 +71,12 @@ export function JobCertificates({ job, editable }: { job: JobFolder; editable: b
       {rows.length > 0 && (
         <MenuGroup>
           {rows.map((row) => (
-            <RemovableRow key={row.id} icon="link-off" label={`Unlink ${nameOf(row)}`} onRemove={editable ? () => unlink(row) : undefined}>
+            <RemovableRow
+              key={row.id}
+              icon="link-off"
+              label={`Unlink ${nameOf(row)}`}
+              onRemove={editable ? () => unlink(row) : undefined}
+            >
               <CertificateLine row={row} onPress={() => nav.go('CertificateDetail', { id: row.id })} />
             </RemovableRow>
           ))}
@@ -75,7 +85,13 @@ export function JobCertificates({ job, editable }: { job: JobFolder; editable: b
       {editable && (
         <Row>
           <Button grow variant="outline" icon="link" label="Link one" onPress={() => setLinking(true)} />
-          <Button grow variant="outline" icon="add" label="Start one" onPress={() => nav.go('NewCertificate', { jobId: job.id })} />
+          <Button
+            grow
+            variant="outline"
+            icon="add"
+            label="Start one"
+            onPress={() => nav.go('NewCertificate', { jobId: job.id })}
+          />
         </Row>
       )}
       {linking && <LinkSheet job={job} onClose={() => setLinking(false)} />}

@@ -1,4 +1,4 @@
-import { oneLine } from '@hvac/core/text/lines';
+import { oneLine, unitName } from '@hvac/core/reminders/wording';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
@@ -12,7 +12,7 @@ import type { CustomerDetail, SiteWithUnits } from '../../data/customers/details
 import { useNav } from '../../navigation/useNav';
 import { useReadOnly } from '../../store/readOnly';
 import { SiteForm } from './SiteForm';
-import { dotted, unitName } from './unitNames';
+import { dotted } from './dotted';
 
 const PAGE = 20;
 
@@ -39,12 +39,13 @@ function SiteCard({ site, onEdit }: { site: SiteWithUnits; onEdit?: () => void }
           icon="ac-unit"
           label={unitName(unit)}
           detail={dotted(unit.location, unit.serial, unit.refrigerant)}
-          badge={unit.retired ? { label: 'Retired', tone: 'neutral' } : undefined}
           onPress={() => nav.go('Unit', { id: unit.id })}
         />
       ))}
       {more > 0 && <Button variant="link" label={`Show more units (${more})`} onPress={() => setShown(shown * 2)} />}
-      {onEdit && <Button variant="link" icon="add" label="Add unit" onPress={() => nav.go('NewUnit', { siteId: site.id })} />}
+      {onEdit && (
+        <Button variant="link" icon="add" label="Add unit" onPress={() => nav.go('NewUnit', { siteId: site.id })} />
+      )}
     </MenuGroup>
   );
 }
@@ -56,7 +57,9 @@ export function SiteList({ customer }: { customer: CustomerDetail }): ReactEleme
   const more = customer.sites.length - shown;
   return (
     <>
-      {customer.sites.length === 0 && <EmptyState icon="place" title="No sites yet" message="Add the address where their units are." />}
+      {customer.sites.length === 0 && (
+        <EmptyState icon="place" title="No sites yet" message="Add the address where their units are." />
+      )}
       {customer.sites.slice(0, shown).map((site) => (
         <SiteCard key={site.id} site={site} onEdit={editable ? () => open({ site }) : undefined} />
       ))}
@@ -68,5 +71,10 @@ export function SiteList({ customer }: { customer: CustomerDetail }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  head: { minHeight: size.control + space.sm, paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.sm },
+  head: {
+    minHeight: size.control + space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    paddingVertical: space.sm,
+  },
 });

@@ -1,6 +1,7 @@
 import { blankComponent } from '@hvac/core/certificate/blank';
 import { findRefrigerant } from '@hvac/core/fgas/refrigerants';
 import type { Id } from '@hvac/core/records/common';
+import { unitName } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
 import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import { Button, IconButton } from '../../components/Button';
@@ -13,7 +14,6 @@ import { getClient } from '../../store/client';
 import { useUnitsWithSerial } from '../../store/customers';
 import { optionalFigure } from '../stock/figures';
 import { RefrigerantField } from '../stock/RefrigerantField';
-import { unitName } from './unitNames';
 
 function Flag({ name, ...caption }: { name: string; label: string; hint?: string }): ReactElement {
   const { value, onChange } = useController({ name }).field;
@@ -38,7 +38,12 @@ function Components({ name, heading, first }: { name: string; heading: string; f
           </Card>
         );
       })}
-      <Button variant="outline" icon="add" label={`Add ${heading.toLowerCase()}`} onPress={() => append(blankComponent(getClient().newId()))} />
+      <Button
+        variant="outline"
+        icon="add"
+        label={`Add ${heading.toLowerCase()}`}
+        onPress={() => append(blankComponent(getClient().newId()))}
+      />
     </>
   );
 }
@@ -69,8 +74,18 @@ export function UnitFields({ unitId }: { unitId?: Id }): ReactElement {
         <Card>
           <RefrigerantField name="refrigerant" optional />
           {unlisted ? <FormText name="typedGwp" label="GWP" entry="decimal" rules={optionalFigure('gwp')} /> : null}
-          <FormText name="factoryChargeGrams" label="Factory charge (kg)" entry="decimal" rules={optionalFigure('kg')} />
-          <FormText name="additionalChargeGrams" label="Added at installation (kg)" entry="decimal" rules={optionalFigure('kg')} />
+          <FormText
+            name="factoryChargeGrams"
+            label="Factory charge (kg)"
+            entry="decimal"
+            rules={optionalFigure('kg')}
+          />
+          <FormText
+            name="additionalChargeGrams"
+            label="Added at installation (kg)"
+            entry="decimal"
+            rules={optionalFigure('kg')}
+          />
           <Flag name="hermetic" label="Hermetically sealed" hint="Only if its label says so. A flared split is not." />
           <Flag name="leakDetection" label="Fixed leak detection" />
         </Card>

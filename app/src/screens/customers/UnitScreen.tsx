@@ -1,6 +1,6 @@
 import { fgasFacts } from '@hvac/core/fgas/facts';
 import type { Component } from '@hvac/core/records/customer';
-import { oneLine } from '@hvac/core/text/lines';
+import { oneLine, unitName } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { DeleteButton } from '../../components/DeleteButton';
@@ -17,10 +17,13 @@ import { UnitDueDates } from '../reminders/UnitDueDates';
 import { UnitQr } from '../scan/UnitQr';
 import { RecordExport } from '../stock/RecordExport';
 import { CertificateHistory } from './CertificateHistory';
-import { dotted, unitName } from './unitNames';
+import { dotted } from './dotted';
 
 function componentFacts(components: readonly Component[], heading: string, first: number): Fact[] {
-  return components.map(({ model, serial, location }, index) => [`${heading} ${index + first}`, dotted(location, model, serial)]);
+  return components.map(({ model, serial, location }, index) => [
+    `${heading} ${index + first}`,
+    dotted(location, model, serial),
+  ]);
 }
 
 function EquipmentCard({ unit, site }: UnitDetail): ReactElement {
@@ -50,7 +53,12 @@ function Owner({ customerId, customerName, site }: UnitDetail): ReactElement | n
   const nav = useNav();
   return customerId === null ? null : (
     <MenuGroup>
-      <MenuRow icon="place" label={customerName} detail={oneLine(site.address)} onPress={() => nav.go('Customer', { id: customerId })} />
+      <MenuRow
+        icon="place"
+        label={customerName}
+        detail={oneLine(site.address)}
+        onPress={() => nav.go('Customer', { id: customerId })}
+      />
     </MenuGroup>
   );
 }
@@ -68,7 +76,14 @@ export default function UnitScreen(): ReactElement {
       subtitle={unit && dotted(unit.serial, unit.location)}
       actions={editable && <IconButton icon="edit" label="Edit unit" onPress={() => nav.go('EditUnit', { id })} />}
       footer={
-        editable && <Button variant="accent" icon="build" label="Start a service" onPress={() => nav.go('NewCertificate', { unitId: id })} />
+        editable && (
+          <Button
+            variant="accent"
+            icon="build"
+            label="Start a service"
+            onPress={() => nav.go('NewCertificate', { unitId: id })}
+          />
+        )
       }
     >
       <Loaded live={live} what="unit">

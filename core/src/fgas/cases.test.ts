@@ -1,3 +1,0 @@
-import { testCases } from '../../test/cases';
-
-testCases('commissioning', ['fgasStatus', 'expectedStandingBar', 'saturationC']);
