@@ -18,6 +18,7 @@ export interface UnitRow extends Pick<
   'siteId' | 'manufacturer' | 'model' | 'serial' | 'location' | 'refrigerant'
 > {
   id: Id;
+  retired: 0 | 1;
 }
 
 export interface KnownModel extends Pick<Unit, 'manufacturer' | 'model' | 'refrigerant' | 'typedGwp'> {
