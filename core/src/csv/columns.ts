@@ -136,5 +136,9 @@ export function matchColumns(headings: readonly string[]): Columns {
     }
   }
   const addresses = addressesIn(keys.map((key, index) => (taken.has(index) ? '' : key)));
+  // In a sheet with no address, "Location" says where the site is and not where on it the unit stands.
+  if (addresses.length === 0 && !fields.siteName && keys[fields.location?.[0] ?? -1] === 'location') {
+    fields.siteName = fields.location?.splice(0, 1);
+  }
   return { fields, addresses, known: taken.size + addresses.flat().length };
 }

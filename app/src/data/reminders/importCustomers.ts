@@ -7,7 +7,7 @@ import type { Visit } from '@hvac/core/reminders/visits';
 import type { Client } from '../../sync/types';
 import { newUnit } from '../customers/newUnit';
 import type { Reader } from '../types';
-import { Directory, couldBe, descriptionKey, type Known } from './importMatching';
+import { Directory, FITS, UnitPool, type Known } from './importMatching';
 
 type Importer = Pick<Client, 'newId' | 'randomBytes' | 'clock'>;
 
@@ -45,30 +45,30 @@ async function certified(records: Reader): Promise<Map<Id, Pick<Visit, 'leakChec
   return new Map(rows.map(({ unitId, leakChecked }) => [unitId, { leakChecked: leakChecked === 1 }]));
 }
 
-async function loadDirectory(records: Reader): Promise<Directory> {
-  const directory = new Directory();
+async function loadDirectory(records: Reader): Promise<[Directory, UnitPool]> {
+  const [directory, pool] = [new Directory(), new UnitPool()];
   const customers = new Map((await records.list('customer')).map(({ id, body }) => [id, { id, body: { ...body } }]));
   const sites = new Map((await records.list('site')).map(({ id, body }) => [id, { id, body }]));
-  for (const customer of customers.values()) directory.addCustomer(customer, customer.body);
+  for (const customer of customers.values()) directory.addCustomer(customer);
   for (const site of sites.values()) {
     const customer = customers.get(site.body.customerId);
-    if (customer) directory.addCustomer(customer, customer.body, site.body.address);
+    if (customer) directory.addCustomer(customer, site.body.address);
     directory.addSite(site);
   }
   for (const { id, body } of await records.list('unit')) {
     const unit = { id, body: { ...body } };
     const customer = customers.get(sites.get(body.siteId)?.body.customerId ?? '');
     if (!customer) continue;
-    directory.addCustomer(customer, customer.body, '', body.serial);
+    directory.addCustomer(customer, '', body.serial);
     directory.addSerial(customer.id, unit);
-    directory.offer(unit);
+    pool.add(unit);
   }
-  return directory;
+  return [directory, pool];
 }
 
 /** Works out what importing those rows would write. It fills blanks, and changes nothing that was entered in the app. */
 export async function planImport(records: Reader, client: Importer, rows: readonly CustomerRow[]): Promise<ImportPlan> {
-  const directory = await loadDirectory(records);
+  const [directory, pool] = await loadDirectory(records);
   const visited = await certified(records);
   const importedOn = localDate(client.clock.now());
   const [customers, sites, units] = [new Set<Known<Customer>>(), new Set<Known<Site>>(), new Set<Known<Unit>>()];
@@ -100,32 +100,19 @@ export async function planImport(records: Reader, client: Importer, rows: readon
     const { name, email, phone, notes } = row;
     const customer = directory.customer(row) ?? create(customers, { name, email, phone, notes });
     fill(customers, customer, { email, phone, notes });
-    directory.addCustomer(customer, customer.body, row.address, row.serial);
+    directory.addCustomer(customer, row.address, row.serial);
     const unit = directory.unitWithSerial(customer.id, row.serial);
-    if (unit) directory.withdraw(unit);
+    if (unit) pool.reserve(unit);
     else if (row.address) siteOf(customer.id, row.address);
     if (describesUnit(row) || serviceDateOf(row) || row.nextLeakCheckOn) {
       unitRows.push({ row, customerId: customer.id, unit });
     }
   }
 
-  // Rows without a known serial take the units that fit them best first, so that their order does not matter.
-  const keys = new Map<Known<Unit>, string>();
-  const keyOf = (unit: Known<Unit>): string =>
-    keys.get(unit) ?? keys.set(unit, descriptionKey(unit.body)).get(unit) ?? '';
-  const fits: ((unit: Known<Unit>, key: string, row: CustomerRow) => boolean)[] = [
-    (unit, key, row) => keyOf(unit) === key && (unit.body.importedDue?.dueOn ?? null) === serviceDateOf(row),
-    (unit, key) => keyOf(unit) === key,
-    (unit, key) => couldBe(keyOf(unit), key),
-  ];
-  for (const fit of fits) {
+  for (const fit of FITS) {
     for (const entry of unitRows.filter(({ unit }) => !unit)) {
-      const key = descriptionKey(entry.row);
-      for (const unit of directory.offered(directory.site(entry.customerId, entry.row.address)?.id ?? '')) {
-        if (!fit(unit, key, entry.row)) continue;
-        directory.withdraw((entry.unit = unit));
-        break;
-      }
+      const site = directory.site(entry.customerId, entry.row.address);
+      entry.unit = site && pool.claim(site.id, entry.row, serviceDateOf(entry.row), fit);
     }
   }
 

@@ -1,5 +1,5 @@
 import type { CustomerRow } from '@hvac/core/csv/customers';
-import type { Id } from '@hvac/core/records/common';
+import type { Id, IsoDate } from '@hvac/core/records/common';
 import type { Customer, Site, Unit } from '@hvac/core/records/customer';
 import { searchKey } from '../search';
 
@@ -7,6 +7,10 @@ export interface Known<Body> {
   id: Id;
   body: Body;
 }
+
+/** Every row tries the closest fit before any tries a looser one, so that their order does not matter. */
+export const FITS = ['dated', 'described', 'loose'] as const;
+type Fit = (typeof FITS)[number];
 
 const nameKey = (name: string): string =>
   searchKey(name.replace(/&/g, 'and').replace(/\s(?:ltd|limited)\.?$/i, '')) || name;
@@ -24,7 +28,6 @@ export class Directory {
   private readonly customers = new Map<string, Known<Customer>>();
   private readonly sites = new Map<string, Known<Site>>();
   private readonly bySerial = new Map<string, Known<Unit>>();
-  private readonly bySite = new Map<Id, Set<Known<Unit>>>();
 
   private static marks({ email, phone }: Pick<Customer, 'email' | 'phone'>, address: string, serial: string): string[] {
     const marks = {
@@ -36,10 +39,10 @@ export class Directory {
     return Object.entries(marks).flatMap(([kind, mark]) => (mark ? [`${kind} ${mark}`] : []));
   }
 
-  /** `contact` is the customer's own details, or those that a row gave for them. */
-  addCustomer(customer: Known<Customer>, contact: Customer, address: string = '', serial: string = ''): void {
+  /** Once for each address and serial number that the customer is known by. */
+  addCustomer(customer: Known<Customer>, address: string = '', serial: string = ''): void {
     const name = nameKey(customer.body.name);
-    for (const mark of ['', ...Directory.marks(contact, address, serial)]) {
+    for (const mark of ['', ...Directory.marks(customer.body, address, serial)]) {
       if (!this.customers.has(`${name} ${mark}`)) this.customers.set(`${name} ${mark}`, customer);
     }
   }
@@ -76,29 +79,45 @@ export class Directory {
   unitWithSerial(customerId: Id, serial: string): Known<Unit> | undefined {
     return this.bySerial.get(`${customerId} ${searchKey(serial)}`);
   }
-
-  /** A unit that was in the app before this import, and that one row without a known serial may be about. */
-  offer(unit: Known<Unit>): void {
-    this.bySite.set(unit.body.siteId, (this.bySite.get(unit.body.siteId) ?? new Set<Known<Unit>>()).add(unit));
-  }
-
-  withdraw(unit: Known<Unit>): void {
-    this.bySite.get(unit.body.siteId)?.delete(unit);
-  }
-
-  offered(siteId: Id): Iterable<Known<Unit>> {
-    return this.bySite.get(siteId) ?? [];
-  }
 }
 
-const DESCRIPTION = ['manufacturer', 'model', 'serial', 'location'] as const;
+type Description = readonly string[];
 
-type Described = Pick<Unit, (typeof DESCRIPTION)[number]>;
+const describe = ({ serial, manufacturer, model, location }: Unit | CustomerRow): Description =>
+  [serial, manufacturer, model, location].map(searchKey);
 
-export const descriptionKey = (unit: Described): string => DESCRIPTION.map((field) => searchKey(unit[field])).join('|');
+/** The units that were in the app before the import. Each can be claimed by one row whose serial is new or blank. */
+export class UnitPool {
+  private readonly shelves = new Map<string, Map<Known<Unit>, Description>>();
+  private readonly claimed = new Set<Known<Unit>>();
 
-/** Nothing that both say differs. */
-export function couldBe(a: string, b: string): boolean {
-  const others = b.split('|');
-  return a.split('|').every((part, index) => agree(part, others[index] ?? ''));
+  add(unit: Known<Unit>): void {
+    const { siteId, importedDue } = unit.body;
+    const description = describe(unit.body);
+    const shelves = [`${description} ${importedDue?.dueOn ?? null}`, `${description}`, 'any'];
+    if (!description[0]) shelves.push('unnumbered');
+    for (const shelf of shelves) {
+      const units = this.shelves.get(siteId + shelf) ?? new Map<Known<Unit>, Description>();
+      this.shelves.set(siteId + shelf, units.set(unit, description));
+    }
+  }
+
+  reserve(unit: Known<Unit>): void {
+    this.claimed.add(unit);
+  }
+
+  /** The loosest `fit` takes any unit at the site that the row does not contradict. */
+  claim(siteId: Id, row: CustomerRow, dueOn: IsoDate | null, fit: Fit): Known<Unit> | undefined {
+    const wanted = describe(row);
+    const shelf = { dated: `${wanted} ${dueOn}`, described: `${wanted}`, loose: wanted[0] ? 'unnumbered' : 'any' }[fit];
+    const units = this.shelves.get(siteId + shelf);
+    for (const [unit, description] of units ?? []) {
+      if (this.claimed.has(unit)) units?.delete(unit);
+      else if (description.every((part, index) => agree(part, wanted[index] ?? ''))) {
+        this.reserve(unit);
+        return unit;
+      }
+    }
+    return undefined;
+  }
 }
