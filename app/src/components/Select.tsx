@@ -13,15 +13,17 @@ import { Touchable } from './Touchable';
 interface Props extends Omit<ChoiceProps<string>, 'onChange'> {
   onChange: (value: string | null) => void;
   placeholder?: string;
+  /** For screen readers, where the label alone does not tell it from its neighbours. */
+  name?: string;
 }
 
 /** One choice among many. iOS draws a picker as a wheel, so there it opens in a sheet. */
-export function Select({ options, value, onChange, placeholder = 'Choose…', ...field }: Props): ReactElement {
+export function Select({ options, value, onChange, name, placeholder = 'Choose…', ...field }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const box = [inputStyles.box, field.error ? inputStyles.invalid : null];
   const picker = (
     <Picker<string>
-      aria-label={field.label}
+      aria-label={name ?? field.label}
       prompt={field.label}
       selectedValue={value ?? ''}
       onValueChange={(chosen) => onChange(chosen || null)}
@@ -45,7 +47,7 @@ export function Select({ options, value, onChange, placeholder = 'Choose…', ..
   const shown = options.find((option) => option.value === value)?.label ?? placeholder;
   return (
     <Field {...field}>
-      <Touchable label={`${field.label}: ${shown}`} onPress={() => setOpen(true)} style={[box, styles.closed]}>
+      <Touchable label={`${name ?? field.label}: ${shown}`} onPress={() => setOpen(true)} style={[box, styles.closed]}>
         <Text>{shown}</Text>
         <Icon name="expand-more" />
       </Touchable>

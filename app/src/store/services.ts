@@ -10,6 +10,7 @@ export type Service = (client: Client) => () => void;
 const services: readonly (() => Promise<{ default: Service }>)[] = [
   () => import('./keyService'),
   () => import('./reminderService'),
+  () => import('./unsavedDrafts'),
 ];
 
 export function useServices(): void {

@@ -1,3 +1,4 @@
+import type { Id } from '../records/common';
 import type { Field, FigureField, TextField } from './fields';
 import { figureOf, readTyped } from './figures';
 import { fieldName, sectionsOf, type PlacedSection, type Step } from './form';
@@ -47,8 +48,8 @@ function oddity(certificate: Certificate, field: FigureField): string | null {
   return `${formatFigure(value, field.quantity)} is unusually ${value < low ? 'low' : 'high'}. Is it right?`;
 }
 
-function check(certificate: Certificate, field: Field): Finding | null {
-  const invalid = invalidity(certificate, field) ?? field.problem;
+function check(certificate: Certificate, field: Field, known: string | undefined): Finding | null {
+  const invalid = invalidity(certificate, field) ?? known ?? field.problem;
   if (invalid) return { kind: 'invalid', message: invalid };
   if (field.required && isBlank(valueAt(certificate, field.path))) {
     return { kind: 'missing', message: `${field.label} is needed` };
@@ -57,15 +58,21 @@ function check(certificate: Certificate, field: Field): Finding | null {
   return odd ? { kind: 'odd', message: odd } : null;
 }
 
-/** At most one a field, in the order of the steps. */
+/** What the cylinders say of each gas line, by line id, placed at that line's quantity. */
+export function stockProblems(byLine: Readonly<Record<Id, string>>): Record<Path, string> {
+  return Object.fromEntries(Object.entries(byLine).map(([id, message]) => [`gasLines.${id}.grams`, message]));
+}
+
+/** At most one a field, in the order of the steps. `known` holds any that the certificate alone cannot show. */
 export function problemsOf(
   certificate: Certificate,
+  known: Readonly<Record<Path, string>> = {},
   sections: readonly PlacedSection[] = sectionsOf(certificate),
 ): Problem[] {
   return sections.flatMap(({ groups, step }) =>
     groups.flatMap((group) =>
       group.fields.flatMap((field) => {
-        const finding = check(certificate, field);
+        const finding = check(certificate, field, known[field.path]);
         return finding ? [{ ...finding, path: field.path, step, name: fieldName(group, field) }] : [];
       }),
     ),

@@ -1,4 +1,5 @@
-import { formatDate, formatInstant } from '../calendar/dates';
+import { formatDate } from '../calendar/dates';
+import { formatUkTime } from '../calendar/ukTime';
 import type { Field, Group, Worked } from './fields';
 import { printedFigure } from './figures';
 import { sectionsOf, type SectionKey } from './form';
@@ -45,7 +46,7 @@ export function printedValue(certificate: Certificate, field: Field): string {
     case 'date':
       return formatDate(value as string);
     case 'instant':
-      return formatInstant(value as string);
+      return formatUkTime(value as string);
     case 'signature':
       return '';
   }

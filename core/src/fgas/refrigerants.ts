@@ -21,6 +21,9 @@ export const REFRIGERANTS: readonly Refrigerant[] = REFRIGERANT_ROWS.map(
   }),
 );
 
+/** Offered for one tap. */
+export const COMMON_GASES: readonly string[] = ['R32', 'R410A', 'R407C'];
+
 /** Short forms that mean one gas in the trade. R407, R452 and R454 could each be several, and R600 is not R600a. */
 const OTHER_NAMES: Readonly<Record<string, readonly string[]>> = {
   R134a: ['R134'],

@@ -6,6 +6,7 @@ import { useParams } from '../../navigation/useNav';
 import { useCertificateDetail } from '../../store/certificateLists';
 import { CertificatePages } from '../documents/CertificatePages';
 import { EmailButton } from '../documents/DocumentActions';
+import { CertificateActions, EditButton } from '../editor/CertificateActions';
 import { ApprovalActions, useAwaitsMe } from '../team/ApprovalActions';
 import { AuditLog } from './AuditLog';
 import { CertificateNotices } from './CertificateNotices';
@@ -17,14 +18,22 @@ export default function CertificateDetailScreen(): ReactElement {
   return (
     <Screen
       title={live.data ? (live.data.row.number ?? DRAFT_LABEL) : 'Certificate'}
-      footer={toApprove ? <ApprovalActions certificate={toApprove} /> : live.data?.row.number ? <EmailButton id={live.data.row.id} /> : null}
+      footer={
+        toApprove ? (
+          <ApprovalActions certificate={toApprove} />
+        ) : live.data?.row.number ? (
+          <EmailButton id={live.data.row.id} />
+        ) : null
+      }
     >
       <Loaded live={live} what="certificate">
         {(detail) => (
           <>
             <CertificateNotices {...detail} />
             <CertificateSummary {...detail} />
+            <EditButton {...detail} />
             <CertificatePages id={detail.row.id} />
+            <CertificateActions {...detail} />
             <AuditLog {...detail} />
           </>
         )}

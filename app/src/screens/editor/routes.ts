@@ -6,4 +6,7 @@ export type EditorParams = {
   Editor: { id: Id; step?: string };
 };
 
-export const editorScreens: ScreenMap<EditorParams> = {};
+export const editorScreens: ScreenMap<EditorParams> = {
+  NewCertificate: () => import('./NewCertificateScreen'),
+  Editor: () => import('./EditorScreen'),
+};

@@ -1,4 +1,4 @@
-import { findRefrigerant, refrigerantName } from '@hvac/core/fgas/refrigerants';
+import { COMMON_GASES, findRefrigerant, refrigerantName } from '@hvac/core/fgas/refrigerants';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Chips } from '../../components/Choice';
@@ -6,7 +6,7 @@ import { FormText } from '../../components/FormText';
 import { Stack } from '../../components/Layout';
 import { required } from '../../components/rules';
 
-const COMMON = ['R32', 'R410A', 'R407C'].map((gas) => ({ value: gas, label: gas }));
+const COMMON = COMMON_GASES.map((gas) => ({ value: gas, label: gas }));
 
 /** Any gas, typed in any spelling, with the commonest one tap away. */
 export function RefrigerantField({ name, optional }: { name: string; optional?: boolean }): ReactElement {

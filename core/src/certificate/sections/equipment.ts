@@ -39,8 +39,8 @@ export function outdoorSection(certificate: Certificate): Section {
   const { equipment, type } = certificate;
   const unlisted = equipment.refrigerant.trim() !== '' && !findRefrigerant(equipment.refrigerant);
   const fields = [
-    text('equipment.model', 'Model', 'code'),
     text('equipment.manufacturer', 'Manufacturer', 'name'),
+    text('equipment.model', 'Model', 'code'),
     text('equipment.serial', 'Serial number', 'code', { required: true }),
     text('equipment.location', 'Location', 'text'),
     text('equipment.refrigerant', 'Refrigerant', 'code', { required: true }),

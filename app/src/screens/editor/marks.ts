@@ -1,0 +1,26 @@
+import { fieldsOf, type PlacedSection, type Step } from '@hvac/core/certificate/form';
+import { valueAt } from '@hvac/core/certificate/paths';
+import { blocks, isBlank, type Problem } from '@hvac/core/certificate/problems';
+import type { Certificate } from '@hvac/core/certificate/types';
+import type { StepMark } from './StepBar';
+
+/** Something has been entered, beyond the answers that a new draft starts with. */
+function hasEntries(draft: Certificate, step: Step, sections: readonly PlacedSection[]): boolean {
+  if (step === 'photos') return draft.photos.length > 0;
+  if (step === 'finish') return false;
+  const own = sections.filter((section) => section.step === step && section.key !== 'instruments');
+  if (draft.type === 'commissioning' && own.some(({ notPerformed }) => notPerformed)) return true;
+  return fieldsOf(own).some(
+    (field) => !(field.kind === 'choice' && !field.clearable) && !isBlank(valueAt(draft, field.path)),
+  );
+}
+
+export function markOf(
+  draft: Certificate,
+  step: Step,
+  sections: readonly PlacedSection[],
+  problems: readonly Problem[],
+): Omit<StepMark, 'seen'> {
+  const missing = problems.filter((problem) => problem.step === step && blocks(problem)).length;
+  return { step, missing, done: missing === 0 && hasEntries(draft, step, sections) };
+}

@@ -1,0 +1,57 @@
+import { stepsOf, type Step } from '@hvac/core/certificate/form';
+import type { Problem } from '@hvac/core/certificate/problems';
+import type { Certificate } from '@hvac/core/certificate/types';
+import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useParams } from '../../navigation/useNav';
+import type { Editor } from './context';
+import type { StepState } from './entries';
+
+export interface Steps {
+  all: Step[];
+  current: Step;
+  /** Those that the engineer has been to and left. */
+  left: readonly Step[];
+  target: StepState['target'];
+  go(step: Step): void;
+  jump(problem: Problem): void;
+}
+
+/** The work starts where something is still to be said: a known customer or unit is not asked for again. */
+function firstStep({ customerId, siteId, unitId, corrects }: Certificate, all: Step[]): Step {
+  if (corrects || !customerId || !siteId) return 'customer';
+  return (unitId && all[2]) || 'unit';
+}
+
+export function useSteps(draft: Certificate, { focus, saved }: Editor): Steps {
+  const all = stepsOf(draft.type);
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const asked = useParams('Editor').step as Step | undefined;
+  const [state, setState] = useState(() => ({
+    current: asked ?? firstStep(draft, all),
+    left: [] as Step[],
+    target: null as Steps['target'],
+  }));
+  const current = all.includes(state.current) ? state.current : 'customer';
+
+  const show = useCallback(
+    (step: Step, path?: string): void => {
+      Keyboard.dismiss();
+      focus.toTop();
+      // A failure shows in the editor's own notice.
+      saved().catch(() => undefined);
+      setState((last) => ({
+        current: step,
+        left: last.current === step || last.left.includes(last.current) ? last.left : [...last.left, last.current],
+        target: path ? { path, count: (last.target?.count ?? 0) + 1 } : null,
+      }));
+    },
+    [focus, saved],
+  );
+
+  // In a browser this keeps the step in the address, so that a reload comes back to it.
+  useEffect(() => navigation.setParams({ step: current }), [navigation, current]);
+
+  return { ...state, all, current, go: show, jump: ({ step, path }) => show(step, path) };
+}

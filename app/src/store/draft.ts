@@ -1,0 +1,128 @@
+import { altersSignedContent, followThrough, readyToEdit, withoutSignatures } from '@hvac/core/certificate/edit';
+import { blocks, problemsOf, stockProblems } from '@hvac/core/certificate/problems';
+import type { Certificate } from '@hvac/core/certificate/types';
+import type { Id } from '@hvac/core/records/common';
+import { stampGasLines } from '@hvac/core/stock/gasLines';
+import { useEffect, useState } from 'react';
+import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
+import { AppState } from 'react-native';
+import { actorOf } from '../data/certificates/actor';
+import { Autosave, type AutosaveEvents } from '../data/certificates/autosave';
+import { subjectEdit, type SubjectIds } from '../data/certificates/subjects';
+import { gasLineProblems } from '../data/stock/certificateLines';
+import { journalOf } from '../platform/journal';
+import { getClient } from './client';
+import { confirm } from './feedback';
+import { useLive, type Live } from './live';
+import { recovered } from './unsavedDrafts';
+
+export type Edit = (draft: Certificate, newId: () => Id) => Certificate;
+
+/** The same object for as long as the draft is open. */
+export interface Editing {
+  id: Id;
+  /** Applies an edit and saves it. An edit to signed content asks first, and then gives a promise. */
+  change(edit: Edit): Promise<void> | undefined;
+  /** Copies a known customer, site or unit into the draft. */
+  link(ids: SubjectIds): Promise<void>;
+  /** Resolves once the database has every change. */
+  saved(): Promise<void>;
+}
+
+export interface DraftForm {
+  form: UseFormReturn<Certificate>;
+  editing: Editing;
+  saveError: Error | null;
+}
+
+/** Read once, and again on `reload`. While it is open, `useDraftForm` follows it. */
+export function useOpenedCertificate(id: Id): Live<Certificate | null> {
+  return useLive(
+    [],
+    async (client) => {
+      await recovered(client);
+      return (await client.records.get('certificate', id))?.body ?? null;
+    },
+    [id],
+  );
+}
+
+const CLEAR_SIGNATURES = {
+  title: 'Clear the signatures?',
+  message: 'They vouch for the certificate as it stands. If you change it, it must be signed again.',
+  label: 'Change and clear',
+  cancelLabel: 'Keep as signed',
+  danger: true,
+};
+
+async function errorsOf(id: Id, draft: Certificate): Promise<FieldErrors<Certificate>> {
+  const overdrawn = stockProblems(await gasLineProblems(getClient().records, id, draft));
+  const problems = problemsOf(draft, overdrawn).filter(blocks);
+  return Object.fromEntries(problems.map(({ path, kind, message }) => [path, { type: kind, message }]));
+}
+
+function createEditing(id: Id, { getValues, setValues }: UseFormReturn<Certificate>, autosave: Autosave): Editing {
+  const client = getClient();
+  function apply(draft: Certificate): undefined {
+    const gasLines = stampGasLines(draft.gasLines, client.clock.now().toISOString());
+    setValues(autosave.change({ ...draft, gasLines }));
+  }
+  const edited = (edit: Edit, before: Certificate): Certificate =>
+    followThrough(before, edit(before, client.newId), client.newId);
+
+  async function clearAndApply(edit: Edit): Promise<void> {
+    if (!(await confirm(CLEAR_SIGNATURES))) return;
+    const actor = await actorOf(client, client.records);
+    apply(withoutSignatures(edited(edit, getValues()), actor));
+  }
+
+  const change: Editing['change'] = (edit) => {
+    const before = getValues();
+    const after = edited(edit, before);
+    return altersSignedContent(before, after) ? clearAndApply(edit) : apply(after);
+  };
+
+  return {
+    id,
+    change,
+    link: async (ids) => change(await subjectEdit(client.records, ids)),
+    saved: () => autosave.flush(),
+  };
+}
+
+/** `events` are taken once, when the draft opens. */
+export function useDraftForm(id: Id, opened: Certificate, events: Omit<AutosaveEvents, 'failed'>): DraftForm {
+  const client = getClient();
+  const [saveError, failed] = useState<Error | null>(null);
+  const [defaultValues] = useState(() => readyToEdit(opened, client.newId));
+  const form = useForm<Certificate>({
+    defaultValues,
+    async resolver(values) {
+      const errors = await errorsOf(id, values);
+      return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
+    },
+  });
+  const [{ autosave, editing }] = useState(() => {
+    function replaced(certificate: Certificate | null): void {
+      if (certificate?.status === 'draft') form.setValues(readyToEdit(certificate, client.newId));
+      events.replaced(certificate);
+    }
+    const saver = new Autosave(client, journalOf(client.memberId), id, opened.updatedAt, {
+      ...events,
+      replaced,
+      failed,
+    });
+    return { autosave: saver, editing: createEditing(id, form, saver) };
+  });
+
+  useEffect(() => {
+    const stop = autosave.watch();
+    const leaving = AppState.addEventListener('change', () => autosave.saveSoon());
+    return () => {
+      leaving.remove();
+      stop();
+    };
+  }, [autosave]);
+
+  return { form, editing, saveError };
+}
