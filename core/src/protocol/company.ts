@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { type Plan, PLAN_IDS, type Role } from '../plans/plans';
 import type { Id, Instant } from '../records/common';
 import { LIMITS } from './limits';
 import { envelope, id, keyVersion, listOf, resent, type ServerRecord } from './records';
-import { INVITE_CODE_LENGTH, MAX_NUMBER, type Plan, PLANS, PREFIX_PATTERN, type Role, ROLES } from './terms';
+import { INVITE_CODE_LENGTH, MAX_NUMBER, PREFIX_PATTERN, ROLES } from './terms';
 
 /** What the server holds about a member's place in their company. */
 export interface CompanyStanding {
@@ -29,7 +30,7 @@ export interface Membership {
   standing: CompanyStanding;
 }
 
-const wrappedRing = z.string().min(1).max(LIMITS.ringLength);
+const wrappedRing = z.string().max(LIMITS.ringLength).regex(/^[ -~]+$/, 'Expected printable ASCII');
 const prefix = z.string().regex(PREFIX_PATTERN, 'Use 1 to 10 capital letters or digits');
 
 /** The device picks both ids. Safe to retry. `records` holds the member record and, if wished, the company's. */
@@ -38,7 +39,7 @@ export const createCompanyRequest = z.object({
   memberId: id,
   prefix,
   firstNumber: z.int().min(1).max(MAX_NUMBER),
-  plan: z.enum(PLANS),
+  plan: z.enum(PLAN_IDS),
   wrappedRing,
   records: listOf(envelope, 2),
 });
@@ -47,7 +48,7 @@ export type CreateCompanyRequest = z.infer<typeof createCompanyRequest>;
 export const prefixRequest = z.object({ prefix });
 export type PrefixRequest = z.infer<typeof prefixRequest>;
 
-export const planRequest = z.object({ plan: z.enum(PLANS) });
+export const planRequest = z.object({ plan: z.enum(PLAN_IDS) });
 export type PlanRequest = z.infer<typeof planRequest>;
 
 /** After a restore without the journal. Members who are not listed are removed. */
@@ -122,7 +123,8 @@ export const inviteRequest = z.object({
 });
 export type InviteRequest = z.infer<typeof inviteRequest>;
 
-export const lookUpRequest = z.object({ code: z.string().length(INVITE_CODE_LENGTH), proof });
+export const inviteCode = z.string().length(INVITE_CODE_LENGTH).regex(/^\w+$/);
+export const lookUpRequest = z.object({ code: inviteCode, proof });
 export type LookUpRequest = z.infer<typeof lookUpRequest>;
 
 export interface InviteDetails {

@@ -1,14 +1,6 @@
-export const ROLES = ['master', 'engineer'] as const;
-export type Role = (typeof ROLES)[number];
+import type { Role } from '../plans/plans';
 
-export const PLANS = ['solo', 'small', 'team', 'business'] as const;
-export type Plan = (typeof PLANS)[number];
-
-export const SEATS: Record<Plan, number> = { solo: 1, small: 5, team: 15, business: 50 };
-
-export const TRIAL_DAYS = 7;
-/** After a trial, the server still takes queued work for this long. */
-export const GRACE_DAYS = 30;
+export const ROLES = ['master', 'engineer'] as const satisfies readonly Role[];
 
 export const INVITE_HOURS = 72;
 export const INVITE_CODE_LENGTH = 8;

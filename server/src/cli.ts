@@ -1,0 +1,109 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { type Plan, PLAN_IDS } from '@hvac/core/plans/plans';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
+import { listCompanies, listNewcomers, relink, setPlan } from './commands/accounts';
+import { backUp } from './commands/backup';
+import { restore } from './commands/restore';
+import { isLocal, OperatorError, readConfig } from './config/config';
+import type { Context } from './context';
+import { SQLITE_FILE } from './models/database';
+import { openContext } from './open';
+import { Refusal } from './refusal';
+import { startServer } from './start';
+
+interface DataOption {
+  data: string;
+}
+
+const program = new Command('hvac-cert').description('The server and browser app of HVAC Certificates.').showHelpAfterError();
+const print = (line: string): void => console.log(line);
+const log = (line: string): void => console.error(`${new Date().toISOString()} ${line}`);
+
+function command(name: string, description: string): Command {
+  const data = new Option('--data <dir>', 'folder for the database, media and journal').env('DATA_DIR').default('hvac-data');
+  return program.command(name).description(description).addOption(data);
+}
+
+function days(text: string): number {
+  if (!/^\d{1,4}$/.test(text)) throw new InvalidArgumentError('Give a whole number of days.');
+  return Number(text);
+}
+
+/** Only a restore may start from nothing: for the others, a missing database means a mistyped folder. */
+async function withData(data: string, job: (context: Context) => Promise<void>, mayBeNew: boolean = false): Promise<void> {
+  const config = readConfig({ ...process.env, DATA_DIR: data });
+  if (!mayBeNew && !config.databaseUrl && !existsSync(join(data, SQLITE_FILE))) {
+    throw new OperatorError(`There is no database in ${data}. Name the server's folder with --data.`);
+  }
+  const context = await openContext(config, { now: () => new Date() }, log);
+  await job(context).finally(() => context.close());
+}
+
+command('serve', 'run the server and the browser app')
+  .addOption(new Option('--port <n>', 'port to listen on; 0 picks a free one').env('PORT').default('3000'))
+  .addOption(new Option('--host <address>', 'address to listen on (default: 127.0.0.1)').env('HOST'))
+  .addOption(new Option('--web <dir>', 'the built browser app (default: the one in this package)').env('WEB_DIR'))
+  .action(async ({ data, port, host, web }: DataOption & { port: string; host?: string; web?: string }) => {
+    const packaged = join(import.meta.dirname, 'web');
+    const WEB_DIR = web ?? (existsSync(packaged) ? packaged : undefined);
+    const server = await startServer({ settings: { ...process.env, DATA_DIR: data, PORT: port, HOST: host, WEB_DIR }, log });
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close().then(() => process.exit()));
+    const { config } = server.context;
+    print(`HVAC Certificates is running at ${server.url}`);
+    print(isLocal(config) ? 'It has the local sign-in, so it answers this computer alone.' : `Its public address is ${config.publicUrl}`);
+  });
+
+command('backup', 'copy the database and media to a new folder, while the server runs')
+  .requiredOption('--out <dir>', 'a new or empty folder')
+  .action(({ data, out }: DataOption & { out: string }) =>
+    withData(data, async (context) => {
+      await backUp(context, out);
+      print(`Backed up to ${out}`);
+    }),
+  );
+
+command('restore', 'replace the database with a backup and replay the journal; stop the server first')
+  .argument('<dir>', 'a folder made by "backup"')
+  .action((folder: string, { data }: DataOption) =>
+    withData(
+      data,
+      async (context) => {
+        const { companies, unconfirmed, missingFiles } = await restore(context, folder);
+        print(`Companies restored: ${companies}. Everyone signs in again, and their devices send back later work.`);
+        for (const id of unconfirmed) print(`Company ${id} has no journal. It waits for a master to confirm its team and last number.`);
+        if (missingFiles > 0) print(`Files missing from the backup: ${missingFiles}. Devices that hold them will upload them again.`);
+      },
+      true,
+    ),
+  );
+
+command('companies', 'list companies, their members, and sign-ins that have no company').action(({ data }: DataOption) =>
+  withData(data, async (context) => [...(await listCompanies(context)), ...(await listNewcomers(context))].forEach(print)),
+);
+
+command('plan', "set a company's plan, as paid or as a trial")
+  .argument('<company>')
+  .addArgument(new Argument('<plan>').choices(PLAN_IDS))
+  .option('--trial-days <n>', 'make it a trial that ends in so many days', days)
+  .action((companyId: string, plan: Plan, { data, trialDays }: DataOption & { trialDays?: number }) =>
+    withData(data, async (context) => {
+      await setPlan(context, companyId, plan, trialDays);
+      print(`Company ${companyId} is now on ${plan}.`);
+    }),
+  );
+
+command('relink', 'move a member to another sign-in, such as from local to Apple or Google')
+  .arguments('<company> <member> <identity>')
+  .action((companyId: string, memberId: string, identityId: string, { data }: DataOption) =>
+    withData(data, async (context) => {
+      await relink(context, companyId, memberId, identityId);
+      print('Relinked. The member opens the app again and enters their recovery code.');
+    }),
+  );
+
+await program.parseAsync().catch((error: unknown) => {
+  const isExpected = error instanceof OperatorError || error instanceof Refusal || (error instanceof Error && 'code' in error);
+  console.error(isExpected ? error.message || String(error) : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,53 @@
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { OperatorError } from '../config/config';
+import { type Context, instant } from '../context';
+import { isPostgres } from '../models/batch';
+import { openSqlite, SQLITE_FILE } from '../models/database';
+import { folderStore } from '../storage/folderStore';
+import { MEDIA_FOLDER } from '../storage/stores';
+import { copyFiles, copyTables } from './copy';
+
+/** Written last, so a folder without it is not a backup. */
+export const MANIFEST_FILE = 'backup.json';
+
+export interface Manifest {
+  format: 1;
+  createdAt: string;
+  databaseSha256: string;
+}
+
+export async function fileSha256(path: string): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(path)) hash.update(chunk as Buffer);
+  return hash.digest('hex');
+}
+
+/** One moment of the database, as SQLite whichever it came from, with the files that it lists. The server can keep running. */
+export async function backUp(context: Context, folder: string): Promise<void> {
+  const { db } = context;
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  if ((await readdir(folder)).length > 0) throw new OperatorError(`${folder} is not empty. Give each backup a new folder.`);
+  const file = join(folder, SQLITE_FILE);
+  const createdAt = instant(context);
+
+  if (!isPostgres(db)) await sql`vacuum into ${file}`.execute(db);
+  const copy = await openSqlite(file);
+  try {
+    if (isPostgres(db)) {
+      await db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute((snapshot) => copy.transaction().execute((target) => copyTables(snapshot, target)));
+    }
+    for (const table of ['sessions', 'invites'] as const) await copy.deleteFrom(table).execute();
+    await copyFiles(copy, context.media, await folderStore(join(folder, MEDIA_FOLDER)));
+  } finally {
+    await copy.destroy();
+  }
+  const manifest: Manifest = { format: 1, createdAt, databaseSha256: await fileSha256(file) };
+  await writeFile(join(folder, MANIFEST_FILE), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true });
+}

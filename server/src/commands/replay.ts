@@ -1,0 +1,83 @@
+import { countOf } from '@hvac/core/protocol/terms';
+import type { Id } from '@hvac/core/records/common';
+import { type Context, instant, MINUTE_MS } from '../context';
+import { chunks, putRows } from '../models/batch';
+import { clearAfter, deleteCompanyRows } from '../models/departures';
+import { epochStart, recordIn } from '../models/records';
+import type { CompanyRow, Db, MemberRow, RecordRow } from '../models/schema';
+import { Work } from '../models/work';
+import { type IssueEntry, readEntry, type StateEntry, stateKey } from '../upkeep/journal';
+
+const EPOCHS_BEGIN = Date.UTC(2026, 0, 1);
+
+/** By the clock as well as by count, so that a second restore of one backup, with nothing else left, still differs. */
+function nextEpoch(context: Context, ...earlier: (number | undefined)[]): number {
+  const minutes = Math.floor((context.clock.now().getTime() - EPOCHS_BEGIN) / MINUTE_MS);
+  return Math.max(minutes, ...earlier.map((epoch) => (epoch ?? 0) + 1));
+}
+
+/** Each batch is its own `Work`, so that years of certificates are never in memory together. */
+async function bringForward(context: Context, db: Db, company: CompanyRow, rows: RecordRow[]): Promise<void> {
+  const work = new Work(db, company, instant(context));
+  const entries = rows.map((row) => ({ row, record: recordIn(row) }));
+  await work.ledger.load(entries.map(({ record }) => record));
+  for (const { row, record } of entries) {
+    const held = work.ledger.current(row);
+    if (record.issue) company.next_number = Math.max(company.next_number, countOf(record.issue.number) + 1);
+    if (!held || (record.issue ? held.status !== 'issued' : row.seq > held.seq)) work.ledger.put(record, row.owner_id);
+  }
+  await work.save();
+}
+
+async function seat(db: Db, members: MemberRow[]): Promise<void> {
+  // Since the backup, an identity may have moved here from another company, or from another member.
+  const identities = members.flatMap(({ identity_id }) => identity_id ?? []);
+  if (identities.length > 0) await db.updateTable('members').set({ identity_id: null }).where('identity_id', 'in', identities).execute();
+  await putRows(db, 'members', members);
+}
+
+/** Brings one company from the backup's moment up to its journal, in a new epoch. Returns whether it waits for a master. */
+export async function replay(context: Context, db: Db, companyId: Id, replacedEpoch: number | undefined): Promise<boolean> {
+  const { journal } = context;
+  const state = await readEntry<StateEntry>(journal, stateKey(companyId));
+  const promiseState = { company_id: companyId, id: companyId, task: 'journalState', subject: null } as const;
+  if (state?.deleted || (await db.selectFrom('deleted_companies').select('id').where('id', '=', companyId).executeTakeFirst())) {
+    await deleteCompanyRows(db, companyId);
+    await putRows(db, 'chores', [promiseState]);
+    return false;
+  }
+
+  const backedUp = await db.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirst();
+  // A journal older than the backup says nothing of what came after it.
+  const current = state && state.company.roster_version >= (backedUp?.roster_version ?? 0) ? state : null;
+  const latest = current?.company ?? backedUp;
+  if (!latest) return false;
+
+  const epoch = nextEpoch(context, backedUp?.epoch, state?.company.epoch, replacedEpoch);
+  const company: CompanyRow = {
+    ...latest,
+    epoch,
+    position: epochStart(epoch),
+    next_number: Math.max(latest.next_number, backedUp?.next_number ?? 0),
+    unconfirmed: current ? latest.unconfirmed : 1,
+    restored_at: instant(context),
+  };
+  await putRows(db, 'companies', [company]);
+  await putRows(db, 'chores', [promiseState]);
+
+  if (current) {
+    await seat(db, current.members);
+    await bringForward(context, db, company, current.records);
+    const work = new Work(db, company, instant(context));
+    for (const member of current.members) if (member.state !== 'active') await clearAfter(work, member);
+    await work.save();
+  }
+
+  const issued: string[] = [];
+  for await (const key of journal.keys(companyId)) if (key !== stateKey(companyId)) issued.push(key);
+  for (const keys of chunks(issued, 50)) {
+    const entries = await Promise.all(keys.map((key) => readEntry<IssueEntry>(journal, key)));
+    await bringForward(context, db, company, entries.flatMap((entry) => entry?.row ?? []));
+  }
+  return company.unconfirmed === 1;
+}

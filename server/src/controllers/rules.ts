@@ -1,0 +1,135 @@
+import { acceptsQueuedWork, isTeamPlan } from '@hvac/core/plans/plans';
+import type { DenialReason, Header, WriteResult } from '@hvac/core/protocol/records';
+import { CHAT_KINDS } from '@hvac/core/protocol/wire';
+import type { Kind } from '@hvac/core/records/kinds';
+import { mayRead, recordIn } from '../models/records';
+import type { RecordRow } from '../models/schema';
+import type { Seat } from '../models/sessions';
+import type { Work } from '../models/work';
+
+/* Who may write what. The server decides from a record's plain fields alone. */
+
+const DENIALS: Record<DenialReason, string> = {
+  invalid: 'The server could not accept this record.',
+  notYours: 'This belongs to someone else.',
+  masterOnly: 'Only a master can do this.',
+  transition: 'The certificate cannot move to that status from where it is.',
+  immutable: 'This can no longer be changed.',
+  plan: 'This needs the Small Team plan or above.',
+  expired: 'The trial ended more than 30 days ago. Choose a plan to send this.',
+};
+
+type Status = Header['status'];
+
+/** Where a push may take a certificate. `none` is before its first write and after its deletion. */
+const MOVES: Record<NonNullable<Status> | 'none', readonly Status[]> = {
+  none: ['draft', 'pending', null],
+  draft: ['draft', 'pending', null],
+  pending: ['rejected'],
+  rejected: ['draft', 'pending', null],
+  issued: [],
+};
+
+const APPEND_ONLY: readonly Kind[] = ['message', 'certificateEvent', 'keyRotation'];
+const NEVER_DELETED: readonly Kind[] = ['company', 'member', 'conversation', ...APPEND_ONLY];
+
+export function isFinal(row: RecordRow): boolean {
+  return row.status === 'issued' || APPEND_ONLY.includes(row.kind);
+}
+
+export function isWellFormed(record: Header, companyId: string): boolean {
+  const { kind, id, status, conversationId, members, deleted } = record;
+  return (
+    record.companyId === companyId &&
+    record.op !== record.base &&
+    (kind === 'certificate' ? status !== null || deleted : status === null) &&
+    CHAT_KINDS.includes(kind) === (conversationId !== null) &&
+    (kind === 'conversation' ? conversationId === id && members !== null : members === null) &&
+    (kind !== 'company' || id === companyId) &&
+    (kind !== 'member' || id === record.author) &&
+    !(deleted && (NEVER_DELETED.includes(kind) || status === 'issued'))
+  );
+}
+
+/** Whether the writer is in the conversation that the record is in, and in the one that it would be in. */
+export function isWithinReach({ ledger }: Work, record: Header, { memberId }: Seat): boolean {
+  const row = ledger.current(record);
+  if (row) return row.conversation_id === record.conversationId && mayRead(ledger.audiences, row.conversation_id, memberId);
+  return record.members?.includes(memberId) ?? mayRead(ledger.audiences, record.conversationId, memberId);
+}
+
+export function keepsAudience({ ledger }: Work, { id, members }: Header): boolean {
+  const audience = members && ledger.audiences.get(id);
+  return !audience || (audience.every((member) => members.includes(member)) && members.every((member) => audience.includes(member)));
+}
+
+export function ownershipDenial(record: Header, row: RecordRow | undefined, { memberId, role }: Seat): DenialReason | null {
+  const isOwner = (row?.owner_id ?? memberId) === memberId;
+  switch (record.kind) {
+    case 'company':
+      return role === 'master' ? null : 'masterOnly';
+    case 'certificate':
+      if (role === 'master') return null;
+      if (record.status === 'issued' || (record.status === 'rejected' && !record.deleted)) return 'masterOnly';
+      return isOwner ? null : 'notYours';
+    case 'message':
+    case 'readMarker':
+      return isOwner ? null : 'notYours';
+    default:
+      return null;
+  }
+}
+
+function certificateDenial(record: Header, row: RecordRow | undefined, seat: Seat, isTeam: boolean): DenialReason | null {
+  const from = row?.status ?? 'none';
+  const to = record.deleted ? null : record.status;
+  if (to === 'issued') {
+    // A master's own draft needs nobody's approval, and may have been queued before the plan changed.
+    const needsNoApproval = !isTeam || (row?.owner_id ?? seat.memberId) === seat.memberId;
+    return from === 'pending' || needsNoApproval ? null : 'transition';
+  }
+  if (!MOVES[from].includes(to)) return 'transition';
+  return to === 'pending' && !isTeam ? 'plan' : null;
+}
+
+export function denied(reason: DenialReason, row?: RecordRow): WriteResult {
+  return { result: 'denied', reason, message: DENIALS[reason], current: row ? recordIn(row) : null };
+}
+
+export function repeated(seq: number, row: RecordRow | undefined): WriteResult {
+  return { result: 'ok', seq, issue: row?.seq === seq && row.status === 'issued' ? recordIn(row).issue : null };
+}
+
+/** Each route takes its own sort of write, and no other. */
+export type Door = 'push' | 'issue' | 'rotate';
+
+function doorFor({ kind, status }: Header): Door {
+  if (kind === 'keyRotation') return 'rotate';
+  return status === 'issued' ? 'issue' : 'push';
+}
+
+/** The answer to a loaded write that is a repeat or is refused, or null when it may be accepted. */
+export function judge(work: Work, record: Header, seat: Seat, door: Door): WriteResult | null {
+  const { company, ledger } = work;
+  if (!isWellFormed(record, company.id) || record.author !== seat.memberId) return denied('invalid');
+  if (!isWithinReach(work, record, seat)) return denied('notYours');
+
+  const row = ledger.current(record);
+  const seq = ledger.seqOf(record);
+  if (seq !== undefined) return repeated(seq, row);
+
+  const notTheirs = ownershipDenial(record, row, seat);
+  if (notTheirs) return denied(notTheirs, row);
+  if (doorFor(record) !== door) return denied(record.kind === 'certificate' ? 'transition' : 'invalid', row);
+  // Keys must stay safe whether or not the company pays.
+  const concernsKeys = record.kind === 'keyRotation' || record.kind === 'member';
+  if (!concernsKeys && !acceptsQueuedWork({ trialEndsAt: company.trial_ends_at }, new Date(work.now))) return denied('expired', row);
+  if (record.keyVersion !== company.key_version) return { result: 'staleKey', keyVersion: company.key_version };
+  if (row && row.op !== record.base) return { result: 'conflict', current: recordIn(row) };
+  if ((row && isFinal(row)) || !keepsAudience(work, record)) return denied('immutable', row);
+
+  const isTeam = isTeamPlan(company.plan);
+  if (record.kind === 'message' && !isTeam) return denied('plan');
+  const reason = record.kind === 'certificate' ? certificateDenial(record, row, seat, isTeam) : null;
+  return reason && denied(reason, row);
+}

@@ -1,0 +1,41 @@
+import { createPrivateKey, createPublicKey, generateKeyPairSync, sign, verify } from 'node:crypto';
+import type { Header } from '@hvac/core/protocol/records';
+import type { Instant } from '@hvac/core/records/common';
+import type { Issue } from '@hvac/core/records/kinds';
+import type { Db } from './schema';
+
+/** Proof that this server gave a number to one write of one certificate. */
+export interface Receipts {
+  publicKey: string;
+  issue(record: Header, number: string, issuedAt: Instant): Issue;
+  isGenuine(record: Header, issue: Issue): boolean;
+}
+
+const SETTING = 'receipt_key';
+
+function signedBytes({ companyId, id, op }: Header, number: string, issuedAt: Instant): Buffer {
+  return Buffer.from(JSON.stringify(['hvac-receipt-1', companyId, id, op, number, issuedAt]));
+}
+
+/** The key is made on the first start and kept in the database, so that it is in every backup. */
+export async function loadReceipts(db: Db): Promise<Receipts> {
+  const fresh = generateKeyPairSync('ed25519').privateKey.export({ format: 'pem', type: 'pkcs8' }).toString();
+  await db
+    .insertInto('settings')
+    .values({ name: SETTING, value: fresh })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const { value } = await db.selectFrom('settings').select('value').where('name', '=', SETTING).executeTakeFirstOrThrow();
+  const privateKey = createPrivateKey(value);
+  const publicKey = createPublicKey(privateKey);
+  return {
+    publicKey: String(publicKey.export({ format: 'jwk' }).x),
+    issue: (record, number, issuedAt) => ({
+      number,
+      issuedAt,
+      receipt: sign(null, signedBytes(record, number, issuedAt), privateKey).toString('base64url'),
+    }),
+    isGenuine: (record, { number, issuedAt, receipt }) =>
+      verify(null, signedBytes(record, number, issuedAt), publicKey, Buffer.from(receipt, 'base64url')),
+  };
+}

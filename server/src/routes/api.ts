@@ -1,0 +1,47 @@
+import { promisify } from 'node:util';
+import type { Route } from '@hvac/core/protocol/api';
+import { LIMITS } from '@hvac/core/protocol/limits';
+import express, { type Request, type Response, type Router } from 'express';
+import type { Context } from '../context';
+import type { Providers } from '../identity/providers';
+import { bodyReader, send } from '../middleware/bodies';
+import { limitRate } from '../middleware/guards';
+import { authenticate } from '../models/sessions';
+import { Refusal } from '../refusal';
+import { type Handler, routeTable } from './table';
+
+const readPublicBody = bodyReader(16 * 1024);
+const readBody = bodyReader(LIMITS.bodyBytes);
+
+export function apiRoutes(context: Context, providers: Providers): Router {
+  const router = express.Router();
+  const limitSession = promisify(limitRate(context.config.rateLimit, 'session'));
+  const limitAddress = promisify(limitRate(context.config.signInRateLimit, 'address'));
+
+  /** A body is read only after its sender is known. A sender with no session counts against their address. */
+  const run = async (name: Route, handler: Handler<Route>, request: Request, response: Response): Promise<unknown> => {
+    if ('anyone' in handler) {
+      await limitAddress(request, response);
+      return handler.anyone({ request, body: await readPublicBody(request, response) });
+    }
+    const token = /^Bearer (\S+)$/.exec(request.headers.authorization ?? '')?.[1] ?? '';
+    const { session, seat } = await authenticate(context, token).catch(async (error: unknown) => {
+      await limitAddress(request, response);
+      throw error;
+    });
+    await limitSession(request, response);
+    if ('signedIn' in handler) return handler.signedIn(session, { request, body: await readBody(request, response) }, seat);
+    if (!seat) throw new Refusal('noCompany');
+    return handler.member({ ...session, ...seat }, { request, body: name === 'POST /media' ? null : await readBody(request, response) });
+  };
+
+  for (const [name, handler] of Object.entries(routeTable(context, providers)) as [Route, Handler<Route>][]) {
+    const [method, path] = name.toLowerCase().split(' ') as ['get' | 'post' | 'put' | 'delete', string];
+    router[method](path, async (request, response) => {
+      const answer = await run(name, handler, request, response.set('Cache-Control', 'no-store'));
+      if (typeof answer === 'function') await answer(response);
+      else send(request, response, answer ?? {});
+    });
+  }
+  return router;
+}
