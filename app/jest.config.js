@@ -32,4 +32,9 @@ function project(platform) {
 
 process.env.TZ = 'Europe/London';
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  // Sentry's SDK starts an interval on import and never clears it.
+  forceExit: true,
+};
