@@ -1,3 +1,4 @@
+import { formatNumber } from '../certificate/quantities';
 import { GAS_ORIGINS, GAS_REASONS } from '../certificate/sections/refrigerant';
 import type { GasLine, Snapshot } from '../certificate/types';
 import type { CsvCell } from '../csv/write';
@@ -23,6 +24,9 @@ type Part = string | false | null | undefined;
 
 export const lines = (...parts: Part[]): string => parts.filter(Boolean).join('\n');
 export const phrase = (...parts: Part[]): string => parts.filter(Boolean).join(', ');
+
+/** Kilograms with all three decimals, so that a column lines up. */
+export const kgCell = (grams: number): string => formatNumber(grams / 1000, 3, 3);
 
 export function factsOf(facts: readonly (readonly [string, Part])[]): Report['facts'] {
   return facts.flatMap(([label, value]) => (value ? [{ label, value }] : []));

@@ -1,5 +1,5 @@
 import { formatDate } from '../calendar/dates';
-import { formatKg, kgText } from '../fgas/format';
+import { formatKg } from '../fgas/format';
 import type { IsoDate } from '../records/common';
 import type { Company } from '../records/company';
 import type { Cylinder } from '../records/stock';
@@ -14,6 +14,7 @@ import {
   factsOf,
   gasLineColumns,
   gasLineText,
+  kgCell,
   lines,
   phrase,
   type RecordSheet,
@@ -34,8 +35,6 @@ const TOTALS: readonly (readonly [EntryKind, string])[] = [
   ['returned', 'Total returned'],
   ['weighed', 'Weigh-in corrections'],
 ];
-
-const figure = (grams: number): string => kgText(grams).replace('-', '−');
 
 function details({ certificate, gasLine, consignmentNote, note }: Movement): string {
   const body = certificate?.body;
@@ -77,8 +76,8 @@ export function cylinderStatement({ cylinder, movements, company, today }: Subje
             lines(ENTRY_LABELS[movement.kind], movement.certificate && certificateReference(movement.certificate)),
             details(movement),
             engineerText(movement.engineer),
-            signed(movement.change, figure),
-            figure(movement.balance),
+            signed(movement.change, kgCell),
+            kgCell(movement.balance),
           ]),
         },
       ],

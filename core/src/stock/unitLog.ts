@@ -3,7 +3,7 @@ import { LEAK_METHODS, LEAK_RESULTS } from '../certificate/sections/refrigerant'
 import { TYPE_LABELS } from '../certificate/state';
 import type { Certificate, GasLine, LeakCheck } from '../certificate/types';
 import { fgasFacts } from '../fgas/facts';
-import { formatKg, formatTonnes, kgText } from '../fgas/format';
+import { formatKg, formatTonnes } from '../fgas/format';
 import type { Grams, IsoDate } from '../records/common';
 import type { Equipment, Site } from '../records/customer';
 import type { Stored } from '../records/kinds';
@@ -16,6 +16,7 @@ import {
   factsOf,
   gasLineColumns,
   gasLineText,
+  kgCell,
   lines,
   phrase,
   type RecordSheet,
@@ -103,7 +104,7 @@ function reportRow({ visit, reference, opens, record, grams, details }: LogEntry
   return [
     lines(visit.visitDate && formatDate(visit.visitDate), opens && reference),
     record,
-    typeof grams === 'number' ? kgText(grams) : '',
+    typeof grams === 'number' ? kgCell(grams) : '',
     details,
     opens ? lines(phrase(company?.name, company?.fgasCertNo), engineerText(engineer)) : '',
   ];
