@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { encode as encodePng } from 'fast-png';
 import jpeg from 'jpeg-js';
+import { shortFingerprint } from '../src/certificate/fingerprint';
+import { fieldsOf, sectionsOf } from '../src/certificate/form';
+import { printedValue } from '../src/certificate/report';
 import { submit } from '../src/certificate/submit';
+import { certificatePages } from '../src/document/certificate/pages';
 import { toPdf } from '../src/document/render/direct';
 import { actor, company, engineer } from './certificates';
 
@@ -37,6 +41,8 @@ export function pngOf(width, height) {
   return encodePng({ width, height, data, channels: 4 });
 }
 
+const SMALL_PHOTOS = [0, 1, 2].map((seed) => jpegOf(seed));
+
 /** Media kept in memory, with a press that reads it. */
 export function mediaStore() {
   const files = new Map();
@@ -50,7 +56,53 @@ export function mediaStore() {
     files,
     keep,
     logo: (width, height) => keep(pngOf(width, height), 'image/png', width, height),
-    photo: (caption = '') => ({ image: keep(jpegOf(files.size), 'image/jpeg', 64, 48), caption, takenAt: actor.at }),
+    photo: (caption = '') => ({
+      image: keep(SMALL_PHOTOS[files.size % 3], 'image/jpeg', 64, 48),
+      caption,
+      takenAt: actor.at,
+    }),
     press: { readMedia, print: (printable) => toPdf(printable, fonts) },
   };
+}
+
+/** Where a real PDF, as `readPdf` reads it, falls short of its certificate. */
+export function faultsIn(pdf, source) {
+  const { certificate } = source;
+  const { company: brand, engineer: signer } = certificate.snapshot;
+  const squeezed = (text) => text.replace(/\s/g, '');
+  const text = squeezed(pdf.text);
+  const values = [
+    ...fieldsOf(sectionsOf(certificate)).map((field) => printedValue(certificate, field)),
+    ...certificate.photos.map(({ caption }) => caption),
+    ...[
+      brand.name,
+      brand.phone,
+      brand.email,
+      brand.fgasCertNo,
+      brand.footerText,
+      signer.displayName,
+      signer.fgasOperativeNo,
+    ],
+    certificate.customerSignature.printedName,
+  ];
+  const pictures = [
+    brand.logo,
+    certificate.engineerSignature,
+    certificate.customerSignature,
+    ...certificate.photos.map(({ image }) => image),
+  ];
+  const shapes = (images) => images.map(({ width, height }) => `${width}×${height}`).join();
+  const pageCount = certificatePages(source).length;
+  const foot = (n) =>
+    squeezed(`${source.issue.number} · Fingerprint ${shortFingerprint(certificate)} Page ${n + 1} of ${pageCount}`);
+  return [
+    ...pdf.complaints,
+    ...values.filter((value) => !text.includes(squeezed(value))).map((value) => `lacks ${value}`),
+    ...pdf.pages.flatMap((page, n) => (squeezed(page).includes(foot(n)) ? [] : `page ${n + 1} lacks its foot`)),
+    pdf.pageCount !== pageCount && `has ${pdf.pageCount} pages, not ${pageCount}`,
+    pdf.sizes.filter(([width, height]) => width === 595 && height === 842).length !== pageCount &&
+      `is not A4: ${pdf.sizes}`,
+    shapes(pdf.images) !== shapes(pictures) && `has pictures ${shapes(pdf.images)}, not ${shapes(pictures)}`,
+    !pdf.fontsEmbedded && 'relies on a font that it does not hold',
+  ].filter(Boolean);
 }

@@ -1,5 +1,6 @@
 import { shortFingerprint } from '../../certificate/fingerprint';
 import { splitIntoFiles, type PdfPart } from '../files';
+import { together } from '../layout/flow';
 import type { Page } from '../layout/marks';
 import { layOut } from '../layout/sheets';
 import { cover } from './cover';
@@ -18,13 +19,9 @@ export function certificatePages(source: CertificateSource): Page[] {
     reference: `${numberOf(source)} · Fingerprint ${shortFingerprint(certificate)}`,
     marking: markingOf(source),
   };
-  const blocks = [
-    ...cover(source),
-    ...sectionBlocks(certificate),
-    ...signOff(source),
-    ...photoBlocks(certificate.photos),
-  ];
-  return layOut(stationery, blocks);
+  const { technical, findings } = sectionBlocks(certificate);
+  const closing = together([...findings, signOff(source)], 330);
+  return layOut(stationery, [...cover(source), ...technical, ...closing, ...photoBlocks(certificate.photos)]);
 }
 
 /** The certificate, then any photo annexes. `makePdf` turns each into its file. */

@@ -8,7 +8,7 @@ import { textLines } from '../layout/text';
 import { formatUkTime } from '../../calendar/ukTime';
 
 /** Three rows, each with two lines of caption, fit a page. */
-const ROOM = { width: HALF, height: 178 };
+const ROOM = { width: HALF, height: 186 };
 
 function figure({ image, caption, takenAt }: Photo, number: number): Piece[] {
   const name = `Photo ${number}`;
@@ -29,13 +29,10 @@ export function photoBlocks(photos: readonly Photo[]): Block[] {
     const rows = figures.flatMap((left, n) =>
       n % 2 === 0 ? across([left, shifted(figures[n + 1] ?? [], HALF + GUTTER)], gap(0), 9) : [],
     );
-    const range = `${first + 1} to ${first + figures.length} of ${photos.length}`;
-    const title =
-      first > 0
-        ? `Photo annex ${blocks.length}: photos ${range}`
-        : photos.length > PHOTOS_PER_FILE
-          ? `Photos ${range}`
-          : 'Photos';
+    const last = first + figures.length;
+    const range = `${figures.length === 1 ? 'photo' : `photos ${first + 1} to`} ${last} of ${photos.length}`;
+    const own = last < photos.length ? `Photos 1 to ${last} of ${photos.length}` : 'Photos';
+    const title = first > 0 ? `Photo annex ${blocks.length}: ${range}` : own;
     blocks.push({ ...titled(title, rows), startsPage: true });
   }
   return blocks;

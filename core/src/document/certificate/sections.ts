@@ -9,6 +9,10 @@ import { checklistBlock } from './checklist';
 /** The cover says all that these hold. */
 const ON_COVER: readonly SectionKey[] = ['customer', 'site', 'visit', 'nextService'];
 
+/** The rest keep the editor's order, between these. */
+const OPENING: readonly SectionKey[] = ['outdoor', 'fgas'];
+const CLOSING: readonly SectionKey[] = ['checklist', 'parts'];
+
 /** Set side by side when both are short. */
 const PARTNERS: readonly (readonly [SectionKey, SectionKey])[] = [
   ['outdoor', 'fgas'],
@@ -43,6 +47,8 @@ function wideParts(block: ReportBlock): Block[] {
   ];
 }
 
+const wide = ({ title, blocks }: ReportSection): Block[] => underTitle(title, blocks.flatMap(wideParts));
+
 const tablesOf = ({ blocks }: ReportSection): ReportBlock[] => blocks.filter((block) => block.type === 'table');
 
 function paired(left: ReportSection, right: ReportSection): Block[] | null {
@@ -53,21 +59,20 @@ function paired(left: ReportSection, right: ReportSection): Block[] | null {
   return both && [both, ...underTitle('Further outdoor modules', modules.flatMap(wideParts))];
 }
 
-/** Every section that the certificate's own declarations give, in their order. */
-export function sectionBlocks(certificate: Certificate): Block[] {
-  const waiting = reportOf(certificate).filter(({ key }) => !ON_COVER.includes(key));
-  const fgas = waiting.findIndex(({ key }) => key === 'fgas');
-  if (fgas > 0) waiting.splice(1, 0, ...waiting.splice(fgas, 1));
+/** The findings, which stand with the signatures, and all that comes between the cover and them. */
+export function sectionBlocks(certificate: Certificate): { technical: Block[]; findings: Block[] } {
+  const rank = ({ key }: ReportSection): number => CLOSING.indexOf(key) - (OPENING.includes(key) ? 1 : 0);
+  const sections = reportOf(certificate).filter(({ key }) => !ON_COVER.includes(key));
+  const waiting = sections.filter(({ key }) => key !== 'findings').sort((a, b) => rank(a) - rank(b));
 
-  const blocks: Block[] = [];
+  const technical: Block[] = [];
   for (let section = waiting.shift(); section; section = waiting.shift()) {
     const { key, title } = section;
     const partners = PARTNERS.find((keys) => keys.includes(key));
     const [next] = waiting;
     const both = next && partners?.includes(next.key) ? paired(section, next) : null;
     if (both) waiting.shift();
-    if (key === 'checklist') blocks.push(checklistBlock(title, certificate.checklist));
-    else blocks.push(...(both ?? underTitle(title, section.blocks.flatMap(wideParts))));
+    technical.push(...(key === 'checklist' ? [checklistBlock(title, certificate.checklist)] : (both ?? wide(section))));
   }
-  return blocks;
+  return { technical, findings: sections.filter(({ key }) => key === 'findings').flatMap(wide) };
 }

@@ -31,7 +31,7 @@ function signatory(
 }
 
 /** The declarations stay on the page with the signatures that make them. */
-export function signOff({ certificate, issue }: CertificateSource): Block[] {
+export function signOff({ certificate, issue }: CertificateSource): Block {
   const { engineerSignature, customerSignature, snapshot, audit, approvedBy, photos } = certificate;
   const { displayName, fgasOperativeNo, category } = snapshot.engineer;
   const signedAs = engineerSignature?.printedName.trim();
@@ -61,5 +61,5 @@ export function signOff({ certificate, issue }: CertificateSource): Block[] {
     photoNote(photos.length),
   ];
   const note = inset(paragraph(closing.filter(Boolean).join(' '), type.small, WIDTH), 0, 7, 0);
-  return [titled('Declaration and signatures', across([engineer, shifted(customer, HALF + GUTTER)], note, 4))];
+  return titled('Declaration and signatures', across([engineer, shifted(customer, HALF + GUTTER)], note, 4));
 }

@@ -1,4 +1,4 @@
-import { moved, stack, type Page, type Piece } from './marks';
+import { gap, moved, stack, type Page, type Piece } from './marks';
 
 /** Rows under a head. A page ends only between rows, and the head is repeated above the rest. */
 export interface Block {
@@ -19,11 +19,19 @@ export interface Area {
   bottom: number;
 }
 
-const BLOCK_GAP = 12;
+const BLOCK_GAP = 11;
 /** A block this short moves whole to the next page sooner than being divided. */
 const KEEP_WHOLE = 130;
+const SHORT_ROW = 40;
 
 export const wholeBlock = ({ head, rows }: Block): Piece => stack(head ? [head, ...rows] : rows);
+
+/** The blocks as one, which no page divides, unless they are taller than `limit`. */
+export function together(blocks: readonly Block[], limit: number): Block[] {
+  const spaced = blocks.flatMap((block) => [wholeBlock(block), gap(block.gapAfter ?? BLOCK_GAP)]);
+  const whole = stack(spaced.slice(0, -1));
+  return whole.height <= limit ? [{ rows: [whole] }] : [...blocks];
+}
 
 export function paginate(blocks: readonly Block[], area: Area): Page[] {
   let page: Page = [];
@@ -49,8 +57,10 @@ export function paginate(blocks: readonly Block[], area: Area): Page[] {
     const turns = y > area.top && (startsPage || y + needed > area.bottom);
     if (turns) turn();
     place(turns && follows ? headAgain : head);
-    for (const row of rows) {
-      if (y + row.height > area.bottom) {
+    for (const [n, row] of rows.entries()) {
+      // A short last row takes the one before it along, so that it does not stand alone on a page.
+      const last = n > 1 && n === rows.length - 2 ? (rows[n + 1]?.height ?? 0) : 0;
+      if (y + row.height + (last < SHORT_ROW ? last : 0) > area.bottom) {
         if (row.marks.length === 0) continue;
         turn();
         place(headAgain);

@@ -2,7 +2,20 @@ import type { Snapshot } from '../../certificate/types';
 import { accentOf } from '../accent';
 import { across, paragraph, shifted } from './blocks';
 import { paginate, type Block } from './flow';
-import { PAGE, fitted, gap, inset, moved, onPanel, overlay, rule, stack, type Page, type Piece } from './marks';
+import {
+  PAGE,
+  fitted,
+  gap,
+  inset,
+  moved,
+  onPanel,
+  overlay,
+  rule,
+  stack,
+  type Mark,
+  type Page,
+  type Piece,
+} from './marks';
 import { MARGIN, WIDTH, ink, type } from './style';
 import { shortened, textLines, textWidth } from './text';
 
@@ -19,7 +32,7 @@ export interface Stationery {
   marking?: string;
 }
 
-const TOP = 30;
+const TOP = 35;
 const FOOT = PAGE.height - 24;
 const LOGO_ROOM = { width: 180, height: 58 };
 const FOOTER_LINES = 3;
@@ -52,14 +65,16 @@ function runningHead({ brand, title }: Stationery): Piece {
     overlay([paragraph(name, type.strong, WIDTH), paragraph(shortened(title, type.body, room), type.body, WIDTH, 1)]),
     gap(4),
     rule(WIDTH, accentOf(brand.accentColour), 1.5),
-    gap(12),
+    gap(10),
   ]);
 }
 
-function banner(marking: string | undefined): Piece {
-  if (!marking) return gap(0);
-  const words = inset(paragraph(marking, { ...type.heading, colour: ink.warn }, WIDTH - 16, 0.5), 8, 4);
-  return stack([onPanel(words, WIDTH, { fill: ink.warnFill, stroke: ink.warn, radius: 3 }), gap(8)]);
+/** It stands in the top margin, so a draft has the same pages as the certificate that it becomes. */
+function banner(marking: string | undefined): Mark[] {
+  if (!marking) return [];
+  const style = { ...type.strong, colour: ink.warn };
+  const words = inset(paragraph(shortened(marking, style, WIDTH - 16), style, WIDTH, 0.5), 0, 1.5);
+  return moved(onPanel(words, WIDTH, { fill: ink.warnFill, stroke: ink.warn, radius: 3 }).marks, MARGIN, 15);
 }
 
 /** Lays blocks out on A4 pages, under the letterhead, and numbers the pages. */
@@ -79,13 +94,13 @@ export function layOut(stationery: Stationery, blocks: readonly Block[]): Page[]
         paragraph(count, type.column, WIDTH, 1),
       ]),
     ]);
-  const firstHead = banner(stationery.marking);
-  const laterHead = stack([firstHead, runningHead(stationery)]);
+  const laterHead = runningHead(stationery);
   const footTop = FOOT - footer('').height;
-  const area = { x: MARGIN, firstTop: TOP + firstHead.height, top: TOP + laterHead.height, bottom: footTop - 8 };
+  const area = { x: MARGIN, firstTop: TOP, top: TOP + laterHead.height, bottom: footTop - 8 };
   const pages = paginate([letterhead(brand), ...blocks, { rows: repeats ? [] : small }], area);
   return pages.map((page, n) => [
-    ...moved((n === 0 ? firstHead : laterHead).marks, MARGIN, TOP),
+    ...banner(stationery.marking),
+    ...moved(n === 0 ? [] : laterHead.marks, MARGIN, TOP),
     ...page,
     ...moved(footer(`Page ${n + 1} of ${pages.length}`).marks, MARGIN, footTop),
   ]);

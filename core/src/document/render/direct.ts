@@ -43,9 +43,9 @@ export function toPdf({ title, pages, bitmaps }: Printable, fonts: Fonts, letter
     const key = pictureKey(mark.picture);
     const bitmap = bitmaps.get(key);
     if (!bitmap) return noticeFor(mark).forEach(draw);
-    const kind = bitmap.mime === 'image/png' ? 'PNG' : 'JPEG';
     try {
-      pdf.addImage(bitmap.bytes, kind, mark.x, mark.y, mark.width, mark.height, aliases.get(key), 'FAST');
+      // With no type named, jsPDF reads it from the bytes, and refuses what is not a picture.
+      pdf.addImage(bitmap.bytes, 'UNKNOWN', mark.x, mark.y, mark.width, mark.height, aliases.get(key), 'FAST');
     } catch {
       noticeFor(mark, 'the picture is damaged').forEach(draw);
     }
