@@ -12,3 +12,8 @@ export function watchLinks(listener: (url: string) => void): () => void {
 
 /** Only a browser has an address bar that goes on showing an invite or a former account's screen. */
 export function resetAddress(): void {}
+
+/** True in the window that a browser opened for signing in, once it has handed the reply to the app's own tab. */
+export function finishSignInWindow(): boolean {
+  return false;
+}

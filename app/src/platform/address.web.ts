@@ -1,3 +1,5 @@
+import { WEB_RETURN_PATH } from '@hvac/core/protocol/terms';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import type * as Phone from './address';
 
 export const serverUrl: typeof Phone.serverUrl = location.origin;
@@ -10,3 +12,10 @@ export const watchLinks: typeof Phone.watchLinks = (listener) => {
 };
 
 export const resetAddress: typeof Phone.resetAddress = () => history.replaceState(null, '', '/');
+
+export const finishSignInWindow: typeof Phone.finishSignInWindow = () => {
+  if (location.pathname !== WEB_RETURN_PATH) return false;
+  if (maybeCompleteAuthSession().type === 'success') return true;
+  resetAddress();
+  return false;
+};

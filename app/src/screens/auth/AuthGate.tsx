@@ -2,6 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deferred } from '../../components/deferred';
 import { Loading } from '../../components/States';
+import { finishSignInWindow } from '../../platform/address';
 import { startSession, useSession, watchInviteLinks } from '../../store/session';
 
 const Entrance = deferred(() => import('./Entrance'));
@@ -11,6 +12,7 @@ export function AuthGate({ children }: { children: ReactNode }): ReactNode {
   const stage = useSession((session) => session.stage);
   const codeUnsaved = useSession((session) => session.codeUnsaved);
   useEffect(() => {
+    if (finishSignInWindow()) return;
     const stop = watchInviteLinks();
     void startSession();
     return stop;
