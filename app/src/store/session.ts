@@ -10,7 +10,7 @@ import { openAccount, wipeAccount, type Login, type OpenAccount, type Seat } fro
 import { holdsKeys } from '../sync/account/recover';
 import { recall, remember, type Dormant, type Remembered } from '../sync/account/remembered';
 import { useOpenClient } from './client';
-import { confirm, toast } from './feedback';
+import { confirm, showError, toast } from './feedback';
 
 export type Stage =
   | { name: 'starting' | 'locked' | 'otherTab' | 'signedOut' }
@@ -155,6 +155,9 @@ export function startSession(): Promise<void> {
 /** Deletes the open account from this device with no question, and returns to Sign-in. */
 export function forgetAccount(): Promise<void> {
   return guarded(async () => {
+    const { client } = useOpenClient.getState();
+    // A calendar that cannot be cleared must not keep the account on the device.
+    if (client) await import('./reminderService').then((service) => service.forgetReminders(client)).catch(showError);
     const closed = await close();
     if (closed) await wipeAccount(device, closed);
     await keep(() => ({ session: null }));

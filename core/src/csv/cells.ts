@@ -6,7 +6,7 @@ import type { Columns } from './columns';
 export type Read<T> = { value: T } | { why: string };
 
 const NOTHING = /^(?:[-–—?]+|n\/?a|#n\/a|none|null|unknown|0\/0\/00)$/i;
-const ROUNDED_BY_EXCEL = /^\d(?:[.,]\d+)?E\+\d+$/i;
+const SCIENTIFIC = /^\d(?:[.,]\d+)?E[+-]\d+$/i;
 const ROUNDED: Read<never> = { why: 'was shortened by Excel. Format the column as text and enter it again' };
 const HOME_COUNTRY = /^(?:u\.?k\.?|gbr?|united kingdom|great britain)$/i;
 const INTERVALS: readonly [RegExp, number][] = [
@@ -36,7 +36,7 @@ export function readEmail(text: string): Read<string> {
 
 /** QuickBooks writes "Phone: … Fax: … Mobile: …" in one cell. */
 export function readPhone(text: string): Read<string> {
-  if (ROUNDED_BY_EXCEL.test(text)) return ROUNDED;
+  if (SCIENTIFIC.test(text)) return ROUNDED;
   const numbers = text.replace(/fax: ?[\d ()+-]+/i, '').split(/:::|\n|(?:phone|mobile|tel|other):/i);
   const number = numbers.find((part) => part.trim())?.trim() ?? '';
   // A spreadsheet that took a UK number for a figure dropped its zero.
@@ -44,11 +44,12 @@ export function readPhone(text: string): Read<string> {
 }
 
 export function readSerial(text: string): Read<string> {
-  return ROUNDED_BY_EXCEL.test(text) ? ROUNDED : { value: text };
+  return SCIENTIFIC.test(text) ? ROUNDED : { value: text };
 }
 
 export function readChargeGrams(text: string, heading: string): Read<number> {
-  const { value } = parseReading(text, 'kg', /\b(?:g|grams)\b/i.test(heading) ? 'g' : undefined);
+  const figure = SCIENTIFIC.test(text) ? String(Number(text.replace(',', '.'))) : text.normalize('NFKC');
+  const { value } = parseReading(figure, 'kg', /\b(?:g|grams)\b/i.test(heading) ? 'g' : undefined);
   return value === undefined ? { why: 'is not a charge in kg' } : { value: Math.round(value * 1000) };
 }
 

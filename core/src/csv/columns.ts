@@ -15,7 +15,7 @@ const UNIT = '(?:(?:outdoor|condenser|condensing|odu|ac)?(?:unit|equipment|asset
 const NUMBER = '(?:no|nos|num|number|numbers)?';
 const PHONE = `(?:phone|telephone|tel|landline)${NUMBER}`;
 const DUE = '(?:due)?(?:date|on|by)?';
-const VISIT = '(?:annual|ac)?(?:service|visit|maintenance|ppm|inspection)';
+const VISIT = '(?:annual|ac)?(?:service|svc|visit|maintenance|ppm|inspection)';
 const LEAK_CHECK = '(?:statutory)?(?:(?:fgas)?leak(?:check|test|inspection)|fgas(?:check|test|inspection)?)';
 
 /**
@@ -24,7 +24,7 @@ const LEAK_CHECK = '(?:statutory)?(?:(?:fgas)?leak(?:check|test|inspection)|fgas
  */
 const NAMES = {
   name: [
-    '(?:customer|client|cust)s?(?:full|display)?(?:name)?(?:ascustomer)?|customerjob|accountname',
+    '(?:customer|client|cust)s?(?:full|display|(?:or)?(?:company|business))?(?:name)?|customerjob|accountname|nameof(?:customer|client)',
     '(?:company|business|organi[sz]ation1?|trading|firm)(?:name)?',
     '(?:display)?name(?:as)?|contact(?:name|person)?|fullname|legalname',
   ],
@@ -72,7 +72,7 @@ const ADDRESS_KINDS: readonly string[] = [
   '|customer|client',
   'address1',
   'business|work|company',
-  'bill(?:ing|to)|invoice(?:to)?|postal|po',
+  'bill(?:ing|to)|invoice(?:to)?|mailing|postal|po',
   'home',
   'other|address2',
 ];
@@ -136,6 +136,10 @@ export function matchColumns(headings: readonly string[]): Columns {
     }
   }
   const addresses = addressesIn(keys.map((key, index) => (taken.has(index) ? '' : key)));
+  // Beside "Surname", "Name" is the first name.
+  if (fields.lastName && !fields.firstName && keys[fields.name?.at(-1) ?? -1] === 'name') {
+    fields.firstName = fields.name?.splice(-1);
+  }
   // In a sheet with no address, "Location" says where the site is and not where on it the unit stands.
   if (addresses.length === 0 && !fields.siteName && keys[fields.location?.[0] ?? -1] === 'location') {
     fields.siteName = fields.location?.splice(0, 1);

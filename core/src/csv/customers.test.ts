@@ -33,6 +33,7 @@ describe('a sheet as Excel saves it', () => {
     ['a separator hint', Buffer.from(`sep=|\r\n${sheet('|')}`)],
     ['old Mac line ends', Buffer.from(sheet(',', '\r'))],
     ['titles, gaps and a total', Buffer.from(`Customers,,\nJanuary, 2027\n,,,\n\n${sheet(',', '\n,,,,,\n')}Total,1\n`)],
+    ['ruled off', Buffer.from(`${sheet()}-----,-----\n`)],
     ['headings repeated', Buffer.from(sheet() + sheet().split('\n')[0])],
   ])('%s', (_, bytes) => {
     expect(readCustomerCsv(bytes)).toMatchObject({ rows: [SHEET_ROW], problems: [] });
@@ -145,6 +146,23 @@ test('reads equipment, intervals and the other dates', () => {
     nextLeakCheckOn: '2027-02-01',
   });
   expect(ignored).toEqual(['Balance']);
+});
+
+test.each([
+  ['Name,Surname', 'Jo,Reed'],
+  ['FORENAME,last_name', 'Jo,Reed'],
+  ['Customer / Company Name', 'Jo Reed'],
+  ['Company,Contact', ',Jo Reed'],
+])('finds the name under %s', (headings, cells) => {
+  expect(first(`${headings}\n${cells}`).name).toBe('Jo Reed');
+});
+
+test.each([
+  ['Charge', '7.6E-01'],
+  ['Charge', '760 g'],
+  ['Charge (g)', '760'],
+])('reads %s %s', (heading, cell) => {
+  expect(first(`Name,${heading}\nJo,${cell}`).chargeGrams).toBe(760);
 });
 
 test('gives a phone number back the zero that Excel took', () => {

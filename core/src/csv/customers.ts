@@ -126,9 +126,10 @@ function readRow(
   };
 }
 
-/** Repeated headings, totals and a report's last line. */
+/** Ruled lines, repeated headings, totals and a report's last line. */
 function isFurniture(cells: readonly string[], { headings, columns }: Table): boolean {
   const filled = cells.map((cell) => cell.trim().slice(0, MAX_CELL)).filter(Boolean);
+  if (!filled.some((cell) => /[\p{L}\p{N}]/u.test(cell)) || /^```\w*$/.test(filled.join())) return true;
   const [first = ''] = filled;
   const onlyFigures = filled.slice(1).every((cell) => /^[-£\d.,\s]+$/.test(cell));
   if ((TOTAL.test(first) && onlyFigures) || (filled.length === 1 && FOOTER.test(first))) return true;

@@ -54,6 +54,6 @@ function interpret(text: string): TypedDate | IsoDate | null {
 
 /** Reads a date as people and spreadsheets write it in the UK. */
 export function readDate(text: string): TypedDate {
-  const found = interpret(text.slice(0, 80)) ?? { date: null, why: 'is not a date' };
+  const found = interpret(text.slice(0, 80).normalize('NFKC')) ?? { date: null, why: 'is not a date' };
   return typeof found === 'string' ? { date: found } : found;
 }

@@ -4,6 +4,7 @@ import type { CertificateCounts } from '../../data/certificates/list';
 import { useNav } from '../../navigation/useNav';
 import { getClient, useObservable } from '../../store/client';
 import { RestoredNotice } from '../team/RestoredNotice';
+import { ReminderNotice } from '../reminders/ReminderNotice';
 import { TrialNotice } from '../team/TrialNotice';
 
 /** Whatever waits on this member, beyond the three counts. */
@@ -40,6 +41,7 @@ export function HomeNotices({ counts }: { counts: CertificateCounts | undefined 
     <>
       <RestoredNotice />
       {rows.length > 0 && <MenuGroup>{rows}</MenuGroup>}
+      <ReminderNotice />
       <TrialNotice />
     </>
   );
