@@ -32,10 +32,13 @@ export interface Archive {
   merge(records: readonly ArchivedRecord[]): Promise<number>;
 }
 
-export function createArchive({ store }: Context, rounds: Queue): Archive {
+export function createArchive(context: Context, rounds: Queue): Archive {
+  const { store } = context;
   return {
     read: () => pagesOf((after) => store.read(async (sql) => archived(sql, await heldPage(sql, after)))),
-    merge: (records) => rounds(() => store.write('local', (tx) => merge(tx, records))),
+    merge: (records) => rounds(() => {
+ context.behind = true;
+ return store.write('local', (tx) => merge(tx, records));}),
   };
 }
 

@@ -38,3 +38,12 @@ export async function commit(
 export async function ensureKey({ keys }: Pick<Context, 'keys'>, version: number): Promise<void> {
   if (version > keys.currentVersion()) await keys.catchUp();
 }
+
+/** After "stale key". */
+export async function refreshKey({ keys }: Context, version: number): Promise<void> {
+  const before = keys.currentVersion();
+  await keys.catchUp();
+  if (keys.currentVersion() === before || keys.currentVersion() < version) {
+    throw new Error("The server and this device disagree about the company's key. Your work is safe on this device.");
+  }
+}

@@ -31,7 +31,7 @@ export class MediaStore implements Media {
   };
 
   restore: Media['restore'] = async (id, bytes) => {
-    if (!(await this.files.has(id))) await this.keep(id, bytes, 'kept');
+    if (!(await this.files.has(id))) await this.keep(id, bytes, 'owed');
   };
 
   read: Media['read'] = async (id) => {

@@ -7,10 +7,9 @@ import { selectEntries, type Entry } from '../data/outbox';
 import { AMONG } from '../data/versions';
 import { acknowledge, type Accepted } from './accept';
 import { BATCH_RECORDS, fitting } from './batches';
-import { commit, ensureKey, type Context } from './context';
+import { commit, ensureKey, refreshKey, type Context } from './context';
 import { epochOf } from './pull';
 import { openAll, storeAll } from './receive';
-import { refreshKey } from './resend';
 import { sealVersion } from './seal';
 import type { Socket } from './socket';
 

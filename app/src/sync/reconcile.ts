@@ -78,7 +78,8 @@ async function settle(tx: Transaction, mine: Held, theirs: Accepted): Promise<vo
   await dropChains(tx.sql, [mine.id]);
   await adopt(tx, [theirs]);
   if (chain.some(({ refusal }) => refusal !== null)) tx.kinds.add('attention');
-  if (isErased(theirs) || follows(theirs, mine)) return;
+  // After a server restore several devices hold the lost version, and its author's settle the conflict.
+  if (isErased(theirs) || follows(theirs, mine) || mine.author !== tx.options.memberId) return;
   await applyResolution(tx, mine, heldOf(theirs), resolutionOf(mine, theirs, ancestor));
 }
 

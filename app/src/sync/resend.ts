@@ -7,7 +7,9 @@ import type { Sql } from '../data/ports';
 import { heldById, type Held } from '../data/versions';
 import type { Accepted } from './accept';
 import { BATCH_RECORDS, fitting } from './batches';
-import { commit, ensureKey, SETTINGS, type Context } from './context';
+import { commit, ensureKey, refreshKey, SETTINGS, type Context } from './context';
+import { openAll, storeAll, type Opened } from './receive';
+import { follows } from './reconcile';
 import { sealVersion } from './seal';
 
 /** The server's version of a record as this device last knew it, which lies under any unsent edits. */
@@ -27,12 +29,40 @@ async function acceptedVersions(sql: Sql, ids: readonly Id[]): Promise<Accepted[
   return versions.sort((a, b) => a.seq - b.seq);
 }
 
-/**
- * Offers a restored server everything that it once accepted. Its answers need no action: the pull from the beginning
- * that follows meets every version that differs.
- */
+type Offer = Accepted & { base: Id | null };
+
+async function offer(context: Context, offers: readonly Offer[]): Promise<void> {
+  const { api, cipher, keys, companyId } = context;
+  const records = await Promise.all(
+    offers.map(async (version): Promise<Resent> => {
+      const envelope = await sealVersion(cipher, keys, companyId, version);
+      return { ...envelope, seq: version.seq, issue: version.issue };
+    }),
+  );
+  const { results } = await call(api, 'POST /sync/resend', { body: { records } });
+  const stale = results.find((answer) => answer.result === 'staleKey');
+  if (stale) {
+    await refreshKey(context, stale.keyVersion);
+    return offer(context, offers);
+  }
+
+  const conflicts = results.flatMap((answer) => (answer.result === 'conflict' ? answer.current : []));
+  const mine = new Map(offers.map((version) => [version.id, version]));
+  const again: Offer[] = [];
+  const forks: Opened[] = [];
+  for (const opened of await openAll(context, conflicts)) {
+    const [theirs, version] = [opened.version, mine.get(opened.record.id)];
+    // The server cannot see that one was made from the other, and takes the device's word for it.
+    if (theirs && version?.base === null && follows(version, theirs)) again.push({ ...version, base: theirs.op });
+    else forks.push(opened);
+  }
+  if (forks.length > 0) await commit(context, null, async (tx) => void (await storeAll(tx, forks, true)));
+  if (again.length > 0) await offer(context, again);
+}
+
+/** Offers a restored server everything that it once accepted, oldest first. */
 export async function resendAll(context: Context): Promise<void> {
-  const { api, store, cipher, keys, companyId } = context;
+  const { store } = context;
   await ensureKey(context, context.standing.get().keyVersion);
   const all = await store.read((sql) =>
     sql.all<{ id: Id; size: number }>(
@@ -43,28 +73,12 @@ export async function resendAll(context: Context): Promise<void> {
   for (let start = 0; start < all.length; ) {
     const ids = fitting(all.slice(start, start + BATCH_RECORDS)).map(({ id }) => id);
     const versions = await store.read((sql) => acceptedVersions(sql, ids));
-    const records = await Promise.all(
-      versions.map(async (version): Promise<Resent> => {
-        const envelope = await sealVersion(cipher, keys, companyId, { ...version, base: null });
-        return { ...envelope, seq: version.seq, issue: version.issue };
-      }),
-    );
-    const { results } = await call(api, 'POST /sync/resend', { body: { records } });
-    const stale = results.find((result) => result.result === 'staleKey');
-    if (stale) await refreshKey(context, stale.keyVersion);
-    else start += ids.length;
+    await offer(context, versions.map((version) => ({ ...version, base: null })));
+    start += ids.length;
   }
 
   await commit(context, null, async (tx) => {
-    await tx.sql.run("UPDATE files SET state = 'owed' WHERE state = 'stored'");
+    await tx.sql.run("UPDATE files SET state = 'owed'");
     await tx.remember(SETTINGS.resend, false);
   });
-}
-
-export async function refreshKey({ keys }: Context, version: number): Promise<void> {
-  const before = keys.currentVersion();
-  await keys.catchUp();
-  if (keys.currentVersion() === before || keys.currentVersion() < version) {
-    throw new Error("The server and this device disagree about the company's key. Your work is safe on this device.");
-  }
 }
