@@ -59,12 +59,14 @@ it.each([
   ['author', uuid()],
   ['kind', 'job'],
   ['deleted', true],
-])("refuses a record whose %s the server changed", async (field, value) => {
+])('refuses a record whose %s the server changed', async (field, value) => {
   const master = await setUpCompany(server.url);
   await master.client.records.put('customer', uuid(), customer('Ada'));
   await master.client.sync.run();
   const { client } = await anotherDevice(master);
-  alterPull(client, (records) => records.map((record) => (record.kind === 'customer' ? { ...record, [field]: value } : record)));
+  alterPull(client, (records) =>
+    records.map((record) => (record.kind === 'customer' ? { ...record, [field]: value } : record)),
+  );
   await client.sync.run();
   expect([await client.records.list('customer'), await reasons(client)]).toEqual([[], ['unreadable']]);
 });
@@ -96,8 +98,13 @@ it('shows a newer schema without editing it, and holds an edit that it cannot me
   await master.client.records.put('customer', edited, customer('Bo'));
   await master.client.sync.run();
   const { op } = await master.client.records.get('customer', edited);
+  const [{ payload }] = await master.client.records.query('SELECT payload FROM records WHERE id = ?', [edited]);
   await master.client.records.patch('customer', edited, { phone: '111' });
-  const newer = (name) => ({ schema: 2, edits: { other: 1 }, body: { ...customer(name), vatNo: 'GB1' } });
+  const newer = (name) => ({
+    schema: 2,
+    edits: { ...JSON.parse(payload).edits, other: 1 },
+    body: { ...customer(name), vatNo: 'GB1' },
+  });
   await push(master.client, [
     await sealAs(master.client, 'customer', shown, newer('Ada')),
     await sealAs(master.client, 'customer', edited, newer('Bo Ltd'), op),

@@ -4,7 +4,7 @@ import { randomUUID as uuid } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { actor, issued, splitCertificate } from '../../core/test/certificates';
 import { call } from '../src/api/client';
-import { rotateKey } from '../src/sync/account/rotation';
+import { replaceRecoveryCode } from '../src/sync/account/rotation';
 import { addMember, anotherDevice, relaunch, setUpCompany, testServer } from './support/company';
 import { interfere, interfereOnce, syncAll } from './support/network';
 import { nodeDevice } from './support/nodeDevice';
@@ -44,7 +44,10 @@ async function shared(a, b, kind, body) {
 describe('sending and fetching', () => {
   it('brings a second device everything, over several pages, photos included', async () => {
     const [a, b] = await twoDevices();
-    await a.records.putMany('customer', Array.from({ length: 2_100 }, (_, n) => ({ id: uuid(), body: customer(`No. ${n}`) })));
+    await a.records.putMany(
+      'customer',
+      Array.from({ length: 2_100 }, (_, n) => ({ id: uuid(), body: customer(`No. ${n}`) })),
+    );
     const bytes = a.randomBytes(5_000);
     const image = { ...(await a.media.add(bytes, 'image/jpeg')), width: 1, height: 1 };
     await a.records.put('certificate', uuid(), draftBy(a, { photos: [{ image, caption: '', takenAt: actor.at }] }));
@@ -52,7 +55,10 @@ describe('sending and fetching', () => {
     interfereOnce(a, /^\/media$/, 'loseRequest');
     expect(await a.sync.run()).toBe(false);
     expect(a.sync.status.get()).toMatchObject({ phase: 'offline', unsent: 1 });
-    expect([await a.media.unsent([image.id]), await b.media.missingOnServer([image.id])]).toEqual([[image.id], [image.id]]);
+    expect([await a.media.unsent([image.id]), await b.media.missingOnServer([image.id])]).toEqual([
+      [image.id],
+      [image.id],
+    ]);
     expect(await b.media.read(image.id)).toBeNull();
 
     await syncAll(a, b);
@@ -76,7 +82,7 @@ describe('sending and fetching', () => {
     const [office, van, master] = await team();
     const id = uuid();
     await van.records.put('customer', id, customer('Ada'));
-    interfereOnce(van, /push/, () => rotateKey(master));
+    interfereOnce(van, /push/, () => replaceRecoveryCode(master));
     expect(await van.sync.run()).toBe(true);
     await office.sync.run();
     expect([van.keys.currentVersion(), (await office.records.get('customer', id)).body.name]).toEqual([2, 'Ada']);
@@ -128,18 +134,24 @@ describe('conflicts', () => {
   it.each([
     ['first', '2027-01-06T12:00:00.000Z', ['first', 'second']],
     ['second', '2027-01-06T10:00:00.000Z', ['second', 'first']],
-  ])('keeps the later draft (the %s to arrive) in place and the other as a copy', async (_, updatedAt, [stays, copied]) => {
-    const [a, b] = await twoDevices();
-    const id = await shared(a, b, 'certificate', draftBy(a));
-    await a.records.patch('certificate', id, { defects: 'first', updatedAt });
-    await b.records.patch('certificate', id, { defects: 'second', updatedAt: '2027-01-06T11:00:00.000Z' });
-    await syncAll(a, b);
-    const [note] = await b.attention.list();
-    expect((await a.records.get('certificate', id)).body.defects).toBe(stays);
-    expect((await a.records.get('certificate', note.recordId)).body).toMatchObject({ defects: copied, conflictOf: id });
-    await b.records.remove('certificate', note.recordId);
-    expect(await reasons(b)).toEqual([]);
-  });
+  ])(
+    'keeps the later draft (the %s to arrive) in place and the other as a copy',
+    async (_, updatedAt, [stays, copied]) => {
+      const [a, b] = await twoDevices();
+      const id = await shared(a, b, 'certificate', draftBy(a));
+      await a.records.patch('certificate', id, { defects: 'first', updatedAt });
+      await b.records.patch('certificate', id, { defects: 'second', updatedAt: '2027-01-06T11:00:00.000Z' });
+      await syncAll(a, b);
+      const [note] = await b.attention.list();
+      expect((await a.records.get('certificate', id)).body.defects).toBe(stays);
+      expect((await a.records.get('certificate', note.recordId)).body).toMatchObject({
+        defects: copied,
+        conflictOf: id,
+      });
+      await b.records.remove('certificate', note.recordId);
+      expect(await reasons(b)).toEqual([]);
+    },
+  );
 
   it('answers a 409 on an issued certificate with a new draft', async () => {
     const [a, b] = await twoDevices();
@@ -151,8 +163,14 @@ describe('conflicts', () => {
     });
     await b.sync.run();
     const [{ recordId }] = await b.attention.list();
-    expect(await b.records.get('certificate', id)).toMatchObject({ body: { defects: '' }, issue: { number: expect.any(String) } });
-    expect(await b.records.get('certificate', recordId)).toMatchObject({ unsent: false, body: { status: 'draft', defects: 'late' } });
+    expect(await b.records.get('certificate', id)).toMatchObject({
+      body: { defects: '' },
+      issue: { number: expect.any(String) },
+    });
+    expect(await b.records.get('certificate', recordId)).toMatchObject({
+      unsent: false,
+      body: { status: 'draft', defects: 'late' },
+    });
   });
 
   it('tells the master whose decision came second', async () => {
@@ -174,7 +192,12 @@ describe('conflicts', () => {
     await a.records.patch('customer', id, { phone: '111', email: 'ada@example.com' });
     await b.records.patch('customer', id, { phone: '222', notes: 'Side gate' });
     await syncAll(a, b);
-    expect((await a.records.get('customer', id)).body).toEqual({ name: 'Ada', phone: '222', email: 'ada@example.com', notes: 'Side gate' });
+    expect((await a.records.get('customer', id)).body).toEqual({
+      name: 'Ada',
+      phone: '222',
+      email: 'ada@example.com',
+      notes: 'Side gate',
+    });
     const [clash, ...rest] = await b.attention.list();
     expect([clash, rest]).toMatchObject([{ field: 'phone', kept: '222', other: '111' }, []]);
     await b.attention.dismiss(clash.id);
@@ -191,12 +214,18 @@ describe('conflicts', () => {
     await b.sync.run();
     await b.records.patch('customer', id, { phone: '222' });
     await syncAll(b, a);
-    expect([(await b.records.get('customer', id)).body, await reasons(a)]).toMatchObject([{ phone: '222', notes: 'Side gate' }, []]);
+    expect([(await b.records.get('customer', id)).body, await reasons(a)]).toMatchObject([
+      { phone: '222', notes: 'Side gate' },
+      [],
+    ]);
   });
 
   it('brings back a deleted customer whom a certificate refers to, and no other', async () => {
     const [a, b] = await twoDevices();
-    const [needed, drafted] = [await shared(a, b, 'customer', customer('Ada')), await shared(a, b, 'customer', customer('Bo'))];
+    const [needed, drafted] = [
+      await shared(a, b, 'customer', customer('Ada')),
+      await shared(a, b, 'customer', customer('Bo')),
+    ];
     await shared(a, b, 'certificate', draftBy(a, { customerId: drafted }));
     await b.records.put('certificate', uuid(), issued(draftBy(b, { customerId: needed })));
     for (const id of [needed, drafted]) await a.records.remove('customer', id);
@@ -230,15 +259,25 @@ describe('refusals', () => {
     await van.sync.run();
     await call(office.api, 'PUT /members/:id/role', { params: { id: van.memberId }, body: { role: 'master' } });
     await syncAll(van, office);
-    expect([(await office.records.get('company', van.companyId)).body.name, await reasons(van)]).toEqual(['Reid Cooling', []]);
+    expect([(await office.records.get('company', van.companyId)).body.name, await reasons(van)]).toEqual([
+      'Reid Cooling',
+      [],
+    ]);
   });
 
   it('keeps a message queued with no signal, fails it after five bad sends, and retries on request', async () => {
     const [office, van] = await team();
-    const conversationId = await shared(van, office, 'conversation', { memberIds: [van.memberId, office.memberId], title: '', isGroup: false });
+    const conversationId = await shared(van, office, 'conversation', {
+      memberIds: [van.memberId, office.memberId],
+      title: '',
+      isGroup: false,
+    });
     const id = uuid();
     await van.records.put('message', id, { conversationId, sentAt: actor.at, type: 'text', text: 'On my way' });
-    for (const [lost, failed] of [[/./, false], [/push/, true]]) {
+    for (const [lost, failed] of [
+      [/./, false],
+      [/push/, true],
+    ]) {
       interfere(van, (path) => (lost.test(path) ? 'loseRequest' : 'none'));
       for (let round = 0; round < 5; round++) await van.sync.run();
       expect((await van.attention.refusals()).has(id)).toBe(failed);
@@ -258,7 +297,7 @@ describe('the socket', () => {
       const socket = device.openSocket(url);
       const send = socket.send.bind(socket);
       socket.send = (bytes) => (sent.push(unpack(bytes).type), send(bytes));
-      return sockets.push(socket), socket;
+      return (sockets.push(socket), socket);
     };
     const master = await setUpCompany(server.url, { plan: 'small' });
     const [office, van] = [master.client, (await addMember(master, { device: { ...device, openSocket } })).client];
