@@ -1,5 +1,5 @@
 import type { Piece, TextStyle } from './marks';
-import metrics from './metrics.json';
+import { metrics } from './metrics';
 
 function widthTable(widths: string): Map<string, number> {
   return new Map(
