@@ -14,6 +14,7 @@ export function PagesView({ label, html, zoom }: PagesViewProps): ReactElement {
     const { scrollLeft, scrollTop } = root;
     page.body.style.width = `${(zoom ?? 1) * 100}%`;
     root.style.overflow = still ? 'hidden' : 'auto';
+    root.tabIndex = still ? -1 : 0;
     const growth = page.body.offsetWidth / before;
     root.scrollTo(scrollLeft * growth, scrollTop * growth);
   }

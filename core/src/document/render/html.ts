@@ -59,5 +59,5 @@ svg{display:block;width:100%}
 polyline{fill:none;stroke-linecap:round;stroke-linejoin:round}
 @media screen{.page{background:#fff}.page+.page{margin-top:2%}}
 </style></head>
-<body><main>${sheets.join('\n')}</main></body></html>`;
+<body>${sheets.join('\n')}</body></html>`;
 }
