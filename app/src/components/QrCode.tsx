@@ -1,8 +1,9 @@
-import { Suspense, lazy, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, radius, space } from '../constants/theme';
+import { deferred } from './deferred';
 
-const Drawing = lazy(() => import('./qrDrawing'));
+const Drawing = deferred(() => import('../platform/qrDrawing'));
 
 interface Props {
   text: string;
@@ -16,9 +17,7 @@ export function QrCode({ text, label, size = 200 }: Props): ReactElement {
   return (
     <View role="img" accessible aria-label={label} style={styles.paper}>
       <View style={{ width: size, height: size }}>
-        <Suspense>
-          <Drawing value={text} size={size} color={colours.ink} backgroundColor={colours.paper} />
-        </Suspense>
+        <Drawing value={text} size={size} color={colours.ink} backgroundColor={colours.paper} />
       </View>
     </View>
   );

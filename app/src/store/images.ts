@@ -14,7 +14,7 @@ export async function keepImage({ bytes, mime, width, height }: ImageBytes): Pro
   return { ...(await getClient().media.add(bytes, mime)), width, height };
 }
 
-function encode(uri: string, format: ImageFormat): Promise<ImageBytes> {
+export function encodePicture(uri: string, format: ImageFormat): Promise<ImageBytes> {
   return encodeImage(uri, format).catch((cause: unknown) => {
     throw new Error("Couldn't read that picture. Choose a JPEG or PNG.", { cause });
   });
@@ -22,7 +22,7 @@ function encode(uri: string, format: ImageFormat): Promise<ImageBytes> {
 
 export async function chooseLogo(): Promise<ImageBytes | null> {
   const [uri] = await choosePictures(false);
-  return uri ? encode(uri, LOGO_FORMAT) : null;
+  return uri ? encodePicture(uri, LOGO_FORMAT) : null;
 }
 
 async function pictures(source: PhotoSource, ownerId: Id): Promise<string[]> {
@@ -42,7 +42,7 @@ export async function addPhotos(source: PhotoSource, ownerId: Id, onAdd: (photo:
   let failure: unknown;
   for (const uri of await pictures(source, ownerId)) {
     try {
-      const image = await keepImage(await encode(uri, PHOTO_FORMAT));
+      const image = await keepImage(await encodePicture(uri, PHOTO_FORMAT));
       await onAdd({ image, caption: '', takenAt: getClient().clock.now().toISOString() });
     } catch (error) {
       failure = error;

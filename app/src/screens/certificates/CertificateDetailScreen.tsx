@@ -7,6 +7,7 @@ import { useCertificateDetail } from '../../store/certificateLists';
 import { CertificatePages } from '../documents/CertificatePages';
 import { EmailButton } from '../documents/DocumentActions';
 import { CertificateActions, EditButton } from '../editor/CertificateActions';
+import { PrintLabelButton } from '../scan/PrintLabelButton';
 import { ApprovalActions, useAwaitsMe } from '../team/ApprovalActions';
 import { AuditLog } from './AuditLog';
 import { CertificateNotices } from './CertificateNotices';
@@ -33,6 +34,7 @@ export default function CertificateDetailScreen(): ReactElement {
             <CertificateSummary {...detail} />
             <EditButton {...detail} />
             <CertificatePages id={detail.row.id} />
+            {detail.row.unitId && <PrintLabelButton unitId={detail.row.unitId} certificateId={detail.row.id} />}
             <CertificateActions {...detail} />
             <AuditLog {...detail} />
           </>

@@ -10,7 +10,7 @@ import { useDraft, useEditor } from './context';
 import { entriesOf, type StepState } from './entries';
 import { IssuedBy, NextService } from './FinishHelpers';
 import { GroupView } from './GroupView';
-import { UnitChoice } from './UnitHelpers';
+import { ScanPlate, UnitChoice } from './UnitHelpers';
 
 function Photos(): ReactElement {
   const { id, change } = useEditor();
@@ -39,6 +39,7 @@ export function SectionView({ section, state }: { section: PlacedSection; state:
     <>
       <Section title={title} aside={failed && key !== 'checklist' && <Badge tone="danger" label="Failed" />}>
         {key === 'outdoor' && <UnitChoice />}
+        {key === 'outdoor' && <ScanPlate />}
         {key === 'photos' && <Photos />}
         {key === 'nextService' && state.draft.decommissioned && <NextService />}
         {key === 'checklist' ? (

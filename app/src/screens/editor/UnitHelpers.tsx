@@ -9,6 +9,7 @@ import { Chips } from '../../components/Choice';
 import { Select } from '../../components/Select';
 import type { UnitRow } from '../../data/customers/queries';
 import { useKnownModels, useUnits, useUnitsWithSerial } from '../../store/customers';
+import { PlateScanButton } from '../scan/PlateScanButton';
 import { useDraft, useEditor } from './context';
 import { Suggestion } from './Suggestion';
 
@@ -40,6 +41,17 @@ export function UnitChoice(): ReactElement | null {
   const choice = { label: 'Unit at this site', onChange: choose };
   if (units.length > MOST_CHIPS) return <Select {...choice} placeholder="New unit" options={options} value={unitId} />;
   return <Chips {...choice} options={[...options, { value: NEW, label: 'New unit' }]} value={unitId ?? NEW} />;
+}
+
+export function ScanPlate(): ReactElement {
+  const { change } = useEditor();
+  return (
+    <PlateScanButton
+      onScanned={({ fields, photo }) =>
+        change((draft) => ({ ...withDetails(draft, fields), photos: photo ? [...draft.photos, photo] : draft.photos }))
+      }
+    />
+  );
 }
 
 export function KnownModels(): ReactElement {

@@ -7,4 +7,8 @@ export type ScanParams = {
   LabelPrinter: undefined;
 };
 
-export const scanScreens: ScreenMap<ScanParams> = {};
+export const scanScreens: ScreenMap<ScanParams> = {
+  ScanQr: () => import('./ScanQrScreen'),
+  PrintLabel: async () => ({ default: (await import('./labelScreens')).PrintLabelScreen }),
+  LabelPrinter: async () => ({ default: (await import('./labelScreens')).LabelPrinterScreen }),
+};

@@ -1,3 +1,4 @@
+import { escaped } from '../../text/html';
 import { base64 } from '@scure/base';
 import { PAGE, type Mark } from '../layout/marks';
 import { noticeFor, pictureKey, type Fonts, type Printable } from './printable';
@@ -8,7 +9,6 @@ import { noticeFor, pictureKey, type Fonts, type Printable } from './printable';
  */
 export const DRAWN_HEIGHT: number = PAGE.height - 6;
 
-const escaped = (text: string): string => text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 const n = (value: number): number => Math.round(value * 100) / 100;
 
 function element(mark: Mark, bitmaps: Printable['bitmaps']): string {
