@@ -24,8 +24,8 @@ test("a quick service takes 20 taps or fewer from the unit's page to the email, 
     refrigerant: 'R410A',
     factoryKg: '3',
   });
-  await page.getByRole('button', { name: /^Unit/ }).click();
-  await expect(text(page, 'Service history')).toBeVisible();
+  await tap(page, 'Unit and service history');
+  await expect(text(page, /^Service history$/)).toBeVisible();
 
   const taps = await page.evaluateHandle(() => {
     const counter = { count: 0 };
@@ -96,7 +96,7 @@ test("a quick service takes 20 taps or fewer from the unit's page to the email, 
     await expect(field(page, 'Refrigerant')).toHaveValue('R410A');
     await expect(field(page, 'Factory charge')).toHaveValue('3');
     await tap(page, 'Discard draft');
-    await page.getByRole('alertdialog').getByRole('button', { name: 'Discard draft' }).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Discard draft' }).click();
     await expect(page.getByRole('button', { name: /Harbour Dental/ })).toHaveCount(3);
   });
 });

@@ -35,13 +35,21 @@ export interface DraftForm {
   saveError: Error | null;
 }
 
+export interface Opened {
+  certificate: Certificate;
+  engineerName: string;
+}
+
 /** Read once, and again on `reload`. While it is open, `useDraftForm` follows it. */
-export function useOpenedCertificate(id: Id): Live<Certificate | null> {
+export function useOpenedCertificate(id: Id): Live<Opened | null> {
   return useLive(
     [],
     async (client) => {
       await recovered(client);
-      return (await client.records.get('certificate', id))?.body ?? null;
+      const certificate = (await client.records.get('certificate', id))?.body;
+      if (!certificate) return null;
+      const engineer = await client.records.get('member', certificate.engineerId);
+      return { certificate, engineerName: engineer?.body.displayName ?? '' };
     },
     [id],
   );

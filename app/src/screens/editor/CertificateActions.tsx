@@ -35,6 +35,7 @@ export function EditButton({ certificate: { id, body } }: CertificateDetail): Re
 export function CertificateActions({ certificate: { id, body }, row }: CertificateDetail): ReactElement | null {
   const nav = useNav();
   const open = async (draft: Promise<Id>): Promise<void> => nav.go('Editor', { id: await draft });
+  const { unitId } = body;
   if (useReadOnly()) return null;
 
   async function duplicate(): Promise<void> {
@@ -57,6 +58,9 @@ export function CertificateActions({ certificate: { id, body }, row }: Certifica
   }
   return (
     <MenuGroup>
+      {unitId && (
+        <MenuRow icon="history" label="Unit and service history" onPress={() => nav.go('Unit', { id: unitId })} />
+      )}
       <MenuRow icon="content-copy" label="Duplicate as service" onPress={duplicate} />
       <MenuRow icon="add-home-work" label="Another system on this site" onPress={() => open(startAnotherSystem(id))} />
       {row.state === 'issued' && !row.supersededBy && (

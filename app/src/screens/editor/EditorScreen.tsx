@@ -1,11 +1,10 @@
-import type { Certificate } from '@hvac/core/certificate/types';
 import type { Id } from '@hvac/core/records/common';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import { useNav, useParams } from '../../navigation/useNav';
 import { mayEdit } from '../../store/certificates';
-import { useDraftForm, useOpenedCertificate } from '../../store/draft';
+import { useDraftForm, useOpenedCertificate, type Opened } from '../../store/draft';
 import { toast } from '../../store/feedback';
 import { useReadOnly } from '../../store/readOnly';
 import { ReadOnlyNotice } from '../team/TrialNotice';
@@ -15,14 +14,14 @@ import { Focus } from './focus';
 
 interface Props {
   id: Id;
-  opened: Certificate;
+  opened: Opened;
   /** Another device has submitted or discarded it. */
   onClosed(): void;
 }
 
 function OpenDraft({ id, opened, onClosed }: Props): ReactElement {
   const nav = useNav();
-  const { editing, ...draft } = useDraftForm(id, opened, {
+  const { editing, ...draft } = useDraftForm(id, opened.certificate, {
     replaced(certificate) {
       if (certificate?.status === 'draft')
         toast('This draft was changed on another device, and now shows those changes.', 'info');
@@ -34,7 +33,7 @@ function OpenDraft({ id, opened, onClosed }: Props): ReactElement {
       if (movedTo) nav.replace('Editor', { id: movedTo });
     },
   });
-  const [editor] = useState(() => ({ ...editing, focus: new Focus() }));
+  const [editor] = useState(() => ({ ...editing, focus: new Focus(), engineerName: opened.engineerName }));
   return (
     <EditorContext value={editor}>
       <DraftEditor {...draft} />
@@ -47,7 +46,7 @@ export default function EditorScreen(): ReactElement {
   const { id } = useParams('Editor');
   const live = useOpenedCertificate(id);
   const readOnly = useReadOnly();
-  if (live.data?.status === 'draft' && mayEdit(live.data) && !readOnly) {
+  if (live.data?.certificate.status === 'draft' && mayEdit(live.data.certificate) && !readOnly) {
     return <OpenDraft key={id} id={id} opened={live.data} onClosed={live.reload} />;
   }
   const action = { label: 'Open the certificate', onPress: () => nav.backTo('CertificateDetail', { id }) };
@@ -55,7 +54,7 @@ export default function EditorScreen(): ReactElement {
     <Screen title="Certificate">
       <ReadOnlyNotice />
       <Loaded live={live} what="draft">
-        {({ status }) => (
+        {({ certificate: { status } }) => (
           <EmptyState
             icon="lock"
             title="This can't be edited here"

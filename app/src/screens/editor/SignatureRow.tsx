@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { SignatureField } from '../../components/SignatureField';
-import { useRecord } from '../../store/live';
 import { useDraft, useEditor } from './context';
 import type { Entry } from './entries';
 
@@ -11,15 +10,14 @@ const STATEMENTS = {
 
 export function SignatureRow({ field, error }: Entry): ReactElement {
   const draft = useDraft();
-  const { change } = useEditor();
-  const engineer = useRecord('member', draft.engineerId).data;
+  const { change, engineerName } = useEditor();
   const key = field.path as keyof typeof STATEMENTS;
   return (
     <SignatureField
       label={field.label}
       error={error}
       value={draft[key]}
-      name={key === 'engineerSignature' ? (engineer?.body.displayName ?? '') : draft.customer.name}
+      name={key === 'engineerSignature' ? engineerName : draft.customer.name}
       statement={STATEMENTS[key]}
       onChange={(signature) => void change((latest) => ({ ...latest, [key]: signature }))}
     />

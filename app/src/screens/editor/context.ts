@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import type { Editing } from '../../store/draft';
 import type { Focus } from './focus';
 
-export type Editor = Editing & { focus: Focus };
+export type Editor = Editing & { focus: Focus; engineerName: string };
 
 export const EditorContext = createContext<Editor | null>(null);
 export const DraftContext = createContext<Certificate | null>(null);
