@@ -68,7 +68,7 @@ export function watchInviteLinks(): () => void {
 async function open(login: Login, seat: Seat): Promise<boolean> {
   const account = await openAccount(login, seat, {
     onChange: ({ codeSaved }) => useSession.setState({ codeUnsaved: !codeSaved }),
-    onOutOfDate: () => void guarded(() => suspend().then(() => enter(login))),
+    onOutOfDate: () => void guarded(() => askForCode(login)),
   });
   if (!account) return false;
   const { sync } = account.client;
@@ -96,11 +96,17 @@ async function close(): Promise<Dormant | null> {
 
 /** Closes the account and keeps its database, outbox and keys. */
 async function suspend(): Promise<void> {
-  const closed = await close();
-  await keep(({ session, dormant }) => ({
-    session: session && { ...session, seat: null },
-    dormant: closed ? [...dormant, closed] : dormant,
-  }));
+  const unsent = (await close())?.unsent ?? 0;
+  await keep(({ session, dormant }) => {
+    if (!session?.seat) return {};
+    const { companyId, memberId } = session.seat;
+    return { session: { ...session, seat: null }, dormant: [...dormant, { serverUrl, companyId, memberId, unsent }] };
+  });
+}
+
+async function askForCode(login: Login): Promise<void> {
+  await suspend();
+  show({ name: 'needsKeys', login, identityId: '', personName: '' });
 }
 
 /** After a 401, or a change of mind before the account is open. Nothing on the device is deleted. */
@@ -172,7 +178,7 @@ export function unsentWarning(unsent: number): string {
 }
 
 export async function signOut(): Promise<void> {
-  const { client } = getAccount();
+  const { client, token } = getAccount();
   if (client.sync.status.get().unsent > 0) await client.sync.run();
   const { unsent, needsAttention } = client.sync.status.get();
   const atRisk = unsent + needsAttention;
@@ -185,7 +191,7 @@ export async function signOut(): Promise<void> {
   if (!sure) return;
   await forgetAccount();
   // With no signal the session stays listed on the server, but its token no longer exists anywhere.
-  call(client.api, 'DELETE /auth/session').catch(() => {});
+  call(createApi(serverUrl, token), 'DELETE /auth/session').catch(() => {});
 }
 
 export async function eraseDormant(): Promise<void> {

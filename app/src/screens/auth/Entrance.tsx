@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { dropInviteLink } from '../../store/onboarding';
-import { startSession, useSession, type Stage } from '../../store/session';
+import { sessionEnded, startSession, useSession, type Stage } from '../../store/session';
 import { JoinScreen } from './JoinScreen';
 import { RecoverScreen } from './RecoverScreen';
 import { SaveCodeScreen } from './SaveCodeScreen';
@@ -48,6 +48,7 @@ export default function Entrance({ stage }: { stage: Stage }): ReactElement {
       return (
         <Welcome icon="error-outline" title="Couldn't open your account" message={stage.message}>
           <Button label="Try again" onPress={startSession} />
+          <Button variant="link" label="Back to sign-in" onPress={sessionEnded} />
         </Welcome>
       );
     default:

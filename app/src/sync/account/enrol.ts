@@ -6,12 +6,13 @@ import type { InviteDetails, Membership } from '@hvac/core/protocol/company';
 import type { Envelope } from '@hvac/core/protocol/records';
 import type { Id } from '@hvac/core/records/common';
 import type { Company, Member } from '@hvac/core/records/company';
-import { call, createApi } from '../../api/client';
-import { isRefusal } from '../../api/failures';
-import { readVault, writeVault } from '../keys/vault';
+import { call, createApi, type Api } from '../../api/client';
+import { Refused } from '../../api/failures';
+import { writeVault } from '../keys/vault';
 import { loadIdentity, unwrapRing, wrapRing, type Ring } from '../keys/wrap';
 import { scopeOf } from '../scope';
 import type { Login } from './open';
+import { holdsCode } from './recover';
 import { newId, openDirect, sealDirect, type Sealer } from './sealing';
 
 export type Profile = Pick<Member, 'displayName' | 'fgasOperativeNo' | 'category'>;
@@ -63,23 +64,26 @@ async function keepKeys(
   };
 }
 
-export async function createCompany(login: Login, { company, profile, ...terms }: NewCompany): Promise<Membership> {
-  const { cipher, secrets } = login.device;
+/** A refusal may only mean that an earlier try from this device arrived although its reply did not. */
+async function enrolling(login: Login, request: (api: Api) => Promise<Membership>): Promise<Membership> {
   const api = createApi(login.serverUrl, login.token);
+  try {
+    return await request(api);
+  } catch (error) {
+    const membership = error instanceof Refused && (await call(api, 'GET /account')).membership;
+    if (membership && (await holdsCode(login, membership))) return membership;
+    throw error;
+  }
+}
+
+export async function createCompany(login: Login, { company, profile, ...terms }: NewCompany): Promise<Membership> {
+  const { cipher } = login.device;
   const ids = { companyId: newId(cipher), memberId: newId(cipher) };
   const sealer = { ...ids, cipher, ring: [cipher.randomBytes(KEY_BYTES)] };
   const { wrappedRing, member } = await keepKeys(login, sealer, cipher.randomBytes(SECRET_BYTES), profile, null);
   const body = { ...PLAIN_BRANDING, ...company };
   const records = [member, await sealDirect(sealer, { kind: 'company', id: ids.companyId, body })];
-  try {
-    return await call(api, 'POST /company', { body: { ...ids, ...terms, wrappedRing, records } });
-  } catch (error) {
-    if (!isRefusal(error, 'alreadyMember')) throw error;
-    // An earlier try from this device may have arrived although its reply did not.
-    const { membership } = await call(api, 'GET /account');
-    if (membership && (await readVault(secrets, scopeOf({ ...login, ...membership })))) return membership;
-    throw error;
-  }
+  return enrolling(login, (api) => call(api, 'POST /company', { body: { ...ids, ...terms, wrappedRing, records } }));
 }
 
 export async function lookUpInvite({ device, serverUrl, token }: Login, invite: Invite): Promise<Invitation> {
@@ -104,5 +108,5 @@ export async function joinCompany(login: Login, invitation: Invitation, profile:
   const sealer = { cipher: login.device.cipher, ring, companyId: details.companyId, memberId: details.memberId };
   const keys = await keepKeys(login, sealer, code, { ...member, ...profile }, details.member?.op ?? null);
   const body = { code: invite.code, proof: inviteProof(invite.secret), ...keys };
-  return call(createApi(login.serverUrl, login.token), 'POST /invites/redeem', { body });
+  return enrolling(login, (api) => call(api, 'POST /invites/redeem', { body }));
 }

@@ -1,6 +1,6 @@
 import type { Membership } from '@hvac/core/protocol/company';
 import { call, createApi } from '../../api/client';
-import { withRotations } from '../keys/keys';
+import { KeysOutOfDate, withRotations } from '../keys/keys';
 import { readVault, writeVault, type Vault } from '../keys/vault';
 import { unwrapRing, type Ring } from '../keys/wrap';
 import { scopeOf } from '../scope';
@@ -16,15 +16,26 @@ function ringUnder(login: Login, { companyId, wrappedRing }: Membership, secret:
   return unwrapRing(login.device.cipher, { use: 'ring', secret, companyId }, wrappedRing);
 }
 
+/** Whether the ring on the server is wrapped under a code that this device holds. */
+export async function holdsCode(login: Login, membership: Membership): Promise<boolean> {
+  const vault = await readVault(login.device.secrets, scopeOf({ ...login, ...membership }));
+  for (const code of [vault?.code, vault?.nextCode])
+    if (code && (await ringUnder(login, membership, code))) return true;
+  return false;
+}
+
 /** Whether the keys on this device are still the member's, or a recovery code is needed. */
 export async function holdsKeys(login: Login, membership: Membership): Promise<boolean> {
-  const vault = await readVault(login.device.secrets, scopeOf({ ...login, ...membership }));
-  if (!vault) return false;
-  // A restored server may hold the ring under a code that has since been replaced.
-  const { epoch, keyVersion } = membership.standing;
-  if (epoch > 1 && vault.ring.length >= keyVersion) return true;
-  for (const code of [vault.code, vault.nextCode]) if (code && (await ringUnder(login, membership, code))) return true;
-  return false;
+  if (await holdsCode(login, membership)) return true;
+  // A restored server may hold the ring under a code that has since been replaced. Then the rotations decide.
+  const account = { ...login, ...membership, api: createApi(login.serverUrl, login.token) };
+  const vault = await readVault(login.device.secrets, scopeOf(account));
+  if (!vault || membership.standing.epoch === 1) return false;
+  if (vault.ring.length >= membership.standing.keyVersion) return true;
+  return withRotations(account, vault).then(
+    () => true,
+    (error: unknown) => (error instanceof KeysOutOfDate ? false : Promise.reject(error)),
+  );
 }
 
 /** Opens the member's ring with their recovery code, replays the rotations since, and keeps the keys on this device. */

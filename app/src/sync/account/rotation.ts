@@ -35,6 +35,12 @@ async function replacement(sealer: Sealer, self: Colleague, code: Uint8Array): P
   };
 }
 
+/** A restored server may list a member record that is older than the one this device has seen. */
+async function newestPublicKey({ client }: OpenAccount, { id, record, profile }: Colleague): Promise<string> {
+  const held = await client.records.get('member', id);
+  return (held && (held.seq ?? 0) > record.seq ? held.body : profile)?.publicKey ?? '';
+}
+
 /** `code` is the recovery code that this member is to have afterwards. */
 async function rotate(account: OpenAccount, remove: Id | null, code: Uint8Array | null): Promise<void> {
   const { client, keys } = account;
@@ -49,8 +55,9 @@ async function rotate(account: OpenAccount, remove: Id | null, code: Uint8Array 
   const [key, version] = [cipher.randomBytes(KEY_BYTES), sealer.ring.length + 1];
   const staying = team.members.filter(({ id }) => id !== remove);
   const wrapped: Record<Id, string> = {};
-  for (const { id, profile } of staying) {
-    const publicKey = id === memberId ? publicKeyOf(code ?? keys.vault().code) : (profile?.publicKey ?? '');
+  for (const member of staying) {
+    const { id } = member;
+    const publicKey = id === memberId ? publicKeyOf(code ?? keys.vault().code) : await newestPublicKey(account, member);
     wrapped[id] = await wrapKey(cipher, { companyId, memberId: id, version }, publicKey, key).catch((cause) => {
       throw new Error(UNREADABLE, { cause });
     });
