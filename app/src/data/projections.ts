@@ -2,6 +2,7 @@ import { certificatesProjection } from './certificates/projection';
 import { customersProjection } from './customers/projection';
 import { stockProjection } from './stock/projection';
 import { dueProjection } from './reminders/projection';
+import { messagesProjection } from './messages/projection';
 import type { Projection } from './types';
 
 /** Applied in this order, so a projection may read the tables of those before it. */
@@ -10,4 +11,5 @@ export const projections: readonly Projection[] = [
   customersProjection,
   stockProjection,
   dueProjection,
+  messagesProjection,
 ];
