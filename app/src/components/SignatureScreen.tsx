@@ -29,7 +29,9 @@ interface Props {
 /** It does not scroll, so a stroke is never taken for a swipe. */
 export function SignatureScreen({ title, name, statement, onSigned, onClose }: Props): ReactElement {
   const pad = useRef<SignaturePadHandle>(null);
-  const [printedName, setPrintedName] = useState(name);
+  // `name` may arrive after the screen opens.
+  const [typedName, setPrintedName] = useState<string>();
+  const printedName = typedName ?? name;
   const [errors, setErrors] = useState<{ name?: string; ink?: string }>({});
 
   async function finish(dataUrl: string | null): Promise<void> {

@@ -46,7 +46,7 @@ async function filesOf(client: Client, certificateId: Id): Promise<File[]> {
     askingFor: record && !known ? record.id : null,
     // The customer's record is kept up to date, and the certificate is frozen.
     to: known || certificate.customer.email.trim(),
-    enclosed: { certificate, number: issue.number },
+    enclosed: { certificate, number: issue.number, supersededBy: source.supersededBy },
   };
   return certificateParts(source).map((part, n) => ({
     ...shared,

@@ -40,7 +40,7 @@ function TemplateFields({ officeAddress }: { officeAddress: string }): ReactElem
         label="Message"
         multiline
         maxLength={MAX_BODY}
-        style={{ minHeight: 300 }}
+        style={{ minHeight: 350 }}
         rules={rules}
       />
       <Controller

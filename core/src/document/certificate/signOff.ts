@@ -1,9 +1,10 @@
+import { DECLARATIONS } from '../../certificate/declarations';
 import type { Signature } from '../../certificate/types';
 import { across, paragraph, shifted, titled } from '../layout/blocks';
 import type { Block } from '../layout/flow';
 import { fitted, gap, inset, rule, stack, type Piece } from '../layout/marks';
 import { GUTTER, HALF, WIDTH, ink, type } from '../layout/style';
-import { textLines } from '../layout/text';
+import { lineHeight, textLines } from '../layout/text';
 import { photoNote } from './photos';
 import type { CertificateSource } from './source';
 import { formatUkTime } from '../../calendar/ukTime';
@@ -22,7 +23,7 @@ function signatory(
     : inset(paragraph('Not signed', type.label, HALF), 0, ROOM.height - 13).marks;
   const when = signature ? `${role}, signed ${formatUkTime(signature.signedAt)}` : role;
   return [
-    { ...paragraph(statement, type.label, HALF), height: 3 * 10.6 + 2 },
+    { ...paragraph(statement, type.label, HALF), height: 2 * lineHeight(type.label) + 3 },
     { height: ROOM.height + 2, marks: drawn },
     stack([rule(HALF, ink.muted), gap(3)]),
     ...(name ? textLines(name, type.strong, HALF) : []),
@@ -41,14 +42,14 @@ export function signOff({ certificate, issue }: CertificateSource): Block {
   ];
   const engineer = signatory(
     'Engineer',
-    'I carried out the work recorded here. The readings, and the quantities of refrigerant added and recovered, are true to the best of my knowledge.',
+    DECLARATIONS.engineerSignature,
     engineerSignature,
     signedAs && signedAs !== displayName ? `${displayName} (signed as ${signedAs})` : displayName,
     [qualification.filter(Boolean).join(' · ')],
   );
   const customer = signatory(
     'Customer',
-    'I confirm that this visit took place and that the engineer has told me its result, with any defects and recommendations.',
+    DECLARATIONS.customerSignature,
     customerSignature,
     customerSignature?.printedName ?? '',
     [],

@@ -1,5 +1,5 @@
 import { formatDate } from '../../calendar/dates';
-import { DRAFT_LABEL, TYPE_LABELS } from '../../certificate/state';
+import { TYPE_LABELS } from '../../certificate/state';
 import type { Certificate } from '../../certificate/types';
 import type { Company } from '../../records/company';
 import { oneLine } from './draft';
@@ -11,7 +11,8 @@ export interface Enclosed {
   certificate: Pick<Certificate, 'type' | 'customer' | 'site' | 'visitDate' | 'nextServiceDate'> & {
     equipment: Pick<Certificate['equipment'], 'manufacturer' | 'model'>;
   };
-  number: string | null;
+  number: string;
+  supersededBy?: string | null;
 }
 
 export function templateValues(
@@ -19,14 +20,16 @@ export function templateValues(
   company: Pick<Company, 'name' | 'phone'>,
   sender: string,
 ): TemplateValues {
-  const items = enclosed.map(({ certificate: { type, customer, site, equipment, visitDate }, number }) => ({
-    title: `${TYPE_LABELS[type]} certificate ${number ?? DRAFT_LABEL}`,
-    number: number ?? DRAFT_LABEL,
-    customer: customer.name,
-    site: oneLine(site.address.trim().replace(/,?\s*\n/g, ', ')),
-    unit: `${equipment.manufacturer} ${equipment.model}`.trim(),
-    visit: visitDate ? formatDate(visitDate) : '',
-  }));
+  const items = enclosed.map(
+    ({ certificate: { type, customer, site, equipment, visitDate }, number, supersededBy }) => ({
+      title: `${TYPE_LABELS[type]} certificate ${number}${supersededBy ? ` (superseded by ${supersededBy})` : ''}`,
+      number,
+      customer: customer.name,
+      site: oneLine(site.address.trim().replace(/,?\s*\n/g, ', ')),
+      unit: `${equipment.manufacturer} ${equipment.model}`.trim(),
+      visit: visitDate ? formatDate(visitDate) : '',
+    }),
+  );
   const all = (key: keyof (typeof items)[number], separator: string = ', '): string =>
     [...new Set(items.map((item) => item[key]))].filter(Boolean).join(separator);
   const [soonest] = enclosed.flatMap(({ certificate }) => certificate.nextServiceDate ?? []).sort();
