@@ -1,0 +1,5 @@
+import { it } from 'vitest';
+import { simulate } from './simulate';
+
+// `npm run simulate` runs 2,000 of these.
+it.each(Array.from({ length: 12 }, (_, index) => index + 1))('loses nothing on seed %i', (seed) => simulate(seed));

@@ -1,0 +1,126 @@
+import type { Id } from '@hvac/core/records/common';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { RunningServer } from '../../../server/src/start';
+import type { Device } from '../../src/data/ports';
+import { addCylinder } from '../../src/data/stock/commands';
+import type { Client } from '../../src/sync/types';
+import { addMember, anotherDevice, relaunch, setUpCompany, testServer, type Seated } from '../support/company';
+import { interfere, syncAll, type Fault } from '../support/network';
+import { nodeCipher, nodeDevice } from '../support/nodeDevice';
+import { Dice } from './dice';
+
+export const CYLINDER_GRAMS = 1_000_000;
+const HOUR_MS = 3_600_000;
+const FAULTS: readonly Fault[] = ['loseRequest', 'loseReply', 'loseReply', 'duplicate'];
+
+/** What people did, which the end of a run must still show. */
+export interface Promises {
+  /** Words typed into records, each unique. */
+  words: Set<string>;
+  gasLines: Map<Id, number>;
+  gasMovedGrams: number;
+  photos: Map<Id, Uint8Array>;
+  /** Every issued certificate as any device ever showed it. */
+  issued: Map<Id, { number: string; body: string }>;
+}
+
+/** One company on three devices: a Solo engineer's, or a master's two and an engineer's. */
+export class World {
+  readonly promises: Promises = {
+    words: new Set(),
+    gasLines: new Map(),
+    gasMovedGrams: 0,
+    photos: new Map(),
+    issued: new Map(),
+  };
+  readonly seats: Seated[] = [];
+  readonly log: string[] = [];
+  readonly dice: Dice;
+  readonly isTeam: boolean;
+  cylinderId = '';
+  conversationId = '';
+  faultPercent = 0;
+  private readonly backups: string[] = [];
+
+  private constructor(
+    readonly seed: number,
+    readonly server: RunningServer,
+    private readonly folder: string,
+  ) {
+    this.dice = new Dice(String(seed));
+    this.isTeam = seed % 3 !== 0;
+  }
+
+  static async open(seed: number): Promise<World> {
+    const world = new World(seed, await testServer(), await mkdtemp(join(tmpdir(), 'hvac-simulation-')));
+    const { seats, isTeam } = world;
+    const master = await setUpCompany(world.server.url, { plan: isTeam ? 'small' : 'solo', device: world.device() });
+    seats.push(master, await anotherDevice(master, world.device()));
+    seats.push(await (isTeam ? addMember(master, { device: world.device() }) : anotherDevice(master, world.device())));
+
+    const { client } = master;
+    const cylinder = { memberId: client.memberId, gas: 'R32', cylinderNo: 'BOC-448120', use: 'supply' } as const;
+    world.cylinderId = await addCylinder(client, cylinder, CYLINDER_GRAMS);
+    world.conversationId = client.newId();
+    const memberIds = [...new Set(world.clients.map(({ memberId }) => memberId))];
+    if (isTeam)
+      await client.records.put('conversation', world.conversationId, { memberIds, title: '', isGroup: false });
+    await syncAll(...world.clients);
+    world.clients.forEach((each) => world.disturb(each));
+    await world.backUp();
+    return world;
+  }
+
+  get clients(): Client[] {
+    return this.seats.map(({ client }) => client);
+  }
+
+  /** Its clock is up to two days out, and now and then is set to another wrong time. */
+  private device(): Device {
+    const dice = new Dice(`${this.seed}.${this.dice.below(1e9)}`);
+    const wrongness = (): number => (dice.below(96) - 48) * HOUR_MS;
+    let offset = wrongness();
+    const now = (): Date => new Date(Date.now() + (offset = dice.percent(2) ? wrongness() : offset));
+    return { ...nodeDevice({ clock: { now } }), cipher: { ...nodeCipher, randomBytes: dice.bytes } };
+  }
+
+  private disturb(client: Client): void {
+    const dice = new Dice(`${this.seed}.${this.dice.below(1e9)}`);
+    interfere(client, () => (dice.percent(this.faultPercent) && dice.pick(FAULTS)) || 'none');
+  }
+
+  async relaunch(index: number, signIn: boolean): Promise<void> {
+    const seat = await relaunch(this.seats[index]!, { signIn });
+    this.disturb(seat.client);
+    this.seats[index] = seat;
+  }
+
+  /** Its user signs in again if the session has ended. */
+  async sync(index: number): Promise<boolean> {
+    const { sync } = this.seats[index]!.client;
+    const reached = await sync.run();
+    const { phase, problem } = sync.status.get();
+    if (problem) throw new Error(`Device ${index}: ${problem}`);
+    if (phase !== 'unauthorised') return reached;
+    await this.relaunch(index, true);
+    return this.sync(index);
+  }
+
+  async backUp(): Promise<void> {
+    const folder = join(this.folder, String(this.backups.length));
+    await this.server.backUp(folder);
+    this.backups.push(folder);
+  }
+
+  async restore(): Promise<void> {
+    await this.server.restore(this.dice.pick(this.backups)!);
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(this.clients.map((client) => client.close()));
+    await this.server.close();
+    await rm(this.folder, { recursive: true });
+  }
+}
