@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { root } from './run';
 
 export function findProgram(...names: string[]): string | undefined {
   const folders = (process.env.PATH ?? '').split(delimiter);
@@ -35,4 +36,33 @@ function installFromDebian(packages: string[]): void {
 export function installTools(): void {
   const missing = Object.keys(debianPackages).filter((name) => !debianPackages[name]?.());
   if (missing.length > 0) installFromDebian(missing);
+}
+
+/** Debian keeps PostgreSQL's server programs off the PATH. */
+export function postgresProgram(name: 'initdb' | 'postgres'): string | undefined {
+  const debian = '/usr/lib/postgresql';
+  const versions = existsSync(debian) ? readdirSync(debian) : [];
+  return findProgram(name) ?? versions.map((version) => join(debian, version, 'bin', name)).findLast(existsSync);
+}
+
+const seaweedFolder = join(root, '.cache/seaweedfs');
+
+export function seaweedPath(): string | undefined {
+  return findProgram('weed') ?? [join(seaweedFolder, 'bin/weed')].find(existsSync);
+}
+
+/** Installs the database and the S3 server that the server's tests start. Returns the tests to leave out. */
+export function installServers(): string[] {
+  if (!postgresProgram('initdb')) installFromDebian(['postgresql']);
+  const conda = findProgram('micromamba', 'mamba', 'conda');
+  if (!seaweedPath() && conda) {
+    console.log('Installing SeaweedFS from conda-forge into .cache/seaweedfs.');
+    const options = ['-y', '-q', '-p', seaweedFolder, '--override-channels', '-c', 'conda-forge'];
+    spawnSync(conda, ['create', ...options, 'seaweedfs'], { stdio: 'inherit' });
+  }
+  if (seaweedPath()) return [];
+  const problem = 'SeaweedFS could not be installed: it comes from conda-forge, through micromamba, mamba or conda.';
+  if (process.env.CI === 'true') throw new Error(problem);
+  console.log(`${problem} The S3 tests are left out.`);
+  return ['server/test/s3.test.ts'];
 }

@@ -7,10 +7,10 @@ const manifest = JSON.parse(readFileSync(join(root, 'server/package.json'), 'utf
   dependencies: Record<string, string>;
 };
 
-export async function buildServer(): Promise<void> {
+export async function buildServer(outfile: string = join(root, 'dist/cli.js')): Promise<void> {
   await build({
     entryPoints: [join(root, 'server/src/cli.ts')],
-    outfile: join(root, 'dist/cli.js'),
+    outfile,
     bundle: true,
     platform: 'node',
     target: 'node20',

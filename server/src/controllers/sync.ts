@@ -1,5 +1,13 @@
 import { LIMITS } from '@hvac/core/protocol/limits';
-import type { Envelope, IssueRequest, PullQuery, PullReply, PushReply, PushRequest, WriteResult } from '@hvac/core/protocol/records';
+import type {
+  Envelope,
+  IssueRequest,
+  PullQuery,
+  PullReply,
+  PushReply,
+  PushRequest,
+  WriteResult,
+} from '@hvac/core/protocol/records';
 import { certificateNumber } from '@hvac/core/protocol/terms';
 import { cursorAt, readCursor } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
@@ -32,12 +40,14 @@ export function push(context: Context, caller: Caller, request: PushRequest): Pr
     context,
     caller,
     request,
-    (work, record, seat) => judge(work, record, seat, 'push') ?? { result: 'ok', seq: work.accept(record).seq, issue: null },
+    (work, record, seat) =>
+      judge(work, record, seat, 'push') ?? { result: 'ok', seq: work.accept(record).seq, issue: null },
   );
 }
 
 export function issue(context: Context, caller: Caller, id: Id, { epoch, record }: IssueRequest): Promise<PushReply> {
-  if (record.kind !== 'certificate' || record.id !== id) throw new Refusal('invalid', 'The record is not that certificate.');
+  if (record.kind !== 'certificate' || record.id !== id)
+    throw new Refusal('invalid', 'The record is not that certificate.');
   return writeAll(context, caller, { epoch, records: [record] }, (work, _, seat) => {
     const answer = judge(work, record, seat, 'issue');
     if (answer) return answer;
@@ -62,7 +72,11 @@ export async function acceptOrRefuse(work: Work, record: Envelope, seat: Seat, d
 /** A page whose records are still packed as they are stored. */
 export type PackedPage = Omit<PullReply, 'records'> & { packed: Uint8Array[] };
 
-export async function pull({ db }: Context, caller: Caller, { since, limit = LIMITS.batchRecords }: PullQuery): Promise<PackedPage> {
+export async function pull(
+  { db }: Context,
+  caller: Caller,
+  { since, limit = LIMITS.batchRecords }: PullQuery,
+): Promise<PackedPage> {
   // The company is read first: every write up to its position has committed, so the page can have no gap.
   const company = await getCompany(db, caller.companyId);
   if (company.unconfirmed) throw new Refusal('unconfirmed');
@@ -93,7 +107,9 @@ export async function pull({ db }: Context, caller: Caller, { since, limit = LIM
     .limit(limit + 1)
     .execute();
   let bytes = 0;
-  const firstLeftOut = sizes.find((size, index) => index > 0 && (index === limit || (bytes += size.bytes) > LIMITS.batchBytes));
+  const firstLeftOut = sizes.find(
+    (size, index) => index === limit || ((bytes += size.bytes) > LIMITS.batchBytes && index > 0),
+  );
   const end = firstLeftOut ? firstLeftOut.position - 1 : company.position;
   const rows = sizes.length > 0 ? await readable.select('packed').where('position', '<=', end).execute() : [];
 
