@@ -66,7 +66,7 @@ export function TabBar({ current }: { current: string }): ReactElement {
 export function Sidebar({ current }: { current: string }): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.sidebar, { paddingTop: top + space.md }]}>
+    <View role="navigation" style={[styles.sidebar, { paddingTop: top + space.md }]}>
       <View style={styles.brand}>
         <Icon name="ac-unit" size={26} colour={colours.accent} />
         <Text variant="heading" colour={colours.onHero}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
 import { Section } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Screen } from '../../components/Screen';
@@ -6,6 +7,7 @@ import { screens } from '../../navigation/routes';
 import { useNav } from '../../navigation/useNav';
 import { useStanding } from '../../store/client';
 import { useCompany, useProfile } from '../../store/company';
+import { signOut } from '../../store/session';
 import { menu, type MenuItem } from './menu';
 
 export default function MoreScreen(): ReactElement {
@@ -42,6 +44,7 @@ export default function MoreScreen(): ReactElement {
           </MenuGroup>
         </Section>
       ))}
+      <Button variant="outline" icon="logout" label="Sign out" onPress={signOut} />
     </Screen>
   );
 }

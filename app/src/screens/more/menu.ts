@@ -44,7 +44,7 @@ export const menu: readonly { title: string; items: readonly MenuItem[] }[] = [
     title: 'Account',
     items: [
       { route: 'RecoveryCode', icon: 'key', label: 'Recovery code' },
-      { route: 'Devices', icon: 'logout', label: 'Devices and sign out' },
+      { route: 'Devices', icon: 'devices', label: 'Signed-in devices' },
       { route: 'Privacy', icon: 'privacy-tip', label: 'Privacy' },
       { route: 'DeleteAccount', icon: 'delete-forever', label: 'Delete account' },
     ],

@@ -1,0 +1,120 @@
+import { atHome, joinTeam, keepRecoveryCode, makeInvite, signIn, signUp } from './support/account';
+import { button, expectAccessible, field, openMore, openTab, readyForOffline, tap, text } from './support/actions';
+import { issueCertificate, submitCertificate } from './support/editor';
+import { expect, test } from './support/test';
+
+const row = (page, name) => page.getByRole('button', { name }).last();
+
+test('an offline certificate is rejected, mended and approved @check-5 @check-6', async ({ page, newDevice }) => {
+  const master = await newDevice({ viewport: { width: 1280, height: 800 } });
+  await signUp(master, { plan: 'small' });
+  await joinTeam(master, page);
+  await tap(master, 'Pending: 0');
+  await expect(text(master, 'Nothing to approve')).toBeVisible();
+
+  await readyForOffline(page);
+  await page.context().setOffline(true);
+  await issueCertificate(page, { photos: 3 });
+  await expect(text(page, /Offline · \d+ to send/)).toBeVisible();
+  await expect(button(page, 'Approve')).toBeHidden();
+  await expect(text(master, 'Nothing to approve')).toBeVisible();
+
+  await page.context().setOffline(false);
+  // The ten seconds are the acceptance check's own.
+  await expect(text(master, 'From Priya Shah')).toBeVisible({ timeout: 10_000 });
+
+  const { keyboard } = master;
+  async function press(name, tabs) {
+    for (let count = 0; count < tabs; count++) await keyboard.press('Tab');
+    await expect(button(master, name)).toBeFocused();
+    await keyboard.press('Enter');
+  }
+  await row(master, /Harbour Dental/).press('Enter');
+  await expect(text(master, 'All 3 photos have arrived')).toBeVisible();
+  await expectAccessible(master);
+
+  await press('Reject', 1);
+  await expect(field(master, 'Reason')).toBeFocused();
+  await keyboard.type('  ');
+  await press('Reject and return', 1);
+  await expect(text(master, 'Give a reason')).toBeVisible();
+  await expect(text(page, 'Waiting for a master to approve it.')).toBeVisible();
+  await expect(field(master, 'Reason')).toBeFocused();
+  await keyboard.type('The serial does not match the plate photo');
+  await press('Reject and return', 1);
+  await expect(text(master, 'Nothing to approve')).toBeVisible();
+
+  await expect(text(page, 'Reason for rejection')).toBeVisible();
+  await expect(text(page, 'The serial does not match the plate photo')).toBeVisible();
+  await expect(text(page, /^Rejected$/)).toBeVisible();
+  await tap(page, 'Edit');
+  await submitCertificate(page);
+
+  await expect(text(master, 'All 3 photos have arrived')).toBeVisible();
+  await press('Approve', 2);
+  await press('Approve and issue', 0);
+  for (const device of [master, page]) await expect(text(device, /^PC-\d{4}-00001$/)).toBeVisible();
+});
+
+test('seats, invites, roles, removal and the end of the trial @check-9', async ({ page, newDevice }) => {
+  await signUp(page, { plan: 'small' });
+  await openMore(page, 'Team and invites');
+  const invites = [];
+  for (let seats = 2; seats <= 5; seats++) {
+    invites.push(await makeInvite(page));
+    await expect(text(page, `${seats} of 5 seats taken`)).toBeVisible();
+  }
+  await expectAccessible(page);
+  await tap(page, 'Invite a member');
+  await expect(text(page, 'Upgrade to invite more people')).toBeVisible();
+  await tap(page, 'See plans');
+  await tap(page, 'Choose Solo');
+  await expect(text(page, 'Remove members or cancel invites first')).toBeVisible();
+  await expectAccessible(page);
+  await tap(page, 'Back');
+
+  await row(page, invites[0].slice(0, 9)).click();
+  await tap(page, 'Cancel invite');
+  await expect(text(page, '4 of 5 seats taken')).toBeVisible();
+
+  const joiner = await newDevice();
+  await joiner.goto('/');
+  await signIn(joiner, `joiner-${invites[0].slice(0, 9)}`);
+  await tap(joiner, 'Join with an invite');
+  await field(joiner, 'Invite code or link').fill(invites[0]);
+  await tap(joiner, 'Continue');
+  await expect(text(joiner, 'This invite is wrong, used or out of date')).toBeVisible();
+  await field(joiner, 'Invite code or link').fill(invites[1].toLowerCase());
+  await tap(joiner, 'Continue');
+  await expect(text(joiner, 'Pennine Cooling Ltd')).toBeVisible();
+  await field(joiner, "Engineer's name").fill('Tom Webb');
+  await expectAccessible(joiner);
+  await tap(joiner, 'Join company');
+  await keepRecoveryCode(joiner);
+  await atHome(joiner);
+  await openTab(joiner, 'More');
+  await expect(row(joiner, 'Plan and trial')).toBeVisible();
+  await expect(row(joiner, 'Team and invites')).toBeHidden();
+
+  await row(page, 'Tom Webb, Engineer, Online').click();
+  await page.getByRole('radio', { name: 'Master' }).click();
+  await expect(row(joiner, 'Team and invites')).toBeVisible();
+  await tap(page, 'Remove from company');
+  await tap(page, 'Remove');
+  await expect(text(page, '1 of 5 seats taken')).toBeVisible();
+  await expect(text(joiner, 'Your session has ended')).toBeVisible();
+  await tap(joiner, 'Erase it from this device');
+  await tap(joiner, 'Erase');
+  await expect(text(joiner, 'Your session has ended')).toBeHidden();
+
+  await page.clock.setSystemTime(Date.now() + 8 * 86_400_000);
+  await page.goto('/');
+  await expect(text(page, 'Your trial has ended')).toBeVisible();
+  await expect(button(page, 'New Certificate')).toBeHidden();
+  await tap(page, 'Choose a plan');
+  await tap(page, 'Choose Team');
+  await tap(page, 'Confirm plan');
+  await expect(text(page, 'You are on Team. Nothing was charged.')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(button(page, 'New Certificate')).toBeVisible();
+});
