@@ -33,10 +33,10 @@ test(
   { timeout: 240_000 },
   async () => {
     const data = scratchFolder();
-    const saved = new Map<string, any>();
+    const saved = new Map();
     const files = new Map<string, Uint8Array>();
     /** Each worker's write that has no answer yet, which it sends again as a device would. */
-    const unanswered: any[] = [];
+    const unanswered = [];
     let master!: Device;
 
     for (let round = 0; round < 20; round++) {
@@ -66,7 +66,7 @@ test(
     master.url = last.url;
     for (const record of unanswered) if (record) saved.set(record.id, await master.save(record));
     const held = (await master.pull()).records.filter(({ kind }) => kind === 'certificate');
-    const brief = ({ id, op, seq, issue, sealed }: any) => [
+    const brief = ({ id, op, seq, issue, sealed }) => [
       id,
       { op, seq, issue, sealed: Buffer.from(sealed).toString('hex') },
     ];

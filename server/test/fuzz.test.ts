@@ -18,7 +18,7 @@ const anyValue = fc.oneof(
 );
 
 /** A valid value with one part, at any depth, replaced. */
-function withOnePartReplaced(valid: any): fc.Arbitrary<unknown> {
+function withOnePartReplaced(valid): fc.Arbitrary<unknown> {
   const parts = valid && typeof valid === 'object' && !(valid instanceof Uint8Array) ? Object.keys(valid) : [];
   const replaced = parts.map((key) =>
     withOnePartReplaced(valid[key]).map((part) =>
@@ -133,8 +133,8 @@ test('a wrong value in the body of any other route gets a clean answer', async (
 
 test('whatever well-typed writes arrive, a pull holds exactly the last accepted version of each record', async () => {
   const owner = await newCompany(server.url);
-  const ids = [owner.companyId, owner.memberId, randomUUID()];
-  const held = new Map<string, string>((await owner.pull()).records.map(({ kind, id, op }) => [kind + id, op]));
+  const ids = [owner.companyId, owner.memberId, ...Array.from({ length: 25 }, () => randomUUID())];
+  const held = new Map<string, string>((await owner.pull()).records.map(({ id, op }) => [id, op]));
   const twist = fc.oneof(
     fc.constantFrom({}, { deleted: true }, { status: 'pending' }, { status: 'rejected' }, { status: 'issued' }),
     fc.record({ conversationId: fc.constantFrom(...ids) }),
@@ -147,12 +147,12 @@ test('whatever well-typed writes arrive, a pull holds exactly the last accepted 
   await fc.assert(
     fc.asyncProperty(fc.array(write, { maxLength: 30, size: 'max' }), async (writes) => {
       const records = writes.map((fields) =>
-        owner.record(fields.kind, { ...fields, base: held.get(fields.kind + fields.id) ?? null } as never),
+        owner.record(fields.kind, { ...fields, base: held.get(fields.id) ?? null } as never),
       );
       (await owner.push(...records)).forEach(
-        ({ result }, index) => result === 'ok' && held.set(records[index].kind + records[index].id, records[index].op),
+        ({ result }, index) => result === 'ok' && held.set(records[index].id, records[index].op),
       );
-      expect(new Map((await owner.pull()).records.map(({ kind, id, op }) => [kind + id, op]))).toEqual(held);
+      expect(new Map((await owner.pull()).records.map(({ id, op }) => [id, op]))).toEqual(held);
     }),
     { numRuns: 50 },
   );

@@ -41,7 +41,7 @@ const claimsOf = (provider: Provider) => ({
   nonce: sha256(NONCE),
   email: 'sam@example.com',
 });
-const tokenOf = (provider: Provider, claims = {}, key: any = providerKeys.privateKey, header = {}) =>
+const tokenOf = (provider: Provider, claims = {}, key = providerKeys.privateKey, header = {}) =>
   new SignJWT({ ...claimsOf(provider), ...claims })
     .setProtectedHeader({ alg: 'RS256', kid: 'one', ...header })
     .sign(key);
@@ -180,10 +180,10 @@ test('sessions are stored hashed, can be revoked one by one, and end after 180 i
 
   const { sessions } = await tablet.call('GET /auth/sessions');
   expect(sessions).toHaveLength(3);
-  await phone.call('DELETE /auth/sessions/:id', { params: sessions.find(({ current }: any) => current) });
+  await phone.call('DELETE /auth/sessions/:id', { params: sessions.find(({ current }) => current) });
   expect(await outcome(tablet.pull())).toBe('unauthorised');
 
-  for (const _ of [1, 2]) {
+  for (let time = 0; time < 2; time++) {
     server.travel(100 * DAY_MS);
     expect(await outcome(phone.pull())).toBe('ok');
   }

@@ -2,6 +2,7 @@ import { countOf } from '@hvac/core/protocol/terms';
 import type { Id } from '@hvac/core/records/common';
 import { type Context, instant, MINUTE_MS } from '../context';
 import { chunks, putRows } from '../models/batch';
+import { wasDeleted } from '../models/companies';
 import { clearAfter, deleteCompanyRows } from '../models/departures';
 import { epochStart, recordIn } from '../models/records';
 import type { CompanyRow, Db, MemberRow, RecordRow } from '../models/schema';
@@ -32,16 +33,22 @@ async function bringForward(context: Context, db: Db, company: CompanyRow, rows:
 async function seat(db: Db, members: MemberRow[]): Promise<void> {
   // Since the backup, an identity may have moved here from another company, or from another member.
   const identities = members.flatMap(({ identity_id }) => identity_id ?? []);
-  if (identities.length > 0) await db.updateTable('members').set({ identity_id: null }).where('identity_id', 'in', identities).execute();
+  if (identities.length > 0)
+    await db.updateTable('members').set({ identity_id: null }).where('identity_id', 'in', identities).execute();
   await putRows(db, 'members', members);
 }
 
 /** Brings one company from the backup's moment up to its journal, in a new epoch. Returns whether it waits for a master. */
-export async function replay(context: Context, db: Db, companyId: Id, replacedEpoch: number | undefined): Promise<boolean> {
+export async function replay(
+  context: Context,
+  db: Db,
+  companyId: Id,
+  replacedEpoch: number | undefined,
+): Promise<boolean> {
   const { journal } = context;
   const state = await readEntry<StateEntry>(journal, stateKey(companyId));
   const promiseState = { company_id: companyId, id: companyId, task: 'journalState', subject: null } as const;
-  if (state?.deleted || (await db.selectFrom('deleted_companies').select('id').where('id', '=', companyId).executeTakeFirst())) {
+  if (state?.deleted || (await wasDeleted(db, companyId))) {
     await deleteCompanyRows(db, companyId);
     await putRows(db, 'chores', [promiseState]);
     return false;
@@ -77,7 +84,12 @@ export async function replay(context: Context, db: Db, companyId: Id, replacedEp
   for await (const key of journal.keys(companyId)) if (key !== stateKey(companyId)) issued.push(key);
   for (const keys of chunks(issued, 50)) {
     const entries = await Promise.all(keys.map((key) => readEntry<IssueEntry>(journal, key)));
-    await bringForward(context, db, company, entries.flatMap((entry) => entry?.row ?? []));
+    await bringForward(
+      context,
+      db,
+      company,
+      entries.flatMap((entry) => entry?.row ?? []),
+    );
   }
   return company.unconfirmed === 1;
 }

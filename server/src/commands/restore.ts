@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { putRows } from '../models/batch';
 import { openSqlite, SQLITE_FILE } from '../models/database';
 import { loadReceipts } from '../models/receipts';
-import { recordIn, rowsOfKind } from '../models/records';
+import { recordIn, rowsWithIds } from '../models/records';
 import type { Db } from '../models/schema';
 import { folderReader } from '../storage/folderStore';
 import { MEDIA_FOLDER, mediaKey } from '../storage/stores';
@@ -46,16 +46,30 @@ async function adoptFiles({ media }: Context, db: Db, companyId: Id): Promise<vo
     if (!blob) continue;
     blob.content.destroy();
     const id = key.slice(companyId.length + 1);
-    const name = await db
+    const names = await db
       .selectFrom('media_names')
       .select('record_id')
       .where('company_id', '=', companyId)
       .where('media_id', '=', id)
-      .where('kind', '=', 'certificate')
-      .executeTakeFirst();
-    const [certificate] = name ? await rowsOfKind(db, companyId, 'certificate', [name.record_id]) : [];
-    const uploader_id = certificate?.status === 'issued' ? recordIn(certificate).author : null;
-    await putRows(db, 'media', [{ company_id: companyId, id, bytes: blob.bytes, uploader_id, conversation_id: null, backup_id: null, unnamed_since: null }]);
+      .execute();
+    const rows = await rowsWithIds(
+      db,
+      companyId,
+      names.map(({ record_id }) => record_id),
+    );
+    const issued = rows.find(({ status }) => status === 'issued');
+    const uploader_id = issued && rows.every((row) => !row.conversation_id) ? recordIn(issued).author : null;
+    await putRows(db, 'media', [
+      {
+        company_id: companyId,
+        id,
+        bytes: blob.bytes,
+        uploader_id,
+        conversation_id: null,
+        backup_id: null,
+        unnamed_since: null,
+      },
+    ]);
   }
 }
 

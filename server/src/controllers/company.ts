@@ -2,7 +2,7 @@ import { type Plan, planChangeProblem, seatLimit, trialEnd } from '@hvac/core/pl
 import type { CompanyStanding, ConfirmRequest, CreateCompanyRequest, Membership } from '@hvac/core/protocol/company';
 import { isLocal } from '../config/config';
 import { type Context, instant } from '../context';
-import { activeMembers, membershipOf, standingOf } from '../models/companies';
+import { activeMembers, membershipOf, standingOf, wasDeleted } from '../models/companies';
 import { isUniqueViolation } from '../models/database';
 import { deleteCompanyRows, depart } from '../models/departures';
 import { epochOf } from '../models/records';
@@ -14,12 +14,16 @@ import { seatsTaken } from './invites';
 import { isWellFormed } from './rules';
 import { acceptOrRefuse } from './sync';
 
-export async function createCompany(context: Context, session: Session, request: CreateCompanyRequest): Promise<Membership> {
+export async function createCompany(
+  context: Context,
+  session: Session,
+  request: CreateCompanyRequest,
+): Promise<Membership> {
   const { companyId, memberId, records } = request;
   if (!records.some(({ kind }) => kind === 'member')) throw new Refusal('invalid', 'The member record is missing.');
 
   const open = async (db: Db): Promise<CompanyRow> => {
-    if (await db.selectFrom('deleted_companies').select('id').where('id', '=', companyId).executeTakeFirst()) {
+    if (await wasDeleted(db, companyId)) {
       throw new Refusal('invalid', 'That company id is taken.');
     }
     const company: CompanyRow = {
@@ -112,7 +116,8 @@ export function confirm(context: Context, caller: Caller, request: ConfirmReques
     for (const rotation of request.rotations.filter(({ keyVersion }) => keyVersion >= company.key_version)) {
       const isRotation = rotation.kind === 'keyRotation' && isWellFormed(rotation, company.id) && !rotation.issue;
       const isNext = rotation.keyVersion === company.key_version && epochOf(rotation.seq) < company.epoch;
-      if (!isRotation || !isNext || ledger.current(rotation)) throw new Refusal('invalid', 'A key rotation is missing or out of order.');
+      if (!isRotation || !isNext || ledger.current(rotation))
+        throw new Refusal('invalid', 'A key rotation is missing or out of order.');
       ledger.put({ ...rotation, receivedAt: work.now }, rotation.author);
       company.key_version += 1;
     }

@@ -1,6 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { hasFreeSeat, isReadOnly } from '@hvac/core/plans/plans';
-import type { InviteDetails, InviteRequest, LookUpRequest, Membership, OpenInvite, RedeemRequest } from '@hvac/core/protocol/company';
+import type {
+  InviteDetails,
+  InviteRequest,
+  LookUpRequest,
+  Membership,
+  OpenInvite,
+  RedeemRequest,
+} from '@hvac/core/protocol/company';
 import { INVITE_ALPHABET, INVITE_CODE_LENGTH, INVITE_HOURS } from '@hvac/core/protocol/terms';
 import { type Context, HOUR_MS, instant } from '../context';
 import { activeMembers, getCompany, lockCompany, membershipOf } from '../models/companies';
@@ -13,7 +20,12 @@ import { Refusal } from '../refusal';
 import { acceptOrRefuse } from './sync';
 
 function describe(invite: InviteRow): OpenInvite {
-  return { code: invite.code, role: invite.role, expiresAt: invite.expires_at, replaces: invite.replaces ? invite.member_id : null };
+  return {
+    code: invite.code,
+    role: invite.role,
+    expiresAt: invite.expires_at,
+    replaces: invite.replaces ? invite.member_id : null,
+  };
 }
 
 export async function openInvites({ db, company, now }: Work): Promise<OpenInvite[]> {
@@ -39,7 +51,11 @@ export function createInvite(context: Context, caller: Caller, request: InviteRe
 
     const returning = (await activeMembers(db, company.id)).find(({ id }) => id === request.replaces);
     if (returning) {
-      await db.deleteFrom('invites').where('company_id', '=', company.id).where('member_id', '=', returning.id).execute();
+      await db
+        .deleteFrom('invites')
+        .where('company_id', '=', company.id)
+        .where('member_id', '=', returning.id)
+        .execute();
     } else {
       if (request.replaces) throw new Refusal('notFound', 'That person is not in your team.');
       if (isReadOnly({ trialEndsAt: company.trial_ends_at }, context.clock.now())) throw new Refusal('expired');
@@ -47,7 +63,9 @@ export function createInvite(context: Context, caller: Caller, request: InviteRe
     }
 
     const invite: InviteRow = {
-      code: Array.from({ length: INVITE_CODE_LENGTH }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join(''),
+      code: Array.from({ length: INVITE_CODE_LENGTH }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join(
+        '',
+      ),
       company_id: company.id,
       member_id: returning?.id ?? randomUUID(),
       replaces: returning ? 1 : 0,
@@ -81,7 +99,12 @@ async function findInvite(db: Db, now: string, { code, proof }: LookUpRequest): 
 
 export async function lookUpInvite(context: Context, request: LookUpRequest): Promise<InviteDetails> {
   const { db } = context;
-  const { company_id: companyId, member_id: memberId, role, wrapped_ring } = await findInvite(db, instant(context), request);
+  const {
+    company_id: companyId,
+    member_id: memberId,
+    role,
+    wrapped_ring,
+  } = await findInvite(db, instant(context), request);
   return {
     companyId,
     memberId,
@@ -89,8 +112,8 @@ export async function lookUpInvite(context: Context, request: LookUpRequest): Pr
     wrappedRing: wrapped_ring,
     // Any rotation cancels open invites, so an open one holds the current key.
     keyVersion: (await getCompany(db, companyId)).key_version,
-    company: await findRecord(db, companyId, 'company', companyId),
-    member: await findRecord(db, companyId, 'member', memberId),
+    company: await findRecord(db, companyId, companyId),
+    member: await findRecord(db, companyId, memberId),
   };
 }
 
@@ -104,16 +127,33 @@ async function seatJoiner(work: Work, session: Session, request: RedeemRequest):
   const keys = { identity_id: session.identityId, wrapped_ring: request.wrappedRing };
   if (returning) {
     await endSessions(db, returning.identity_id, session.sessionId);
-    await db.updateTable('members').set(keys).where('company_id', '=', company.id).where('id', '=', returning.id).execute();
+    await db
+      .updateTable('members')
+      .set(keys)
+      .where('company_id', '=', company.id)
+      .where('id', '=', returning.id)
+      .execute();
     // Whoever has the lost phone or code must not read what comes next.
     company.rotation_owed = 1;
   } else {
     await db
       .insertInto('members')
-      .values({ ...keys, company_id: company.id, id: invite.member_id, role: invite.role, state: 'active', joined_at: work.now })
+      .values({
+        ...keys,
+        company_id: company.id,
+        id: invite.member_id,
+        role: invite.role,
+        state: 'active',
+        joined_at: work.now,
+      })
       .execute();
   }
-  await acceptOrRefuse(work, request.member, { companyId: company.id, memberId: invite.member_id, role: invite.role }, 'push');
+  await acceptOrRefuse(
+    work,
+    request.member,
+    { companyId: company.id, memberId: invite.member_id, role: invite.role },
+    'push',
+  );
   company.roster_version += 1;
   work.announce();
 }

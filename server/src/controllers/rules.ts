@@ -45,25 +45,37 @@ export function isWellFormed(record: Header, companyId: string): boolean {
     (kind === 'certificate' ? status !== null || deleted : status === null) &&
     CHAT_KINDS.includes(kind) === (conversationId !== null) &&
     (kind === 'conversation' ? conversationId === id && members !== null : members === null) &&
-    (kind !== 'company' || id === companyId) &&
+    (kind === 'company') === (id === companyId) &&
     (kind !== 'member' || id === record.author) &&
     !(deleted && (NEVER_DELETED.includes(kind) || status === 'issued'))
   );
 }
 
-/** Whether the writer is in the conversation that the record is in, and in the one that it would be in. */
+/** An id keeps its kind and its conversation for good, and the writer must be in that conversation. */
 export function isWithinReach({ ledger }: Work, record: Header, { memberId }: Seat): boolean {
   const row = ledger.current(record);
-  if (row) return row.conversation_id === record.conversationId && mayRead(ledger.audiences, row.conversation_id, memberId);
+  if (row)
+    return (
+      row.kind === record.kind &&
+      row.conversation_id === record.conversationId &&
+      mayRead(ledger.audiences, row.conversation_id, memberId)
+    );
   return record.members?.includes(memberId) ?? mayRead(ledger.audiences, record.conversationId, memberId);
 }
 
 export function keepsAudience({ ledger }: Work, { id, members }: Header): boolean {
   const audience = members && ledger.audiences.get(id);
-  return !audience || (audience.every((member) => members.includes(member)) && members.every((member) => audience.includes(member)));
+  return (
+    !audience ||
+    (audience.every((member) => members.includes(member)) && members.every((member) => audience.includes(member)))
+  );
 }
 
-export function ownershipDenial(record: Header, row: RecordRow | undefined, { memberId, role }: Seat): DenialReason | null {
+export function ownershipDenial(
+  record: Header,
+  row: RecordRow | undefined,
+  { memberId, role }: Seat,
+): DenialReason | null {
   const isOwner = (row?.owner_id ?? memberId) === memberId;
   switch (record.kind) {
     case 'company':
@@ -80,7 +92,12 @@ export function ownershipDenial(record: Header, row: RecordRow | undefined, { me
   }
 }
 
-function certificateDenial(record: Header, row: RecordRow | undefined, seat: Seat, isTeam: boolean): DenialReason | null {
+function certificateDenial(
+  record: Header,
+  row: RecordRow | undefined,
+  seat: Seat,
+  isTeam: boolean,
+): DenialReason | null {
   const from = row?.status ?? 'none';
   const to = record.deleted ? null : record.status;
   if (to === 'issued') {
@@ -123,7 +140,8 @@ export function judge(work: Work, record: Header, seat: Seat, door: Door): Write
   if (doorFor(record) !== door) return denied(record.kind === 'certificate' ? 'transition' : 'invalid', row);
   // Keys must stay safe whether or not the company pays.
   const concernsKeys = record.kind === 'keyRotation' || record.kind === 'member';
-  if (!concernsKeys && !acceptsQueuedWork({ trialEndsAt: company.trial_ends_at }, new Date(work.now))) return denied('expired', row);
+  if (!concernsKeys && !acceptsQueuedWork({ trialEndsAt: company.trial_ends_at }, new Date(work.now)))
+    return denied('expired', row);
   if (record.keyVersion !== company.key_version) return { result: 'staleKey', keyVersion: company.key_version };
   if (row && row.op !== record.base) return { result: 'conflict', current: recordIn(row) };
   if ((row && isFinal(row)) || !keepsAudience(work, record)) return denied('immutable', row);

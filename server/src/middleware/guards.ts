@@ -67,20 +67,22 @@ export function limitRate(limit: number, per: 'address' | 'session'): RequestHan
     standardHeaders: 'draft-8',
     identifier: per,
     validate: false,
-    keyGenerator: (request) => (per === 'session' ? String(request.headers.authorization) : ipKeyGenerator(request.ip ?? '')),
+    keyGenerator: (request) =>
+      per === 'session' ? String(request.headers.authorization) : ipKeyGenerator(request.ip ?? ''),
     handler: (_request, _response, next) => next(new Refusal('rateLimited')),
   });
 }
 
 export function answerErrors(log: Log): ErrorRequestHandler {
   // Express knows an error handler by its four parameters.
-  // eslint-disable-next-line @typescript-eslint/no-unused-vars
   return (error: unknown, request, response, _next) => {
     if (response.headersSent || request.socket.destroyed) return void response.destroy();
     // Express and its parsers mark a bad request with a status of their own.
     const { status = 500 } = Object(error) as { status?: number };
     const fromParser = !(error instanceof Refusal) && status < 500;
-    const refusal = fromParser ? new Refusal(status === 413 ? 'tooLarge' : 'invalid') : asRefusal(log, 'A request', error);
+    const refusal = fromParser
+      ? new Refusal(status === 413 ? 'tooLarge' : 'invalid')
+      : asRefusal(log, 'A request', error);
     send(request, response.status(refusal.status).set('Cache-Control', 'no-store'), refusal.body);
   };
 }

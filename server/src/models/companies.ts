@@ -56,3 +56,7 @@ export async function membershipOf(db: Db, identityId: Id): Promise<Membership |
     standing: standingOf(await getCompany(db, member.company_id), member.role),
   };
 }
+
+export async function wasDeleted(db: Db, id: Id): Promise<boolean> {
+  return (await db.selectFrom('deleted_companies').select('id').where('id', '=', id).execute()).length > 0;
+}

@@ -1,19 +1,10 @@
 import type { Header, ServerRecord } from '@hvac/core/protocol/records';
 import { pack } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
-import type { Kind } from '@hvac/core/records/kinds';
+
 import { inChunks, putRows } from './batch';
-import { audiencesOf, epochOf, rowsOfKind } from './records';
+import { audiencesOf, epochOf, rowsWithIds } from './records';
 import type { CompanyRow, Db, RecordRow, Tables } from './schema';
-
-type Target = Pick<Header, 'kind' | 'id'>;
-const keyOf = ({ kind, id }: Target): string => kind + id;
-
-function idsByKind(targets: readonly Target[]): Map<Kind, Id[]> {
-  const groups = new Map<Kind, Id[]>();
-  for (const { kind, id } of targets) groups.get(kind)?.push(id) ?? groups.set(kind, [id]);
-  return groups;
-}
 
 /**
  * A company's records as one transaction sees them. It reads what a batch touches, takes its writes in memory and saves
@@ -21,11 +12,11 @@ function idsByKind(targets: readonly Target[]): Map<Kind, Id[]> {
  */
 export class Ledger {
   readonly audiences = new Map<Id, Id[]>();
-  private readonly rows = new Map<string, RecordRow>();
+  private readonly rows = new Map<Id, RecordRow>();
   private readonly pastOps = new Map<Id, number>();
   private readonly replaced = new Map<Id, Tables['past_ops']>();
-  private readonly named: Target[] = [];
-  private readonly written = new Map<string, { row: RecordRow; record: ServerRecord }>();
+  private readonly named: Id[] = [];
+  private readonly written = new Map<Id, { row: RecordRow; record: ServerRecord }>();
   private readonly db: Db;
   private readonly company: CompanyRow;
 
@@ -37,15 +28,14 @@ export class Ledger {
   /** Must come before `current` or `put` for the same records. */
   async load(records: readonly Header[]): Promise<void> {
     const { db, company } = this;
-    const unread = records.filter((record) => !this.current(record));
-    for (const [kind, ids] of idsByKind(unread)) {
-      for (const row of await inChunks(ids, (some) => rowsOfKind(db, company.id, kind, some))) this.rows.set(keyOf(row), row);
-    }
+    const unread = records.filter((record) => !this.current(record)).map(({ id }) => id);
+    for (const row of await rowsWithIds(db, company.id, unread)) this.rows.set(row.id, row);
 
     const known = records.filter((record) => this.current(record));
     const pastOps = await inChunks(
       known.filter((record) => record.base !== this.current(record)?.op).map(({ op }) => op),
-      (ops) => db.selectFrom('past_ops').selectAll().where('company_id', '=', company.id).where('op', 'in', ops).execute(),
+      (ops) =>
+        db.selectFrom('past_ops').selectAll().where('company_id', '=', company.id).where('op', 'in', ops).execute(),
     );
     for (const { op, seq } of pastOps) this.pastOps.set(op, seq);
 
@@ -56,8 +46,8 @@ export class Ledger {
     for (const [id, members] of await audiencesOf(db, company.id, conversations)) this.audiences.set(id, members);
   }
 
-  current(target: Target): RecordRow | undefined {
-    return this.rows.get(keyOf(target));
+  current({ id }: { id: Id }): RecordRow | undefined {
+    return this.rows.get(id);
   }
 
   /** The `seq` that this write was given, if it was accepted before. */
@@ -75,7 +65,7 @@ export class Ledger {
     if (before) {
       this.pastOps.set(before.op, before.seq);
       this.replaced.set(before.op, { company_id: before.company_id, op: before.op, seq: before.seq });
-      if (before.has_media) this.named.push(before);
+      if (before.has_media) this.named.push(before.id);
     }
     const row: RecordRow = {
       company_id: this.company.id,
@@ -91,10 +81,10 @@ export class Ledger {
       has_media: record.media.length > 0 ? 1 : 0,
       packed: pack(record),
     };
-    this.rows.set(keyOf(row), row);
+    this.rows.set(row.id, row);
     // Deleting first keeps the map in the order of positions.
-    this.written.delete(keyOf(row));
-    this.written.set(keyOf(row), { row, record });
+    this.written.delete(row.id);
+    this.written.set(row.id, { row, record });
     if (record.members) this.audiences.set(record.id, record.members);
   }
 
@@ -104,16 +94,23 @@ export class Ledger {
     const company_id = this.company.id;
     const written = [...this.written.values()];
     const records = written.map(({ record }) => record);
-    await putRows(db, 'records', written.map(({ row }) => row));
+    await putRows(
+      db,
+      'records',
+      written.map(({ row }) => row),
+    );
     await putRows(db, 'past_ops', [...this.replaced.values()]);
 
-    for (const [kind, ids] of idsByKind(this.named)) {
-      await inChunks(ids, (some) =>
-        db.deleteFrom('media_names').where('company_id', '=', company_id).where('kind', '=', kind).where('record_id', 'in', some).execute(),
-      );
-    }
-    const names = records.flatMap(({ kind, id, media, conversationId, deleted }) =>
-      [...new Set(deleted ? [] : media)].map((media_id) => ({ company_id, kind, record_id: id, media_id, conversation_id: conversationId })),
+    await inChunks(this.named, (ids) =>
+      db.deleteFrom('media_names').where('company_id', '=', company_id).where('record_id', 'in', ids).execute(),
+    );
+    const names = records.flatMap(({ id, media, conversationId, deleted }) =>
+      [...new Set(deleted ? [] : media)].map((media_id) => ({
+        company_id,
+        record_id: id,
+        media_id,
+        conversation_id: conversationId,
+      })),
     );
     await putRows(db, 'media_names', names);
 

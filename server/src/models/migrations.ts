@@ -24,7 +24,8 @@ create index invites_by_company on invites (company_id);
 create table records (
   company_id text not null, kind text not null, id text not null, op text not null, position bigint not null,
   seq bigint not null, fork_seq bigint not null, owner_id text, status text, conversation_id text,
-  has_media integer not null, packed blob not null, primary key (company_id, kind, id));
+  has_media integer not null, packed blob not null, primary key (company_id, id));
+create index records_by_kind on records (company_id, kind);
 create index records_by_position on records (company_id, position);
 create table past_ops (company_id text not null, op text not null, seq bigint not null, primary key (company_id, op));
 create table conversation_members (
@@ -34,8 +35,8 @@ create table media (
   company_id text not null, id text not null, bytes integer not null, uploader_id text, conversation_id text,
   backup_id text, unnamed_since text, primary key (company_id, id));
 create table media_names (
-  company_id text not null, kind text not null, record_id text not null, media_id text not null, conversation_id text,
-  primary key (company_id, kind, record_id, media_id));
+  company_id text not null, record_id text not null, media_id text not null, conversation_id text,
+  primary key (company_id, record_id, media_id));
 create index media_names_by_file on media_names (company_id, media_id);
 create table backups (
   company_id text not null, id text not null, member_id text not null, ordinal integer not null, parts text not null,

@@ -2,6 +2,7 @@ import type { ServerRecord } from '@hvac/core/protocol/records';
 import { unpack } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
+import { inChunks } from './batch';
 import type { Db, RecordRow } from './schema';
 
 /** Each epoch has its own range of `seq`, so a `seq` tells in which epoch its write was made. */
@@ -19,18 +20,27 @@ export function recordIn({ packed }: Pick<RecordRow, 'packed'>): ServerRecord {
   return unpack(packed) as ServerRecord;
 }
 
-export function rowsOfKind(db: Db, companyId: Id, kind: Kind, ids?: readonly Id[]): Promise<RecordRow[]> {
-  const query = db.selectFrom('records').selectAll().where('company_id', '=', companyId).where('kind', '=', kind);
-  return (ids ? query.where('id', 'in', ids) : query).execute();
+export function rowsOfKind(db: Db, companyId: Id, kind: Kind): Promise<RecordRow[]> {
+  return db.selectFrom('records').selectAll().where('company_id', '=', companyId).where('kind', '=', kind).execute();
 }
 
-export async function findRecord(db: Db, companyId: Id, kind: Kind, id: Id): Promise<ServerRecord | null> {
-  const [row] = await rowsOfKind(db, companyId, kind, [id]);
+export function rowsWithIds(db: Db, companyId: Id, ids: readonly Id[]): Promise<RecordRow[]> {
+  return inChunks(ids, (some) =>
+    db.selectFrom('records').selectAll().where('company_id', '=', companyId).where('id', 'in', some).execute(),
+  );
+}
+
+export async function findRecord(db: Db, companyId: Id, id: Id): Promise<ServerRecord | null> {
+  const [row] = await rowsWithIds(db, companyId, [id]);
   return row ? recordIn(row) : null;
 }
 
 /** The members of each of these conversations that exists. */
-export async function audiencesOf(db: Db, companyId: Id, conversationIds: readonly (Id | null)[]): Promise<Map<Id, Id[]>> {
+export async function audiencesOf(
+  db: Db,
+  companyId: Id,
+  conversationIds: readonly (Id | null)[],
+): Promise<Map<Id, Id[]>> {
   const audiences = new Map<Id, Id[]>();
   const ids = [...new Set(conversationIds)].filter((id) => id !== null);
   if (ids.length === 0) return audiences;
@@ -40,7 +50,8 @@ export async function audiencesOf(db: Db, companyId: Id, conversationIds: readon
     .where('company_id', '=', companyId)
     .where('conversation_id', 'in', ids)
     .execute();
-  for (const row of rows) audiences.set(row.conversation_id, [...(audiences.get(row.conversation_id) ?? []), row.member_id]);
+  for (const row of rows)
+    audiences.set(row.conversation_id, [...(audiences.get(row.conversation_id) ?? []), row.member_id]);
   return audiences;
 }
 

@@ -112,8 +112,16 @@ export interface Tables {
   past_ops: { company_id: Id; op: Id; seq: number };
   conversation_members: { company_id: Id; conversation_id: Id; member_id: Id };
   media: MediaRow;
-  media_names: { company_id: Id; kind: Kind; record_id: Id; media_id: Id; conversation_id: Id | null };
-  backups: { company_id: Id; id: Id; member_id: Id; ordinal: number; parts: string; bytes: number; created_at: Instant };
+  media_names: { company_id: Id; record_id: Id; media_id: Id; conversation_id: Id | null };
+  backups: {
+    company_id: Id;
+    id: Id;
+    member_id: Id;
+    ordinal: number;
+    parts: string;
+    bytes: number;
+    created_at: Instant;
+  };
   backup_media: { company_id: Id; backup_id: Id; media_id: Id };
   chores: ChoreRow;
 }
@@ -128,11 +136,11 @@ export const PRIMARY_KEYS: { [Name in Table]: (keyof Tables[Name] & string)[] } 
   members: ['company_id', 'id'],
   sessions: ['id'],
   invites: ['code'],
-  records: ['company_id', 'kind', 'id'],
+  records: ['company_id', 'id'],
   past_ops: ['company_id', 'op'],
   conversation_members: ['company_id', 'conversation_id', 'member_id'],
   media: ['company_id', 'id'],
-  media_names: ['company_id', 'kind', 'record_id', 'media_id'],
+  media_names: ['company_id', 'record_id', 'media_id'],
   backups: ['company_id', 'id'],
   backup_media: ['company_id', 'backup_id', 'media_id'],
   chores: ['company_id', 'id'],

@@ -1,4 +1,4 @@
-import { type ClientFrame, clientFrame, type ServerFrame } from '@hvac/core/protocol/frames';
+import { clientFrame, type ServerFrame } from '@hvac/core/protocol/frames';
 import { pack } from '@hvac/core/protocol/wire';
 import { type Context, MINUTE_MS } from '../context';
 import { push } from '../controllers/sync';
@@ -9,6 +9,7 @@ import { Refusal } from '../refusal';
 import { closeCodeFor, type Line, type Peer } from './room';
 
 const AUTH_WITHIN_MS = 10_000;
+const AUTH_FRAME_BYTES = 512;
 /** Frames that one device may have waiting for an answer. */
 const MAX_WAITING = 200;
 /** Not 4401, which would send the user back to Sign-in for a slow connection. */
@@ -36,7 +37,7 @@ export class Connection {
     if (this.isFlooding()) return this.refuse(new Refusal('rateLimited'));
     this.waiting += 1;
     this.queue = this.queue
-      .then(() => (this.isClosed ? undefined : this.handle(check(clientFrame, unpackUntrusted(bytes)))))
+      .then(() => (this.isClosed ? undefined : this.handle(bytes)))
       .catch((error: unknown) => this.refuse(error))
       .finally(() => (this.waiting -= 1));
   }
@@ -66,7 +67,9 @@ export class Connection {
     if (!this.isClosed) this.line.send(pack(frame));
   }
 
-  private async handle(frame: ClientFrame): Promise<void> {
+  private async handle(bytes: Buffer): Promise<void> {
+    if (!this.member && bytes.length > AUTH_FRAME_BYTES) throw new Refusal('tooLarge');
+    const frame = check(clientFrame, unpackUntrusted(bytes));
     if (frame.type === 'auth' && !this.member) return this.admit(frame.token);
     if (frame.type === 'auth' || !this.member) throw new Refusal('invalid');
     if (frame.type === 'ping') return this.send({ type: 'pong' });

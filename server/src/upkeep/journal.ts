@@ -1,8 +1,8 @@
 import { pack, unpack } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
-import { lockCompany } from '../models/companies';
-import { rowsOfKind } from '../models/records';
+import { lockCompany, wasDeleted } from '../models/companies';
+import { rowsOfKind, rowsWithIds } from '../models/records';
 import type { CompanyRow, MemberRow, RecordRow } from '../models/schema';
 import { type BlobStore, getBytes, putBytes } from '../storage/blobStore';
 
@@ -22,7 +22,10 @@ export interface IssueEntry {
 
 export const stateKey = (companyId: Id): string => `${companyId}/state`;
 
-export async function readEntry<Entry extends StateEntry | IssueEntry>(journal: BlobStore, key: string): Promise<Entry | null> {
+export async function readEntry<Entry extends StateEntry | IssueEntry>(
+  journal: BlobStore,
+  key: string,
+): Promise<Entry | null> {
   const bytes = await getBytes(journal, key);
   return bytes && (unpack(bytes) as Entry);
 }
@@ -39,7 +42,10 @@ export async function journalState(context: Context, companyId: Id): Promise<voi
     const company = await lockCompany(db, companyId);
     if (!company) return false;
     const members = await db.selectFrom('members').selectAll().where('company_id', '=', companyId).execute();
-    const records = [...(await rowsOfKind(db, companyId, 'member')), ...(await rowsOfKind(db, companyId, 'keyRotation'))];
+    const records = [
+      ...(await rowsOfKind(db, companyId, 'member')),
+      ...(await rowsOfKind(db, companyId, 'keyRotation')),
+    ];
     const entry: StateEntry = { format: 1, deleted: false, company, members, records };
     await putBytes(context.journal, stateKey(companyId), pack(entry));
     return true;
@@ -47,8 +53,11 @@ export async function journalState(context: Context, companyId: Id): Promise<voi
   if (!exists) await purge(context, companyId);
 }
 
-export async function journalIssue(context: Context, companyId: Id, certificateId: Id): Promise<void> {
-  const [row] = await rowsOfKind(context.db, companyId, 'certificate', [certificateId]);
+export async function journalIssue({ db, journal }: Context, companyId: Id, certificateId: Id): Promise<void> {
+  const key = `${companyId}/issued-${certificateId}`;
+  const [row] = await rowsWithIds(db, companyId, [certificateId]);
   if (!row) return;
-  await putBytes(context.journal, `${companyId}/issued-${certificateId}`, pack({ format: 1, row } satisfies IssueEntry));
+  await putBytes(journal, key, pack({ format: 1, row } satisfies IssueEntry));
+  // The company may have been deleted, and its journal purged, while this was being written.
+  if (await wasDeleted(db, companyId)) await journal.remove(key);
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Route } from '@hvac/core/protocol/api';
-import type { Envelope } from '@hvac/core/protocol/records';
+import type { Envelope, WriteResult } from '@hvac/core/protocol/records';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { routeTable } from '../../src/routes/table';
 import { bytes, Device, type Line, newCompany, outcome, Refused, sha256 } from '../support/device';
@@ -63,7 +63,7 @@ const call =
     who.call(route, input(world));
 
 /** Turns a denied write into a refusal, so that the table reads the same for both. */
-async function unlessDenied(reply: Promise<any>) {
+async function unlessDenied(reply: Promise<{ results: WriteResult[] }>) {
   const [{ result, reason }] = (await reply).results;
   if (result !== 'ok') throw new Refused(200, reason ?? result, '');
 }
@@ -361,6 +361,7 @@ export function accessContract(backend: Backend) {
         [colleague, colleague.edit(message, { op: message.op, base: null }), 'notYours'],
         [colleague, colleague.record('conversation', { members: [owner.memberId] }), 'notYours'],
         [rival, rival.record('message', { conversationId }), 'notYours'],
+        [colleague, colleague.record('customer', { id: event.id, base: event.op }), 'notYours'],
         [owner, owner.edit(message, { deleted: true }), 'invalid'],
       ];
       for (const [who, record, reason] of hidden)
@@ -406,9 +407,7 @@ export function accessContract(backend: Backend) {
     for (const line of lines) await line.next('record.changed', ({ records }) => records[0].kind === 'job');
 
     const heard = lines.map(({ frames }) =>
-      frames.flatMap(({ records = [] }) =>
-        records.filter(({ sealed }: any) => sealed.length === 7).map(({ kind }: any) => kind),
-      ),
+      frames.flatMap(({ records = [] }) => records.filter(({ sealed }) => sealed.length === 7).map(({ kind }) => kind)),
     );
     expect(heard).toEqual([['message', 'readMarker', 'certificate'], ['certificate'], ['certificate'], []]);
     expect(JSON.stringify(lines[3].frames)).not.toContain(master.memberId);

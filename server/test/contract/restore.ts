@@ -142,7 +142,7 @@ export function restoreContract(backend: Backend) {
     rmSync(join(JOURNAL_DIR, master.companyId), { recursive: true });
 
     // Restoring twice must not mistake the journal that the first restore wrote for a complete one.
-    for (const _ of [1, 2]) expect((await restore()).unconfirmed).toEqual([master.companyId]);
+    for (let time = 0; time < 2; time++) expect((await restore()).unconfirmed).toEqual([master.companyId]);
     await leaver.signIn();
     for (const attempt of [
       () => leaver.pull(),

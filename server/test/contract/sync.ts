@@ -77,7 +77,7 @@ export function syncContract(backend: Backend) {
       }),
     ).finally(() => (isWriting = false));
 
-    const seen: any[] = [];
+    const seen = [];
     for (let cursor: string | undefined, isLast = false; !isLast;) {
       isLast = !isWriting;
       const page = await reader.pull(cursor, 40);

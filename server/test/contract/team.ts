@@ -87,7 +87,7 @@ export function teamContract(backend: Backend) {
     master.keyVersion = 2;
     await master.rotate();
     const versionsFrom = async (from: number) =>
-      (await stayer.call('GET /keys/rotations', { query: { from } })).records.map(({ keyVersion }: any) => keyVersion);
+      (await stayer.call('GET /keys/rotations', { query: { from } })).records.map(({ keyVersion }) => keyVersion);
     expect([await versionsFrom(1), await versionsFrom(2), await versionsFrom(3)]).toEqual([[1, 2], [2], []]);
   });
 

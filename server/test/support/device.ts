@@ -1,7 +1,9 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Plan, Role } from '@hvac/core/plans/plans';
-import type { Route } from '@hvac/core/protocol/api';
-import type { Envelope } from '@hvac/core/protocol/records';
+import type { Reply, Route } from '@hvac/core/protocol/api';
+import type { Membership, RotateRequest } from '@hvac/core/protocol/company';
+import type { RefusalBody } from '@hvac/core/protocol/errors';
+import type { Envelope, PullReply } from '@hvac/core/protocol/records';
 import { pack, unpack, WIRE_TYPE } from '@hvac/core/protocol/wire';
 import { WebSocket } from 'ws';
 
@@ -39,19 +41,26 @@ export class Device {
     readonly name: string = randomUUID(),
   ) {}
 
-  async call(route: Route, { params = {}, query = {}, body }: { params?: any; query?: any; body?: any } = {}): Promise<any> {
+  async call<Name extends Route>(
+    route: Name,
+    { params = {}, query = {}, body }: { params?: object; query?: object; body?: unknown } = {},
+  ): Promise<Reply<Name>> {
     const [method, pattern] = route.split(' ');
     const path = pattern.replace(/:(\w+)/g, (_, name) => params[name]);
     const isFile = body instanceof Uint8Array;
     const response = await fetch(`${this.url}${path}?${new URLSearchParams(query)}`, {
       method,
-      headers: { Authorization: `Bearer ${this.token}`, Accept: WIRE_TYPE, 'Content-Type': isFile ? 'application/octet-stream' : WIRE_TYPE },
+      headers: {
+        Authorization: `Bearer ${this.token}`,
+        Accept: WIRE_TYPE,
+        'Content-Type': isFile ? 'application/octet-stream' : WIRE_TYPE,
+      },
       body: isFile ? body : body && pack(body),
     });
     const content = new Uint8Array(await response.arrayBuffer());
-    const reply: any = response.headers.get('content-type') === WIRE_TYPE ? unpack(content) : content;
-    if (!response.ok) throw new Refused(response.status, reply.error, reply.message);
-    return reply;
+    const reply = response.headers.get('content-type') === WIRE_TYPE ? unpack(content) : content;
+    if (!response.ok) throw new Refused(response.status, (reply as RefusalBody).error, (reply as RefusalBody).message);
+    return reply as Reply<Name>;
   }
 
   async signIn(): Promise<this> {
@@ -64,7 +73,7 @@ export class Device {
     return this;
   }
 
-  take({ companyId, memberId, standing }: any) {
+  take({ companyId, memberId, standing }: Membership) {
     Object.assign(this, { companyId, memberId, keyVersion: standing.keyVersion, epoch: standing.epoch });
   }
 
@@ -99,7 +108,7 @@ export class Device {
     return this.record(kind, { id, base: op, status, conversationId, members, media, ...fields });
   }
 
-  async push(...records: Envelope[]): Promise<any[]> {
+  async push(...records: Envelope[]) {
     return (await this.call('POST /sync/push', { body: { epoch: this.epoch, records } })).results;
   }
 
@@ -111,11 +120,14 @@ export class Device {
   }
 
   async issue(record: Envelope = this.record('certificate', { status: 'issued' })) {
-    const reply = await this.call('POST /certificates/:id/issue', { params: record, body: { epoch: this.epoch, record } });
+    const reply = await this.call('POST /certificates/:id/issue', {
+      params: record,
+      body: { epoch: this.epoch, record },
+    });
     return reply.results[0];
   }
 
-  async pull(since?: string, limit = 1000): Promise<{ records: any[]; cursor: string; standing: any }> {
+  async pull(since?: string, limit = 1000): Promise<PullReply> {
     const page = await this.call('GET /sync/pull', { query: since ? { since, limit } : { limit } });
     if (!page.more) return page;
     const rest = await this.pull(page.cursor, limit);
@@ -126,7 +138,7 @@ export class Device {
     return (await this.pull()).records.find((record) => record.id === id);
   }
 
-  async resend(...records: any[]): Promise<any[]> {
+  async resend(...records: object[]) {
     const resealed = records.map((record) => ({ ...record, keyVersion: this.keyVersion }));
     return (await this.call('POST /sync/resend', { body: { records: resealed } })).results;
   }
@@ -148,7 +160,15 @@ export class Device {
   setUpRequest(plan: Plan = 'small', firstNumber = 1) {
     Object.assign(this, { companyId: randomUUID(), memberId: randomUUID() });
     const records = [this.record('member'), this.record('company')];
-    return { companyId: this.companyId, memberId: this.memberId, prefix: 'PC', firstNumber, plan, wrappedRing: 'ring', records };
+    return {
+      companyId: this.companyId,
+      memberId: this.memberId,
+      prefix: 'PC',
+      firstNumber,
+      plan,
+      wrappedRing: 'ring',
+      records,
+    };
   }
 
   async invite(role: Role = 'engineer', replaces: string | null = null) {
@@ -174,8 +194,14 @@ export class Device {
 
   async rotateRequest(remove: string | null = null) {
     const roster = await this.call('GET /members');
-    const recipients = roster.members.map(({ id }: any) => id).filter((id: string) => id !== remove);
-    return { rosterVersion: roster.version, record: this.record('keyRotation'), recipients, remove, replace: null as any };
+    const recipients = roster.members.map(({ id }) => id).filter((id: string) => id !== remove);
+    return {
+      rosterVersion: roster.version,
+      record: this.record('keyRotation'),
+      recipients,
+      remove,
+      replace: null as RotateRequest['replace'],
+    };
   }
 
   async rotate(remove: string | null = null) {
@@ -186,7 +212,7 @@ export class Device {
     return this.save(this.record('conversation', { members: [this, ...others].map(({ memberId }) => memberId) }));
   }
 
-  async connect(socket: any = new WebSocket(`${this.url.replace('http', 'ws')}/ws`)) {
+  async connect(socket = new WebSocket(`${this.url.replace('http', 'ws')}/ws`)) {
     const line = await Line.over(socket);
     line.send({ type: 'auth', token: this.token });
     return line;
@@ -201,7 +227,7 @@ export async function newCompany(url: string, plan: Plan = 'small', firstNumber 
 
 /** A socket whose frames can be awaited. Its close arrives as a last frame, `{ type: 'closed', code }`. */
 export class Line {
-  readonly frames: any[] = [];
+  readonly frames = [];
   private wake = () => {};
 
   private constructor(readonly socket: WebSocket) {}
@@ -221,11 +247,12 @@ export class Line {
   }
 
   /** Takes the first frame of one of these types that passes the test, waiting for it if need be. */
-  async next(types: string | string[], test: (frame: any) => boolean = () => true): Promise<any> {
+  async next(types: string | string[], test = (_frame) => true) {
     for (;;) {
       const index = this.frames.findIndex((frame) => [types].flat().includes(frame.type) && test(frame));
       if (index >= 0) return this.frames.splice(index, 1)[0];
-      if (this.frames.at(-1)?.type === 'closed') throw new Error(`Closed with ${this.frames.at(-1).code}, waiting for ${types}`);
+      if (this.frames.at(-1)?.type === 'closed')
+        throw new Error(`Closed with ${this.frames.at(-1).code}, waiting for ${types}`);
       await new Promise<void>((resolve) => (this.wake = resolve));
     }
   }
