@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export interface Option<T> {
   value: T;
   label: string;
+  /** Red once it is chosen. */
+  danger?: boolean;
 }
 
 export interface ChoiceProps<T> extends FieldProps {
@@ -46,7 +48,7 @@ function Options<T>({
               styles.option,
               joined ? styles.segment : styles.chip,
               error ? styles.invalid : null,
-              chosen && styles.chosen,
+              chosen && (option.danger ? styles.alarming : styles.chosen),
             ]}
           >
             <Text variant="label" centre colour={chosen ? colours.onPrimary : colours.text}>
@@ -97,5 +99,6 @@ const styles = StyleSheet.create({
   },
   segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs, borderRadius: radius.sm },
   invalid: { borderColor: colours.danger },
+  alarming: { backgroundColor: colours.danger, borderColor: colours.danger },
   chosen: { backgroundColor: colours.primary, borderColor: colours.primary },
 });

@@ -35,8 +35,19 @@ type FollowOn = (before: Certificate, after: Certificate, newId: () => Id) => Ce
 const derive = (draft: Certificate, path: string, value: unknown): Certificate =>
   withoutTyped(withValue(draft, path, value), path);
 
-const followType: FollowOn = (before, after) =>
-  before.type === after.type ? after : { ...after, checklist: checklistFor(after.type, after.checklist) };
+/** Tests are expected at commissioning and not at a service, unless their figures have been started. */
+const followType: FollowOn = (before, after) => {
+  const { type, pressure, vacuum, decommissioned } = after;
+  if (before.type === type) return after;
+  const installing = type === 'commissioning';
+  return {
+    ...after,
+    checklist: checklistFor(type, after.checklist),
+    decommissioned: installing ? null : decommissioned,
+    pressure: pressure.tightness.testBar === null ? { ...pressure, performed: installing } : pressure,
+    vacuum: vacuum.micronsReached === null ? { ...vacuum, performed: installing } : vacuum,
+  };
+};
 
 const followVisitDate: FollowOn = (before, after) => {
   const { visitDate, serviceMonths } = after;

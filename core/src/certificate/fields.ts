@@ -55,6 +55,9 @@ export interface PlainField extends Common {
 
 export type Field = FigureField | TextField | ChoiceField | PlainField;
 
+/** Answers that a reader must not miss. */
+export const isFailure = (label: string): boolean => ['Fail', 'Failed', 'Leak found'].includes(label);
+
 /** A figure that the app works out, with its arithmetic. */
 export interface Worked {
   label: string;

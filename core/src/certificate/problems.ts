@@ -19,6 +19,12 @@ export interface Problem {
 
 type Finding = Pick<Problem, 'kind' | 'message'>;
 
+const MISSING: Partial<Record<Field['kind'], string>> = {
+  figure: 'A figure is needed',
+  date: 'A date is needed',
+  signature: 'A signature is needed',
+};
+
 export const blocks = ({ kind }: Problem): boolean => kind !== 'odd';
 
 export const longestText = ({ entry }: TextField): number => (entry === 'long' ? 10_000 : 1000);
@@ -52,7 +58,7 @@ function check(certificate: Certificate, field: Field, known: string | undefined
   const invalid = invalidity(certificate, field) ?? known ?? field.problem;
   if (invalid) return { kind: 'invalid', message: invalid };
   if (field.required && isBlank(valueAt(certificate, field.path))) {
-    return { kind: 'missing', message: `${field.label} is needed` };
+    return { kind: 'missing', message: MISSING[field.kind] ?? 'This is needed' };
   }
   const odd = (field.kind === 'figure' && oddity(certificate, field)) || field.ask;
   return odd ? { kind: 'odd', message: odd } : null;

@@ -1,6 +1,6 @@
 import { formatDate } from '../calendar/dates';
 import { formatUkTime } from '../calendar/ukTime';
-import type { Field, Group, Worked } from './fields';
+import { isFailure, type Field, type Group, type Worked } from './fields';
 import { printedFigure } from './figures';
 import { sectionsOf, type SectionKey } from './form';
 import { valueAt } from './paths';
@@ -57,7 +57,7 @@ function rowsBlock(certificate: Certificate, { title, fields, worked = [] }: Gro
     const value = printedValue(certificate, field);
     if (value === '') return [];
     const long = field.kind === 'text' && field.entry === 'long';
-    const failed = field.kind === 'choice' && value === 'Fail';
+    const failed = field.kind === 'choice' && isFailure(value);
     return [{ label: field.label, value, ...(long && { long }), ...(failed && { alert: true }) }];
   });
   const rows = [...entered, ...worked];

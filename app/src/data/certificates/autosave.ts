@@ -3,6 +3,7 @@ import type { Certificate } from '@hvac/core/certificate/types';
 import type { Id, Instant } from '@hvac/core/records/common';
 import type { Client } from '../../sync/types';
 import { createQueue } from '../queue';
+import type { Writer } from '../types';
 import { actorOf } from './actor';
 
 /** One member's edits that the database does not have yet, by draft. Writing is synchronous, so a reload cannot beat it. */
@@ -24,7 +25,7 @@ type Outcome = { kept?: Id; movedTo?: Id };
 
 /** Never writes over a version that the edit has not seen. The later draft stays in place and the other is copied. */
 function save(client: Client, id: Id, { known, draft }: Unsaved): Promise<Outcome> {
-  return client.records.transaction(async (writer) => {
+  async function write(writer: Writer): Promise<Outcome> {
     const stored = (await writer.get('certificate', id))?.body;
     const open = stored?.status === 'draft';
     if (stored?.updatedAt === draft.updatedAt) return {};
@@ -36,7 +37,9 @@ function save(client: Client, id: Id, { known, draft }: Unsaved): Promise<Outcom
     if (!wins) return { movedTo: copyId };
     await writer.put('certificate', id, draft);
     return { kept: copyId };
-  });
+  }
+  // No editor opens once a trial has ended, so this was typed before it did.
+  return client.records.transaction(write, { afterTrial: true });
 }
 
 function parse(text: string): Unsaved | null {

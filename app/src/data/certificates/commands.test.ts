@@ -138,10 +138,10 @@ test('on a team plan a master decides on the version that they read', async () =
 
 test('a certificate started from a job has its customer and goes in its folder', async () => {
   const client = await companyClient();
-  const { customerId } = await issue(client);
+  const { customerId, siteId } = await issue(client);
   const jobId = client.newId();
   await client.records.put('job', jobId, { customerId, title: 'Second floor', notes: '', scheduledAt: null });
   const id = await commands.startCertificate(client, 'commissioning', { jobId });
-  expect(await read(client, id)).toMatchObject({ customerId });
+  expect(await read(client, id)).toMatchObject({ customerId, siteId });
   expect(await client.records.list('jobItem', { parentId: jobId })).toMatchObject([{ body: { certificateId: id } }]);
 });

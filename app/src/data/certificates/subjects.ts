@@ -9,7 +9,7 @@ import { searchCustomers, sitesOf, unitsBySerial } from '../customers/queries';
 import { searchKey } from '../search';
 import type { Reader, Writer } from '../types';
 
-/** A unit brings its site, and a site its customer. */
+/** A unit brings its site, a site its customer, and a customer their only site. */
 export interface SubjectIds {
   customerId?: Id | null;
   siteId?: Id | null;
@@ -23,10 +23,12 @@ export async function subjectEdit(reader: Reader, ids: SubjectIds): Promise<(dra
   const site = siteId ? await reader.get('site', siteId) : null;
   const customerId = site?.body.customerId ?? ids.customerId;
   const customer = customerId ? await reader.get('customer', customerId) : null;
+  const [first, second] = customer && !site ? await reader.list('site', { parentId: customer.id, limit: 2 }) : [];
   return (draft) => {
     // What is linked already keeps any changes that have been typed over it.
     let next = customer && customer.id !== draft.customerId ? withCustomer(draft, customer) : draft;
     if (site && site.id !== next.siteId) next = withSite(next, site);
+    if (first && !second && !next.siteId && next.site.address.trim() === '') next = withSite(next, first);
     return unit && unit.id !== next.unitId ? withUnit(next, unit) : next;
   };
 }

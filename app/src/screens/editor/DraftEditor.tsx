@@ -112,7 +112,7 @@ export function DraftEditor({ form, saveError }: Omit<DraftForm, 'editing'>): Re
         }
       >
         <View ref={focus.content} collapsable={false} style={styles.step}>
-          <DraftNotices step={steps.current} />
+          <DraftNotices step={steps.current} problems={problems} onJump={steps.jump} />
           {shown.map((section) => (
             <SectionView key={section.key} section={section} state={state} />
           ))}

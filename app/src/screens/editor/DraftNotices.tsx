@@ -1,12 +1,25 @@
 import type { Step } from '@hvac/core/certificate/form';
+import { blocks, type Problem } from '@hvac/core/certificate/problems';
 import type { ReactElement } from 'react';
+import { Section } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { useDraft } from './context';
+import { ProblemRow } from './SubmitSheet';
+
+interface Props {
+  step: Step;
+  problems: readonly Problem[];
+  onJump(problem: Problem): void;
+}
 
 /** Where this draft came from, and what a change to it would cost. */
-export function DraftNotices({ step }: { step: Step }): ReactElement {
+export function DraftNotices({ step, problems, onJump }: Props): ReactElement {
   const { rejectReason, corrects, conflictOf, engineerSignature, customerSignature } = useDraft();
   const signed = (engineerSignature ?? customerSignature) !== null && step !== 'sign' && step !== 'finish';
+  const open =
+    step === 'sign' ? problems.filter((problem) => problem.step !== 'sign' && problem.step !== 'finish') : [];
+  const first = open.find(blocks) ?? open[0];
   return (
     <>
       {rejectReason ? (
@@ -19,6 +32,12 @@ export function DraftNotices({ step }: { step: Step }): ReactElement {
         <Notice tone="warning">This is a copy, kept because the certificate was changed in two places at once.</Notice>
       )}
       {signed && <Notice tone="neutral">Signed. Changing anything here clears the signatures.</Notice>}
+      {first && (
+        <Section title={open.length > 1 ? `${open.length} things to look at first` : 'Look at this first'}>
+          <Text variant="muted">A change after signing clears the signatures.</Text>
+          <ProblemRow problem={first} onJump={onJump} />
+        </Section>
+      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ChoiceField, ChoiceValue, Field } from '@hvac/core/certificate/fields';
+import { isFailure, type ChoiceField, type ChoiceValue, type Field } from '@hvac/core/certificate/fields';
 import { withValue } from '@hvac/core/certificate/paths';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -40,7 +40,7 @@ export function ChoiceRow({ field, name, value, error, bare }: Entry<ChoiceField
     <Chips
       bare
       label={name}
-      options={field.options}
+      options={field.options.map((option) => ({ ...option, danger: isFailure(option.label) }))}
       value={value as ChoiceValue | null}
       onChange={(chosen) => set(chosen === value && field.clearable ? null : chosen)}
     />

@@ -48,7 +48,6 @@ function Mark({
 }: StepMark & Omit<Props, 'marks'> & { number: number }): ReactElement {
   const here = step === current;
   const ticked = done && !here;
-  const alarm = seen ? tones.danger : tones.warning;
   const label = [STEP_TITLES[step], missing > 0 && `${missing} to put right`, done && 'done']
     .filter(Boolean)
     .join(', ');
@@ -64,10 +63,8 @@ function Mark({
         )}
       </View>
       {missing > 0 && (
-        <View style={[styles.count, { backgroundColor: alarm.text }]}>
-          <Text variant="small" maxFontSizeMultiplier={1} colour={alarm.fill} style={styles.bold}>
-            {missing}
-          </Text>
+        <View style={seen ? styles.alarm : styles.dot}>
+          {seen && <Icon name="priority-high" size={12} colour={colours.card} />}
         </View>
       )}
       <Text
@@ -114,6 +111,14 @@ export const StepBar = memo(function StepBar({ marks, ...rest }: Props): ReactEl
   );
 }, sameData);
 
+const badge = {
+  position: 'absolute',
+  left: STEP_WIDTH / 2 + 7,
+  borderRadius: radius.pill,
+  borderWidth: 2,
+  borderColor: colours.card,
+} as const;
+
 const styles = StyleSheet.create({
   bar: { backgroundColor: colours.card, borderBottomWidth: 1, borderBottomColor: colours.border },
   hidden: { display: 'none' },
@@ -131,14 +136,7 @@ const styles = StyleSheet.create({
   },
   here: { backgroundColor: colours.accent, borderColor: colours.accent },
   ticked: { backgroundColor: tones.success.fill, borderColor: colours.success },
-  count: {
-    position: 'absolute',
-    top: 3,
-    left: STEP_WIDTH / 2 + 9,
-    minWidth: 18,
-    padding: 1,
-    alignItems: 'center',
-    borderRadius: radius.pill,
-  },
+  dot: { ...badge, top: 6, padding: 4, backgroundColor: colours.accentText },
+  alarm: { ...badge, top: 2, padding: 2, backgroundColor: colours.danger },
   bold: { fontWeight: '700' },
 });

@@ -18,15 +18,9 @@ interface Props {
   onClose(): void;
 }
 
-/** Every problem, each a way to its field. When none of them blocks, it is the last word before the draft is locked. */
-export function SubmitSheet({ problems, warnings, onJump, onSubmit, onClose }: Props): ReactElement {
-  const team = isTeamPlan(useStanding().plan);
-  const blocking = problems.filter(blocks);
-  const odd = problems.filter((problem) => !blocks(problem));
-  const [first] = blocking;
-  const row = (problem: Problem): ReactElement => (
+export function ProblemRow({ problem, onJump }: { problem: Problem } & Pick<Props, 'onJump'>): ReactElement {
+  return (
     <Suggestion
-      key={problem.path}
       icon={blocks(problem) ? 'error' : 'help'}
       tone={blocks(problem) ? 'danger' : 'warning'}
       title={`${STEP_TITLES[problem.step]} · ${problem.name}`}
@@ -34,6 +28,15 @@ export function SubmitSheet({ problems, warnings, onJump, onSubmit, onClose }: P
       onPress={() => onJump(problem)}
     />
   );
+}
+
+/** Every problem, each a way to its field. When none of them blocks, it is the last word before the draft is locked. */
+export function SubmitSheet({ problems, warnings, onJump, onSubmit, onClose }: Props): ReactElement {
+  const team = isTeamPlan(useStanding().plan);
+  const blocking = problems.filter(blocks);
+  const odd = problems.filter((problem) => !blocks(problem));
+  const [first] = blocking;
+  const row = (problem: Problem): ReactElement => <ProblemRow key={problem.path} problem={problem} onJump={onJump} />;
   const ready = team
     ? {
         title: 'Send for approval?',

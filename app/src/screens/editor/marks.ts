@@ -7,6 +7,7 @@ import type { StepMark } from './StepBar';
 /** Something has been entered, beyond the answers that a new draft starts with. */
 function hasEntries(draft: Certificate, step: Step, sections: readonly PlacedSection[]): boolean {
   if (step === 'photos') return draft.photos.length > 0;
+  if (step === 'checks') return draft.checklist.every(({ answer }) => answer !== null);
   if (step === 'finish') return false;
   const own = sections.filter((section) => section.step === step && section.key !== 'instruments');
   if (draft.type === 'commissioning' && own.some(({ notPerformed }) => notPerformed)) return true;
@@ -21,6 +22,8 @@ export function markOf(
   sections: readonly PlacedSection[],
   problems: readonly Problem[],
 ): Omit<StepMark, 'seen'> {
-  const missing = problems.filter((problem) => problem.step === step && blocks(problem)).length;
-  return { step, missing, done: missing === 0 && hasEntries(draft, step, sections) };
+  const own = problems.filter((problem) => problem.step === step);
+  const missing = own.filter(blocks).length;
+  const unanswered = own.some(({ path }) => valueAt(draft, path) === null);
+  return { step, missing, done: missing === 0 && !unanswered && hasEntries(draft, step, sections) };
 }

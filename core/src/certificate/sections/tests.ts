@@ -75,7 +75,7 @@ function runGroup(run: PressureRun, key: 'tightness' | 'strength'): Group {
   return {
     key,
     title: key === 'strength' ? 'Strength test' : 'Tightness test',
-    moreLabel: 'End pressure, temperatures and times',
+    moreLabel: 'Start and end readings',
     fields: [
       figure(`${at}.testBar`, 'Test pressure', quantity, { required: true, usual: [5, 60] }),
       figure(`${at}.durationMin`, 'Duration', 'minutes', {
