@@ -25,6 +25,8 @@ function project(platform) {
     displayName: platform,
     testMatch: ['<rootDir>/test/phone/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
+    setupFilesAfterEnv: ['<rootDir>/test/phone/nativeModules.ts'],
     transform: { ...preset.transform, [SOURCE]: ['babel-jest', babel] },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
   };

@@ -4,7 +4,10 @@ import { root } from './run';
 
 await import('./build');
 
-const options = ['--port', process.env.PORT ?? '8080', '--data', join(root, '.data'), ...process.argv.slice(2)];
-const server = spawn(process.execPath, [join(root, 'dist/cli.js'), 'serve', ...options], { stdio: 'inherit' });
+const given = process.argv.slice(2);
+const command = given.includes('--demo')
+  ? ['--import', 'tsx', 'demo/start.ts']
+  : ['dist/cli.js', 'serve', '--data', process.env.DATA_DIR ?? join(root, '.data'), ...given];
+const server = spawn(process.execPath, command, { cwd: root, stdio: 'inherit' });
 for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => server.kill(signal));
-server.on('exit', (code) => process.exit(code ?? 1));
+server.on('exit', (code) => process.exit(code ?? 0));

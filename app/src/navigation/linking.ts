@@ -1,13 +1,13 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { routeNames } from './lazyScreens';
+import { pathOf } from './paths';
 import { isTab } from './tabs';
 
 const config = (name: string): [string, object] => [
   name,
   {
-    path:
-      name === 'Home' ? '' : `app${name.replace(/[A-Z]/g, (capital, at) => (at ? '-' : '/') + capital.toLowerCase())}`,
+    path: pathOf(name),
     parse: { ids: (list: string): string[] => list.split(',') },
   },
 ];

@@ -30,16 +30,21 @@ async function seat(session: Login, login: string, membership: Seat): Promise<Se
 
 async function synced(seated: Seated): Promise<Seated> {
   const { sync } = seated.client;
-  if (!(await sync.run())) throw new Error(sync.status.get().problem ?? `The first sync ended ${sync.status.get().phase}.`);
+  if (!(await sync.run()))
+    throw new Error(sync.status.get().problem ?? `The first sync ended ${sync.status.get().phase}.`);
   return seated;
 }
 
 /** A new company and its master, already synced. */
 export async function setUpCompany(
   serverUrl: string,
-  { plan = 'solo', name = 'Sam Carter', device = nodeDevice() }: Options & { plan?: Plan } = {},
+  {
+    plan = 'solo',
+    name = 'Sam Carter',
+    device = nodeDevice(),
+    login = randomUUID(),
+  }: Options & { plan?: Plan; login?: string } = {},
 ): Promise<Seated> {
-  const login = randomUUID();
   const session = await signInLocally({ device, serverUrl }, login);
   const company = {
     name: 'Pennine Cooling',
