@@ -17,7 +17,8 @@ const MIGRATIONS: readonly string[] = [
      position INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL, kind TEXT NOT NULL, op TEXT NOT NULL, base TEXT,
      author TEXT NOT NULL, refusal TEXT, payload TEXT NOT NULL
    );
-   CREATE INDEX outbox_by_record ON outbox (id, refusal);
+   CREATE INDEX outbox_by_record ON outbox (id);
+   CREATE INDEX outbox_refused ON outbox (id) WHERE refusal IS NOT NULL;
 
    CREATE TABLE ancestors (id TEXT PRIMARY KEY, op TEXT NOT NULL, author TEXT NOT NULL, payload TEXT NOT NULL);
 

@@ -13,7 +13,7 @@ export interface Sql {
  * Every commit reaches the disk before it is reported. With the lock exclusive, the write-ahead log needs no shared
  * memory, which the browser's SQLite lacks.
  */
-export const DATABASE_SETTINGS = `PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+export const DATABASE_SETTINGS = `PRAGMA page_size = 8192; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
   PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16384`;
 
 /** One connection. The client queues every use of it. */

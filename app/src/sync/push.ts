@@ -3,22 +3,23 @@ import type { Id } from '@hvac/core/records/common';
 import { call } from '../api/client';
 import { isRefusal, NoSignal } from '../api/failures';
 import { setRefusal } from '../data/attention';
-import { selectEntries, type Entry } from '../data/outbox';
-import { AMONG } from '../data/versions';
+import type { Entry } from '../data/outbox';
 import { acknowledge, type Accepted } from './accept';
-import { BATCH_RECORDS, fitting } from './batches';
+import { requestsOf, takeBatch, type Batch, type Outgoing } from './batches';
 import { commit, ensureKey, refreshKey, type Context } from './context';
 import { epochOf } from './pull';
 import { openAll, storeAll } from './receive';
-import { sealVersion } from './seal';
 import type { Socket } from './socket';
 
 const MESSAGE_ATTEMPTS = 5;
-const CANNOT_MERGE = 'It was also changed elsewhere, in a way that this device cannot read. Update the app and try again.';
+const CANNOT_MERGE =
+  'It was also changed elsewhere, in a way that this device cannot read. Update the app and try again.';
 
-interface Outgoing {
-  entry: Entry;
-  envelope: Envelope;
+/** Lets the request in hand leave before more work holds the thread. The result may be abandoned. */
+function afterSending<T>(work: () => Promise<T>): Promise<T> {
+  const result = new Promise((resolve) => setTimeout(resolve, 2)).then(work);
+  result.catch(() => undefined);
+  return result;
 }
 
 /** Sends the outbox in order. One record's refusal holds back no other. */
@@ -27,53 +28,54 @@ export class Pusher {
   private readonly attempts = new Map<Id, number>();
   /** Records whose later entries are not to be sent in this pass. */
   private readonly stopped = new Set<Id>();
+  private storing?: Promise<void>;
 
   constructor(
     private readonly context: Context,
     private readonly socket: Socket,
   ) {}
 
-  /** One pass. Says whether it left the outbox with something new to send. */
+  /**
+   * One pass. Says whether it left the outbox with something new to send. While the server works on one batch, the
+   * device stores the answer to the last and seals the next.
+   */
   async push(): Promise<boolean> {
-    await ensureKey(this.context, this.context.standing.get().keyVersion);
+    const { context } = this;
+    await ensureKey(context, context.standing.get().keyVersion);
     this.stopped.clear();
-    for (let after: number | null = 0; after !== null; ) {
-      const { outgoing, next } = await this.take(after);
-      for (const request of requestsOf(outgoing)) await this.send(request);
-      after = next;
+    try {
+      for (let batch: Batch | null = await takeBatch(context, 0); batch;) {
+        const after: number | null = batch.next;
+        const following: Promise<Batch> | null = after === null ? null : afterSending(() => takeBatch(context, after));
+        for (const request of requestsOf(batch.outgoing)) {
+          await this.send(request, following !== null && request.length === batch.outgoing.length);
+          // After a change of key the pass starts again, so that nothing overtakes what was refused for the old one.
+          if (request[0]?.envelope.keyVersion !== context.keys.currentVersion()) return true;
+        }
+        batch = await following;
+      }
+    } finally {
+      await this.catchUp();
     }
     return this.stopped.size > 0;
   }
 
-  private async take(after: number): Promise<{ outgoing: Outgoing[]; next: number | null }> {
-    const { store, cipher, keys, companyId } = this.context;
-    const { entries, more } = await store.read(async (sql) => {
-      const waiting = await sql.all<{ position: number; size: number }>(
-        `SELECT position, octet_length(payload) AS size FROM outbox
-         WHERE position > ? AND refusal IS NULL ORDER BY position LIMIT ${BATCH_RECORDS}`,
-        [after],
-      );
-      const positions = fitting(waiting).map(({ position }) => position);
-      store.sentThrough = Math.max(store.sentThrough, positions.at(-1) ?? 0);
-      const where = `position ${AMONG} ORDER BY position`;
-      return {
-        entries: positions.length > 0 ? await selectEntries(sql, where, [JSON.stringify(positions)]) : [],
-        more: positions.length < waiting.length || waiting.length === BATCH_RECORDS,
-      };
-    });
-    const outgoing = await Promise.all(
-      entries.map(async (entry) => ({ entry, envelope: await sealVersion(cipher, keys, companyId, entry) })),
-    );
-    return { outgoing, next: more ? (entries.at(-1)?.position ?? null) : null };
+  private catchUp(): Promise<void> | undefined {
+    const { storing } = this;
+    this.storing = undefined;
+    return storing;
   }
 
-  private async send(request: readonly Outgoing[]): Promise<void> {
+  private async send(request: readonly Outgoing[], moreFollows = false): Promise<void> {
     const batch = request.filter(({ entry }) => !this.stopped.has(entry.id));
     const [first] = batch;
     if (!first) return;
     let reply: PushReply;
     try {
-      reply = await this.deliver(first.envelope, batch.map(({ envelope }) => envelope));
+      reply = await this.deliver(
+        first.envelope,
+        batch.map(({ envelope }) => envelope),
+      );
     } catch (error) {
       if (error instanceof NoSignal) await this.countFailure(batch);
       if (!isRefusal(error, 'invalid', 'tooLarge')) throw error;
@@ -82,7 +84,10 @@ export class Pusher {
       await this.send(batch.slice(0, batch.length >> 1));
       return this.send(batch.slice(batch.length >> 1));
     }
-    await this.settle(batch, reply);
+    await this.catchUp();
+    if (moreFollows && reply.results.every(({ result }) => result === 'ok')) {
+      this.storing = afterSending(() => this.settle(batch, reply));
+    } else await this.settle(batch, reply);
   }
 
   private deliver(first: Envelope, records: Envelope[]): Promise<PushReply> {
@@ -138,15 +143,4 @@ export class Pusher {
     this.stopped.add(entry.id);
     return this.context.store.write('server', (tx) => setRefusal(tx, entry, message));
   }
-}
-
-/** Each certificate is issued by a request of its own, in its turn. */
-function requestsOf(outgoing: readonly Outgoing[]): Outgoing[][] {
-  const requests: Outgoing[][] = [];
-  for (const item of outgoing) {
-    const last = requests.at(-1);
-    if (last && item.envelope.status !== 'issued' && last[0]?.envelope.status !== 'issued') last.push(item);
-    else requests.push([item]);
-  }
-  return requests;
 }
