@@ -8,9 +8,15 @@ export async function printWithChromium(page, html) {
 export function drawnFaults() {
   const faults = [];
   for (const sheet of document.querySelectorAll('svg')) {
+    const unit = sheet.viewBox.baseVal.width / 595;
     const lines = [...sheet.querySelectorAll('text')].map((line) => {
       const { x, width } = line.getBBox();
-      return { left: x, right: x + width, y: Number(line.getAttribute('y')), text: line.textContent };
+      return {
+        left: x / unit,
+        right: (x + width) / unit,
+        y: Number(line.getAttribute('y')) / unit,
+        text: line.textContent,
+      };
     });
     for (const a of lines) {
       if (a.left < 34 || a.right > 561) faults.push(`Outside the margins: ${a.text}`);

@@ -11,13 +11,13 @@ import { kindOf, markingOf, numberOf, stemOf, type CertificateSource } from './s
 
 const titleOf = (source: CertificateSource): string => `${kindOf(source)} ${numberOf(source)}`;
 
-export function certificatePages(source: CertificateSource): Page[] {
+export function certificatePages(source: CertificateSource, marking: string | undefined = markingOf(source)): Page[] {
   const { certificate } = source;
   const stationery = {
     brand: certificate.snapshot.company,
     title: titleOf(source),
     reference: `${numberOf(source)} · Fingerprint ${shortFingerprint(certificate)}`,
-    marking: markingOf(source),
+    marking,
   };
   const { technical, findings } = sectionBlocks(certificate);
   const closing = together([...findings, signOff(source)], 330);

@@ -7,24 +7,25 @@ import { noticeFor, pictureKey, type Fonts, type Printable } from './printable';
  * Each page is one drawing as wide as the paper, so it comes out the same at whatever scale an engine prints. It stops
  * just short of the paper's foot, or rounding would spill it on to a blank page.
  */
-export const DRAWN_HEIGHT: number = PAGE.height - 6;
+const DRAWN_HEIGHT = PAGE.height - 6;
 
-const n = (value: number): number => Math.round(value * 100) / 100;
+/** Drawings are in fortieths of a point, as an engine may round each letter's width to a whole unit. */
+const n = (points: number): number => Math.round(points * 40);
 
 function element(mark: Mark, bitmaps: Printable['bitmaps']): string {
   const at = `x="${n(mark.x)}" y="${n(mark.y)}"`;
   if (mark.kind === 'text') {
     const weight = mark.bold ? ' font-weight="700"' : '';
-    return `<text ${at} font-size="${mark.size}" fill="${mark.colour}"${weight}>${escaped(mark.text)}</text>`;
+    return `<text ${at} font-size="${n(mark.size)}" fill="${mark.colour}"${weight}>${escaped(mark.text)}</text>`;
   }
   if (mark.kind === 'stroke') {
     const points = mark.points.map(([x, y]) => `${n(mark.x + x)},${n(mark.y + y)}`).join(' ');
-    return `<polyline points="${points}" stroke="${mark.colour}" stroke-width="${mark.weight}"/>`;
+    return `<polyline points="${points}" stroke="${mark.colour}" stroke-width="${n(mark.weight)}"/>`;
   }
   const frame = `${at} width="${n(mark.width)}" height="${n(mark.height)}"`;
   if (mark.kind === 'box') {
-    const edge = mark.stroke ? ` stroke="${mark.stroke}" stroke-width="0.75"` : '';
-    return `<rect ${frame}${mark.radius ? ` rx="${mark.radius}"` : ''} fill="${mark.fill ?? 'none'}"${edge}/>`;
+    const edge = mark.stroke ? ` stroke="${mark.stroke}" stroke-width="${n(0.75)}"` : '';
+    return `<rect ${frame}${mark.radius ? ` rx="${n(mark.radius)}"` : ''} fill="${mark.fill ?? 'none'}"${edge}/>`;
   }
   const bitmap = bitmaps.get(pictureKey(mark.picture));
   if (!bitmap)
@@ -41,7 +42,7 @@ export function toHtml({ title, pages, bitmaps }: Printable, fonts: Fonts): stri
     `@font-face{font-family:Document;font-weight:${weight};font-display:swap;src:url(data:font/ttf;base64,${font})}`;
   const sheets = pages.map(
     (page) =>
-      `<div class="page"><svg viewBox="0 0 ${PAGE.width} ${DRAWN_HEIGHT}">${page.map((mark) => element(mark, bitmaps)).join('')}</svg></div>`,
+      `<div class="page"><svg viewBox="0 0 ${n(PAGE.width)} ${n(DRAWN_HEIGHT)}">${page.map((mark) => element(mark, bitmaps)).join('')}</svg></div>`,
   );
   return `<!doctype html>
 <html lang="en-GB"><head><meta charset="utf-8">

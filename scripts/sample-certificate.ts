@@ -1,0 +1,109 @@
+/** Makes docs/sample-certificate.pdf and the picture of its first page. The logo, signatures and photos are drawn here. */
+import { chromium } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { submit } from '../core/src/certificate/submit';
+import type { Photo } from '../core/src/records/common';
+import type { Signature } from '../core/src/certificate/types';
+import { certificatePages } from '../core/src/document/certificate/pages';
+import type { CertificateSource } from '../core/src/document/certificate/source';
+import { makePdf } from '../core/src/document/files';
+import { actor, company, engineer, splitCertificate } from '../core/test/certificates';
+import { fonts, mediaStore } from '../core/test/documents';
+import { chromiumPath } from './tools';
+
+const LOGO = `<rect width="180" height="180" y="10" rx="40" fill="#0B1E3F"/>
+<g stroke="#FF6B00" stroke-width="14" stroke-linecap="round" fill="none"><path d="M36 68h70a18 18 0 1 0-18-18M36 100h108M36 132h70a18 18 0 1 1-18 18"/></g>
+<text x="208" y="98" font-size="84" fill="#0B1E3F">Example</text><text x="211" y="158" font-size="44" letter-spacing="15" fill="#C2410C">COOLING</text>`;
+
+const OUTDOOR = `<rect width="800" height="600" fill="#C9B29B"/><rect y="520" width="800" height="80" fill="#8A8F96"/>
+<path d="M650 380h60V0" fill="none" stroke="#30343B" stroke-width="26"/><path d="M210 470v50M570 470v50" stroke="#30343B" stroke-width="60"/>
+<rect x="130" y="140" width="520" height="345" rx="14" fill="#F1EFE7"/><rect x="530" y="190" width="80" height="60" rx="4" fill="#C8CDD4"/>
+<circle cx="320" cy="312" r="140" fill="#3A4048"/>${[30, 58, 86, 114, 140].map((r) => `<circle cx="320" cy="312" r="${r}" fill="none" stroke="#DADDE2" stroke-width="5"/>`).join('')}`;
+
+const INDOOR = `<rect width="800" height="600" fill="#CBD9E0"/><rect width="800" height="70" fill="#EEF2F4"/>
+<rect x="110" y="200" width="590" height="190" rx="30" fill="#B5C4CC"/><rect x="100" y="180" width="600" height="195" rx="30" fill="#FFF"/>
+<rect x="140" y="328" width="520" height="20" rx="10" fill="#59626C"/><circle cx="640" cy="296" r="6" fill="#2BB673"/>`;
+
+const pen = (path: string): string =>
+  `<path d="${path}" fill="none" stroke="#0B1E3F" stroke-width="3.5" stroke-linecap="round"/>`;
+const SIGNED_BY_ENGINEER = pen(
+  'M12 105C40 20 62 5 66 40s-8 80 14 55M28 72l70-8M120 30c-30 10-28 70 0 62s22-40 36-22-2 34 20 8 14 22 34 2 16-50 20-30-8 62 18 32 60 4 110-16',
+);
+const SIGNED_BY_CUSTOMER = pen(
+  'M60 18C10 30 20 60 48 68s-6 52-36 32M84 96c10-40 20-40 24-10s16-34 30-8 22-20 34 0M200 20c-8 50-10 100-4 76s40-50 36-20-40 22 10 14 60-24 130-12',
+);
+
+const browser = await chromium.launch({ executablePath: chromiumPath() });
+const page = await browser.newPage();
+const media = mediaStore();
+
+async function drawn(shapes: string, width: number, height: number, type: 'png' | 'jpeg'): Promise<Buffer> {
+  const style = `@font-face{font-family:Inter;src:url(data:font/ttf;base64,${fonts.bold})}svg{font-family:Inter}`;
+  await page.setContent(`<style>${style}</style><svg width="${width}" height="${height}">${shapes}</svg>`);
+  return page.locator('svg').screenshot({ type, omitBackground: type === 'png' });
+}
+
+async function signature(shapes: string, printedName: string): Promise<Signature> {
+  return {
+    png: (await drawn(shapes, 420, 120, 'png')).toString('base64'),
+    width: 420,
+    height: 120,
+    printedName,
+    signedAt: actor.at,
+  };
+}
+
+async function photo(shapes: string, caption: string): Promise<Photo> {
+  return {
+    image: media.keep(new Uint8Array(await drawn(shapes, 800, 600, 'jpeg')), 'image/jpeg', 800, 600),
+    caption,
+    takenAt: actor.at,
+  };
+}
+
+const draft = {
+  ...splitCertificate(),
+  customer: { name: 'Sample Dental Practice', email: 'reception@example.com', phone: '01632 960456' },
+  site: { address: '12 Sample Street\nAnytown AB1 2CD', region: 'GB' as const },
+  recommendations: 'Rinse the indoor unit’s filters every month.',
+  photos: [
+    await photo(OUTDOOR, 'Outdoor unit on the rear wall'),
+    await photo(INDOOR, 'Indoor unit in the consulting room'),
+  ],
+  engineerSignature: await signature(SIGNED_BY_ENGINEER, 'A. Engineer'),
+  customerSignature: await signature(SIGNED_BY_CUSTOMER, 'A. Customer'),
+};
+const certificate = submit(draft, {
+  actor,
+  company: {
+    ...company,
+    name: 'Example Cooling Ltd',
+    address: '1 Example Way\nAnytown AB1 3EF',
+    phone: '01632 960123',
+    email: 'office@example.com',
+    fgasCertNo: 'SAMPLE-0001',
+    footerText: 'Example Cooling Ltd is fictional. A company’s own footer text goes here.',
+    logo: media.keep(new Uint8Array(await drawn(LOGO, 600, 200, 'png')), 'image/png', 600, 200),
+  },
+  engineer: { ...engineer, displayName: 'A. Engineer', fgasOperativeNo: 'SAMPLE-0002' },
+  needsApproval: false,
+});
+await browser.close();
+
+const source = {
+  certificate,
+  issue: { number: 'EX-2027-00001', issuedAt: actor.at },
+  supersededBy: null,
+} as CertificateSource;
+const pages = certificatePages(source, 'SAMPLE – the company, people and readings are fictional');
+const { bytes } = await makePdf({ fileName: '', title: 'Sample commissioning certificate', pages }, media.press);
+writeFileSync('docs/sample-certificate.pdf', bytes);
+execFileSync('pdftoppm', [
+  '-png',
+  '-r',
+  '120',
+  '-singlefile',
+  'docs/sample-certificate.pdf',
+  'docs/images/sample-certificate',
+]);
