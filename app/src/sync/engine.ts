@@ -103,6 +103,7 @@ export class Engine implements Sync {
       if (context.behind) {
         context.behind = false;
         await pull(context);
+        if (this.status.get().phase === 'offline') this.board.show({ phase: 'syncing' });
       }
       if (this.reconsider) {
         await context.store.write('server', async ({ sql, kinds }) => {

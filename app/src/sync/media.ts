@@ -1,7 +1,7 @@
 import { LIMITS } from '@hvac/core/protocol/limits';
 import type { Id } from '@hvac/core/records/common';
 import { call } from '../api/client';
-import { isRefusal, NoSignal } from '../api/failures';
+import { isRefusal, NoSignal, type Refused } from '../api/failures';
 import { explainStorage } from '../data/errors';
 import { moveFiles, owedFiles, unnamedFiles, type FileState } from '../data/files';
 import type { FileStore } from '../data/ports';
@@ -15,6 +15,11 @@ const UNNAMED_KEPT_MS = 7 * 86_400_000;
 /** Leaves room for sealing within the server's limit. */
 const MOST_BYTES = LIMITS.fileBytes - 1024;
 
+/** An id comes from a record or a backup, and must not lead out of the account's folder. */
+function fileName(id: Id): string {
+  return id.replace(/[^\w-]/g, '_');
+}
+
 export class MediaStore implements Media {
   private readonly downloads = new Map<Id, Promise<Uint8Array | null>>();
 
@@ -24,6 +29,7 @@ export class MediaStore implements Media {
   ) {}
 
   add: Media['add'] = async (bytes, mime) => {
+    if (bytes.length === 0) throw new Error('That file is empty.');
     if (bytes.length > MOST_BYTES) throw new Error(`Files can be up to ${LIMITS.fileBytes / 2 ** 20} MB.`);
     const id = this.context.store.options.newId();
     await this.keep(id, bytes, 'kept');
@@ -31,18 +37,18 @@ export class MediaStore implements Media {
   };
 
   restore: Media['restore'] = async (id, bytes) => {
-    if (!(await this.files.has(id))) await this.keep(id, bytes, 'owed');
+    if (!(await this.files.has(fileName(id)))) await this.keep(id, bytes, 'owed');
   };
 
   read: Media['read'] = async (id) => {
-    const bytes = await this.files.read(id);
+    const bytes = await this.files.read(fileName(id));
     if (bytes) return bytes;
     const download = this.downloads.get(id) ?? this.download(id).finally(() => this.downloads.delete(id));
     this.downloads.set(id, download);
     return download;
   };
 
-  isOnDevice: Media['isOnDevice'] = (id) => this.files.has(id);
+  isOnDevice: Media['isOnDevice'] = (id) => this.files.has(fileName(id));
 
   unsent: Media['unsent'] = async (ids) => {
     const rows = await this.context.store.read((sql) =>
@@ -67,8 +73,21 @@ export class MediaStore implements Media {
       const owed = await store.read((sql) => owedFiles(sql, LIMITS.mediaIds));
       if (owed.length === 0) return;
       const missing = new Set(await this.missingOnServer(owed));
-      await this.move(owed.filter((id) => !missing.has(id)), 'stored');
-      for (const id of missing) await this.move([id], await this.uploadOne(id));
+      await this.move(
+        owed.filter((id) => !missing.has(id)),
+        'stored',
+      );
+      let refusal: Refused | undefined;
+      for (const id of missing) {
+        try {
+          await this.move([id], await this.uploadOne(id));
+        } catch (error) {
+          // One file that the server will not take holds back no other.
+          if (!isRefusal(error, 'tooLarge', 'invalid')) throw error;
+          refusal = error;
+        }
+      }
+      if (refusal) throw refusal;
     }
   }
 
@@ -78,14 +97,14 @@ export class MediaStore implements Media {
     const addedBefore = new Date(store.options.clock.now().getTime() - UNNAMED_KEPT_MS);
     await store.write('server', async ({ sql }) => {
       const ids = await unnamedFiles(sql, addedBefore);
-      for (const id of ids) await this.files.remove(id);
+      for (const id of ids) await this.files.remove(fileName(id));
       await deleteRows(sql, 'files', 'id', ids);
     });
   }
 
   private async uploadOne(id: Id): Promise<FileState> {
     const { api, cipher, keys, companyId } = this.context;
-    const bytes = await this.files.read(id);
+    const bytes = await this.files.read(fileName(id));
     if (!bytes) return 'kept';
     await ensureKey(this.context, this.context.standing.get().keyVersion);
     try {
@@ -119,7 +138,7 @@ export class MediaStore implements Media {
     await store.write('server', ({ sql, options }) =>
       sql.run('INSERT OR REPLACE INTO files VALUES (?, ?, ?)', [id, options.clock.now().toISOString(), state]),
     );
-    await this.files.write(id, bytes).catch((error: unknown) => {
+    await this.files.write(fileName(id), bytes).catch((error: unknown) => {
       throw explainStorage(error);
     });
   }

@@ -58,10 +58,10 @@ export class Socket {
     socket.close();
   }
 
-  /** Null when the socket is not ready, or the records are better sent as a request. */
+  /** Null when the socket is not ready or owes an answer, or the records are better sent as a request. */
   push(epoch: number | null, records: Envelope[]): Promise<PushReply> | null {
     const bytes = records.reduce((sum, { sealed, media }) => sum + sealed.length + 40 * media.length + 500, 0);
-    if (!this.ready || bytes > LIMITS.frameBytes / 8) return null;
+    if (!this.ready || this.deadline !== undefined || bytes > LIMITS.frameBytes / 8) return null;
     const ref = ++this.lastRef;
     const record = records.length === 1 ? records[0] : undefined;
     return new Promise((resolve, reject) => {
