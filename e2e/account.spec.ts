@@ -59,6 +59,14 @@ test('a new user sets up a company and reaches an empty Home @check-1', async ({
   await expect(text(page, '7 days left in your free trial.')).toBeVisible();
   await expect(page.getByRole('tab', { name: /^Messages/ })).toBeHidden();
 
+  await openMore(page, 'Certificate numbers');
+  await field(page, 'Certificate prefix').fill('north');
+  await tap(page, 'Save');
+  await openMore(page, 'Certificate numbers');
+  await expect(text(page, /will be NORTH-\d{4}-01042/)).toBeVisible();
+  await tap(page, 'Back');
+  await openTab(page, 'Home');
+
   await test.step('a later launch needs no server', async () => {
     await server.stop();
     await page.reload();
@@ -125,7 +133,7 @@ test('a second device, a replaced code, an ended session and another account', a
   }
   await expectAccessible(page);
   await field(page, 'Recovery code').fill(newCode);
-  await tap(page, 'Unlock records');
+  await field(page, 'Recovery code').press('Enter');
   await atHome(page);
 
   await office.goto('/');

@@ -1,3 +1,7 @@
+import { execFileSync } from 'node:child_process';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { root } from '../scripts/run';
 import { atHome, joinTeam, keepRecoveryCode, makeInvite, signIn, signUp } from './support/account';
 import { button, expectAccessible, field, openMore, openTab, readyForOffline, tap, text } from './support/actions';
 import { issueCertificate, submitCertificate } from './support/editor';
@@ -117,4 +121,54 @@ test('seats, invites, roles, removal and the end of the trial @check-9', async (
   await expect(text(page, 'You are on Team. Nothing was charged.')).toBeVisible();
   await tap(page, 'Back');
   await expect(button(page, 'New Certificate')).toBeVisible();
+});
+
+test('a master confirms a restore that had no journal, then re-invites a member', async ({
+  page,
+  newDevice,
+  server,
+}) => {
+  const operator = (...args) =>
+    execFileSync(process.execPath, [join(root, 'dist/cli.js'), ...args, '--data', server.dataDir]);
+  const me = await signUp(page, { plan: 'small' });
+  const lostPhone = await newDevice();
+  const priya = await joinTeam(page, lostPhone);
+  await lostPhone.close();
+
+  const backup = test.info().outputPath('backup');
+  operator('backup', '--out', backup);
+  await server.stop();
+  rmSync(join(server.dataDir, 'journal'), { recursive: true });
+  operator('restore', backup);
+  await server.start();
+
+  await page.reload();
+  await signIn(page, me.login);
+  await tap(page, 'Check and confirm');
+  await expect(page.getByRole('checkbox', { name: 'Priya Shah' })).toBeChecked();
+  await expectAccessible(page);
+  await field(page, 'Last certificate number').fill('00017');
+  await tap(page, 'Confirm and resume');
+  await atHome(page);
+  await openMore(page, 'Certificate numbers');
+  await expect(text(page, /will be PC-\d{4}-00018/)).toBeVisible();
+  await tap(page, 'Back');
+
+  await openMore(page, 'Team and invites');
+  await row(page, 'Priya Shah').click();
+  await tap(page, 'Re-invite');
+  await tap(page, 'Make invite');
+  const newPhone = await newDevice();
+  await newPhone.goto('/');
+  await signIn(newPhone, priya.login);
+  await tap(newPhone, 'Join with an invite');
+  await field(newPhone, 'Invite code or link').fill(await page.getByTestId('invite-code').innerText());
+  await tap(newPhone, 'Continue');
+  await expect(field(newPhone, "Engineer's name")).toHaveValue('Priya Shah');
+  await tap(newPhone, 'Join company');
+  expect(await keepRecoveryCode(newPhone)).not.toBe(priya.recoveryCode);
+  await atHome(newPhone);
+  await tap(page, 'Done');
+  await expect(row(page, 'Priya Shah, Engineer, Online')).toBeVisible();
+  await expect(text(page, '2 of 5 seats taken')).toBeVisible();
 });

@@ -36,3 +36,8 @@ export async function setRole(id: Id, role: Role): Promise<void> {
 export function remove(id: Id): Promise<void> {
   return removeMember(getAccount(), id);
 }
+
+export async function setPrefix(prefix: string): Promise<void> {
+  const { api, standing } = getClient();
+  await standing.set(await call(api, 'PUT /company/prefix', { body: { prefix } }));
+}

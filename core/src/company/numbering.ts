@@ -1,5 +1,7 @@
 import { MAX_NUMBER, PREFIX_PATTERN } from '../protocol/terms';
 
+export const PREFIX_RULE = 'Use 1 to 10 letters or digits.';
+
 /** Null unless it is 1 to 10 letters or digits, in either case. */
 export function readPrefix(text: string): string | null {
   const prefix = text.trim().toUpperCase().replace(/-$/, '');

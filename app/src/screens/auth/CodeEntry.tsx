@@ -39,7 +39,18 @@ export function CodeEntry<T>({ label, hint, submitLabel, given, parse, onSubmit 
 
   return (
     <>
-      <FormText control={control} name="code" label={label} hint={hint} entry="code" autoComplete="off" multiline />
+      <FormText
+        control={control}
+        name="code"
+        label={label}
+        hint={hint}
+        entry="code"
+        autoComplete="off"
+        multiline
+        blurOnSubmit
+        enterKeyHint="go"
+        onSubmitEditing={() => submit()}
+      />
       <Button variant="accent" label={submitLabel} disabled={formState.isSubmitting} onPress={() => submit()} />
       <Button variant="outline" icon="qr-code-scanner" label="Scan its QR code" onPress={() => setScanning(true)} />
       {scanning && (

@@ -20,7 +20,11 @@ export function RecoverScreen({ stage, onJoin }: { stage: SignedIn; onJoin: () =
         parse={parseRecoveryCode}
         onSubmit={(code) => recover(stage.login, code)}
       />
-      <Notice tone="neutral" title="Lost the code and your phone?" action={{ label: 'Use an invite', onPress: onJoin }}>
+      <Notice
+        tone="neutral"
+        title="Lost the code and your phone?"
+        action={{ label: 'Join with an invite', onPress: onJoin }}
+      >
         A master in your company can re-invite you. With no other master, nobody can open the records.
       </Notice>
     </Screen>

@@ -1,10 +1,10 @@
-import { readCounter, readPrefix, suggestPrefix } from '@hvac/core/company/numbering';
+import { PREFIX_RULE, readCounter, readPrefix, suggestPrefix } from '@hvac/core/company/numbering';
 import { PLANS, PLAN_IDS, TRIAL_DAYS, type Plan } from '@hvac/core/plans/plans';
 import { MAX_NUMBER, certificateNumber } from '@hvac/core/protocol/terms';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useFormContext, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
-import { Chips } from '../../components/Choice';
+import { Segmented } from '../../components/Choice';
 import { FormText } from '../../components/FormText';
 import { Card, Section } from '../../components/Layout';
 import { LogoField } from '../../components/LogoField';
@@ -18,7 +18,7 @@ import { ProfileFields, type ProfileValues } from '../more/ProfileFields';
 import { DormantNotice } from './DormantNotice';
 import type { SignedIn } from './Entrance';
 import { SignInId } from './SignInId';
-import { trimmed } from './trimmed';
+import { trimmed } from '../../components/trimmed';
 import { askingFirst, useWayBack } from './useWayBack';
 
 type Values = CompanyValues & ProfileValues & { prefix: string; firstNumber: string };
@@ -39,7 +39,7 @@ function NumberingFields(): ReactElement {
         entry="code"
         placeholder={suggested}
         maxLength={20}
-        rules={{ validate: (text) => !text?.trim() || !!readPrefix(text) || 'Use 1 to 10 letters or digits.' }}
+        rules={{ validate: (text) => !text?.trim() || !!readPrefix(text) || PREFIX_RULE }}
       />
       <FormText
         control={control}
@@ -47,7 +47,7 @@ function NumberingFields(): ReactElement {
         label="First number"
         entry="whole"
         maxLength={12}
-        hint={`Your first certificate will be ${example}. If you have issued some before, start after the last.`}
+        hint={`Your first certificate will be ${example}. If you have issued some before, start after the last: this can't be changed later.`}
         rules={{
           validate: (text) =>
             !!readCounter(text ?? '') || `Enter a whole number from 1 to ${MAX_NUMBER.toLocaleString('en-GB')}.`,
@@ -78,7 +78,7 @@ export function SetupScreen({ stage, onJoin }: { stage: SignedIn; onJoin: () => 
   return (
     <Screen
       title="Company Setup"
-      subtitle="You can change these details later"
+      subtitle="These details print on your certificates"
       onBack={back}
       footer={<Button variant="accent" label="Start free trial" onPress={form.handleSubmit(submit)} />}
     >
@@ -108,14 +108,13 @@ export function SetupScreen({ stage, onJoin }: { stage: SignedIn; onJoin: () => 
       </FormProvider>
       <Section title="Free trial">
         <Card>
-          <Chips
+          <Segmented
             label="Plan"
             options={PLAN_IDS.map((value) => ({ value, label: PLANS[value].name }))}
             value={plan}
             onChange={setPlan}
-            hint={`${PLANS[plan].suits}.`}
           />
-          <Text variant="muted">{`Free for ${TRIAL_DAYS} days, with no card. Certificates and photos are unlimited.`}</Text>
+          <Text variant="muted">{`${PLANS[plan].suits}. Free for ${TRIAL_DAYS} days, with no card. Certificates and photos are unlimited.`}</Text>
         </Card>
       </Section>
       <SignInId id={stage.identityId} />

@@ -1,11 +1,20 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Inset } from '../../components/Layout';
 import { Text } from '../../components/Text';
 
 /** What an operator needs in order to move an existing member to this sign-in. */
 export function SignInId({ id }: { id: string }): ReactElement {
+  const [shown, setShown] = useState(false);
+  if (!shown) return <Button variant="link" label="Moving from another sign-in?" onPress={() => setShown(true)} />;
   return (
-    <Text variant="small" centre selectable>
-      {`Moving an account from another sign-in? Give this to whoever runs your server:\n${id}`}
-    </Text>
+    <Inset>
+      <Text variant="muted">
+        Give this ID to whoever runs your server. Once they have relinked you, open the app again.
+      </Text>
+      <Text variant="label" selectable>
+        {id}
+      </Text>
+    </Inset>
   );
 }

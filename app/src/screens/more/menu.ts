@@ -26,6 +26,7 @@ export const menu: readonly { title: string; items: readonly MenuItem[] }[] = [
     items: [
       { route: 'CompanyDetails', icon: 'business', label: 'Company details', masterOnly: true },
       { route: 'Branding', icon: 'palette', label: 'Branding', masterOnly: true },
+      { route: 'Numbering', icon: 'tag', label: 'Certificate numbers', masterOnly: true },
       { route: 'EmailTemplate', icon: 'mail', label: 'Email template', masterOnly: true },
       { route: 'Team', icon: 'group-add', label: 'Team and invites', masterOnly: true },
       { route: 'Plan', icon: 'workspace-premium', label: 'Plan and trial' },

@@ -32,7 +32,8 @@ function arrivalLine(photos: number, missing: number | null | undefined): string
   if (missing === null) return "Can't check its photos with no signal";
   if (missing > 0) return `${photos - missing} of ${photos} photos have arrived`;
   if (photos === 0) return 'It has no photos';
-  return photos === 1 ? 'Its photo has arrived' : `All ${photos} photos have arrived`;
+  if (photos === 1) return 'Its photo has arrived';
+  return `${photos === 2 ? 'Both' : `All ${photos}`} photos have arrived`;
 }
 
 function RejectSheet({ certificate, onClose }: { certificate: Pending; onClose: () => void }): ReactElement {

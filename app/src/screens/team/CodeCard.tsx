@@ -18,12 +18,12 @@ export function CodeText({ code, testID }: { code: string; testID: string }): Re
   );
 }
 
-export function CopyButton({ label, text }: { label: string; text: string }): ReactElement {
+export function CopyButton({ text, ...button }: { label: string; text: string; grow?: boolean }): ReactElement {
   async function copy(): Promise<void> {
     if (!(await setStringAsync(text))) throw new Error("Couldn't copy it. Select the code and copy it by hand.");
     toast('Copied');
   }
-  return <Button variant="outline" icon="content-copy" label={label} onPress={copy} />;
+  return <Button variant="outline" icon="content-copy" {...button} onPress={copy} />;
 }
 
 const styles = StyleSheet.create({

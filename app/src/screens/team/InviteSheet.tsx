@@ -3,6 +3,7 @@ import { formatInvite, inviteLink } from '@hvac/core/keys/invite';
 import type { ReactElement } from 'react';
 import { Platform, Share } from 'react-native';
 import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
 import { QrCode } from '../../components/QrCode';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -18,14 +19,14 @@ export function InviteSheet({ invite, onClose }: { invite: NewInvite; onClose: (
       title={invite.replaces ? 'New invite for this member' : `Invite for one ${invite.role}`}
       onClose={onClose}
       footer={
-        <>
+        <Row>
           {Platform.OS === 'web' ? (
-            <CopyButton label="Copy link" text={link} />
+            <CopyButton grow label="Copy link" text={link} />
           ) : (
-            <Button variant="outline" icon="share" label="Send link" onPress={() => Share.share({ message })} />
+            <Button grow variant="outline" icon="share" label="Send link" onPress={() => Share.share({ message })} />
           )}
-          <Button label="Done" onPress={onClose} />
-        </>
+          <Button grow label="Done" onPress={onClose} />
+        </Row>
       }
     >
       <Text variant="muted">They sign in, choose Join with an invite, and scan or type this.</Text>

@@ -4,6 +4,7 @@ export type TeamParams = {
   Team: undefined;
   Approvals: undefined;
   Plan: undefined;
+  Numbering: undefined;
   RecoveryCode: undefined;
   ConfirmCompany: undefined;
 };
@@ -12,6 +13,7 @@ export const teamScreens: ScreenMap<TeamParams> = {
   Team: () => import('./TeamScreen'),
   Approvals: () => import('./ApprovalsScreen'),
   Plan: () => import('./PlanScreen'),
+  Numbering: () => import('./NumberingScreen'),
   RecoveryCode: () => import('./RecoveryCodeScreen'),
   ConfirmCompany: () => import('./ConfirmCompanyScreen'),
 };
