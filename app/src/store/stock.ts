@@ -8,7 +8,7 @@ import type { Movement } from '@hvac/core/stock/movements';
 import { gasLineProblems, gasOnlyOn, partWarnings } from '../data/stock/certificateLines';
 import * as commands from '../data/stock/commands';
 import { movementsOf } from '../data/stock/history';
-import { listCylinders, listItems, type CylinderRow, type ItemRow } from '../data/stock/ledger';
+import { cylinderNumberTaken, listCylinders, listItems, type CylinderRow, type ItemRow } from '../data/stock/ledger';
 import { getClient } from './client';
 import { choose, confirm, toast } from './feedback';
 import { useLive, type Live } from './live';
@@ -76,7 +76,13 @@ export async function askToDiscard(id: Id, certificate: Certificate): Promise<{ 
   const cancelLabel = 'Keep draft';
   if (lines.length === 0) {
     const message = 'Everything entered on it will be deleted.';
-    const sure = await confirm({ title: 'Discard this draft?', message, label: 'Discard draft', danger: true, cancelLabel });
+    const sure = await confirm({
+      title: 'Discard this draft?',
+      message,
+      label: 'Discard draft',
+      danger: true,
+      cancelLabel,
+    });
     return sure ? { gasUsed: false } : null;
   }
   const moved = lines.map(({ grams, direction, cylinderNo }) => {
@@ -92,6 +98,9 @@ export async function askToDiscard(id: Id, certificate: Certificate): Promise<{ 
     ],
   });
 }
+
+export const isCylinderNumberTaken = (cylinderNo: string, exceptId: Id | null): Promise<boolean> =>
+  cylinderNumberTaken(getClient().records, cylinderNo, exceptId);
 
 export const addCylinder = (cylinder: Cylinder, grams: Grams): Promise<Id> =>
   commands.addCylinder(getClient(), cylinder, grams);

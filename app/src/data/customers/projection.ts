@@ -54,7 +54,7 @@ export const customersProjection: Projection = {
     CREATE TABLE customers (id TEXT PRIMARY KEY, name TEXT, email TEXT, phone TEXT, sortKey TEXT, search TEXT);
     CREATE INDEX customers_order ON customers (sortKey, id, search);
     CREATE TABLE sites (id TEXT PRIMARY KEY, customerId TEXT, address TEXT, region TEXT, search TEXT);
-    CREATE INDEX sites_customer ON sites (customerId, address);
+    CREATE INDEX sites_customer ON sites (customerId, id, search);
     CREATE TABLE units (
       id TEXT PRIMARY KEY, siteId TEXT, manufacturer TEXT, model TEXT, serial TEXT, location TEXT, refrigerant TEXT,
       typedGwp REAL, modelChargeGrams INTEGER, qrToken TEXT, retired INTEGER, modelKey TEXT, serialKey TEXT, search TEXT

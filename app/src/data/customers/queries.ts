@@ -31,9 +31,9 @@ const UNIT_COLUMNS = 'u.id, siteId, manufacturer, model, serial, location, refri
 export function searchCustomers(reader: Reader, text: string, limit: number): Promise<CustomerRow[]> {
   const terms = searchTerms(text);
   const matches = terms.map(
-    (_, index) => `(instr(c.search, ?${index + 2}) OR c.id IN (
-      SELECT customerId FROM sites
-      WHERE instr(search, ?${index + 2}) OR id IN (SELECT siteId FROM units WHERE instr(search, ?${index + 2}))))`,
+    (_, index) => `(instr(c.search, ?${index + 2}) OR EXISTS (
+      SELECT 1 FROM sites s WHERE s.customerId = c.id AND (instr(s.search, ?${index + 2}) OR EXISTS (
+        SELECT 1 FROM units u WHERE u.siteId = s.id AND instr(u.search, ?${index + 2})))))`,
   );
   const matchedFirst = terms.map((_, index) => `instr(s.search, ?${index + 2}) = 0, `).join('');
   return reader.query<CustomerRow>(

@@ -63,6 +63,15 @@ export function listItems(reader: Reader, filter: Filter): Promise<ItemRow[]> {
   );
 }
 
+/** Whether another cylinder with that number is in any van now. A supplier may send one back after it was returned. */
+export async function cylinderNumberTaken(reader: Reader, cylinderNo: string, exceptId: Id | null): Promise<boolean> {
+  const namesakes = await reader.query<{ id: Id }>(
+    'SELECT id FROM cylinders WHERE cylinderNo = ? COLLATE NOCASE AND id IS NOT ?',
+    [cylinderNo.trim(), exceptId],
+  );
+  return (await listCylinders(reader, { ids: namesakes.map(({ id }) => id) })).some(({ returned }) => !returned);
+}
+
 export async function listCylinders(reader: Reader, filter: Filter): Promise<CylinderRow[]> {
   const lastWeighIn = (column: string): string =>
     `(SELECT ${column} FROM stock_entries WHERE targetId = cylinder.id AND kind = 'weighed'

@@ -1,9 +1,10 @@
 import { blankComponent } from '@hvac/core/certificate/blank';
+import { kgText } from '@hvac/core/fgas/format';
 import { findRefrigerant } from '@hvac/core/fgas/refrigerants';
 import type { Id } from '@hvac/core/records/common';
 import { unitName } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
-import { useController, useFieldArray, useWatch } from 'react-hook-form';
+import { useController, useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { Button, IconButton } from '../../components/Button';
 import { FormText } from '../../components/FormText';
 import { Card, Row, Section } from '../../components/Layout';
@@ -12,6 +13,7 @@ import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { getClient } from '../../store/client';
 import { useUnitsWithSerial } from '../../store/customers';
+import { PlateScanButton } from '../scan/PlateScanButton';
 import { optionalFigure } from '../stock/figures';
 import { RefrigerantField } from '../stock/RefrigerantField';
 
@@ -48,6 +50,20 @@ function Components({ name, heading, first }: { name: string; heading: string; f
   );
 }
 
+function ScanPlate(): ReactElement {
+  const { setValue } = useFormContext();
+  return (
+    <PlateScanButton
+      onScanned={({ fields }) => {
+        for (const [name, value] of Object.entries(fields)) {
+          const text = typeof value === 'number' ? kgText(value) : value;
+          if (text) setValue(name, text, { shouldDirty: true, shouldValidate: true });
+        }
+      }}
+    />
+  );
+}
+
 export function UnitFields({ unitId }: { unitId?: Id }): ReactElement {
   const [serial, refrigerant]: string[] = useWatch({ name: ['serial', 'refrigerant'] });
   const twin = useUnitsWithSerial(serial ?? '').find(({ id }) => id !== unitId);
@@ -55,6 +71,7 @@ export function UnitFields({ unitId }: { unitId?: Id }): ReactElement {
   return (
     <>
       <Section title="Outdoor unit">
+        <ScanPlate />
         <Card>
           <FormText name="manufacturer" label="Manufacturer" entry="name" maxLength={100} />
           <FormText name="model" label="Model" entry="code" maxLength={100} />

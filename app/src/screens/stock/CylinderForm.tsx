@@ -8,15 +8,21 @@ import { FormChoice } from '../../components/FormChoice';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
 import { required } from '../../components/rules';
-import { addCylinder, editCylinder } from '../../store/stock';
+import { addCylinder, editCylinder, isCylinderNumberTaken } from '../../store/stock';
 import { figure, gramsOf, optionalFigure } from './figures';
 import { RefrigerantField } from './RefrigerantField';
 import { VanField } from './VanField';
 
 const USES = Object.entries(CYLINDER_USES).map(([value, label]) => ({ value, label }));
 
-function NumberField(): ReactElement {
-  const rules = required('Enter the number on the cylinder.');
+function NumberField({ id = null }: { id?: Id | null }): ReactElement {
+  const rules = {
+    validate: {
+      given: required('Enter the number on the cylinder.').validate,
+      unique: async (text: string) =>
+        !(await isCylinderNumberTaken(text, id)) || 'A cylinder with this number is in stock already.',
+    },
+  };
   return <FormText name="cylinderNo" label="Cylinder number" entry="code" maxLength={60} rules={rules} />;
 }
 
@@ -69,7 +75,7 @@ export function EditCylinderForm({ cylinder, used, onClose }: EditProps): ReactE
     <FormSheet title="Edit cylinder" values={{ memberId, gas, cylinderNo, use }} onSave={save} onClose={onClose}>
       {!used && <FormChoice name="use" label="Kind" options={USES} />}
       {!used && <RefrigerantField name="gas" />}
-      <NumberField />
+      <NumberField id={id} />
       <VanField />
     </FormSheet>
   );

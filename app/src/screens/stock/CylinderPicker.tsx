@@ -1,7 +1,7 @@
 import type { GasLine } from '@hvac/core/certificate/types';
 import { formatKg } from '@hvac/core/fgas/format';
 import { refrigerantName, sameGas } from '@hvac/core/fgas/refrigerants';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Choice';
 import { Stack } from '../../components/Layout';
@@ -14,14 +14,17 @@ const NO_CYLINDER = 'none';
 
 interface Props {
   refrigerant: string;
-  line: Pick<GasLine, 'direction' | 'cylinderId'>;
+  line: Pick<GasLine, 'direction' | 'grams' | 'cylinderId' | 'cylinderNo'>;
   /** Fields to merge into the line. */
   onChange(fields: Pick<GasLine, 'cylinderId' | 'cylinderNo'>): unknown;
   error?: string;
 }
 
 function labelOf({ cylinderNo, use, grams }: CylinderRow): string {
-  return use === 'recovery' ? `${cylinderNo} (recovery), holds ${formatKg(grams)}` : `${cylinderNo}, ${formatKg(grams)} left`;
+  if (grams < 0) return `${cylinderNo}, ${formatKg(-grams)} short`;
+  return use === 'recovery'
+    ? `${cylinderNo} (recovery), holds ${formatKg(grams)}`
+    : `${cylinderNo}, ${formatKg(grams)} left`;
 }
 
 /** The cylinders in this member's van that suit the line, with what each holds once the line is counted. */
@@ -31,11 +34,21 @@ export function CylinderPicker({ refrigerant, line, onChange, error }: Props): R
   const recovering = line.direction === 'recovered';
   const suits = ({ gas, use, returned }: CylinderRow): boolean =>
     !returned && (!refrigerant.trim() || sameGas(gas, refrigerant)) && (!recovering || use === 'recovery');
-  const cylinders = (useCylinders(memberId, line.cylinderId).data ?? []).filter(
-    (cylinder) => cylinder.id === line.cylinderId || suits(cylinder),
-  );
+  const van = useCylinders(memberId, line.cylinderId).data;
+  const cylinders = (van ?? []).filter((cylinder) => cylinder.id === line.cylinderId || suits(cylinder));
   const choose = (cylinder?: Pick<CylinderRow, 'id' | 'cylinderNo'>): unknown =>
     onChange({ cylinderId: cylinder?.id ?? null, cylinderNo: cylinder?.cylinderNo ?? '' });
+
+  // A new line starts on the van's one obvious cylinder, so that its gas is not left undrawn by oversight.
+  const [isNew] = useState(line.grams === null && line.cylinderNo === '');
+  const chooseObvious = useEffectEvent(() => {
+    const obvious = cylinders.filter(({ use, grams }) => recovering || (use === 'supply' && grams > 0));
+    if (isNew && line.cylinderId === null && refrigerant.trim() && obvious.length === 1) choose(obvious[0]);
+  });
+  const loaded = van !== undefined;
+  useEffect(() => {
+    if (loaded) chooseObvious();
+  }, [loaded]);
 
   return (
     <Stack gap="none">
@@ -49,7 +62,13 @@ export function CylinderPicker({ refrigerant, line, onChange, error }: Props): R
         onChange={(id) => choose(cylinders.find((cylinder) => cylinder.id === id))}
         error={error}
       />
-      <Button variant="link" icon="add" label="Add cylinder" onPress={() => setAdding(true)} style={{ alignSelf: 'flex-start' }} />
+      <Button
+        variant="link"
+        icon="add"
+        label="Add cylinder"
+        onPress={() => setAdding(true)}
+        style={{ alignSelf: 'flex-start' }}
+      />
       {adding && (
         <NewCylinderForm
           start={{ memberId, gas: refrigerantName(refrigerant), use: recovering ? 'recovery' : 'supply' }}
