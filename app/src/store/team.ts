@@ -5,6 +5,7 @@ import { isRefusal } from '../api/failures';
 import { createInvite, type NewInvite } from '../sync/account/invites';
 import { readTeam, type Team } from '../sync/account/roster';
 import { removeMember } from '../sync/account/rotation';
+import { refreshStanding } from '../sync/account/standing';
 import { getClient, useStanding } from './client';
 import { useLive, type Live } from './live';
 import { useRequest } from './request';
@@ -35,6 +36,10 @@ export async function setRole(id: Id, role: Role): Promise<void> {
 
 export function remove(id: Id): Promise<void> {
   return removeMember(getAccount(), id);
+}
+
+export function useNextNumber(): Live<number> {
+  return useRequest(async () => (await refreshStanding(getClient())).nextNumber);
 }
 
 export async function setPrefix(prefix: string): Promise<void> {

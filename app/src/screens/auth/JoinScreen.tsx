@@ -10,7 +10,7 @@ import type { Invitation } from '../../sync/account/enrol';
 import { ProfileFields, type ProfileValues } from '../more/ProfileFields';
 import { CodeEntry } from './CodeEntry';
 import type { SignedIn } from './Entrance';
-import { trimmed } from '../../components/trimmed';
+import { trimmed } from '../../components/formValues';
 import { useWayBack } from './useWayBack';
 
 interface Props {

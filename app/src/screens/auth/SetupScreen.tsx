@@ -18,7 +18,7 @@ import { ProfileFields, type ProfileValues } from '../more/ProfileFields';
 import { DormantNotice } from './DormantNotice';
 import type { SignedIn } from './Entrance';
 import { SignInId } from './SignInId';
-import { trimmed } from '../../components/trimmed';
+import { trimmed } from '../../components/formValues';
 import { askingFirst, useWayBack } from './useWayBack';
 
 type Values = CompanyValues & ProfileValues & { prefix: string; firstNumber: string };

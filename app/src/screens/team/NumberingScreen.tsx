@@ -6,15 +6,17 @@ import { FormScreen } from '../../components/FormScreen';
 import { FormText } from '../../components/FormText';
 import { Text } from '../../components/Text';
 import { useStanding } from '../../store/client';
-import { setPrefix } from '../../store/team';
+import { setPrefix, useNextNumber } from '../../store/team';
 import { MastersOnly } from './MastersOnly';
 
 const TITLE = 'Certificate numbers';
 
 function PrefixField(): ReactElement {
-  const { prefix, nextNumber } = useStanding();
+  const { prefix } = useStanding();
+  const next = useNextNumber();
   const { control } = useFormContext<{ prefix: string }>();
   const typed = readPrefix(useWatch({ control, name: 'prefix' }));
+  const example = next.data && certificateNumber(typed ?? prefix, new Date().getFullYear(), next.data);
   return (
     <FormText
       control={control}
@@ -22,7 +24,7 @@ function PrefixField(): ReactElement {
       label="Certificate prefix"
       entry="code"
       maxLength={20}
-      hint={`The next certificate will be ${certificateNumber(typed ?? prefix, new Date().getFullYear(), nextNumber)}.`}
+      hint={example ? `The next certificate will be ${example}.` : next.error?.message}
       rules={{ validate: (text) => !!readPrefix(text) || PREFIX_RULE }}
     />
   );

@@ -8,6 +8,7 @@ import { loadIdentity, wrapRing } from '../keys/wrap';
 import type { OpenAccount } from './open';
 import { readTeam, sealerOf, type Colleague } from './roster';
 import { newId, sealDirect, type Sealer } from './sealing';
+import { refreshStanding } from './standing';
 
 const TRIES = 4;
 
@@ -84,8 +85,7 @@ export function removeMember(account: OpenAccount, memberId: Id): Promise<void> 
 /** Asks the server first, since another master may have made it already. */
 export function makeOwedRotation(account: OpenAccount): Promise<void> {
   return retryingStale(account, async () => {
-    const { membership } = await call(account.client.api, 'GET /account');
-    if (membership?.standing.rotationOwed) await rotate(account, null, null);
+    if ((await refreshStanding(account.client)).rotationOwed) await rotate(account, null, null);
   });
 }
 
