@@ -3,15 +3,15 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addUnits, serviceOf } from '../../../test/reminders/records';
 import { localClient } from '../../../test/support/localClient';
-import { importCustomers } from './importCustomers';
+import { importCustomers, planImport } from './importCustomers';
 import { dueUnits } from './queries';
 
 const HEADINGS = 'Customer,Email,Address,Model,Serial,Next service';
 const NOTHING = { added: { customers: 0, sites: 0, units: 0 }, updated: 0 };
 
 const open = () => localClient({ clock: { now: () => new Date('2027-01-06T12:00:00Z') } });
-const run = (client, lines, headings = HEADINGS) =>
-  importCustomers(client, readCustomerCsv(new TextEncoder().encode([headings, ...lines].join('\n'))).rows);
+const parse = (lines, headings = HEADINGS) => readCustomerCsv(Buffer.from([headings, ...lines].join('\n'))).rows;
+const run = (client, lines, headings?) => importCustomers(client, parse(lines, headings));
 const listed = (client) => dueUnits(client.records, { scope: null, period: null, remindedOn: null }, '2027-01-06');
 
 test('rows become customers, sites and units, and another spelling of them adds nothing', async () => {
@@ -77,13 +77,19 @@ test('importing any file a second time adds nothing', async () => {
     ['', '1/2/27', '2/2/27'],
   ];
   const row = fc.tuple(...cells.map((values) => fc.constantFrom(...values))).map((values) => values.join());
+  const client = await open();
+  const known = new Map();
+  const parsed = (line) => known.get(line) ?? known.set(line, parse([line])[0]).get(line);
   await fc.assert(
-    fc.asyncProperty(fc.array(row, { minLength: 1, maxLength: 8 }), async (rows) => {
-      const client = await open();
-      await run(client, rows);
-      expect((await run(client, rows)).added).toEqual(NOTHING.added);
-      await client.close();
+    fc.asyncProperty(fc.array(row, { minLength: 1, maxLength: 8 }), fc.boolean(), async (lines, reversed) => {
+      const rows = lines.map((line, index) => ({ ...parsed(line), line: index + 2 }));
+      const holding = (plan) => ({
+        list: async (kind) => (reversed ? plan[`${kind}s`].toReversed() : plan[`${kind}s`]),
+        query: async () => [],
+      });
+      const first = await planImport(holding({ customers: [], sites: [], units: [] }), client, rows);
+      expect((await planImport(holding(first), client, rows)).added).toEqual(NOTHING.added);
     }),
-    { numRuns: Number(process.env.RUNS ?? 60) },
+    { numRuns: 1000 },
   );
 });

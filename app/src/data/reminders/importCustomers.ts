@@ -7,7 +7,7 @@ import type { Visit } from '@hvac/core/reminders/visits';
 import type { Client } from '../../sync/types';
 import { newUnit } from '../customers/newUnit';
 import type { Reader } from '../types';
-import { Directory, FITS, UnitPool, type Known } from './importMatching';
+import { Directory, FITS, UnitPool, linkedRows, type Known } from './importMatching';
 
 type Importer = Pick<Client, 'newId' | 'randomBytes' | 'clock'>;
 
@@ -96,17 +96,23 @@ export async function planImport(records: Reader, client: Importer, rows: readon
   }
 
   const unitRows: UnitRow[] = [];
-  for (const row of rows) {
-    const { name, email, phone, notes } = row;
-    const customer = directory.customer(row) ?? create(customers, { name, email, phone, notes });
-    fill(customers, customer, { email, phone, notes });
-    directory.addCustomer(customer, row.address, row.serial);
-    const unit = directory.unitWithSerial(customer.id, row.serial);
-    if (unit) pool.reserve(unit);
-    else if (row.address) siteOf(customer.id, row.address);
-    if (describesUnit(row) || serviceDateOf(row) || row.nextLeakCheckOn) {
-      unitRows.push({ row, customerId: customer.id, unit });
+  for (const linked of linkedRows(rows)) {
+    const known = linked.map((row) => directory.customer(row));
+    const shared =
+      known.find(Boolean) ??
+      directory.namesake(linked) ??
+      create(customers, { name: linked[0].name, email: '', phone: '', notes: '' });
+    for (const [index, row] of linked.entries()) {
+      const customer = known[index] ?? shared;
+      fill(customers, customer, { email: row.email, phone: row.phone, notes: row.notes });
+      const unit = directory.unitWithSerial(customer.id, row.serial);
+      if (unit) pool.reserve(unit);
+      else if (row.address) siteOf(customer.id, row.address);
+      if (describesUnit(row) || serviceDateOf(row) || row.nextLeakCheckOn) {
+        unitRows.push({ row, customerId: customer.id, unit });
+      }
     }
+    directory.addCustomer(shared);
   }
 
   for (const fit of FITS) {

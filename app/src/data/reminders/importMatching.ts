@@ -23,43 +23,68 @@ const phoneKey = (phone: string): string => phone.replace(/\D/g, '').slice(-10);
 
 const agree = (a: string, b: string): boolean => !a || !b || a === b;
 
-/** Finds the customer, site and unit that a row is about, among those in the app and those of earlier rows. */
+/** What shows that two entries of one name are one customer, surest first. */
+function marksOf({ name, email, phone }: Customer, address: string, serial: string): string[] {
+  const marks = {
+    serial: searchKey(serial),
+    at: addressKey(address),
+    email: email.toLowerCase(),
+    phone: phoneKey(phone),
+  };
+  return Object.entries(marks).flatMap(([kind, mark]) => (mark ? [`${nameKey(name)} ${kind} ${mark}`] : []));
+}
+
+/** The rows of each customer. Two John Smiths stay two unless a unit, address, email or phone links them. */
+export function linkedRows(rows: readonly CustomerRow[]): [CustomerRow, ...CustomerRow[]][] {
+  const marks = new Map(rows.map((row) => [row, marksOf(row, row.address, row.serial)]));
+  const bearers = new Map<string, CustomerRow[]>();
+  for (const [row, own] of marks) {
+    for (const mark of own) if (!bearers.get(mark)?.push(row)) bearers.set(mark, [row]);
+  }
+  // Rows with nothing but a name come last, when every customer that they could mean is known.
+  const hasMarks = (row: CustomerRow): boolean => Boolean(marks.get(row)?.length);
+  return [...rows.filter(hasMarks), ...rows.filter((row) => !hasMarks(row))].flatMap((first) => {
+    if (!marks.has(first)) return [];
+    const linked = new Set([first]);
+    for (const row of linked) {
+      for (const mark of marks.get(row) ?? []) {
+        for (const other of bearers.get(mark) ?? []) linked.add(other);
+        bearers.delete(mark);
+      }
+      marks.delete(row);
+    }
+    linked.delete(first);
+    return [[first, ...[...linked].sort((a, b) => a.line - b.line)]];
+  });
+}
+
+/** Finds the customer, site and unit that a row is about. */
 export class Directory {
   private readonly customers = new Map<string, Known<Customer>>();
   private readonly sites = new Map<string, Known<Site>>();
   private readonly bySerial = new Map<string, Known<Unit>>();
 
-  private static marks({ email, phone }: Pick<Customer, 'email' | 'phone'>, address: string, serial: string): string[] {
-    const marks = {
-      serial: searchKey(serial),
-      at: addressKey(address),
-      email: email.toLowerCase(),
-      phone: phoneKey(phone),
-    };
-    return Object.entries(marks).flatMap(([kind, mark]) => (mark ? [`${kind} ${mark}`] : []));
-  }
-
   /** Once for each address and serial number that the customer is known by. */
   addCustomer(customer: Known<Customer>, address: string = '', serial: string = ''): void {
-    const name = nameKey(customer.body.name);
-    for (const mark of ['', ...Directory.marks(customer.body, address, serial)]) {
-      if (!this.customers.has(`${name} ${mark}`)) this.customers.set(`${name} ${mark}`, customer);
+    for (const mark of [nameKey(customer.body.name), ...marksOf(customer.body, address, serial)]) {
+      // Where namesakes share a mark, every import must settle on the same one.
+      if (customer.id <= (this.customers.get(mark)?.id ?? customer.id)) this.customers.set(mark, customer);
     }
   }
 
-  /** Two John Smiths stay two when their details differ and they share no unit, address, email or phone. */
   customer(row: CustomerRow): Known<Customer> | undefined {
-    const name = nameKey(row.name);
-    for (const mark of Directory.marks(row, row.address, row.serial)) {
-      const found = this.customers.get(`${name} ${mark}`);
-      if (found) return found;
-    }
-    const namesake = this.customers.get(`${name} `);
-    if (!namesake) return undefined;
-    const { email, phone } = namesake.body;
-    return agree(email.toLowerCase(), row.email.toLowerCase()) && agree(phoneKey(phone), phoneKey(row.phone))
-      ? namesake
-      : undefined;
+    return marksOf(row, row.address, row.serial)
+      .map((mark) => this.customers.get(mark))
+      .find(Boolean);
+  }
+
+  /** A customer of the same name whose details those rows do not contradict. */
+  namesake(rows: readonly [CustomerRow, ...CustomerRow[]]): Known<Customer> | undefined {
+    const namesake = this.customers.get(nameKey(rows[0].name));
+    const { email = '', phone = '' } = namesake?.body ?? {};
+    const fits = (row: CustomerRow): boolean =>
+      agree(email.toLowerCase(), row.email.toLowerCase()) && agree(phoneKey(phone), phoneKey(row.phone));
+    return rows.every(fits) ? namesake : undefined;
   }
 
   addSite(site: Known<Site>): void {
