@@ -35,13 +35,14 @@ async function migrated(db: Db): Promise<Db> {
   }
 }
 
-
 export function openSqlite(file: string): Promise<Db> {
   const database = new Sqlite(file, { timeout: 30_000 });
   // Every commit is flushed before it is acknowledged, and what is deleted is overwritten.
   for (const pragma of ['page_size = 8192', 'journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON']) {
     database.pragma(pragma);
   }
+  // At the default, every large batch would be followed by a checkpoint and its two further flushes.
+  database.pragma('wal_autocheckpoint = 4000');
   return migrated(new Kysely({ dialect: new SqliteDialect({ database: reusingStatements(database) }) }));
 }
 

@@ -33,7 +33,7 @@ export class Work {
 
   /** Takes a new write, which the caller has checked and loaded. */
   accept(envelope: Envelope, issue: Issue | null = null): ServerRecord {
-    const record = { ...envelope, seq: this.ledger.nextPosition, receivedAt: this.now, issue };
+    const record = Object.assign({}, envelope, { seq: this.ledger.nextPosition, receivedAt: this.now, issue });
     this.ledger.put(record, this.ledger.current(record)?.owner_id ?? record.author);
     return record;
   }
@@ -67,7 +67,11 @@ interface Scope {
 }
 
 /** Commits, tells connected devices, and keeps the commit's promises before it returns. */
-export async function commit<Result>(context: Context, scope: Scope, job: (work: Work) => Promise<Result>): Promise<Result> {
+export async function commit<Result>(
+  context: Context,
+  scope: Scope,
+  job: (work: Work) => Promise<Result>,
+): Promise<Result> {
   const { work, result, records } = await context.db.transaction().execute(async (transaction) => {
     const opened = new Work(transaction, await scope.open(transaction), instant(context));
     return { work: opened, result: await job(opened), records: await opened.save() };
@@ -82,7 +86,11 @@ export async function commit<Result>(context: Context, scope: Scope, job: (work:
   return result;
 }
 
-export function withCompany<Result>(context: Context, companyId: Id, job: (work: Work) => Promise<Result>): Promise<Result> {
+export function withCompany<Result>(
+  context: Context,
+  companyId: Id,
+  job: (work: Work) => Promise<Result>,
+): Promise<Result> {
   return commit(context, { open: (transaction) => lockOrRefuse(transaction, companyId) }, job);
 }
 
