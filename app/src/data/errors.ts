@@ -1,6 +1,6 @@
 export class StorageFull extends Error {
   constructor(cause: unknown) {
-    super('Not saved: this device is out of storage. Free some space, then try again.', { cause });
+    super('Not saved: this device seems to be out of storage. Free some space, then try again.', { cause });
   }
 }
 
@@ -34,8 +34,8 @@ export class OpenInAnotherTab extends Error {
   }
 }
 
-/** SQLite, Node, Android, iOS and browsers each have their own words for it. */
-const FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|quota/i;
+/** SQLite, Node, Android, iOS and browsers each have their own words for it. The browser's SQLite says only "I/O". */
+const FULL = /disk is full|disk I\/O error|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|quota/i;
 
 export function explainStorage(error: unknown): unknown {
   return error instanceof Error && FULL.test(`${error.name} ${error.message}`) ? new StorageFull(error) : error;

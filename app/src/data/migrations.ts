@@ -31,7 +31,7 @@ const MIGRATIONS: readonly string[] = [
    );
 
    CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL);
-   CREATE TABLE projections (name TEXT PRIMARY KEY, version INTEGER NOT NULL, tables TEXT NOT NULL);`,
+   CREATE TABLE projections (name TEXT PRIMARY KEY, definition TEXT NOT NULL, tables TEXT NOT NULL);`,
 ];
 
 export async function migrate(sql: Sql): Promise<void> {

@@ -14,11 +14,12 @@ export async function project(sql: Sql, projections: readonly Projection[], reco
   }
 }
 
+const definitionOf = ({ version, schema }: Projection): string => `${version} ${schema}`;
+
 /** Rebuilds them all when any has changed, since one may read another's tables. */
 export async function prepareProjections(sql: Sql, projections: readonly Projection[]): Promise<void> {
-  const built = await sql.all<{ name: string; version: number; tables: string }>('SELECT * FROM projections');
-  const isBuilt = ({ name, version }: Projection): boolean =>
-    built.some((row) => row.name === name && row.version === version);
+  const built = await sql.all<{ name: string; definition: string; tables: string }>('SELECT * FROM projections');
+  const isBuilt = (projection: Projection): boolean => built.some((row) => row.definition === definitionOf(projection));
   if (built.length === projections.length && projections.every(isBuilt)) return;
 
   await atomically(sql, async () => {
@@ -27,7 +28,11 @@ export async function prepareProjections(sql: Sql, projections: readonly Project
     await insertRows(
       sql,
       'projections',
-      projections.map(({ name, version, tables }) => ({ name, version, tables: JSON.stringify(tables) })),
+      projections.map((each) => ({
+        name: each.name,
+        definition: definitionOf(each),
+        tables: JSON.stringify(each.tables),
+      })),
     );
     const kinds = JSON.stringify(projections.flatMap((projection) => projection.kinds));
     const pages = pagesOf((after) => heldPage(sql, after, `NOT r.deleted AND +r.kind ${AMONG}`, [kinds]));

@@ -49,7 +49,7 @@ export type AnyStored = { [K in Kind]: Stored<K> }[Kind];
 
 /**
  * Tables derived from records, kept true in the transaction that changes the records. They hold nothing of their own:
- * when `version` changes they are dropped and rebuilt. They follow `seq` and `unsent` only for chat kinds.
+ * when `version` or `schema` changes they are dropped and rebuilt. They follow `seq` and `unsent` only for chat kinds.
  */
 export interface Projection {
   name: string;
