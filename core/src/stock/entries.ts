@@ -40,6 +40,11 @@ export function gasLineTime(line: GasLine, certificate: Certificate): Instant {
   return notAfterVisit(line.at ?? certificate.updatedAt, certificate);
 }
 
+/** Whether a weigh-in at that time already includes the line, which then draws nothing more. */
+export function weighedSince(line: GasLine, certificate: Certificate, weighedAt: Instant | null): boolean {
+  return Boolean(line.at && weighedAt && gasLineTime(line, certificate) <= weighedAt);
+}
+
 export function certificateEntries(certificate: Stored<'certificate'>): Entry[] {
   const { id: holderId, body } = certificate;
   const precedence = precedenceOf(certificate);

@@ -1,6 +1,6 @@
 import type { Certificate, GasLine } from '@hvac/core/certificate/types';
 import type { Id } from '@hvac/core/records/common';
-import { gasLineTime, withBalances, type Entry } from '@hvac/core/stock/entries';
+import { gasLineTime, weighedSince, withBalances, type Entry } from '@hvac/core/stock/entries';
 import { gasLineFit, type CylinderState } from '@hvac/core/stock/gasLines';
 import { levelWarning } from '@hvac/core/stock/levels';
 import type { Reader, Writer } from '../types';
@@ -10,7 +10,12 @@ const distinct = (ids: (Id | null)[]): Id[] => [...new Set(ids.filter((id) => id
 const balanceOf = (entries: Entry[]): number => withBalances(entries).at(-1)?.balance ?? 0;
 
 /** The ledger without this certificate's own draws, or those of the certificate that it will replace. */
-async function otherEntries(reader: Reader, id: Id, certificate: Certificate, targetIds: Id[]): Promise<Map<Id, Entry[]>> {
+async function otherEntries(
+  reader: Reader,
+  id: Id,
+  certificate: Certificate,
+  targetIds: Id[],
+): Promise<Map<Id, Entry[]>> {
   const own = new Set([...certificate.gasLines, ...certificate.parts].map((line) => line.id));
   const isOther = ({ lineId, holderId }: Entry): boolean =>
     !own.has(lineId) && holderId !== id && holderId !== certificate.corrects?.id;
@@ -25,8 +30,8 @@ export async function gasLineProblems(reader: Reader, id: Id, certificate: Certi
   const ledgers = await otherEntries(reader, id, certificate, ids);
   const states = (await reader.getMany('cylinder', ids)).map((cylinder): [Id, CylinderState] => {
     const entries = ledgers.get(cylinder.id) ?? [];
-    const weighedAt = entries.findLast((entry) => entry.kind === 'weighed')?.at ?? '';
-    const weighed = certificate.gasLines.filter((line) => line.at && gasLineTime(line, certificate) <= weighedAt);
+    const weighedAt = entries.findLast((entry) => entry.kind === 'weighed')?.at ?? null;
+    const weighed = certificate.gasLines.filter((line) => weighedSince(line, certificate, weighedAt));
     const weighedLines = new Set(weighed.map((line) => line.id));
     return [cylinder.id, { ...cylinder.body, grams: balanceOf(entries), weighedLines }];
   });

@@ -1,4 +1,4 @@
-import type { Grams, Id } from '@hvac/core/records/common';
+import type { Grams, Id, Instant } from '@hvac/core/records/common';
 import type { Cylinder, StockItem } from '@hvac/core/records/stock';
 import { withBalances, type Entry } from '@hvac/core/stock/entries';
 import type { SqlValue } from '../ports';
@@ -6,7 +6,7 @@ import type { Reader } from '../types';
 
 export type LedgerLine = Entry & { change: number; balance: number };
 export type ItemRow = StockItem & { id: Id; qty: number };
-export type CylinderRow = Cylinder & { id: Id; grams: Grams; returned: boolean };
+export type CylinderRow = Cylinder & { id: Id; grams: Grams; weighedAt: Instant | null; returned: boolean };
 
 /** A superseded certificate's lines stop counting, so a line that its correction dropped goes back into stock. */
 const stands = (entry: string): string =>
@@ -76,8 +76,8 @@ export async function listCylinders(reader: Reader, filter: Filter): Promise<Cyl
   const lastWeighIn = (column: string): string =>
     `(SELECT ${column} FROM stock_entries WHERE targetId = cylinder.id AND kind = 'weighed'
       ORDER BY at DESC, lineId DESC LIMIT 1)`;
-  const rows = await reader.query<Cylinder & { id: Id; grams: Grams; lastKind: string | null }>(
-    `SELECT *,
+  const rows = await reader.query<Omit<CylinderRow, 'returned'> & { lastKind: string | null }>(
+    `SELECT *, ${lastWeighIn('at')} AS weighedAt,
        coalesce(${lastWeighIn('amount')}, 0) + (
          SELECT coalesce(sum(amount), 0) FROM stock_entries e
          WHERE e.targetId = cylinder.id AND e.at > coalesce(${lastWeighIn('at')}, '') AND ${COUNTS}) AS grams,

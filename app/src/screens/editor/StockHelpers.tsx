@@ -23,12 +23,12 @@ function useLine<Line extends object>(path: Path): [line: Line | null, merge: (f
 }
 
 export function CylinderChoice({ lineId, children }: Props): ReactElement | null {
-  const { refrigerant } = useDraft().equipment;
+  const draft = useDraft();
   const [line, merge] = useLine<GasLine>(`gasLines.${lineId}`);
   return (
     line && (
       <>
-        <CylinderPicker refrigerant={refrigerant} line={line} onChange={merge} />
+        <CylinderPicker certificate={draft} line={line} onChange={merge} />
         {line.cylinderId === null && children}
       </>
     )

@@ -1,6 +1,8 @@
-import type { GasLine } from '@hvac/core/certificate/types';
+import { formatInstant } from '@hvac/core/calendar/dates';
+import type { Certificate, GasLine } from '@hvac/core/certificate/types';
 import { formatKg } from '@hvac/core/fgas/format';
 import { refrigerantName, sameGas } from '@hvac/core/fgas/refrigerants';
+import { weighedSince } from '@hvac/core/stock/entries';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Choice';
@@ -13,11 +15,10 @@ import { NewCylinderForm } from './CylinderForm';
 const NO_CYLINDER = 'none';
 
 interface Props {
-  refrigerant: string;
-  line: Pick<GasLine, 'direction' | 'grams' | 'cylinderId' | 'cylinderNo'>;
+  certificate: Certificate;
+  line: GasLine;
   /** Fields to merge into the line. */
   onChange(fields: Pick<GasLine, 'cylinderId' | 'cylinderNo'>): unknown;
-  error?: string;
 }
 
 function labelOf({ cylinderNo, use, grams }: CylinderRow): string {
@@ -28,7 +29,8 @@ function labelOf({ cylinderNo, use, grams }: CylinderRow): string {
 }
 
 /** The cylinders in this member's van that suit the line, with what each holds once the line is counted. */
-export function CylinderPicker({ refrigerant, line, onChange, error }: Props): ReactElement {
+export function CylinderPicker({ certificate, line, onChange }: Props): ReactElement {
+  const { refrigerant } = certificate.equipment;
   const { memberId } = getClient();
   const [adding, setAdding] = useState(false);
   const recovering = line.direction === 'recovered';
@@ -50,6 +52,12 @@ export function CylinderPicker({ refrigerant, line, onChange, error }: Props): R
     if (loaded) chooseObvious();
   }, [loaded]);
 
+  const weighedAt = cylinders.find(({ id }) => id === line.cylinderId)?.weighedAt;
+  const hint =
+    weighedAt && weighedSince(line, certificate, weighedAt)
+      ? `The weigh-in of ${formatInstant(weighedAt)} came after this, so the balance includes it already.`
+      : undefined;
+
   return (
     <Stack gap="none">
       <Chips
@@ -60,7 +68,7 @@ export function CylinderPicker({ refrigerant, line, onChange, error }: Props): R
         ]}
         value={line.cylinderId ?? NO_CYLINDER}
         onChange={(id) => choose(cylinders.find((cylinder) => cylinder.id === id))}
-        error={error}
+        hint={hint}
       />
       <Button
         variant="link"

@@ -36,8 +36,10 @@ export function MovementTimeline({ movements, format }: Props): ReactElement | n
     return {
       key: id,
       icon: ENTRY_ICONS[kind],
-      title: `${ENTRY_LABELS[kind]}: ${signed(change, format)}`,
-      caption: [formatDate(movementDate(movement)), engineer?.displayName, `${format(balance)} left`].filter(Boolean).join(' · '),
+      title: `${ENTRY_LABELS[kind]}: ${signed(change, format).replace(' ', '\u00A0')}`,
+      caption: [formatDate(movementDate(movement)), engineer?.displayName, `${format(balance)} left`]
+        .filter(Boolean)
+        .join(' · '),
       detail: details.filter(Boolean).join('\n'),
       current: index === movements.length - 1,
       onPress: certificate ? () => nav.go('CertificateDetail', { id: certificate.id }) : undefined,
