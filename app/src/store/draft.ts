@@ -11,6 +11,7 @@ import { Autosave, type AutosaveEvents } from '../data/certificates/autosave';
 import { subjectEdit, type SubjectIds } from '../data/certificates/subjects';
 import { gasLineProblems } from '../data/stock/certificateLines';
 import { journalOf } from '../platform/journal';
+import type { Observable } from '../sync/types';
 import { getClient } from './client';
 import { confirm } from './feedback';
 import { useLive, type Live } from './live';
@@ -19,7 +20,7 @@ import { recovered } from './unsavedDrafts';
 export type Edit = (draft: Certificate, newId: () => Id) => Certificate;
 
 /** The same object for as long as the draft is open. */
-export interface Editing {
+export interface Editing extends Observable<Certificate> {
   id: Id;
   /** Applies an edit and saves it. An edit to signed content asks first, and then gives a promise. */
   change(edit: Edit): Promise<void> | undefined;
@@ -63,17 +64,42 @@ const CLEAR_SIGNATURES = {
   danger: true,
 };
 
+/** Each error's `type` is the step that it is on. */
 async function errorsOf(id: Id, draft: Certificate): Promise<FieldErrors<Certificate>> {
   const overdrawn = stockProblems(await gasLineProblems(getClient().records, id, draft));
   const problems = problemsOf(draft, overdrawn).filter(blocks);
-  return Object.fromEntries(problems.map(({ path, kind, message }) => [path, { type: kind, message }]));
+  return Object.fromEntries(problems.map(({ path, step, message }) => [path, { type: step, message }]));
 }
 
-function createEditing(id: Id, { getValues, setValues }: UseFormReturn<Certificate>, autosave: Autosave): Editing {
+interface Values extends Observable<Certificate> {
+  set(draft: Certificate): void;
+}
+
+/** The form's values. Watching the form itself would copy the whole certificate, photos and all, at every keystroke. */
+function valuesOf(form: UseFormReturn<Certificate>): Values {
+  const listeners = new Set<() => void>();
+  let current = form.getValues();
+  return {
+    get: () => current,
+    set(draft) {
+      for (const key of Object.keys(draft) as (keyof Certificate)[]) {
+        if (draft[key] !== current[key]) form.setValue(key, draft[key]);
+      }
+      current = form.getValues();
+      for (const listener of listeners) listener();
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+function createEditing(id: Id, { get, set, subscribe }: Values, autosave: Autosave): Editing {
   const client = getClient();
   function apply(draft: Certificate): undefined {
     const gasLines = stampGasLines(draft.gasLines, client.clock.now().toISOString());
-    setValues(autosave.change({ ...draft, gasLines }));
+    set(autosave.change({ ...draft, gasLines }));
   }
   const edited = (edit: Edit, before: Certificate): Certificate =>
     followThrough(before, edit(before, client.newId), client.newId);
@@ -81,17 +107,19 @@ function createEditing(id: Id, { getValues, setValues }: UseFormReturn<Certifica
   async function clearAndApply(edit: Edit): Promise<void> {
     if (!(await confirm(CLEAR_SIGNATURES))) return;
     const actor = await actorOf(client, client.records);
-    apply(withoutSignatures(edited(edit, getValues()), actor));
+    apply(withoutSignatures(edited(edit, get()), actor));
   }
 
   const change: Editing['change'] = (edit) => {
-    const before = getValues();
+    const before = get();
     const after = edited(edit, before);
     return altersSignedContent(before, after) ? clearAndApply(edit) : apply(after);
   };
 
   return {
     id,
+    get,
+    subscribe,
     change,
     link: async (ids) => change(await subjectEdit(client.records, ids)),
     saved: () => autosave.flush(),
@@ -111,8 +139,9 @@ export function useDraftForm(id: Id, opened: Certificate, events: Omit<AutosaveE
     },
   });
   const [{ autosave, editing }] = useState(() => {
+    const values = valuesOf(form);
     function replaced(certificate: Certificate | null): void {
-      if (certificate?.status === 'draft') form.setValues(readyToEdit(certificate, client.newId));
+      if (certificate?.status === 'draft') values.set(readyToEdit(certificate, client.newId));
       events.replaced(certificate);
     }
     const saver = new Autosave(client, journalOf(client.memberId), id, opened.updatedAt, {
@@ -120,7 +149,7 @@ export function useDraftForm(id: Id, opened: Certificate, events: Omit<AutosaveE
       replaced,
       failed,
     });
-    return { autosave: saver, editing: createEditing(id, form, saver) };
+    return { autosave: saver, editing: createEditing(id, values, saver) };
   });
 
   useEffect(() => {

@@ -1,61 +1,36 @@
-import { fieldsOf, sectionsOf, STEP_TITLES } from '@hvac/core/certificate/form';
-import { problemsOf, stockProblems } from '@hvac/core/certificate/problems';
+import { STEP_TITLES, type Step } from '@hvac/core/certificate/form';
 import { TYPE_LABELS } from '@hvac/core/certificate/state';
-import type { Certificate } from '@hvac/core/certificate/types';
-import { useEffect, useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { space } from '../../constants/theme';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useNav } from '../../navigation/useNav';
 import { discardDraft, submitCertificate } from '../../store/certificates';
 import type { DraftForm } from '../../store/draft';
-import { useGasLineProblems } from '../../store/stock';
-import { DraftContext, useEditor } from './context';
-import { DraftNotices } from './DraftNotices';
-import type { StepState } from './entries';
-import { markOf } from './marks';
-import { SectionView } from './SectionView';
-import { StepBar } from './StepBar';
+import { CheckedDraft } from './CheckedDraft';
+import { useEditor, useLatest } from './context';
+import { StepMarks, StepView } from './StepView';
 import { SubmitSheet } from './SubmitSheet';
 import { useSteps } from './useSteps';
 
 export function DraftEditor({ form, saveError }: Omit<DraftForm, 'editing'>): ReactElement {
   const nav = useNav();
-  const editor = useEditor();
-  const { id, saved, focus } = editor;
-  const draft = useWatch({ control: form.control }) as Certificate;
-  const steps = useSteps(draft, editor);
-  const [reviewing, setReviewing] = useState(false);
-  useLeaveGuard(saveError !== null);
-
-  const sections = sectionsOf(draft);
-  const problems = problemsOf(draft, stockProblems(useGasLineProblems(id, draft)), sections);
-  const { isSubmitted } = form.formState;
-  const marks = steps.all.map((step) => ({
-    ...markOf(draft, step, sections, problems),
-    seen: isSubmitted || steps.left.includes(step),
-  }));
+  const { id, get, saved, focus } = useEditor();
+  const type = useLatest((draft) => draft.type);
+  const steps = useSteps(type, form.formState.isSubmitted);
   const index = steps.all.indexOf(steps.current);
   const [previous, next] = [steps.all[index - 1], steps.all[index + 1]];
-  const shown = sections.filter(({ step }) => step === steps.current);
-  const state: StepState = {
-    draft,
-    problems: new Map(problems.map((problem) => [problem.path, problem])),
-    showBlanks: marks[index]?.seen ?? false,
-    target: steps.target,
-  };
-  useEffect(() => focus.setOrder(fieldsOf(shown).map(({ path }) => path)));
+  const [reviewing, setReviewing] = useState(false);
+  useLeaveGuard(saveError !== null);
 
   async function review(): Promise<void> {
     Keyboard.dismiss();
     await form.handleSubmit(
       () => undefined,
-      (errors) => steps.go(problems.find(({ path }) => path in errors)?.step ?? steps.current),
+      (errors) => steps.go(Object.values(errors)[0]?.type as Step),
     )();
     setReviewing(true);
   }
@@ -74,13 +49,13 @@ export function DraftEditor({ form, saveError }: Omit<DraftForm, 'editing'>): Re
 
   async function discard(): Promise<void> {
     await saved();
-    if (await discardDraft(id, form.getValues())) nav.backTo('Certificates');
+    if (await discardDraft(id, get())) nav.backTo('Certificates');
   }
 
   return (
-    <DraftContext value={draft}>
+    <CheckedDraft>
       <Screen
-        title={TYPE_LABELS[draft.type]}
+        title={TYPE_LABELS[type]}
         scrollRef={focus.scroller}
         actions={
           <>
@@ -88,7 +63,7 @@ export function DraftEditor({ form, saveError }: Omit<DraftForm, 'editing'>): Re
             <IconButton icon="delete-outline" label="Discard draft" onPress={discard} />
           </>
         }
-        top={<StepBar marks={marks} current={steps.current} onChoose={steps.go} />}
+        top={<StepMarks steps={steps} />}
         footer={
           <>
             {saveError && (
@@ -111,17 +86,10 @@ export function DraftEditor({ form, saveError }: Omit<DraftForm, 'editing'>): Re
           </>
         }
       >
-        <View ref={focus.content} collapsable={false} style={styles.step}>
-          <DraftNotices step={steps.current} problems={problems} onJump={steps.jump} />
-          {shown.map((section) => (
-            <SectionView key={section.key} section={section} state={state} />
-          ))}
-        </View>
+        <StepView steps={steps} />
       </Screen>
       {reviewing && (
         <SubmitSheet
-          problems={problems}
-          warnings={sections.flatMap(({ key, warnings = [] }) => (key === 'charge' ? [] : warnings))}
           onJump={(problem) => {
             setReviewing(false);
             steps.jump(problem);
@@ -130,8 +98,6 @@ export function DraftEditor({ form, saveError }: Omit<DraftForm, 'editing'>): Re
           onClose={() => setReviewing(false)}
         />
       )}
-    </DraftContext>
+    </CheckedDraft>
   );
 }
-
-const styles = StyleSheet.create({ step: { gap: space.md } });

@@ -4,18 +4,18 @@ import type { ReactElement } from 'react';
 import { Section } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
-import { useDraft } from './context';
+import { useChecked } from './context';
 import { ProblemRow } from './SubmitSheet';
 
 interface Props {
   step: Step;
-  problems: readonly Problem[];
   onJump(problem: Problem): void;
 }
 
 /** Where this draft came from, and what a change to it would cost. */
-export function DraftNotices({ step, problems, onJump }: Props): ReactElement {
-  const { rejectReason, corrects, conflictOf, engineerSignature, customerSignature } = useDraft();
+export function DraftNotices({ step, onJump }: Props): ReactElement {
+  const { draft, problems } = useChecked();
+  const { rejectReason, corrects, conflictOf, engineerSignature, customerSignature } = draft;
   const signed = (engineerSignature ?? customerSignature) !== null && step !== 'sign' && step !== 'finish';
   const open =
     step === 'sign' ? problems.filter((problem) => problem.step !== 'sign' && problem.step !== 'finish') : [];

@@ -1,5 +1,5 @@
 import { isFailure, type ChoiceField, type ChoiceValue, type Field } from '@hvac/core/certificate/fields';
-import { withValue } from '@hvac/core/certificate/paths';
+import { valueAt, withValue } from '@hvac/core/certificate/paths';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chips } from '../../components/Choice';
@@ -20,7 +20,7 @@ const MOST_CHIPS = 6;
 
 /** Tapping the chosen chip again leaves the question unanswered. */
 export function ChoiceRow({ field, name, value, error, bare }: Entry<ChoiceField> & { bare?: boolean }): ReactElement {
-  const { change } = useEditor();
+  const { change, get } = useEditor();
   const set = (chosen: ChoiceValue | null): unknown => change((draft) => withValue(draft, field.path, chosen));
   const message = { hint: field.hint || undefined, error };
   if (field.options.length > MOST_CHIPS) {
@@ -42,7 +42,7 @@ export function ChoiceRow({ field, name, value, error, bare }: Entry<ChoiceField
       label={name}
       options={field.options.map((option) => ({ ...option, danger: isFailure(option.label) }))}
       value={value as ChoiceValue | null}
-      onChange={(chosen) => set(chosen === value && field.clearable ? null : chosen)}
+      onChange={(chosen) => set(field.clearable && chosen === valueAt(get(), field.path) ? null : chosen)}
     />
   );
   if (bare) return chips;

@@ -1,5 +1,5 @@
 import type { FigureField } from '@hvac/core/certificate/fields';
-import { typeable, unitOf, withTypedFigure } from '@hvac/core/certificate/figures';
+import { typeable, typedText, unitOf, withTypedFigure } from '@hvac/core/certificate/figures';
 import { QUANTITIES } from '@hvac/core/certificate/quantities';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
@@ -9,7 +9,7 @@ import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colours, radius, size, space } from '../../constants/theme';
-import { useEditor } from './context';
+import { useEditor, useLatest } from './context';
 import { labelOf, type Entry } from './entries';
 import { EntryMessage, useSettled } from './EntryMessage';
 
@@ -23,9 +23,9 @@ function extraKey(field: FigureField): { face: string; label: string; mark: stri
 
 /** A label on the left, and on the right a box with its unit. */
 export function FigureRow(props: Entry<FigureField>): ReactElement {
-  const entry = useSettled(props);
+  const text = useLatest((draft) => typedText(draft, props.field));
+  const entry = useSettled({ ...props, value: text });
   const { field, name, error, echo } = entry;
-  const text = entry.value as string;
   const { change, focus } = useEditor();
   const { fontScale } = useWindowDimensions();
   const type = (typed: string): unknown => change((draft) => withTypedFigure(draft, field, typed));

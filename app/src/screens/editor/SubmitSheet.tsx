@@ -8,11 +8,10 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useStanding } from '../../store/client';
+import { useChecked } from './context';
 import { Suggestion } from './Suggestion';
 
 interface Props {
-  problems: readonly Problem[];
-  warnings: readonly string[];
   onJump(problem: Problem): void;
   onSubmit(): Promise<void>;
   onClose(): void;
@@ -31,8 +30,11 @@ export function ProblemRow({ problem, onJump }: { problem: Problem } & Pick<Prop
 }
 
 /** Every problem, each a way to its field. When none of them blocks, it is the last word before the draft is locked. */
-export function SubmitSheet({ problems, warnings, onJump, onSubmit, onClose }: Props): ReactElement {
+export function SubmitSheet({ onJump, onSubmit, onClose }: Props): ReactElement {
   const team = isTeamPlan(useStanding().plan);
+  const { problems, sections } = useChecked();
+  // The room size is advice for the pipework step, and nothing to put right.
+  const warnings = sections.flatMap((section) => (section.key === 'charge' ? [] : (section.warnings ?? [])));
   const blocking = problems.filter(blocks);
   const odd = problems.filter((problem) => !blocks(problem));
   const [first] = blocking;

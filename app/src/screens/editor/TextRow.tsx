@@ -1,14 +1,15 @@
 import type { TextField as Declared } from '@hvac/core/certificate/fields';
-import { withValue } from '@hvac/core/certificate/paths';
+import { valueAt, withValue } from '@hvac/core/certificate/paths';
 import type { ReactElement } from 'react';
 import { Stack } from '../../components/Layout';
 import { TextField } from '../../components/TextField';
-import { useEditor } from './context';
+import { useEditor, useLatest } from './context';
 import { labelOf, type Entry } from './entries';
 import { Question, useSettled } from './EntryMessage';
 
 export function TextRow(props: Entry<Declared> & { autoFocus?: boolean }): ReactElement {
-  const { field, name, value, error, question, autoFocus } = useSettled(props);
+  const value = useLatest((draft) => (valueAt(draft, props.field.path) as string | null) ?? '');
+  const { field, name, error, question, autoFocus } = useSettled({ ...props, value });
   const { change, focus } = useEditor();
   const { path, entry } = field;
   return (
@@ -19,7 +20,7 @@ export function TextRow(props: Entry<Declared> & { autoFocus?: boolean }): React
         aria-label={name}
         hint={field.hint || undefined}
         error={error}
-        value={value as string}
+        value={value}
         autoFocus={autoFocus}
         autoComplete="off"
         onChangeText={(text) => change((draft) => withValue(draft, path, text))}

@@ -1,15 +1,32 @@
+import type { PlacedSection } from '@hvac/core/certificate/form';
+import type { Problem } from '@hvac/core/certificate/problems';
 import type { Certificate } from '@hvac/core/certificate/types';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 import type { Editing } from '../../store/draft';
 import type { Focus } from './focus';
 
 export type Editor = Editing & { focus: Focus; engineerName: string };
 
+/** The draft, with the fields that apply to it and what is wrong with them. */
+export interface Checked {
+  draft: Certificate;
+  sections: PlacedSection[];
+  problems: Problem[];
+}
+
 export const EditorContext = createContext<Editor | null>(null);
-export const DraftContext = createContext<Certificate | null>(null);
+export const CheckedContext = createContext<Checked | null>(null);
 
 /** Never changes, so using it costs no drawing. */
 export const useEditor = (): Editor => useContext(EditorContext) as Editor;
 
-/** Changes at every keystroke. A plain field is handed its own value instead. */
-export const useDraft = (): Certificate => useContext(DraftContext) as Certificate;
+/** Follows each change a moment later, in the time between keystrokes. */
+export const useChecked = (): Checked => useContext(CheckedContext) as Checked;
+
+export const useDraft = (): Certificate => useChecked().draft;
+
+/** One piece of the draft's text as it is this instant, which is what a box that is being typed in must show. */
+export function useLatest<T extends string>(read: (draft: Certificate) => T): T {
+  const { get, subscribe } = useEditor();
+  return useSyncExternalStore(subscribe, () => read(get()));
+}

@@ -1,7 +1,8 @@
 import { fieldsOf, type PlacedSection, type Step } from '@hvac/core/certificate/form';
 import { valueAt } from '@hvac/core/certificate/paths';
-import { blocks, isBlank, type Problem } from '@hvac/core/certificate/problems';
+import { blocks, isBlank } from '@hvac/core/certificate/problems';
 import type { Certificate } from '@hvac/core/certificate/types';
+import type { Checked } from './context';
 import type { StepMark } from './StepBar';
 
 /** Something has been entered, beyond the answers that a new draft starts with. */
@@ -16,12 +17,7 @@ function hasEntries(draft: Certificate, step: Step, sections: readonly PlacedSec
   );
 }
 
-export function markOf(
-  draft: Certificate,
-  step: Step,
-  sections: readonly PlacedSection[],
-  problems: readonly Problem[],
-): Omit<StepMark, 'seen'> {
+export function markOf({ draft, sections, problems }: Checked, step: Step): Omit<StepMark, 'seen'> {
   const own = problems.filter((problem) => problem.step === step);
   const missing = own.filter(blocks).length;
   const unanswered = own.some(({ path }) => valueAt(draft, path) === null);

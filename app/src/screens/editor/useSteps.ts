@@ -1,18 +1,18 @@
 import { stepsOf, type Step } from '@hvac/core/certificate/form';
 import type { Problem } from '@hvac/core/certificate/problems';
-import type { Certificate } from '@hvac/core/certificate/types';
+import type { Certificate, CertificateType } from '@hvac/core/certificate/types';
 import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useParams } from '../../navigation/useNav';
-import type { Editor } from './context';
+import { useEditor } from './context';
 import type { StepState } from './entries';
 
 export interface Steps {
   all: Step[];
   current: Step;
-  /** Those that the engineer has been to and left. */
-  left: readonly Step[];
+  /** Those that the engineer has been to and left, or all of them once Submit has been tried. */
+  seen: readonly Step[];
   target: StepState['target'];
   go(step: Step): void;
   jump(problem: Problem): void;
@@ -24,12 +24,13 @@ function firstStep({ customerId, siteId, unitId, corrects }: Certificate, all: S
   return (unitId && all[2]) || 'unit';
 }
 
-export function useSteps(draft: Certificate, { focus, saved }: Editor): Steps {
-  const all = stepsOf(draft.type);
+export function useSteps(type: CertificateType, submitTried: boolean): Steps {
+  const { get, focus, saved } = useEditor();
+  const all = stepsOf(type);
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   const asked = useParams('Editor').step as Step | undefined;
   const [state, setState] = useState(() => ({
-    current: asked ?? firstStep(draft, all),
+    current: asked ?? firstStep(get(), all),
     left: [] as Step[],
     target: null as Steps['target'],
   }));
@@ -53,5 +54,12 @@ export function useSteps(draft: Certificate, { focus, saved }: Editor): Steps {
   // In a browser this keeps the step in the address, so that a reload comes back to it.
   useEffect(() => navigation.setParams({ step: current }), [navigation, current]);
 
-  return { ...state, all, current, go: show, jump: ({ step, path }) => show(step, path) };
+  return {
+    all,
+    current,
+    seen: submitTried ? all : state.left,
+    target: state.target,
+    go: show,
+    jump: ({ step, path }) => show(step, path),
+  };
 }
