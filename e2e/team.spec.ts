@@ -23,6 +23,9 @@ test('an offline certificate is rejected, mended and approved @check-5 @check-6'
   await expect(button(page, 'Approve')).toBeHidden();
   await expect(text(master, 'Nothing to approve')).toBeVisible();
 
+  let sendPhotos;
+  const held = new Promise((resolve) => (sendPhotos = resolve));
+  await page.context().route(/\/media\?id=/, (route) => held.then(() => route.continue()));
   await page.context().setOffline(false);
   // The ten seconds are the acceptance check's own.
   await expect(text(master, 'From Priya Shah')).toBeVisible({ timeout: 10_000 });
@@ -34,6 +37,8 @@ test('an offline certificate is rejected, mended and approved @check-5 @check-6'
     await keyboard.press('Enter');
   }
   await row(master, /Harbour Dental/).press('Enter');
+  await expect(text(master, '0 of 3 photos have arrived')).toBeVisible();
+  sendPhotos();
   await expect(text(master, 'All 3 photos have arrived')).toBeVisible();
   await expectAccessible(master);
 
