@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   '@sentry',
   '@noble',
   '@scure',
+  '@exodus',
   'uuid',
   'jose',
   'standard-navigation',

@@ -13,10 +13,10 @@
       html, body, #root { height: 100%; margin: 0; }
       body { overflow: hidden; background: #faf9f6; }
       #root { display: flex; }
-      :focus-visible { outline: 2px solid #c2410c; outline-offset: 1px; }
+      :focus-visible { outline: 2px solid #0369a1; outline-offset: 1px; }
       @media (prefers-color-scheme: dark) {
         body { background: #081225; }
-        :focus-visible { outline-color: #ff9a52; }
+        :focus-visible { outline-color: #8fd3fb; }
       }
     </style>
   </head>

@@ -12,3 +12,28 @@ jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual('expo-local-authentication'),
   authenticateAsync: async () => ({ success: true }),
 }));
+jest.mock('expo-audio', () => {
+  const recorder = { isRecording: false, stop: async () => {} };
+  return { RecordingPresets: { HIGH_QUALITY: {} }, useAudioRecorder: () => recorder };
+});
+jest.mock('expo-calendar', () => ({
+  EntityTypes: { EVENT: 'event' },
+  getCalendarPermissions: async () => ({ granted: true }),
+  getCalendars: async () => [],
+}));
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+  getAllScheduledNotificationsAsync: async () => [],
+  getPermissionsAsync: async () => ({ granted: true }),
+}));
+// Jest gives no bytes for an asset, and the only ones that the app reads are its fonts.
+jest.mock('../../src/platform/assets', () => ({
+  readAsset: async ({ testUri }) => new Uint8Array(require('node:fs').readFileSync(testUri)),
+}));
+
+// A phone has no `Buffer`. Where it sees one, the text decoder takes Expo's UTF-8-only `TextDecoder` for Node's.
+const { Buffer } = global;
+global.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+global.Buffer = Buffer;
