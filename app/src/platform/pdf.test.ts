@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { printPages, printToPdf } from './pdf';
+import { printPages, printToPdf, shrinkForPrint } from './pdf';
 import { printHtml } from './print';
 
 const phone = vi.hoisted(() => ({
@@ -19,6 +19,7 @@ vi.mock('expo-file-system', () => ({
     delete = () => phone.files.delete(this.uri);
   },
 }));
+vi.mock('./photos', () => ({ resizeImage: async (_, format) => format }));
 vi.mock('./scratch', () => ({ scratchFile: (uri) => ({ uri, write: (bytes) => phone.files.set(uri, bytes) }) }));
 
 const printable = { title: 'Certificate', pages: [[]], bitmaps: new Map() };
@@ -48,4 +49,12 @@ test('closing the print sheet is no error, and a failure is', async () => {
   expect(phone.printAsync).toHaveBeenLastCalledWith({ html: '<p>', width: 100, height: 50 });
   phone.printAsync.mockRejectedValueOnce(new Error('No paper'));
   await expect(printHtml('<p>')).rejects.toThrow('No paper');
+});
+
+test('a logo stays a PNG when it is scaled, so that it stays transparent', async () => {
+  expect(await shrinkForPrint({ mime: 'image/png', bytes: new Uint8Array() }, 420)).toMatchObject({
+    type: 'png',
+    maxSide: 420,
+  });
+  expect(await shrinkForPrint({ mime: 'image/jpeg', bytes: new Uint8Array() }, 1000)).toMatchObject({ type: 'jpeg' });
 });

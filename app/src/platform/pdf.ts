@@ -1,10 +1,16 @@
 import { PAGE } from '@hvac/core/document/layout/marks';
 import { toHtml } from '@hvac/core/document/render/html';
-import type { Fonts, Printable } from '@hvac/core/document/render/printable';
+import { PRINT_QUALITY } from '@hvac/core/document/files';
+import type { Bitmap, Fonts, Printable } from '@hvac/core/document/render/printable';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import { resizeImage } from './photos';
 import { startPrinting } from './print';
 import { scratchFile } from './scratch';
+
+export function shrinkForPrint(bitmap: Bitmap, maxSide: number): Promise<Bitmap> {
+  return resizeImage(bitmap, { maxSide, type: bitmap.mime === 'image/png' ? 'png' : 'jpeg', quality: PRINT_QUALITY });
+}
 
 export async function printToPdf(printable: Printable, fonts: Fonts): Promise<Uint8Array> {
   // The default paper is US Letter, and Android would scale the text by the phone's own font setting.

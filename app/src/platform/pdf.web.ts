@@ -1,3 +1,4 @@
+import { PRINT_QUALITY } from '@hvac/core/document/files';
 import { toPdf } from '@hvac/core/document/render/direct';
 import { toHtml } from '@hvac/core/document/render/html';
 import type { Letterer } from '@hvac/core/document/render/otherScripts';
@@ -18,6 +19,21 @@ const letter: Letterer = (text, { size, bold, colour }, maxWidth) => {
   Object.assign(context, { font, fillStyle: colour });
   context.fillText(text, 0, size * 1.05 * DENSITY, canvas.width);
   return { png: canvas.toDataURL('image/png'), width: canvas.width / DENSITY };
+};
+
+// Unlike an image element, a bitmap and a canvas can be freed at once, which keeps memory level over many photos.
+export const shrinkForPrint: typeof Phone.shrinkForPrint = async ({ bytes, mime }, maxSide) => {
+  const image = await createImageBitmap(new Blob([bytes as BlobPart], { type: mime }));
+  const scale = Math.min(1, maxSide / Math.max(image.width, image.height));
+  const canvas = new OffscreenCanvas(Math.ceil(image.width * scale), Math.ceil(image.height * scale));
+  const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
+  // The quick filter skips no pixel down to half size.
+  context.imageSmoothingQuality = scale < 0.5 ? 'medium' : 'low';
+  context.drawImage(image, 0, 0, canvas.width, canvas.height);
+  image.close();
+  const blob = await canvas.convertToBlob({ type: mime, quality: PRINT_QUALITY });
+  canvas.width = 0;
+  return { mime: blob.type, bytes: new Uint8Array(await blob.arrayBuffer()) };
 };
 
 export const printToPdf: typeof Phone.printToPdf = async (printable, fonts) => toPdf(printable, fonts, letter);

@@ -8,6 +8,9 @@ export const MAX_PDF_BYTES = 10_000_000;
 /** Later photos go in annexes, each a file of its own, so neither a file nor memory grows with their number. */
 export const PHOTOS_PER_FILE = 60;
 
+/** JPEG quality, from 0 to 1, of a photo that has been scaled for print. */
+export const PRINT_QUALITY = 0.7;
+
 const PHOTO_BYTES = 150_000;
 const LOGO_BYTES = 60_000;
 /** Tried in turn. A photo prints at most 3.5 inches wide, so the first is 285 dots an inch. */

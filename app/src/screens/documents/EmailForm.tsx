@@ -122,7 +122,12 @@ export function EmailForm({ plan, position, email, onDone }: Props): ReactElemen
         </>
       )}
       {route === 'download' && (
-        <Button variant="outline" icon="download" label="Download PDF only" disabled={busy} onPress={send(true)} />
+        <>
+          <Text variant="muted">
+            The draft opens in a mail app such as Outlook. For webmail, download the PDF and attach it.
+          </Text>
+          <Button variant="outline" icon="download" label="Download PDF only" disabled={busy} onPress={send(true)} />
+        </>
       )}
       {position < emails.length - 1 && (
         <Button variant="link" label="Skip this email" disabled={busy} onPress={() => onDone(email.to)} />

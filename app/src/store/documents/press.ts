@@ -1,7 +1,6 @@
 import type { Press } from '@hvac/core/document/files';
 import { loadFonts } from '../../platform/fonts';
-import { printToPdf } from '../../platform/pdf';
-import { resizeImage } from '../../platform/photos';
+import { printToPdf, shrinkForPrint } from '../../platform/pdf';
 import { getClient } from '../client';
 
 /** A browser makes a PDF without a pause, so the screen is given a turn first, to draw progress and take taps. */
@@ -13,8 +12,7 @@ export const press: Press = {
     getClient()
       .media.read(id)
       .catch(() => null),
-  shrink: (bitmap, maxSide) =>
-    resizeImage(bitmap, { maxSide, type: bitmap.mime === 'image/png' ? 'png' : 'jpeg', quality: 0.7 }),
+  shrink: shrinkForPrint,
   print: (printable) =>
     breathe()
       .then(loadFonts)
