@@ -53,6 +53,28 @@ test('saving, rejecting, resubmitting, correcting and conflict copies never draw
     sync: fc.constantFrom('none', 'own', 'all', 'all'),
   });
   const seen = new Set();
+  // Whatever the seed, one run has a conflict, discards its copy, is rejected, resubmitted, issued and corrected.
+  const longestPath = [
+    [1, 0],
+    [2, 0],
+    [0, 0],
+    [1, 9, 1],
+    [1, 5],
+    [0, 7],
+    [1, 0],
+    [1, 5],
+    [0, 0],
+    [1, 0],
+    [1, 5],
+    [0, 0],
+  ].map(([device, choice, version = 0], index) => ({
+    device,
+    choice,
+    version,
+    grams: 1100 + index,
+    qty: 4,
+    sync: index === 0 ? 'none' : 'all',
+  }));
 
   async function act(client, { id, body, issue }, { choice, grams, qty }) {
     if (client === office) {
@@ -119,7 +141,7 @@ test('saving, rejecting, resubmitting, correcting and conflict copies never draw
         expect(await drawn(device)).toEqual(await drawn(office));
       }
     }),
-    { numRuns: 20 },
+    { numRuns: 20, examples: [[longestPath]] },
   );
   expect([...seen].sort()).toEqual(['conflict copy', 'issued correction', 'resubmission']);
 });
