@@ -32,6 +32,8 @@ export interface Outlook {
   backDated: boolean;
   /** The law asks for leak checks, and the draft records none. */
   uncheckedForLeaks: boolean;
+  /** Without it, nobody can say that the law sets no interval. */
+  chargeKnown: boolean;
 }
 
 /** Undefined until the unit's history is read, and while the draft has no visit date. */
@@ -45,12 +47,14 @@ export function useOutlook(draft: Certificate): Outlook | undefined {
     }),
     [unitId],
   );
-  const visit = visitOf('draft', draft, fgasSummary(draft));
+  const fgas = fgasSummary(draft);
+  const visit = visitOf('draft', draft, fgas);
   if (!data || !visit) return undefined;
   const history = histories([...data.visits, visit]).get(unitId) ?? [];
   return {
     before: dueDates(histories(data.visits).get(unitId) ?? [], data.plans),
     after: dueDates(history, data.plans),
+    chargeKnown: fgas.tonnesCo2e !== null,
     backDated: history.at(-1) !== visit,
     uncheckedForLeaks: !visit.leakChecked && visit.leakCheckMonths !== null,
   };

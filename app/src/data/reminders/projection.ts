@@ -1,6 +1,7 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Unit } from '@hvac/core/records/customer';
 import { dueDates, nextDueOn, type UnitPlans } from '@hvac/core/reminders/dueDates';
+import type { DueUnit } from '@hvac/core/reminders/dueUnit';
 import { histories, visitOf, type Visit } from '@hvac/core/reminders/visits';
 import type { Sql } from '../ports';
 import { deleteRows, insertRows } from '../rows';
@@ -15,11 +16,13 @@ export const VISITS_OF_UNITS = `
   SELECT later.visit FROM due_visits first JOIN due_visits later ON later.corrects = first.id
   WHERE first.unitId ${IN_LIST} AND (later.unitId IS NULL OR later.unitId NOT ${IN_LIST})`;
 
-type UnitFacts = UnitPlans & Pick<Unit, 'siteId' | 'serviceMonths'>;
+type UnitFacts = UnitPlans & Pick<Unit, 'siteId' | 'serviceMonths'> & { unit: DueUnit['unit'] };
 
 function factsOf(unit: Unit): UnitFacts {
   const { siteId, serviceMonths, importedDue, importedLeakCheck, booking, snooze, retired } = unit;
-  return { siteId, serviceMonths, importedDue, importedLeakCheck, booking, snooze, retired };
+  const { location, manufacturer, model, serial, refrigerant } = unit;
+  const named = { location, manufacturer, model, serial, refrigerant };
+  return { siteId, serviceMonths, importedDue, importedLeakCheck, booking, snooze, retired, unit: named };
 }
 
 /** The units that those certificates count for, or that they took a visit from. */
@@ -40,13 +43,17 @@ async function rederive(sql: Sql, unitIds: readonly Id[]): Promise<void> {
   const visits = await sql.all<{ visit: string }>(VISITS_OF_UNITS, list);
   const byUnit = histories(visits.map(({ visit }) => JSON.parse(visit) as Visit));
   const rows = units.flatMap(({ id, facts }) => {
-    const { siteId, serviceMonths, ...plans } = JSON.parse(facts) as UnitFacts;
+    const { siteId, serviceMonths, unit, ...plans } = JSON.parse(facts) as UnitFacts;
     const history = byUnit.get(id) ?? [];
     const { stopped, ...due } = dueDates(history, plans);
     const dueOn = nextDueOn(due);
     const leakCheckMonths = history.at(-1)?.leakCheckMonths ?? null;
-    return stopped || !dueOn ? [] : [{ id, siteId, dueOn, serviceMonths, leakCheckMonths, ...due }];
+    return stopped || !dueOn
+      ? []
+      : [{ id, siteId, dueOn, serviceMonths, leakCheckMonths, unit: JSON.stringify(unit), ...due }];
   });
+  // A site's rows are read together, so they are written together.
+  rows.sort((a, b) => Number(a.siteId > b.siteId) - Number(a.siteId < b.siteId));
   await deleteRows(sql, 'due_units', 'id', unitIds);
   await insertRows(sql, 'due_units', rows);
   await sql.run('UPDATE due_revision SET revision = revision + 1');
@@ -55,7 +62,7 @@ async function rederive(sql: Sql, unitIds: readonly Id[]): Promise<void> {
 /** `due_units` holds a row for each unit that is to be reminded of. Records may arrive in any order. */
 export const dueProjection: Projection = {
   name: 'due',
-  version: 1,
+  version: 2,
   kinds: ['certificate', 'unit'],
   tables: ['due_visits', 'due_facts', 'due_units', 'due_revision'],
   schema: `
@@ -66,9 +73,12 @@ export const dueProjection: Projection = {
     CREATE TABLE due_units (
       id TEXT PRIMARY KEY, siteId TEXT NOT NULL, engineerId TEXT, dueOn TEXT NOT NULL,
       serviceOn TEXT, snoozedFrom TEXT, leakCheckOn TEXT, recheckOn TEXT, bookedFor TEXT,
-      serviceMonths INTEGER, leakCheckMonths INTEGER
-    ) WITHOUT ROWID;
-    CREATE INDEX due_units_soonest ON due_units (dueOn, engineerId, siteId);
+      serviceMonths INTEGER, leakCheckMonths INTEGER, unit TEXT NOT NULL
+    );
+    CREATE INDEX due_units_site ON due_units (siteId);
+    CREATE INDEX due_units_soonest ON due_units (
+      dueOn, engineerId, serviceOn, serviceMonths, leakCheckOn, leakCheckMonths, recheckOn
+    );
     CREATE TABLE due_revision (revision INTEGER NOT NULL);
     INSERT INTO due_revision VALUES (0);`,
 

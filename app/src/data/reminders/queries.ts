@@ -21,8 +21,8 @@ export interface DueFilter {
 }
 
 export interface DueGroup {
+  key: string;
   period: Period;
-  siteId: Id;
   units: [DueUnit, ...DueUnit[]];
 }
 
@@ -31,9 +31,7 @@ export interface DueOverview {
   months: MonthLoad[];
 }
 
-type DueRow = DueDates & { id: Id; siteId: Id; dueOn: IsoDate };
-
-const COLUMNS = 'id, siteId, dueOn, serviceOn, snoozedFrom, leakCheckOn, recheckOn, bookedFor';
+type DueRow = DueDates & { id: Id; siteId: Id; dueOn: IsoDate; unit: string };
 
 /** Records sync one by one, and a date must show even before its customer has arrived. */
 const UNKNOWN_CUSTOMER: DueUnit['customer'] = { name: 'Unknown customer', email: '', phone: '' };
@@ -52,11 +50,12 @@ async function bodies<K extends Kind>(records: Reader, kind: K, ids: readonly Id
   return new Map(found.map(({ id, body }) => [id, body]));
 }
 
-async function describe(records: Reader, rows: readonly DueRow[]): Promise<(DueUnit & DueRow)[]> {
-  const units = await bodies(
-    records,
-    'unit',
-    rows.map(({ id }) => id),
+/** Soonest first, and within a site in the order that an engineer would look for them. */
+async function select(records: Reader, where: string, params: SqlValue[]): Promise<(DueUnit & { siteId: Id })[]> {
+  const rows = await records.query<DueRow>(
+    `SELECT id, siteId, dueOn, serviceOn, snoozedFrom, leakCheckOn, recheckOn, bookedFor, unit
+     FROM due_units WHERE ${where} ORDER BY +dueOn, siteId, unit, id`,
+    params,
   );
   const sites = await bodies(
     records,
@@ -68,24 +67,19 @@ async function describe(records: Reader, rows: readonly DueRow[]): Promise<(DueU
     'customer',
     [...sites.values()].map(({ customerId }) => customerId),
   );
-  return rows.flatMap((row) => {
-    const unit = units.get(row.id);
+  return rows.map((row) => {
     const site = sites.get(row.siteId);
     const customer = (site && customers.get(site.customerId)) ?? UNKNOWN_CUSTOMER;
-    return unit ? [{ ...row, unit, address: site?.address ?? '', customer }] : [];
+    return { ...row, unit: JSON.parse(row.unit) as DueUnit['unit'], address: site?.address ?? '', customer };
   });
 }
 
-/** Everything that matches, soonest first. */
-export async function dueUnits(records: Reader, filter: DueFilter, today: IsoDate): Promise<DueUnit[]> {
-  const [where, params] = matching(filter, today);
-  const sql = `SELECT ${COLUMNS} FROM due_units WHERE ${where} ORDER BY dueOn, siteId, id`;
-  return describe(records, await records.query<DueRow>(sql, params));
+export function dueUnits(records: Reader, filter: DueFilter, today: IsoDate): Promise<DueUnit[]> {
+  return select(records, ...matching(filter, today));
 }
 
-export async function dueUnitsById(records: Reader, ids: readonly Id[]): Promise<(DueUnit & DueRow)[]> {
-  const sql = `SELECT ${COLUMNS} FROM due_units WHERE id ${IN_LIST} ORDER BY dueOn, siteId, id`;
-  return describe(records, await records.query<DueRow>(sql, [JSON.stringify(ids)]));
+export function dueUnitsById(records: Reader, ids: readonly Id[]): Promise<DueUnit[]> {
+  return select(records, `id ${IN_LIST}`, [JSON.stringify(ids)]);
 }
 
 /** The first `limit` sites, soonest first. A site appears in each period in which it has a unit. */
@@ -97,22 +91,21 @@ export async function dueGroups(
 ): Promise<DueGroup[]> {
   const [where, params] = matching(filter, today);
   const { overdue, week, month } = periodRanges(today);
-  const page = await records.query<{ ids: string }>(
-    `SELECT json_group_array(id) AS ids FROM due_units WHERE ${where}
-     GROUP BY (dueOn > ?6) + (dueOn > ?7) + (dueOn > ?8), siteId ORDER BY min(dueOn), siteId LIMIT ?9`,
+  // DISTINCT walks the index and stops at the limit, where GROUP BY would read every unit first.
+  const page = await records.query<{ siteId: Id; rank: number }>(
+    `SELECT DISTINCT siteId, (dueOn > ?6) + (dueOn > ?7) + (dueOn > ?8) AS rank
+     FROM due_units WHERE ${where} ORDER BY dueOn LIMIT ?9`,
     [...params, overdue.to, week.to, month.to, limit],
   );
-  const groups = new Map<string, DueGroup>();
-  for (const due of await dueUnitsById(
-    records,
-    page.flatMap(({ ids }) => JSON.parse(ids) as Id[]),
-  )) {
-    const period = periodOf(due.dueOn, today);
-    const group = groups.get(period + due.siteId);
-    if (group) group.units.push(due);
-    else groups.set(period + due.siteId, { period, siteId: due.siteId, units: [due] });
+  const found = new Map(page.map(({ siteId, rank }) => [`${PERIODS[rank]} ${siteId}`, [] as DueUnit[]]));
+  const siteIds = JSON.stringify(page.map(({ siteId }) => siteId));
+  const atSites = `${where} AND siteId IN (SELECT value FROM json_each(?6))`;
+  for (const due of await select(records, atSites, [...params, siteIds])) {
+    found.get(`${periodOf(due.dueOn, today)} ${due.siteId}`)?.push(due);
   }
-  return [...groups.values()];
+  return [...found].flatMap(([key, [first, ...others]]) =>
+    first ? [{ key, period: periodOf(first.dueOn, today), units: [first, ...others] }] : [],
+  );
 }
 
 export async function dueOverview(records: Reader, scope: Scope, today: IsoDate): Promise<DueOverview> {

@@ -21,7 +21,7 @@ import { ReminderNotice } from './ReminderNotice';
 import { SiteCard } from './SiteCard';
 import { WorkloadChart } from './WorkloadChart';
 
-const SITES_A_PAGE = 20;
+const SITES_A_PAGE = 12;
 const SCOPES = [
   { value: false, label: 'My units' },
   { value: true, label: 'Whole company' },
@@ -66,8 +66,8 @@ export default function DueScreen(): ReactElement {
         {({ counts, months, groups }) => (
           <List
             data={groups}
-            initialNumToRender={3}
-            keyExtractor={(group) => group.period + group.siteId}
+            initialNumToRender={2}
+            keyExtractor={(group) => group.key}
             onEndReached={() => groups.length === sites && setSites(sites + SITES_A_PAGE)}
             ListEmptyComponent={empty}
             ListHeaderComponent={

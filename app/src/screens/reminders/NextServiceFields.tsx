@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Chips, type Option } from '../../components/Choice';
 import { DateField } from '../../components/DateField';
 import { Facts } from '../../components/Facts';
+import { FieldMessage } from '../../components/Field';
 import { Inset, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { useOutlook, type Outlook } from '../../store/unitDue';
@@ -84,15 +85,11 @@ export function NextServiceFields(props: Props): ReactElement {
   }
 
   const { leakCheckOn, recheckOn } = outlook?.after ?? {};
+  const noDate = outlook?.chargeKnown ? 'No set interval' : 'Needs the gas and its charge';
   return (
     <Stack>
-      <Chips
-        label="Next service"
-        options={options}
-        value={chosen}
-        onChange={choose}
-        error={chosen === 'date' ? undefined : error}
-      />
+      <Chips bare label="Next service" options={options} value={chosen} onChange={choose} />
+      {chosen !== 'date' && <FieldMessage error={error} />}
       {chosen === 'date' && (
         <DateField
           label="Next service date"
@@ -108,7 +105,7 @@ export function NextServiceFields(props: Props): ReactElement {
         <Facts
           facts={[
             ['Service due', nextServiceDate ? formatDate(nextServiceDate) : 'No reminder'],
-            ['Statutory leak check', outlook && (leakCheckOn ? formatDate(leakCheckOn) : 'No set interval')],
+            ['Statutory leak check', outlook && (leakCheckOn ? formatDate(leakCheckOn) : noDate)],
             ['Repair recheck', recheckOn && formatDate(recheckOn)],
           ]}
         />
