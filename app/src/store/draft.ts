@@ -11,7 +11,6 @@ import { Autosave, type AutosaveEvents } from '../data/certificates/autosave';
 import { subjectEdit, type SubjectIds } from '../data/certificates/subjects';
 import { gasLineProblems } from '../data/stock/certificateLines';
 import { journalOf } from '../platform/journal';
-import type { Observable } from '../sync/types';
 import { getClient } from './client';
 import { confirm } from './feedback';
 import { useLive, type Live } from './live';
@@ -19,11 +18,20 @@ import { recovered } from './unsavedDrafts';
 
 export type Edit = (draft: Certificate, newId: () => Id) => Certificate;
 
+interface Values {
+  get(): Certificate;
+  set(draft: Certificate, typing?: boolean): void;
+  /** `typing` says that the change was a keystroke, which is likely to be followed by another. */
+  subscribe(listener: (typing: boolean) => void): () => void;
+}
+
 /** The same object for as long as the draft is open. */
-export interface Editing extends Observable<Certificate> {
+export interface Editing extends Pick<Values, 'get' | 'subscribe'> {
   id: Id;
   /** Applies an edit and saves it. An edit to signed content asks first, and then gives a promise. */
   change(edit: Edit): Promise<void> | undefined;
+  /** The same, for a keystroke. */
+  type(edit: Edit): Promise<void> | undefined;
   /** Copies a known customer, site or unit into the draft. */
   link(ids: SubjectIds): Promise<void>;
   /** Resolves once the database has every change. */
@@ -71,22 +79,18 @@ async function errorsOf(id: Id, draft: Certificate): Promise<FieldErrors<Certifi
   return Object.fromEntries(problems.map(({ path, step, message }) => [path, { type: step, message }]));
 }
 
-interface Values extends Observable<Certificate> {
-  set(draft: Certificate): void;
-}
-
 /** The form's values. Watching the form itself would copy the whole certificate, photos and all, at every keystroke. */
 function valuesOf(form: UseFormReturn<Certificate>): Values {
-  const listeners = new Set<() => void>();
+  const listeners = new Set<(typing: boolean) => void>();
   let current = form.getValues();
   return {
     get: () => current,
-    set(draft) {
+    set(draft, typing = false) {
       for (const key of Object.keys(draft) as (keyof Certificate)[]) {
         if (draft[key] !== current[key]) form.setValue(key, draft[key]);
       }
-      current = form.getValues();
-      for (const listener of listeners) listener();
+      if (draft !== current) current = form.getValues();
+      for (const listener of listeners) listener(typing);
     },
     subscribe(listener) {
       listeners.add(listener);
@@ -97,9 +101,9 @@ function valuesOf(form: UseFormReturn<Certificate>): Values {
 
 function createEditing(id: Id, { get, set, subscribe }: Values, autosave: Autosave): Editing {
   const client = getClient();
-  function apply(draft: Certificate): undefined {
+  function apply(draft: Certificate, typing?: boolean): undefined {
     const gasLines = stampGasLines(draft.gasLines, client.clock.now().toISOString());
-    set(autosave.change({ ...draft, gasLines }));
+    set(autosave.change({ ...draft, gasLines }), typing);
   }
   const edited = (edit: Edit, before: Certificate): Certificate =>
     followThrough(before, edit(before, client.newId), client.newId);
@@ -110,19 +114,24 @@ function createEditing(id: Id, { get, set, subscribe }: Values, autosave: Autosa
     apply(withoutSignatures(edited(edit, get()), actor));
   }
 
-  const change: Editing['change'] = (edit) => {
+  function change(edit: Edit, typing?: boolean): Promise<void> | undefined {
     const before = get();
     const after = edited(edit, before);
-    return altersSignedContent(before, after) ? clearAndApply(edit) : apply(after);
-  };
+    return altersSignedContent(before, after) ? clearAndApply(edit) : apply(after, typing);
+  }
 
   return {
     id,
     get,
     subscribe,
     change,
+    type: (edit) => change(edit, true),
     link: async (ids) => change(await subjectEdit(client.records, ids)),
-    saved: () => autosave.flush(),
+    saved() {
+      // The typing is over, so whatever was waiting for a pause in it can go ahead.
+      set(get());
+      return autosave.flush();
+    },
   };
 }
 

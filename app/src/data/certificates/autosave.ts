@@ -68,8 +68,8 @@ export interface AutosaveEvents {
   failed(error: Error | null): void;
 }
 
-const PAUSE_MS = 400;
-const LONGEST_WAIT_MS = 3000;
+const PAUSE_MS = 1000;
+const LONGEST_WAIT_MS = 5000;
 
 /**
  * Keeps an open draft saved. Each change goes to the journal at once, and to the database at the next pause in typing,

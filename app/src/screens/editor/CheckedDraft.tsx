@@ -1,14 +1,28 @@
 import { sectionsOf } from '@hvac/core/certificate/form';
 import { problemsOf, stockProblems } from '@hvac/core/certificate/problems';
-import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useObservable } from '../../store/client';
+import { startTransition, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useGasLineProblems } from '../../store/stock';
 import { CheckedContext, useEditor } from './context';
 
-/** Works out fields, figures and problems after the keystroke has been drawn, and gives way to the next one. */
+const PAUSE_MS = 200;
+
+/** Works out fields, figures and problems: at once after a tap, and after keystrokes at the next pause. */
 export function CheckedDraft({ children }: { children: ReactNode }): ReactElement {
   const editor = useEditor();
-  const draft = useDeferredValue(useObservable(editor));
+  const [draft, setDraft] = useState(editor.get);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const follow = (): void => setDraft(editor.get());
+    const stop = editor.subscribe((typing) => {
+      clearTimeout(timer);
+      if (typing) timer = setTimeout(() => startTransition(follow), PAUSE_MS);
+      else follow();
+    });
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, [editor]);
   // As text, so that the same answer after each save does not count as a change.
   const overdrawn = JSON.stringify(useGasLineProblems(editor.id, draft));
   const checked = useMemo(() => {

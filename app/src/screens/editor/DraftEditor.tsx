@@ -28,6 +28,7 @@ export function DraftEditor({ form, saveError }: Omit<DraftForm, 'editing'>): Re
 
   async function review(): Promise<void> {
     Keyboard.dismiss();
+    await saved();
     await form.handleSubmit(
       () => undefined,
       (errors) => steps.go(Object.values(errors)[0]?.type as Step),

@@ -26,9 +26,10 @@ export function FigureRow(props: Entry<FigureField>): ReactElement {
   const text = useLatest((draft) => typedText(draft, props.field));
   const entry = useSettled({ ...props, value: text });
   const { field, name, error, echo } = entry;
-  const { change, focus } = useEditor();
+  const editor = useEditor();
+  const { focus } = editor;
   const { fontScale } = useWindowDimensions();
-  const type = (typed: string): unknown => change((draft) => withTypedFigure(draft, field, typed));
+  const type = (typed: string): unknown => editor.type((draft) => withTypedFigure(draft, field, typed));
   const key = extraKey(field);
   const unit = unitOf(field);
   const whole = QUANTITIES[field.quantity].whole && (field.typedIn ?? 'microns') === 'microns';

@@ -6,23 +6,23 @@ import { Section } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { PhotoGrid } from '../../components/PhotoGrid';
 import { Checklist } from './Checklist';
-import { useDraft, useEditor } from './context';
+import { useDraft, useEditor, type Editor } from './context';
 import { entriesOf, type StepState } from './entries';
 import { IssuedBy, NextService } from './FinishHelpers';
 import { GroupView } from './GroupView';
 import { ScanPlate, UnitChoice } from './UnitHelpers';
 
 function Photos(): ReactElement {
-  const { id, change } = useEditor();
-  const edit = (update: (photos: Photo[]) => Photo[]): unknown =>
-    change((draft) => ({ ...draft, photos: update(draft.photos) }));
+  const { id, change, type } = useEditor();
+  const edit = (update: (photos: Photo[]) => Photo[], by: Editor['change'] = change): unknown =>
+    by((draft) => ({ ...draft, photos: update(draft.photos) }));
   return (
     <PhotoGrid
       ownerId={id}
       photos={useDraft().photos}
       onAdd={(photo) => edit((photos) => [...photos, photo])}
       onCaption={(imageId, caption) =>
-        edit((photos) => photos.map((photo) => (photo.image.id === imageId ? { ...photo, caption } : photo)))
+        edit((photos) => photos.map((photo) => (photo.image.id === imageId ? { ...photo, caption } : photo)), type)
       }
       onRemove={(imageId) => edit((photos) => photos.filter((photo) => photo.image.id !== imageId))}
     />

@@ -10,7 +10,7 @@ import { Question, useSettled } from './EntryMessage';
 export function TextRow(props: Entry<Declared> & { autoFocus?: boolean }): ReactElement {
   const value = useLatest((draft) => (valueAt(draft, props.field.path) as string | null) ?? '');
   const { field, name, error, question, autoFocus } = useSettled({ ...props, value });
-  const { change, focus } = useEditor();
+  const { type, focus } = useEditor();
   const { path, entry } = field;
   return (
     <Stack gap="xs">
@@ -23,7 +23,7 @@ export function TextRow(props: Entry<Declared> & { autoFocus?: boolean }): React
         value={value}
         autoFocus={autoFocus}
         autoComplete="off"
-        onChangeText={(text) => change((draft) => withValue(draft, path, text))}
+        onChangeText={(text) => type((draft) => withValue(draft, path, text))}
         {...(entry === 'long'
           ? { multiline: true }
           : {

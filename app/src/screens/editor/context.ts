@@ -20,7 +20,7 @@ export const CheckedContext = createContext<Checked | null>(null);
 /** Never changes, so using it costs no drawing. */
 export const useEditor = (): Editor => useContext(EditorContext) as Editor;
 
-/** Follows each change a moment later, in the time between keystrokes. */
+/** Lags behind while keys are being typed. */
 export const useChecked = (): Checked => useContext(CheckedContext) as Checked;
 
 export const useDraft = (): Certificate => useChecked().draft;
