@@ -1,5 +1,6 @@
 import { formatDate } from '../../calendar/dates';
 import { RESULT_LABELS } from '../../certificate/state';
+import { TEMPLATE_VERSION } from '../../certificate/submit';
 import type { Certificate } from '../../certificate/types';
 import { formatInterval } from '../../fgas/format';
 import { across, paragraph, shifted } from '../layout/blocks';
@@ -81,6 +82,8 @@ function glanceBand({ certificate }: CertificateSource): Piece {
 function notices({ certificate: { corrects, snapshot, leakCheck } }: CertificateSource): Piece[] {
   const { recheckOn } = snapshot.fgas;
   return [
+    snapshot.templateVersion > TEMPLATE_VERSION &&
+      'This copy may be incomplete: it was printed by an older version of the app than the one that recorded it.',
     corrects && `This certificate corrects and replaces ${corrects.number}.`,
     leakCheck.result === 'leakFound' &&
       !leakCheck.repaired &&

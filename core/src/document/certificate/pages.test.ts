@@ -171,3 +171,10 @@ test.each([
   expect(mark.width / mark.height).toBeCloseTo(width / height);
   expect(faultsOn(first)).toEqual([]);
 });
+
+test('a certificate from a newer release says that this copy may be incomplete', () => {
+  const source = sourceOf(splitCertificate());
+  expect(textOf(certificatePages(source)[0])).not.toContain('incomplete');
+  source.certificate.snapshot.templateVersion += 1;
+  expect(textOf(certificatePages(source)[0])).toContain('This copy may be incomplete');
+});
