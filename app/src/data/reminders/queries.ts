@@ -1,7 +1,5 @@
 import { daysAfter } from '@hvac/core/calendar/dates';
 import type { Id, IsoDate } from '@hvac/core/records/common';
-import type { Bodies, Kind } from '@hvac/core/records/kinds';
-import type { DueDates } from '@hvac/core/reminders/dueDates';
 import type { DueUnit } from '@hvac/core/reminders/dueUnit';
 import { dueEvents, jobEvents, type CalendarEvent } from '@hvac/core/reminders/events';
 import { ALL_TIME, PERIODS, periodOf, periodRanges, type Period } from '@hvac/core/reminders/periods';
@@ -10,7 +8,7 @@ import type { Visit } from '@hvac/core/reminders/visits';
 import { workload, type MonthLoad, type Rhythm } from '@hvac/core/reminders/workload';
 import type { SqlValue } from '../ports';
 import type { Reader } from '../types';
-import { IN_SCOPE, countDue, type Scope } from './counts';
+import { IN_SCOPE, type Scope } from './counts';
 import { IN_LIST, VISITS_OF_UNITS } from './projection';
 
 export interface DueFilter {
@@ -31,10 +29,7 @@ export interface DueOverview {
   months: MonthLoad[];
 }
 
-type DueRow = DueDates & { id: Id; siteId: Id; dueOn: IsoDate; unit: string };
-
-/** Records sync one by one, and a date must show even before its customer has arrived. */
-const UNKNOWN_CUSTOMER: DueUnit['customer'] = { name: 'Unknown customer', email: '', phone: '' };
+type DueRow = Omit<DueUnit, 'unit' | 'customer'> & DueUnit['customer'] & { siteId: Id; unit: string };
 
 function matching({ scope, period, remindedOn }: DueFilter, today: IsoDate): [where: string, params: SqlValue[]] {
   const { from, to } = period ? periodRanges(today)[period] : ALL_TIME;
@@ -45,33 +40,21 @@ function matching({ scope, period, remindedOn }: DueFilter, today: IsoDate): [wh
   ];
 }
 
-async function bodies<K extends Kind>(records: Reader, kind: K, ids: readonly Id[]): Promise<Map<Id, Bodies[K]>> {
-  const found = await records.getMany(kind, [...new Set(ids)]);
-  return new Map(found.map(({ id, body }) => [id, body]));
-}
-
-/** Soonest first, and within a site in the order that an engineer would look for them. */
+/** Soonest first. Records sync one by one, and a date must show even before its site and customer have arrived. */
 async function select(records: Reader, where: string, params: SqlValue[]): Promise<(DueUnit & { siteId: Id })[]> {
   const rows = await records.query<DueRow>(
-    `SELECT id, siteId, dueOn, serviceOn, snoozedFrom, leakCheckOn, recheckOn, bookedFor, unit
-     FROM due_units WHERE ${where} ORDER BY +dueOn, siteId, unit, id`,
+    `SELECT due.id, siteId, dueOn, serviceOn, snoozedFrom, leakCheckOn, recheckOn, bookedFor, unit,
+       ifnull(address, '') AS address, ifnull(name, 'Unknown customer') AS name,
+       ifnull(email, '') AS email, ifnull(phone, '') AS phone
+     FROM due_units due LEFT JOIN sites ON sites.id = siteId LEFT JOIN customers ON customers.id = customerId
+     WHERE ${where} ORDER BY +dueOn, siteId, unit, due.id`,
     params,
   );
-  const sites = await bodies(
-    records,
-    'site',
-    rows.map(({ siteId }) => siteId),
-  );
-  const customers = await bodies(
-    records,
-    'customer',
-    [...sites.values()].map(({ customerId }) => customerId),
-  );
-  return rows.map((row) => {
-    const site = sites.get(row.siteId);
-    const customer = (site && customers.get(site.customerId)) ?? UNKNOWN_CUSTOMER;
-    return { ...row, unit: JSON.parse(row.unit) as DueUnit['unit'], address: site?.address ?? '', customer };
-  });
+  return rows.map(({ name, email, phone, unit, ...row }) => ({
+    ...row,
+    unit: JSON.parse(unit) as DueUnit['unit'],
+    customer: { name, email, phone },
+  }));
 }
 
 export function dueUnits(records: Reader, filter: DueFilter, today: IsoDate): Promise<DueUnit[]> {
@@ -79,7 +62,7 @@ export function dueUnits(records: Reader, filter: DueFilter, today: IsoDate): Pr
 }
 
 export function dueUnitsById(records: Reader, ids: readonly Id[]): Promise<DueUnit[]> {
-  return select(records, `id ${IN_LIST}`, [JSON.stringify(ids)]);
+  return select(records, `due.id ${IN_LIST}`, [JSON.stringify(ids)]);
 }
 
 /** The first `limit` sites, soonest first. A site appears in each period in which it has a unit. */
@@ -109,9 +92,13 @@ export async function dueGroups(
 }
 
 export async function dueOverview(records: Reader, scope: Scope, today: IsoDate): Promise<DueOverview> {
-  const ranges = periodRanges(today);
-  const counts = { overdue: 0, week: 0, month: 0, later: 0 };
-  for (const period of PERIODS) counts[period] = await countDue(records, scope, ranges[period]);
+  const { overdue, week, month } = periodRanges(today);
+  const [counts = { overdue: 0, week: 0, month: 0, later: 0 }] = await records.query<DueOverview['counts']>(
+    `SELECT total(dueOn <= ?2) AS overdue, total(dueOn > ?2 AND dueOn <= ?3) AS week,
+       total(dueOn > ?3 AND dueOn <= ?4) AS month, total(dueOn > ?4) AS later
+     FROM due_units WHERE ${IN_SCOPE}`,
+    [scope, overdue.to, week.to, month.to],
+  );
   const monthOf = (column: string): string => `iif(${column} >= ?2, substr(${column}, 1, 7), NULL)`;
   const rhythms = await records.query<Rhythm>(
     `SELECT ${monthOf('serviceOn')} AS serviceIn, serviceMonths, ${monthOf('leakCheckOn')} AS leakCheckIn,
@@ -148,11 +135,8 @@ export async function issuedVisits(records: Reader, unitId: Id): Promise<Visit[]
 export async function calendarEvents(records: Reader, scope: Scope, today: IsoDate): Promise<CalendarEvent[]> {
   const units = await dueUnits(records, { scope, period: null, remindedOn: null }, today);
   const jobs = (await records.list('job')).filter(({ body }) => body.scheduledAt);
-  const customers = await bodies(
-    records,
-    'customer',
-    jobs.map(({ body }) => body.customerId),
-  );
+  const owners = await records.getMany('customer', [...new Set(jobs.map(({ body }) => body.customerId))]);
+  const customers = new Map(owners.map(({ id, body }) => [id, body]));
   return [
     ...units.flatMap(dueEvents),
     ...jobs.flatMap(({ id, body }) => jobEvents(id, body, customers.get(body.customerId))),

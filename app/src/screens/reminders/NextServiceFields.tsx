@@ -27,6 +27,9 @@ function Advice({ outlook, certificate, onChange }: Props & { outlook: Outlook }
   if (backDated) {
     return <Notice>A later visit to this unit is already certified, so its next service stays as it is.</Notice>;
   }
+  if (after.stopped) {
+    return <Notice tone="warning">{"This unit's reminders are stopped. Resume them from its page."}</Notice>;
+  }
   const ahead = leakCheckOn && visitDate && leakCheckOn > visitDate ? leakCheckOn : null;
   return (
     <>
