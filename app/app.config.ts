@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withEntitlementsPlist } from 'expo/config-plugins.js';
 
 const NAVY = '#0B1E3F';
 const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'uk.hvaccertificates.app';

@@ -15,7 +15,7 @@ const INPUTS = [
   'app/public',
   'app/index.ts',
   'app/app.config.ts',
-  'app/metro.config.js',
+  'app/metro.config.cjs',
   'core/src',
   'scripts/build',
   'scripts/vendor.ts',

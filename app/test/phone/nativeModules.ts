@@ -27,10 +27,12 @@ jest.mock('expo-notifications', () => ({
   getAllScheduledNotificationsAsync: async () => [],
   getPermissionsAsync: async () => ({ granted: true }),
 }));
-// Jest gives no bytes for an asset, and the only ones that the app reads are its fonts.
-jest.mock('../../src/platform/assets', () => ({
-  readAsset: async ({ testUri }) => new Uint8Array(require('node:fs').readFileSync(testUri)),
-}));
+// Jest gives no bytes for an asset.
+jest.mock('../../src/platform/fonts', () => {
+  const read = (weight) =>
+    require('node:fs').readFileSync(require.resolve(`@hvac/core/fonts/Inter-${weight}.ttf`), 'base64');
+  return { loadFonts: async () => ({ regular: read('Regular'), bold: read('Bold') }) };
+});
 
 // A phone has no `Buffer`. Where it sees one, the text decoder takes Expo's UTF-8-only `TextDecoder` for Node's.
 const { Buffer } = global;
