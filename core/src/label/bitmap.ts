@@ -20,7 +20,9 @@ function glyphs(text: string): number[][] {
     .replace(/[\u2010-\u2015\u2212]/g, '-');
   return [...plain].map((character) => {
     const start = font.width * font.lookup.indexOf(font.lookup.includes(character) ? character : '?');
-    return font.fontData.slice(start, start + font.width);
+    // The font sits its tails on the line, where "kg" reads as "k9".
+    const drop = Number('gpqy'.includes(character));
+    return font.fontData.slice(start, start + font.width).map((dots) => dots << drop);
   });
 }
 
@@ -42,7 +44,7 @@ export function drawBitmap({ width, height, boxes, runs }: LabelLayout): Bitmap 
     for (const [index, columns] of glyphs(text).entries()) {
       for (const [column, dots] of columns.entries()) {
         const left = x + (index * CELL.width + column) * scale;
-        for (let row = 0; row < font.height; row++) {
+        for (let row = 0; row <= font.height; row++) {
           if (dots & (1 << row)) fill({ x: left, y: y + row * scale, width: scale + Number(bold), height: scale });
         }
       }

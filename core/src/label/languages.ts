@@ -11,7 +11,7 @@ interface Paper {
   indent: number;
 }
 
-/** ZPL's own shorthand, which cuts a slow link's work to about a third: "," ends a row in white and ":" repeats one. */
+/** ZPL's own shorthand, which spares a slow link: "," ends a row in white and ":" repeats one. */
 function zplRows({ data, bytesPerRow, height }: Bitmap): string {
   const rows = Array.from({ length: height }, (_, y) =>
     hex.encode(data.subarray(y * bytesPerRow, (y + 1) * bytesPerRow)).toUpperCase(),
@@ -36,11 +36,16 @@ function tspl({ data, bytesPerRow, height: rows }: Bitmap, { width, height, inde
   );
 }
 
+/** Some receipt printers take no more rows than this in one command. */
+const BAND_ROWS = 255;
+
 function escPos({ data, bytesPerRow, height }: Bitmap): Uint8Array {
-  const reset = [0x1b, 0x40];
-  const raster = [0x1d, 0x76, 0x30, 0x00, bytesPerRow & 0xff, bytesPerRow >> 8, height & 0xff, height >> 8];
-  const feedToTearOff = [0x1b, 0x64, 4];
-  return concatBytes(Uint8Array.from([...reset, ...raster]), data, Uint8Array.from(feedToTearOff));
+  const bands = Array.from({ length: Math.ceil(height / BAND_ROWS) }, (_, index) => {
+    const band = data.subarray(index * BAND_ROWS * bytesPerRow, (index + 1) * BAND_ROWS * bytesPerRow);
+    return [Uint8Array.of(0x1d, 0x76, 0x30, 0, bytesPerRow, 0, band.length / bytesPerRow, 0), band];
+  });
+  const [reset, feedToTearOff] = [Uint8Array.of(0x1b, 0x40), Uint8Array.of(0x1b, 0x64, 4)];
+  return concatBytes(reset, ...bands.flat(), feedToTearOff);
 }
 
 const ENCODERS = { zpl, tspl, escPos };

@@ -9,8 +9,8 @@ export const CELL = { width: 6, height: 10 } as const;
 /** Sizes in mm. `inkWidth` fits the 48 mm, 72 mm and 104 mm print heads that take each roll. */
 export const LABEL_SIZES = {
   small: { width: 50, height: 30, inkWidth: 48, module: 6, scale: 2, titleScale: 2 },
-  medium: { width: 76, height: 51, inkWidth: 72, module: 7, scale: 2, titleScale: 3 },
-  large: { width: 102, height: 76, inkWidth: 98, module: 10, scale: 3, titleScale: 4 },
+  medium: { width: 76, height: 51, inkWidth: 72, module: 8, scale: 2, titleScale: 3 },
+  large: { width: 102, height: 76, inkWidth: 98, module: 11, scale: 3, titleScale: 4 },
 } as const;
 
 export type LabelSize = keyof typeof LABEL_SIZES;
@@ -79,14 +79,14 @@ export function layOutLabel(content: LabelContent, modules: QrModules, size: Lab
 
   const left = margin + side + quiet;
   const columns = columnsFrom(left, scale);
-  let y = write(wrap(content.phone, columns, 1), left, top, scale, true) + 2 * scale;
+  let y = write(wrap(content.phone, columns, 1), left, top, scale, true) + 4 * scale;
   for (const [caption, value] of [
     ['Model', content.model],
     ['Serial', content.serial],
   ] as const) {
     if (!value.trim()) continue;
     y = write([caption], left, y, scale, false);
-    y = write(wrap(value, columns, 2), left, y, scale, true) + 2 * scale;
+    y = write(wrap(value, columns, 2), left, y, scale, true) + 4 * scale;
   }
 
   const rule = Math.max(y, top + side + quiet);
@@ -96,5 +96,10 @@ export function layOutLabel(content: LabelContent, modules: QrModules, size: Lab
     boxes.push({ x: margin, y: rule, width: width - 2 * margin, height: 2 });
     write(gas, margin, rule + 5 * scale, scale, false);
   }
-  return { size, width, height, boxes, runs, showsGas };
+  const bottom = Math.max(top + side, ...runs.map((run) => run.y + 7 * run.scale));
+  const centred = <Mark extends { y: number }>(mark: Mark): Mark => ({
+    ...mark,
+    y: mark.y + ((height - margin - bottom) >> 1),
+  });
+  return { size, width, height, boxes: boxes.map(centred), runs: runs.map(centred), showsGas };
 }

@@ -37,7 +37,7 @@ const ANYWHERE = patterns('(?:(?:HC?F[CO][ -]?)?R|HC?F[CO])', LISTED);
 const AFTER_LABEL = [
   ...ANYWHERE,
   ...patterns('R', UNLISTED.split(' ')),
-  ...patterns('[ABFHKPR8]', LISTED, ' ?'),
+  ...patterns('(?:RA|[ABFHKPR8])', LISTED, ' ?'),
   ...patterns(
     '',
     LISTED.filter((name) => /[a-z]$/i.test(name)),

@@ -109,6 +109,11 @@ export function familyOf(model: string): { maker: string; role: 'indoor' | 'outd
   return null;
 }
 
+/** Daikin's names end in a supply code and then B for Europe, which OCR often reads as 8. */
+export function mendModel(model: string): string {
+  return familyOf(model)?.maker === 'Daikin' ? model.replace(/(?<=[VYW]1)8B?(?=\d?$)/, 'B') : model;
+}
+
 function isName(key: string, written: string, everyday: boolean): boolean {
   if (written === key) return true;
   if (everyday || key.length < 6) return false;

@@ -1,7 +1,7 @@
 import { findCharge } from './charge';
 import { identify } from './identity';
 import { plainLines } from './lookalikes';
-import { familyOf, isTradeSticker, makersNamed } from './makers';
+import { familyOf, isTradeSticker, makersNamed, mendModel } from './makers';
 import { pairUp } from './pairs';
 import { findGas } from './refrigerant';
 import { tokenise } from './tokens';
@@ -34,7 +34,7 @@ export function parsePlate(text: string): Plate {
   const isTheirs = model !== null || serial !== null || (named.length === 1 && !isTradeSticker(lines));
   return {
     manufacturer: isTheirs ? maker : null,
-    model,
+    model: model && mendModel(model),
     serial,
     refrigerant,
     chargeKg: findCharge(lines, tokens, pairs, refrigerant, unit),

@@ -2,7 +2,7 @@ import { deleteRows, insertRows } from '../rows';
 import type { Projection } from '../types';
 
 /** Past any `seq`, so that what is still on its way sorts last, in the order that it was written. */
-const UNSENT = 2 ** 50;
+const UNSENT = 2 ** 52;
 
 export const messagesProjection: Projection = {
   name: 'messages',

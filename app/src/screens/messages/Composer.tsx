@@ -59,7 +59,7 @@ export function Composer({ conversationId }: { conversationId: Id }): ReactEleme
     <>
       {voice.refused && (
         <Row spread style={styles.refused}>
-          <Text variant="muted">Voice notes need the microphone.</Text>
+          <Text variant="muted">The microphone is off.</Text>
           <Button variant="link" label="Open settings" onPress={() => openSettings('the microphone')} />
         </Row>
       )}

@@ -31,7 +31,7 @@ function Guidance({ step }: { step: Step }): ReactElement | null {
     <>
       <PlatePhoto image={step.image} />
       {step.plate ? (
-        <Notice>Check each value against the photo. 0 and O, and 1 and I, are easily misread.</Notice>
+        <Notice>Check each value against the photo. Tap it to look closer.</Notice>
       ) : (
         <Notice tone="warning" title="Couldn't read plate – enter manually.">
           {step.problem ?? 'Or try again, closer and square on, with no glare.'}
