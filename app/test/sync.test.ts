@@ -290,6 +290,38 @@ describe('refusals', () => {
 });
 
 describe('the socket', () => {
+  it('loses nothing when two connected devices keep changing the same records', async () => {
+    const clients = (await twoDevices()).slice(0, 2);
+    const customerId = await shared(...clients, 'customer', customer(''));
+    const draftId = await shared(...clients, 'certificate', draftBy(clients[0]));
+    const typed = [];
+    await Promise.all(
+      clients.map(async ({ records, sync }, device) => {
+        sync.start();
+        for (let key = 0; key < 40; key++) {
+          const [kind, id, field] = key % 2 ? ['customer', customerId, 'notes'] : ['certificate', draftId, 'defects'];
+          const word = `<${device}.${key}>`;
+          typed.push(word);
+          await records.transaction(async (writer) => {
+            await writer.patch(kind, id, { [field]: (await writer.get(kind, id)).body[field] + word });
+          });
+          await new Promise((resolve) => setTimeout(resolve, key % 7));
+        }
+      }),
+    );
+
+    const shown = ({ records }) => records.query('SELECT id, op, payload FROM records ORDER BY id');
+    await eventually(async () => {
+      expect(clients.map(({ sync }) => sync.status.get().unsent)).toEqual([0, 0]);
+      expect(await shown(clients[0])).toEqual(await shown(clients[1]));
+    });
+    const kept = JSON.stringify([
+      await shown(clients[0]),
+      await Promise.all(clients.map(({ attention }) => attention.list())),
+    ]);
+    expect(typed.filter((word) => !kept.includes(word))).toEqual([]);
+  });
+
   it('carries changes, messages and presence, and catches up after it drops', async () => {
     const [sockets, sent] = [[], []];
     const device = nodeDevice();

@@ -60,6 +60,11 @@ export class Store {
     return () => this.listeners.delete(listener);
   }
 
+  /** An app is ended without closing its database, and the next launch must read whatever the write-ahead log holds. */
+  emptyLog(): Promise<void> {
+    return this.read((sql) => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
+  }
+
   /** Work already asked for finishes first. */
   close(): Promise<void> {
     return this.queue(async () => {

@@ -17,6 +17,7 @@ import type { Sync } from './types';
 
 /** Typing saves on every key. It is sent this often. */
 const AUTOSAVE_MS = 1_500;
+const TIDY_AFTER_MS = 2_000;
 const SWEEP_AFTER_MS = 30_000;
 /** Conflicts that keep coming back are left for the next round. */
 const PASSES = 8;
@@ -34,6 +35,7 @@ export class Engine implements Sync {
   private readonly autosave = new Alarm(() => void this.sync());
   private readonly retry = new Alarm(() => void this.run());
   private readonly sweeper = new Alarm(() => void this.media.sweep().catch(() => undefined));
+  private readonly tidy = new Alarm(() => void this.context.store.emptyLog().catch(() => undefined));
   private state: 'idle' | 'started' | 'stopped' = 'idle';
   private waitingRound: Promise<boolean> | null = null;
   private waitingUpload: Promise<boolean> | null = null;
@@ -80,7 +82,7 @@ export class Engine implements Sync {
   stop(): void {
     this.state = 'stopped';
     this.socket.close();
-    for (const alarm of [this.autosave, this.retry, this.sweeper]) alarm.clear();
+    for (const alarm of [this.autosave, this.retry, this.sweeper, this.tidy]) alarm.clear();
   }
 
   private async sync(): Promise<boolean> {
@@ -175,6 +177,7 @@ export class Engine implements Sync {
   }
 
   private changed({ kinds, source, autosave }: Change): void {
+    if (this.state === 'started') this.tidy.set(TIDY_AFTER_MS);
     if (kinds.size === 1 && kinds.has('setting')) return;
     if (this.state === 'started' && source === 'local') {
       if (autosave) this.autosave.set(AUTOSAVE_MS);
