@@ -1,3 +1,4 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- Each workspace that compiles this needs the font's types.
 /// <reference path="./dotFont.d.ts" />
 import font from 'oled-font-5x7';
 import { CELL, type Box, type LabelLayout } from './layout';

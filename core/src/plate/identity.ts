@@ -1,5 +1,5 @@
 import { countDigits } from './lookalikes';
-import { familyOf } from './makers';
+import { familyOf, makersNamed } from './makers';
 import type { Pair } from './pairs';
 import { isServiceReference, modelLikeness, serialLikeness } from './shapes';
 import type { Role } from './labels';
@@ -43,8 +43,9 @@ function wholeModel(tokens: readonly Token[], value: Value): string {
     parts.unshift(token);
   }
   for (const token of tokens.slice(at + 1, at + 5)) {
-    if (token.line !== value.line || !isNear(token) || DESCRIPTION.test(token.text)) break;
     const sofar = written(parts);
+    const describes = DESCRIPTION.test(token.text) && !(token.text === 'AC' && SPACED_RANGES.test(sofar));
+    if (token.line !== value.line || !isNear(token) || describes) break;
     const family = familyOf(sofar);
     const open = !family && (sofar.length < 7 || sofar.includes(' '));
     const belongs = family
@@ -167,9 +168,15 @@ function unlabelledModel(tokens: readonly Token[], loose: readonly Value[], pair
     return SPACED_RANGES.test(text) || (isUnder && /^[a-z].* .*\d/i.test(text)) ? [text] : [];
   });
   if (spaced) return { text: spaced, role: null, tagged: false, rank: 0 };
-  const shaped = loose.filter(
-    (value) => modelLikeness(value) >= 0.8 && value.text.length >= 6 && standsAlone(tokens, value),
-  );
+  const shaped = loose.filter((value) => {
+    const before = tokens[tokens.indexOf(value) - 1];
+    const followsMaker =
+      before?.kind === 'word' && before.line === value.line && makersNamed([before.text], null).length > 0;
+    return (
+      value.text.length >= 6 &&
+      (followsMaker ? modelLikeness(value) >= 0.4 : modelLikeness(value) >= 0.8 && standsAlone(tokens, value))
+    );
+  });
   return !label && shaped.length === 1 && shaped[0]
     ? { text: shaped[0].text, role: null, tagged: false, rank: 0 }
     : null;

@@ -126,7 +126,7 @@ function isName(key: string, written: string, everyday: boolean): boolean {
 export function makersNamed(lines: readonly string[], model: string | null): string[] {
   const words = lines
     .filter((line) => !INSTALLER.test(line))
-    .map((line) => line.replace(PART_MAKER, ''))
+    .map((line) => line.replace(PART_MAKER, '').replace(/Λ/g, 'A'))
     .flatMap((line) =>
       line
         .split(/[^a-z\d|!']+/i)

@@ -141,7 +141,9 @@ export function pairUp(tokens: readonly Token[]): Pair[] {
 
   const labels = tokens.filter((token, index): token is Label => {
     if (!isLabel(token) || used.has(token) || isProse(token.line)) return false;
-    // "OUTDOOR UNIT" above "MODEL" is a heading.
+    // "MODEL" above both "INDOOR" and "OUTDOOR" is a heading, and so is "OUTDOOR UNIT" above "MODEL".
+    const following = tokens.slice(index + 1, index + 3).filter((each) => isLabel(each) && each.term === each.role);
+    if (token.term === 'model' && following.length === 2) return false;
     const next = tokens[index + 1];
     const before = tokens[index - 1];
     const inList = before && isLabel(before) && !used.has(before) && before.term === 'model';

@@ -29,7 +29,8 @@ export function serialLikeness({ kind, text }: Value): number {
   if (familyOf(text)) return 0.1;
   // Thirteen digits are usually the product's barcode, and surely so under the prefix of a country that makes these.
   if (/^\d{13}$/.test(text)) return /^(?:88|4[059]|69|5[04]|8[045])/.test(text) ? 0.1 : 0.3;
-  if (text.length < 6) return 0.3;
+  // Gree numbers its stickers from 6000.
+  if (text.length < 6 || /^6000\d{8}$/.test(text)) return 0.3;
   if (/[./-]/.test(text)) return digits > text.length / 2 ? 0.5 : 0.2;
   return /\d{4}/.test(text) || /^\d/.test(text) ? 1 : 0.5;
 }

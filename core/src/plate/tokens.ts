@@ -38,6 +38,7 @@ const DATE = new RegExp(
   'y',
 );
 const NUMBER = /\d+(?:[.,]\d+)?(?=$|[^\w./#?-]|\.(?!\w)|\/(?:[\d.,]+(?:$|[ /)])| |$))/y;
+const TOKEN_START = /[a-z\d]|(?<=^| )\.(?=\d+ ?k)/iy;
 const FRACTION = /\d+\/\d+(?= |$)/y;
 const POSTCODE = /[A-Z]{1,2}\d\d? \d[A-Z]{2}\b/y;
 const SHORT_SERIAL = /\d{4}[A-Z]/y;
@@ -65,7 +66,7 @@ class LineReader {
       const character = this.text.charAt(this.at);
       const taken =
         this.readSymbol() ||
-        (/[a-z\d]/i.test(character) && (this.readGas() || this.readFigures() || this.readLabel() || this.readPlain()));
+        (this.ahead(TOKEN_START) && (this.readGas() || this.readFigures() || this.readLabel() || this.readPlain()));
       this.gap = taken ? '' : this.gap + character;
       if (!taken) this.at++;
     }
