@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colours, radius, size, space } from '../constants/theme';
 import { Stack } from './Layout';
 import { Text } from './Text';
@@ -32,7 +32,12 @@ export function Field({ label, children, ...message }: FieldProps & { children: 
   );
 }
 
+const inBrowser = (style: object): object => (Platform.OS === 'web' ? style : {});
+
 export const inputStyles = StyleSheet.create({
+  // A browser lays out the whole page at each keystroke, unless the input is contained and is not a flex item.
+  holder: inBrowser({ display: 'block' }),
+  held: inBrowser({ display: 'block', width: '100%', contain: 'strict' }),
   box: {
     minHeight: size.control,
     borderWidth: size.outline,

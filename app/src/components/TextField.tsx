@@ -23,20 +23,23 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 export function TextField({ label, hint, error, entry = 'text', style, ...input }: TextFieldProps): ReactElement {
   return (
     <Field label={label} hint={hint} error={error}>
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        placeholderTextColor={colours.muted}
-        {...entries[entry]}
-        {...input}
-        style={[
-          inputStyles.box,
-          inputStyles.text,
-          input.multiline && styles.tall,
-          error ? inputStyles.invalid : null,
-          style,
-        ]}
-      />
+      <View style={inputStyles.holder}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colours.muted}
+          {...entries[entry]}
+          {...input}
+          style={[
+            inputStyles.box,
+            inputStyles.text,
+            inputStyles.held,
+            input.multiline && styles.tall,
+            error ? inputStyles.invalid : null,
+            style,
+          ]}
+        />
+      </View>
     </Field>
   );
 }

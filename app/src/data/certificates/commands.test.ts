@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { signed, splitCertificate } from '../../../../core/test/certificates';
 import { enter } from '../../../../core/test/editing';
 import { companyClient, putDraft } from '../../../test/support/certificates';
+import { signedIn } from '../../../test/support/company';
 import { addCylinder } from '../stock/commands';
 import { listCylinders } from '../stock/ledger';
 import * as commands from './commands';
@@ -144,4 +145,21 @@ test('a certificate started from a job has its customer and goes in its folder',
   const id = await commands.startCertificate(client, 'commissioning', { jobId });
   expect(await read(client, id)).toMatchObject({ customerId, siteId });
   expect(await client.records.list('jobItem', { parentId: jobId })).toMatchObject([{ body: { certificateId: id } }]);
+});
+
+test('a certificate has one correction, and only the latest can be corrected', async () => {
+  const { client, close } = await signedIn();
+  const { id, unitId } = await issue(client);
+  await client.sync.run();
+  const fixId = await commands.correctCertificate(client, id);
+  expect(await commands.correctCertificate(client, id)).toBe(fixId);
+  await commands.editDraft(client, fixId, (draft) => signed(enter(draft, { 'Serial number': 'J054321' })));
+  const rivalId = await putDraft(client, await read(client, fixId));
+  expect(await commands.submitCertificate(client, fixId)).toMatchObject({ unitId, corrects: { id } });
+  await expect(commands.submitCertificate(client, rivalId)).rejects.toThrow('has already been submitted');
+  await client.sync.run();
+  await expect(commands.correctCertificate(client, id)).rejects.toThrow(/superseded by PC-\d{4}-00002/);
+  expect((await read(client, id)).equipment.serial).toBe('J012345');
+  expect((await read(client, unitId, 'unit')).serial).toBe('J054321');
+  await close();
 });

@@ -56,29 +56,32 @@ export function FigureRow(props: Entry<FigureField>): ReactElement {
           </Touchable>
         )}
         <View style={[styles.box, { width: 148 * Math.min(fontScale, 1.5) }]}>
-          <TextInput
-            ref={(input) => focus.register(field.path, input)}
-            aria-label={name}
-            aria-invalid={Boolean(error)}
-            accessibilityHint={unit}
-            value={text}
-            onChangeText={type}
-            onSubmitEditing={() => focus.next(field.path)}
-            inputMode={whole ? 'numeric' : 'decimal'}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            blurOnSubmit={false}
-            autoComplete="off"
-            autoCorrect={false}
-            maxLength={40}
-            maxFontSizeMultiplier={1.5}
-            style={[
-              inputStyles.box,
-              styles.input,
-              { paddingRight: (unit.length > 4 ? 70 : 46) * Math.min(fontScale, 1.5) },
-              error ? inputStyles.invalid : null,
-            ]}
-          />
+          <View style={inputStyles.holder}>
+            <TextInput
+              ref={(input) => focus.register(field.path, input)}
+              aria-label={name}
+              aria-invalid={Boolean(error)}
+              accessibilityHint={unit}
+              value={text}
+              onChangeText={type}
+              onSubmitEditing={() => focus.next(field.path)}
+              inputMode={whole ? 'numeric' : 'decimal'}
+              enterKeyHint="next"
+              submitBehavior="submit"
+              blurOnSubmit={false}
+              autoComplete="off"
+              autoCorrect={false}
+              maxLength={40}
+              maxFontSizeMultiplier={1.5}
+              style={[
+                inputStyles.box,
+                inputStyles.held,
+                styles.input,
+                { paddingRight: (unit.length > 4 ? 70 : 46) * Math.min(fontScale, 1.5) },
+                error ? inputStyles.invalid : null,
+              ]}
+            />
+          </View>
           <Text variant="muted" maxFontSizeMultiplier={1.5} style={styles.unit}>
             {unit}
           </Text>
