@@ -92,7 +92,7 @@ export const awkwardSource = fc
         caption: n === 5 ? notes[2] : n % 9 ? '' : names[4],
         takenAt: actor.at,
       })),
-    } as any;
+    };
     const brand = {
       ...company,
       name: names[6],

@@ -16,7 +16,7 @@ export const issue = { number: 'PA-2027-00001', issuedAt: '2027-01-06T15:31:00.0
 
 export function sourceOf(draft, brand = {}) {
   const certificate = submit(draft, { actor, company: { ...company, ...brand }, engineer, needsApproval: false });
-  return { certificate, issue, supersededBy: null } as any;
+  return { certificate, issue, supersededBy: null };
 }
 
 /** `grain` makes it weigh what a photograph does. */
@@ -46,9 +46,10 @@ const SMALL_PHOTOS = [0, 1, 2].map((seed) => jpegOf(seed));
 /** Media kept in memory, with a press that reads it. */
 export function mediaStore() {
   const files = new Map();
+  let kept = 0;
   const readMedia = async (id) => files.get(id) ?? null;
   function keep(bytes, mime, width, height) {
-    const id = `media-${files.size}`;
+    const id = `media-${kept++}`;
     files.set(id, bytes);
     return { id, mime, bytes: bytes.length, width, height };
   }

@@ -2,15 +2,15 @@
 import { chromium } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
-import { submit } from '../core/src/certificate/submit';
-import type { Photo } from '../core/src/records/common';
-import type { Signature } from '../core/src/certificate/types';
-import { certificatePages } from '../core/src/document/certificate/pages';
-import type { CertificateSource } from '../core/src/document/certificate/source';
-import { makePdf } from '../core/src/document/files';
-import { actor, company, engineer, splitCertificate } from '../core/test/certificates';
-import { fonts, mediaStore } from '../core/test/documents';
-import { chromiumPath } from './tools';
+import { submit } from '../../core/src/certificate/submit';
+import type { Photo } from '../../core/src/records/common';
+import type { Signature } from '../../core/src/certificate/types';
+import { certificatePages } from '../../core/src/document/certificate/pages';
+import type { CertificateSource } from '../../core/src/document/certificate/source';
+import { makePdf } from '../../core/src/document/files';
+import { actor, company, engineer, splitCertificate } from '../../core/test/certificates';
+import { fonts, mediaStore } from '../../core/test/documents';
+import { chromiumPath } from '../../scripts/tools';
 
 const LOGO = `<rect width="180" height="180" y="10" rx="40" fill="#0B1E3F"/>
 <g stroke="#FF6B00" stroke-width="14" stroke-linecap="round" fill="none"><path d="M36 68h70a18 18 0 1 0-18-18M36 100h108M36 132h70a18 18 0 1 1-18 18"/></g>

@@ -1,6 +1,6 @@
 /**
  * Draws certificates' pages in WebKitGTK, whose engine is the iPhone's, and reports text that leaves its place.
- * Needs Debian's webkit2gtk-driver and xvfb: `xvfb-run -a npx tsx scripts/check-webkit.ts`.
+ * Needs Debian's webkit2gtk-driver and xvfb: `xvfb-run -a npx tsx e2e/tools/check-webkit.ts`.
  */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -11,14 +11,14 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import fc from 'fast-check';
-import { certificatePages } from '../core/src/document/certificate/pages';
-import { withPictures } from '../core/src/document/files';
-import { PAGE } from '../core/src/document/layout/marks';
-import { toHtml } from '../core/src/document/render/html';
-import { awkwardSource } from '../core/test/awkwardCertificates';
-import { multiCertificate, splitCertificate, vrfCertificate } from '../core/test/certificates';
-import { fonts, mediaStore, sourceOf } from '../core/test/documents';
-import { drawnFaults } from '../e2e/support/printing';
+import { certificatePages } from '../../core/src/document/certificate/pages';
+import { withPictures } from '../../core/src/document/files';
+import { PAGE } from '../../core/src/document/layout/marks';
+import { toHtml } from '../../core/src/document/render/html';
+import { awkwardSource } from '../../core/test/awkwardCertificates';
+import { multiCertificate, splitCertificate, vrfCertificate } from '../../core/test/certificates';
+import { fonts, mediaStore, sourceOf } from '../../core/test/documents';
+import { drawnFaults } from '../support/printing';
 
 const spare = createServer().listen(0, '127.0.0.1');
 await once(spare, 'listening');
