@@ -118,7 +118,7 @@ describe("a device's archive", () => {
       defects: 'On the new phone',
       updatedAt: '2099-01-01T00:00:00.000Z',
     });
-    expect(await client.archive.merge(archive)).toBe(3);
+    expect(await client.archive.merge([archive])).toBe(3);
     await syncAll(client);
 
     expect((await client.records.list('customer')).map(({ body }) => body)).toMatchObject([
@@ -131,7 +131,7 @@ describe("a device's archive", () => {
       'On the lost phone',
       'On the new phone',
     ]);
-    expect([await client.archive.merge(archive), client.sync.status.get().unsent]).toEqual([0, 0]);
+    expect([await client.archive.merge([archive]), client.sync.status.get().unsent]).toEqual([0, 0]);
   });
 
   it('gives a restored server what it lost when the phone is gone too', async () => {
@@ -147,7 +147,7 @@ describe("a device's archive", () => {
 
     const { client } = await anotherDevice(master);
     await client.sync.run();
-    await client.archive.merge(archive);
+    await client.archive.merge([archive]);
     await client.media.restore(photo.id, await master.client.media.read(photo.id));
     await syncAll(client);
     const { client: fresh } = await anotherDevice(master);

@@ -15,6 +15,7 @@ export async function buildServer(outfile: string = join(root, 'dist/cli.js')): 
     platform: 'node',
     target: 'node20',
     format: 'esm',
+    loader: { '.ttf': 'base64' },
     // The workspace holds two versions of commander, so the server's own is bundled.
     external: Object.keys(manifest.dependencies).filter((name) => !['@hvac/core', 'commander'].includes(name)),
     banner: {

@@ -1,10 +1,12 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { formatUkTime } from '@hvac/core/calendar/ukTime';
 import { type Plan, PLAN_IDS } from '@hvac/core/plans/plans';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { listCompanies, listNewcomers, relink, setPlan } from './commands/accounts';
 import { backUp } from './commands/backup';
 import { restore } from './commands/restore';
+import { askSecret, showProgress } from './commands/terminal';
 import { isLocal, OperatorError, readConfig } from './config/config';
 import type { Context } from './context';
 import { SQLITE_FILE } from './models/database';
@@ -101,6 +103,22 @@ command('relink', 'move a member to another sign-in, such as from local to Apple
       print('Relinked. The member opens the app again and enters their recovery code.');
     }),
   );
+
+program
+  .command('open-backup')
+  .description('write a copy saved from the app as PDFs, photos, documents and CSVs; needs no server')
+  .argument('<file>', 'a file made by "Save a copy". Its recovery code is asked for, or read from standard input')
+  .requiredOption('--out <dir>', 'a new or empty folder')
+  .action(async (file: string, { out }: { out: string }) => {
+    const { openBackup } = await import('./commands/openBackup');
+    const askForCode = (): Promise<string> => askSecret('Recovery code (not shown): ');
+    const opened = await openBackup({ file, out, askForCode, onProgress: showProgress });
+    const name = opened.companyName.replace(/\p{Cc}/gu, ' ');
+    print(`Opened the copy of ${name} from ${formatUkTime(opened.createdAt)} into ${out}`);
+    print(`Certificates: ${opened.certificates}`);
+    if (opened.missingFiles > 0) print(`Photos and documents that were not in the copy: ${opened.missingFiles}`);
+    if (opened.unreadable > 0) print(`Records that could not be laid out, and are only in Data: ${opened.unreadable}`);
+  });
 
 await program.parseAsync().catch((error: unknown) => {
   const isExpected = error instanceof OperatorError || error instanceof Refusal || (error instanceof Error && 'code' in error);

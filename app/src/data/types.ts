@@ -67,6 +67,8 @@ export interface Media {
   add(bytes: Uint8Array, mime: string): Promise<MediaRef>;
   /** From this device, or else from the server. Null when neither has it now. */
   read(id: Id): Promise<Uint8Array | null>;
+  /** From the server, without keeping it. Rejects as `call` does. */
+  fetch(id: Id): Promise<Uint8Array>;
   isOnDevice(id: Id): Promise<boolean>;
   /** Puts back a file from a backup, under its own id. */
   restore(id: Id, bytes: Uint8Array): Promise<void>;

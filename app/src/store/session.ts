@@ -9,6 +9,7 @@ import { unlock } from '../platform/unlock';
 import { openAccount, wipeAccount, type Login, type OpenAccount, type Seat } from '../sync/account/open';
 import { holdsKeys } from '../sync/account/recover';
 import { recall, remember, type Dormant, type Remembered } from '../sync/account/remembered';
+import type { Client, Sync } from '../sync/types';
 import { useOpenClient } from './client';
 import { confirm, showError, toast } from './feedback';
 
@@ -64,6 +65,12 @@ export function watchInviteLinks(): () => void {
   });
 }
 
+function watchSession({ status }: Sync): void {
+  const check = (): unknown => status.get().phase === 'unauthorised' && guarded(sessionEnded);
+  stopWatching = status.subscribe(check);
+  check();
+}
+
 /** False when the member's keys are not on this device. */
 async function open(login: Login, seat: Seat): Promise<boolean> {
   const account = await openAccount(login, seat, {
@@ -72,7 +79,7 @@ async function open(login: Login, seat: Seat): Promise<boolean> {
   });
   if (!account) return false;
   const { sync } = account.client;
-  stopWatching = sync.status.subscribe(() => sync.status.get().phase === 'unauthorised' && void guarded(sessionEnded));
+  watchSession(sync);
   useOpenClient.setState({ client: account.client });
   useSession.setState({ stage: { name: 'open', account }, codeUnsaved: !account.keys.vault().codeSaved });
   declineInvite();
@@ -171,6 +178,25 @@ export function forgetAccount(): Promise<void> {
   });
 }
 
+/** For a request that deletes the account on the server. The 401 that follows it must not keep the account here. */
+export async function endAccount(request: (client: Client) => Promise<unknown>): Promise<void> {
+  const { client } = getAccount();
+  stopWatching();
+  await request(client).catch((error: unknown) => {
+    watchSession(client.sync);
+    throw error;
+  });
+  await forgetAccount();
+}
+
+/** Sends what it can, and counts what is left. */
+export async function workAtRisk(): Promise<number> {
+  const { sync } = getAccount().client;
+  if (sync.status.get().unsent > 0) await sync.run();
+  const { unsent, needsAttention } = sync.status.get();
+  return unsent + needsAttention;
+}
+
 export function unsentWarning(unsent: number): string {
   if (unsent === 0) return '';
   const [what, it] = unsent === 1 ? ['1 change has', 'It'] : [`${unsent} changes have`, 'They'];
@@ -178,10 +204,8 @@ export function unsentWarning(unsent: number): string {
 }
 
 export async function signOut(): Promise<void> {
-  const { client, token } = getAccount();
-  if (client.sync.status.get().unsent > 0) await client.sync.run();
-  const { unsent, needsAttention } = client.sync.status.get();
-  const atRisk = unsent + needsAttention;
+  const { token } = getAccount();
+  const atRisk = await workAtRisk();
   const sure = await confirm({
     title: atRisk > 0 ? 'Sign out and lose unsent work?' : 'Sign out?',
     message: `${unsentWarning(atRisk)}Your records and keys are removed from this device. You will need your recovery code to get back in.`,

@@ -1,6 +1,6 @@
+import type { ArchivedRecord, ArchivedVersion } from '@hvac/core/backup/records';
 import type { Id } from '@hvac/core/records/common';
-import type { Issue, Kind } from '@hvac/core/records/kinds';
-import { SCHEMA, type Payload } from '@hvac/core/records/payload';
+import { SCHEMA } from '@hvac/core/records/payload';
 import { chainsOf } from '../data/outbox';
 import type { Sql } from '../data/ports';
 import type { Queue } from '../data/queue';
@@ -11,34 +11,32 @@ import { follows, reconcile, resolutionOf } from './reconcile';
 import { acceptedVersion } from './resend';
 import { applyResolution, writeOver } from './resolve';
 
-export interface ArchivedVersion {
-  op: Id;
-  author: Id;
-  payload: Payload;
-}
-
-/** Plain JSON. The record as its device showed it is the last of `unsent`, or else `accepted`. */
-export interface ArchivedRecord {
-  kind: Kind;
-  id: Id;
-  accepted: (ArchivedVersion & { seq: number; issue: Issue | null }) | null;
-  unsent: ArchivedVersion[];
-}
-
 export interface Archive {
   /** Every record, deletions included, a page at a time. */
   read(): AsyncIterable<ArchivedRecord[]>;
+  /** In the order given. */
+  get(ids: readonly Id[]): Promise<ArchivedRecord[]>;
   /** Adds what this device lacks, by the conflict rules, and undoes nothing later. Returns how many records changed. */
-  merge(records: readonly ArchivedRecord[]): Promise<number>;
+  merge(pages: AsyncIterable<ArchivedRecord[]> | Iterable<ArchivedRecord[]>): Promise<number>;
 }
 
 export function createArchive(context: Context, rounds: Queue): Archive {
   const { store } = context;
   return {
     read: () => pagesOf((after) => store.read(async (sql) => archived(sql, await heldPage(sql, after)))),
-    merge: (records) => rounds(() => {
- context.behind = true;
- return store.write('local', (tx) => merge(tx, records));}),
+    get: (ids) =>
+      store.read(async (sql) => {
+        const held = await heldById(sql, ids);
+        return archived(sql, ids.flatMap((id) => held.get(id) ?? []));
+      }),
+    // Sync waits for the last page, or it would offer the server everything again after each one.
+    merge: (pages) =>
+      rounds(async () => {
+        context.behind = true;
+        let changed = 0;
+        for await (const records of pages) changed += await store.write('local', (tx) => merge(tx, records));
+        return changed;
+      }),
   };
 }
 

@@ -37,7 +37,7 @@ export class MediaStore implements Media {
   };
 
   restore: Media['restore'] = async (id, bytes) => {
-    if (!(await this.files.has(fileName(id)))) await this.keep(id, bytes, 'owed');
+    await ((await this.isOnDevice(id)) ? this.move([id], 'owed') : this.keep(id, bytes, 'owed'));
   };
 
   read: Media['read'] = async (id) => {
@@ -46,6 +46,13 @@ export class MediaStore implements Media {
     const download = this.downloads.get(id) ?? this.download(id).finally(() => this.downloads.delete(id));
     this.downloads.set(id, download);
     return download;
+  };
+
+  fetch: Media['fetch'] = async (id) => {
+    const { api, cipher, keys, companyId } = this.context;
+    const file = await call(api, 'GET /media/:key', { params: { key: id } });
+    await ensureKey(this.context, keyVersionOfFile(file));
+    return openFile(cipher, keys, companyId, id, file);
   };
 
   isOnDevice: Media['isOnDevice'] = (id) => this.files.has(fileName(id));
@@ -118,11 +125,8 @@ export class MediaStore implements Media {
   }
 
   private async download(id: Id): Promise<Uint8Array | null> {
-    const { api, cipher, keys, companyId } = this.context;
     try {
-      const file = await call(api, 'GET /media/:key', { params: { key: id } });
-      await ensureKey(this.context, keyVersionOfFile(file));
-      const bytes = await openFile(cipher, keys, companyId, id, file);
+      const bytes = await this.fetch(id);
       // With no room to keep it, it can still be shown.
       await this.keep(id, bytes, 'stored').catch(() => undefined);
       return bytes;

@@ -16,3 +16,19 @@ function tidy(text: string): string {
 export function fileStem(...parts: string[]): string {
   return parts.map(tidy).filter(Boolean).join(' - ');
 }
+
+/** Numbers each name that an earlier one has taken, in any letter case. */
+export function distinctNames(): (wanted: string) => string {
+  const taken = new Set<string>();
+  const repeats = new Map<string, number>();
+  return (wanted) => {
+    let name = wanted;
+    while (taken.has(name.toLowerCase())) {
+      const count = (repeats.get(wanted) ?? 1) + 1;
+      repeats.set(wanted, count);
+      name = wanted.replace(/(\.\w+)?$/, ` (${count})$1`);
+    }
+    taken.add(name.toLowerCase());
+    return name;
+  };
+}

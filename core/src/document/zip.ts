@@ -1,4 +1,5 @@
 import { Zip, ZipPassThrough } from 'fflate';
+import { distinctNames } from './fileName';
 
 /** The limits of a ZIP file without the ZIP64 extension, less room for its directory. */
 export const MAX_ZIP_FILES = 60_000;
@@ -11,11 +12,10 @@ export interface ZipWriter {
 }
 
 /** Hands each file on as it is added and keeps none. PDFs are compressed already, so they are stored as they are. */
-export function zipWriter(write: (chunk: Uint8Array) => Promise<void>): ZipWriter {
+export function zipWriter(write: (chunk: Uint8Array) => Promise<void>, ifFull: string = 'Export a shorter period.'): ZipWriter {
   const chunks: Uint8Array[] = [];
-  const taken = new Set<string>();
-  const repeats = new Map<string, number>();
-  let size = 0;
+  const distinct = distinctNames();
+  let [size, count] = [0, 0];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
@@ -28,16 +28,10 @@ export function zipWriter(write: (chunk: Uint8Array) => Promise<void>): ZipWrite
   return {
     async add(wanted, bytes) {
       size += bytes.length;
-      if (size > MAX_ZIP_BYTES || taken.size >= MAX_ZIP_FILES) {
-        throw new Error('This is more than one ZIP file can hold. Export a shorter period.');
+      if (size > MAX_ZIP_BYTES || count++ >= MAX_ZIP_FILES) {
+        throw new Error(`This is more than one ZIP file can hold. ${ifFull}`);
       }
-      let name = wanted;
-      while (taken.has(name.toLowerCase())) {
-        const count = (repeats.get(wanted) ?? 1) + 1;
-        repeats.set(wanted, count);
-        name = wanted.replace(/(\.\w+)?$/, ` (${count})$1`);
-      }
-      taken.add(name.toLowerCase());
+      const name = distinct(wanted);
       const file = new ZipPassThrough(name);
       zip.add(file);
       file.push(bytes, true);

@@ -4,8 +4,8 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 export const KEY_BYTES = 32;
 
-/** `ring`, `identity` and `backup` come from a recovery code, `invite` and `proof` from an invite, `rotation` from X25519. */
-export type KeyUse = 'ring' | 'identity' | 'backup' | 'invite' | 'proof' | 'rotation';
+/** The first four come from a recovery code, `invite` and `proof` from an invite, and `rotation` from X25519. */
+export type KeyUse = 'ring' | 'identity' | 'backup' | 'backupCheck' | 'invite' | 'proof' | 'rotation';
 
 /** HKDF-SHA-256. The secrets are random, not passwords, so they need no stretching. */
 export function deriveKey(secret: Uint8Array, use: KeyUse, salt?: Uint8Array): Uint8Array {

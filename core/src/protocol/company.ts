@@ -40,6 +40,8 @@ export const createCompanyRequest = z.object({
   prefix,
   firstNumber: z.int().min(1).max(MAX_NUMBER),
   plan: z.enum(PLAN_IDS),
+  /** The epoch of the saved copy from which its master is bringing the company back. They then resend its records. */
+  copyEpoch: z.int().min(1).optional(),
   wrappedRing,
   records: listOf(envelope, 2),
 });

@@ -14,6 +14,8 @@ export const REFUSALS = {
   /** Wrong, used, cancelled or out of date: the server does not say which. */
   badInvite: 404,
   alreadyMember: 409,
+  /** A company with that id is on this server, or was deleted from it. */
+  companyKnown: 409,
   /** Every seat is taken, or the new plan has too few. */
   noSeats: 409,
   /** Certificates are waiting for approval, so the plan cannot go down. */

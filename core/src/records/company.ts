@@ -34,3 +34,6 @@ export interface Member {
   /** X25519 public key, base64, to which new company keys are wrapped. */
   publicKey: string;
 }
+
+/** Stands in for someone whose record has been erased or has not arrived. */
+export const UNKNOWN_MEMBER: Member = { displayName: '', fgasOperativeNo: '', category: null, instruments: [], publicKey: '' };

@@ -1,21 +1,13 @@
 import { countOf } from '@hvac/core/protocol/terms';
 import type { Id } from '@hvac/core/records/common';
-import { type Context, instant, MINUTE_MS } from '../context';
+import { type Context, instant } from '../context';
 import { chunks, putRows } from '../models/batch';
-import { wasDeleted } from '../models/companies';
+import { nextEpoch, wasDeleted } from '../models/companies';
 import { clearAfter, deleteCompanyRows } from '../models/departures';
 import { epochStart, recordIn } from '../models/records';
 import type { CompanyRow, Db, MemberRow, RecordRow } from '../models/schema';
 import { Work } from '../models/work';
 import { type IssueEntry, readEntry, type StateEntry, stateKey } from '../upkeep/journal';
-
-const EPOCHS_BEGIN = Date.UTC(2026, 0, 1);
-
-/** By the clock as well as by count, so that a second restore of one backup, with nothing else left, still differs. */
-function nextEpoch(context: Context, ...earlier: (number | undefined)[]): number {
-  const minutes = Math.floor((context.clock.now().getTime() - EPOCHS_BEGIN) / MINUTE_MS);
-  return Math.max(minutes, ...earlier.map((epoch) => (epoch ?? 0) + 1));
-}
 
 /** Each batch is its own `Work`, so that years of certificates are never in memory together. */
 async function bringForward(context: Context, db: Db, company: CompanyRow, rows: RecordRow[]): Promise<void> {

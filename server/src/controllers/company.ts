@@ -1,11 +1,11 @@
 import { type Plan, planChangeProblem, seatLimit, trialEnd } from '@hvac/core/plans/plans';
 import type { CompanyStanding, ConfirmRequest, CreateCompanyRequest, Membership } from '@hvac/core/protocol/company';
 import { isLocal } from '../config/config';
-import { type Context, instant } from '../context';
-import { activeMembers, membershipOf, standingOf, wasDeleted } from '../models/companies';
+import { type Context, DAY_MS, instant, MINUTE_MS } from '../context';
+import { activeMembers, membershipOf, nextEpoch, standingOf, wasDeleted } from '../models/companies';
 import { isUniqueViolation } from '../models/database';
 import { deleteCompanyRows, depart } from '../models/departures';
-import { epochOf } from '../models/records';
+import { epochOf, epochStart } from '../models/records';
 import type { CompanyRow, Db } from '../models/schema';
 import type { Caller, Seat, Session } from '../models/sessions';
 import { asMember, commit, type Work } from '../models/work';
@@ -19,13 +19,17 @@ export async function createCompany(
   session: Session,
   request: CreateCompanyRequest,
 ): Promise<Membership> {
-  const { companyId, memberId, records } = request;
+  const { companyId, memberId, records, copyEpoch } = request;
   if (!records.some(({ kind }) => kind === 'member')) throw new Refusal('invalid', 'The member record is missing.');
+  // Epochs follow the clock, so no real one is far ahead of it.
+  if (copyEpoch && copyEpoch > nextEpoch(context) + DAY_MS / MINUTE_MS) {
+    throw new Refusal('invalid', "That copy is from a later time than this server's clock.");
+  }
+  const epoch = copyEpoch ? nextEpoch(context, copyEpoch) : 1;
+  const taken = copyEpoch ? new Refusal('companyKnown') : new Refusal('invalid', 'That company id is taken.');
 
   const open = async (db: Db): Promise<CompanyRow> => {
-    if (await wasDeleted(db, companyId)) {
-      throw new Refusal('invalid', 'That company id is taken.');
-    }
+    if (await wasDeleted(db, companyId)) throw taken;
     const company: CompanyRow = {
       id: companyId,
       prefix: request.prefix,
@@ -35,10 +39,11 @@ export async function createCompany(
       key_version: 1,
       roster_version: 1,
       rotation_owed: 0,
-      epoch: 1,
-      position: 0,
+      epoch,
+      first_epoch: epoch,
+      position: epochStart(epoch),
       unconfirmed: 0,
-      restored_at: null,
+      restored_at: copyEpoch ? instant(context) : null,
       created_at: instant(context),
     };
     await db.insertInto('companies').values(company).execute();
@@ -67,7 +72,7 @@ export async function createCompany(
   });
 
   const membership = await membershipOf(context.db, session.identityId);
-  if (!membership) throw new Refusal('invalid', 'That company id is taken.');
+  if (!membership) throw taken;
   if (membership.companyId !== companyId || membership.memberId !== memberId) throw new Refusal('alreadyMember');
   return membership;
 }

@@ -11,6 +11,7 @@ import { denied, isFinal, isWellFormed, isWithinReach, keepsAudience, ownershipD
 
 /** For so long after a restore, a member may send back what a colleague wrote. */
 const COLLEAGUES_WINDOW_MS = 90 * DAY_MS;
+const NUMBER = /^[A-Z0-9]{1,10}-\d{4}-\d{5,8}$/;
 
 /** How a version from before a restore stands to the server's. Within one epoch, a record's history is a straight line. */
 function lineage(record: Resent, row: RecordRow): 'older' | 'newer' | 'forked' {
@@ -23,6 +24,8 @@ function lineage(record: Resent, row: RecordRow): 'older' | 'newer' | 'forked' {
 
 interface Sender extends Caller {
   masters: Id[];
+  /** Everyone who is or was a member on this server. */
+  members: Id[];
   mayVouchForColleagues: boolean;
 }
 
@@ -46,10 +49,15 @@ function takeBack({ receipts }: Context, work: Work, record: Resent, sender: Sen
   const row = ledger.current(record);
   const known = ledger.seqOf(record);
   if (known !== undefined) return repeated(known, row);
-  if (epochOf(seq) >= company.epoch || (issue && !receipts.isGenuine(record, issue))) return denied('invalid');
+  // Another server signed the receipts in a saved copy, so this one has only the master's word for them.
+  const isFromCopy = epochOf(seq) < company.first_epoch && sender.role === 'master';
+  const isProven = !issue || (isFromCopy ? NUMBER.test(issue.number) : receipts.isGenuine(record, issue));
+  if (epochOf(seq) >= company.epoch || !isProven) return denied('invalid');
 
   const settled: WriteResult = { result: 'ok', seq, issue };
-  if (!mayVouchFor(record, row, sender)) return settled;
+  const isFormerColleagues =
+    isFromCopy && !row && ERASABLE_KINDS.includes(record.kind) && !sender.members.includes(record.author);
+  if (!isFormerColleagues && !mayVouchFor(record, row, sender)) return settled;
   if (issue) company.next_number = Math.max(company.next_number, countOf(issue.number) + 1);
   // An issued certificate replaces anything but another issued one.
   if (row && !(issue && !isFinal(row))) {
@@ -68,10 +76,11 @@ function takeBack({ receipts }: Context, work: Work, record: Resent, sender: Sen
 
 export function resend(context: Context, caller: Caller, { records }: ResendRequest): Promise<ResendReply> {
   return asMember(context, caller, { echo: true }, async (work, seat) => {
-    const masters = await work.db.selectFrom('members').select('id').where('company_id', '=', caller.companyId).where('role', '=', 'master').execute();
+    const members = await work.db.selectFrom('members').select(['id', 'role']).where('company_id', '=', caller.companyId).execute();
     const sender: Sender = {
       ...seat,
-      masters: masters.map(({ id }) => id),
+      masters: members.filter(({ role }) => role === 'master').map(({ id }) => id),
+      members: members.map(({ id }) => id),
       mayVouchForColleagues: (work.company.restored_at ?? '') > instant(context, -COLLEAGUES_WINDOW_MS),
     };
     await work.ledger.load(records);

@@ -2,6 +2,7 @@ import type { Role } from '@hvac/core/plans/plans';
 import type { CompanyStanding, Membership } from '@hvac/core/protocol/company';
 import type { Id } from '@hvac/core/records/common';
 import { Refusal } from '../refusal';
+import { type Context, MINUTE_MS } from '../context';
 import { isPostgres } from './batch';
 import type { CompanyRow, Db, MemberRow } from './schema';
 
@@ -59,4 +60,12 @@ export async function membershipOf(db: Db, identityId: Id): Promise<Membership |
 
 export async function wasDeleted(db: Db, id: Id): Promise<boolean> {
   return (await db.selectFrom('deleted_companies').select('id').where('id', '=', id).execute()).length > 0;
+}
+
+const EPOCHS_BEGIN = Date.UTC(2026, 0, 1);
+
+/** By the clock as well as by count, so that a second restore of one backup, with nothing else left, still differs. */
+export function nextEpoch(context: Context, ...earlier: (number | undefined)[]): number {
+  const minutes = Math.floor((context.clock.now().getTime() - EPOCHS_BEGIN) / MINUTE_MS);
+  return Math.max(minutes, ...earlier.map((epoch) => (epoch ?? 0) + 1));
 }

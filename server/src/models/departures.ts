@@ -58,6 +58,9 @@ export async function clearAfter(work: Work, member: Pick<MemberRow, 'id' | 'sta
     .where('member_id', '=', member.id)
     .execute();
   await dropBackups(work, backups.map(({ id }) => id));
+  // Parts that their backups shared, or that no finished backup names.
+  const parts = await work.db.deleteFrom('media').where('company_id', '=', work.company.id).where('uploader_id', '=', member.id).where('backup_id', 'is not', null).returning('id').execute();
+  for (const { id } of parts) work.promise('discard', id);
   if (member.state === 'erased') await eraseWritings(work, member.id);
 }
 

@@ -19,6 +19,8 @@ export interface CompanyRow {
   roster_version: number;
   rotation_owed: Flag;
   epoch: number;
+  /** Above 1 for a company that was brought back from a saved copy. Earlier epochs were on another server. */
+  first_epoch: number;
   /** The last position given to a write. It is taken under this row's lock, so a pull can never skip one. */
   position: number;
   unconfirmed: Flag;

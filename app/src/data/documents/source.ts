@@ -2,7 +2,7 @@ import { snapshotOf } from '@hvac/core/certificate/submit';
 import type { Certificate, Snapshot } from '@hvac/core/certificate/types';
 import type { CertificateSource } from '@hvac/core/document/certificate/source';
 import type { Id } from '@hvac/core/records/common';
-import type { Company, Member } from '@hvac/core/records/company';
+import { UNKNOWN_MEMBER, type Company } from '@hvac/core/records/company';
 import { listCertificates } from '../certificates/list';
 import type { Reader } from '../types';
 
@@ -10,8 +10,6 @@ interface Account {
   records: Reader;
   companyId: Id;
 }
-
-const UNKNOWN: Member = { displayName: '', fgasOperativeNo: '', category: null, instruments: [], publicKey: '' };
 
 export async function companyOf({ records, companyId }: Account): Promise<Company> {
   const company = await records.get('company', companyId);
@@ -22,7 +20,7 @@ export async function companyOf({ records, companyId }: Account): Promise<Compan
 /** The snapshot that the certificate would get if it were submitted now. */
 export async function snapshotNow(account: Account, certificate: Certificate): Promise<Snapshot> {
   const engineer = await account.records.get('member', certificate.engineerId);
-  return snapshotOf(certificate, await companyOf(account), engineer?.body ?? UNKNOWN);
+  return snapshotOf(certificate, await companyOf(account), engineer?.body ?? UNKNOWN_MEMBER);
 }
 
 /** A stored certificate, ready for `certificateParts`. */

@@ -1,4 +1,5 @@
 import type { ScreenMap } from '../../navigation/screenMap';
+import type * as Screens from './screens';
 
 export type AccountParams = {
   Backup: undefined;
@@ -7,4 +8,14 @@ export type AccountParams = {
   DeleteAccount: undefined;
 };
 
-export const accountScreens: ScreenMap<AccountParams> = {};
+/** One chunk for the four, or what they share would be hoisted into start-up. */
+function load(name: keyof typeof Screens): ScreenMap<AccountParams>['Backup'] {
+  return async () => ({ default: (await import('./screens'))[name] });
+}
+
+export const accountScreens: ScreenMap<AccountParams> = {
+  Backup: load('BackupScreen'),
+  Privacy: load('PrivacyScreen'),
+  Devices: load('DevicesScreen'),
+  DeleteAccount: load('DeleteAccountScreen'),
+};

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { dropInviteLink } from '../../store/onboarding';
 import { sessionEnded, startSession, useSession, type Stage } from '../../store/session';
+import { FromCopyScreen } from './FromCopyScreen';
 import { JoinScreen } from './JoinScreen';
 import { RecoverScreen } from './RecoverScreen';
 import { SaveCodeScreen } from './SaveCodeScreen';
@@ -14,6 +15,7 @@ export type SignedIn = Extract<Stage, { name: 'newcomer' | 'needsKeys' }>;
 function WithoutKeys({ stage }: { stage: SignedIn }): ReactElement {
   const link = useSession((session) => session.inviteLink);
   const [joining, setJoining] = useState(false);
+  const [fromCopy, setFromCopy] = useState(false);
   if (link || joining) {
     const back = (): void => {
       dropInviteLink();
@@ -21,8 +23,9 @@ function WithoutKeys({ stage }: { stage: SignedIn }): ReactElement {
     };
     return <JoinScreen key={link} stage={stage} link={link} onBack={back} />;
   }
-  const First = stage.name === 'newcomer' ? SetupScreen : RecoverScreen;
-  return <First stage={stage} onJoin={() => setJoining(true)} />;
+  if (stage.name === 'needsKeys') return <RecoverScreen stage={stage} onJoin={() => setJoining(true)} />;
+  if (fromCopy) return <FromCopyScreen stage={stage} onBack={() => setFromCopy(false)} />;
+  return <SetupScreen stage={stage} onJoin={() => setJoining(true)} onCopy={() => setFromCopy(true)} />;
 }
 
 export default function Entrance({ stage }: { stage: Stage }): ReactElement {

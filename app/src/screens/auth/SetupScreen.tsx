@@ -57,7 +57,13 @@ function NumberingFields(): ReactElement {
   );
 }
 
-export function SetupScreen({ stage, onJoin }: { stage: SignedIn; onJoin: () => void }): ReactElement {
+interface Props {
+ stage: SignedIn;
+ onJoin: () => void;
+ onCopy: () => void;
+}
+
+export function SetupScreen({ stage, onJoin, onCopy }: Props): ReactElement {
   const defaultValues = { ...BLANK, displayName: stage.personName, category: null, firstNumber: '1' };
   const form = useForm<Values>({ defaultValues });
   const [logo, setLogo] = useState<ImageBytes | null>(null);
@@ -117,6 +123,7 @@ export function SetupScreen({ stage, onJoin }: { stage: SignedIn; onJoin: () => 
           <Text variant="muted">{`${PLANS[plan].suits}. Free for ${TRIAL_DAYS} days, with no card. Certificates and photos are unlimited.`}</Text>
         </Card>
       </Section>
+      <Button variant="link" label="Start from a saved copy" onPress={askingFirst(isDirty, onCopy)} />
       <SignInId id={stage.identityId} />
     </Screen>
   );

@@ -16,6 +16,7 @@ import { useReadOnly } from '../../store/readOnly';
 import { useToday } from '../../store/today';
 import { CertificateCard } from '../certificates/CertificateCard';
 import { NoCertificates } from '../certificates/NoCertificates';
+import { BackupTile } from './BackupTile';
 import { HomeNotices } from './HomeNotices';
 
 function Greeting(): ReactElement {
@@ -80,6 +81,7 @@ export default function HomeScreen(): ReactElement {
         )}
         <Row wrap>
           <ActionTile icon="qr-code-scanner" label="Scan QR" detail="Open a unit" onPress={() => nav.go('ScanQr')} />
+<BackupTile />
         </Row>
       </Stack>
       <HomeNotices counts={counts} />

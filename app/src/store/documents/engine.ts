@@ -1,4 +1,7 @@
 /** Everything that needs layout, fonts or the PDF library, behind the one `import()` in `store/documents.ts`. */
+export { writeReadable } from '@hvac/core/backup/readable';
+export { zipWriter } from '@hvac/core/document/zip';
+export { wholePdfs } from '../../data/documents/pdfs';
 export { planEmails } from '../../data/documents/emails';
 export { mailRoute } from '../../platform/mail';
 export { sendEmail } from './emailing';

@@ -1,0 +1,99 @@
+import { formatInstant } from '@hvac/core/calendar/dates';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Card, Section } from '../../components/Layout';
+import { MenuGroup, MenuRow } from '../../components/Menu';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ProgressBar } from '../../components/States';
+import { Text } from '../../components/Text';
+import { BACKUP_FAILED, backUpNow, finishBackupSoon, useBackupRun, useBackups, useLastBackup } from '../../store/backup';
+import { SaveButton } from './SaveButton';
+import { useRestore } from './useRestore';
+import { counted } from './wording';
+
+function BackupNow(): ReactElement {
+  const { fraction, failure, finishing } = useBackupRun();
+  const last = useLastBackup().data;
+  return (
+    <Card gap="sm">
+      <Text variant="heading">{last ? `Backed up ${formatInstant(last.at)}` : 'No backup yet'}</Text>
+      <Text variant="muted">
+        Your records, unsent work and PDFs, encrypted with your recovery code. The server keeps your last three.
+      </Text>
+      {failure && (
+        <Notice tone="danger" title={BACKUP_FAILED}>
+          {`${failure.replace(/\.$/, '')}. Your earlier backups are unchanged.`}
+        </Notice>
+      )}
+      {fraction === null ? (
+        <Button variant="accent" icon="backup" label="Backup Now" onPress={backUpNow} />
+      ) : (
+        <>
+          <ProgressBar label="Backing up. Keep the app open" fraction={fraction} />
+          <Button variant="link" label="Leave the PDFs for later" disabled={finishing} onPress={finishBackupSoon} />
+        </>
+      )}
+      {last && last.pdfsLeft > 0 && fraction === null && (
+        <Notice
+          title={`${counted(last.pdfsLeft, 'PDF')} still to add`}
+          action={{ label: 'Add them all now', onPress: () => backUpNow({ allPdfs: true }) }}
+        >
+          Those certificates are backed up, and their PDFs can always be made again. Each backup adds some more.
+        </Notice>
+      )}
+    </Card>
+  );
+}
+
+function Restoring(): ReactElement {
+  const backups = useBackups();
+  const { start, busy, status } = useRestore();
+  return (
+    <Section title="Restore">
+      {backups.error && (
+        <Notice tone="neutral" title="Couldn't list your backups" action={{ label: 'Try again', onPress: backups.reload }}>
+          {backups.error.message}
+        </Notice>
+      )}
+      <MenuGroup>
+        {backups.data?.map((backup, n) => (
+          <MenuRow
+            key={backup.id}
+            icon="history"
+            label={formatInstant(backup.createdAt)}
+            detail={n === 0 ? 'Latest backup' : 'Earlier backup'}
+            disabled={busy}
+            onPress={() => start((engine) => engine.storedBackup(backup))}
+          />
+        ))}
+        <MenuRow
+          icon="folder-open"
+          label="Restore from a file"
+          detail="A copy that you saved"
+          disabled={busy}
+          onPress={() => start((engine) => engine.pickCopy())}
+        />
+      </MenuGroup>
+      {status}
+    </Section>
+  );
+}
+
+export function BackupScreen(): ReactElement {
+  return (
+    <Screen title="Backup and restore">
+      <BackupNow />
+      <Section title="Your own copy">
+        <Card gap="sm">
+          <Text variant="muted">
+            One encrypted file for your own cloud drive, with every photo and document too. With your recovery code, it
+            opens even if the server is gone.
+          </Text>
+          <SaveButton job="saveCopy" />
+        </Card>
+      </Section>
+      <Restoring />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+export { BackupScreen } from './BackupScreen';
+export { DeleteAccountScreen } from './DeleteAccountScreen';
+export { DevicesScreen } from './DevicesScreen';
+export { PrivacyScreen } from './PrivacyScreen';

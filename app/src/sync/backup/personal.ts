@@ -1,0 +1,30 @@
+import type { Certificate } from '@hvac/core/certificate/types';
+import type { Id } from '@hvac/core/records/common';
+import type { Stored } from '@hvac/core/records/kinds';
+import type { StockItem } from '@hvac/core/records/stock';
+
+/** Whether a record is about this member, or gives the context of one that is. Customers are the company's. */
+export function concerns(memberId: Id, { kind, id, author, body }: Stored): boolean {
+  switch (kind) {
+    case 'company':
+    case 'conversation':
+      return true;
+    case 'member':
+      return id === memberId;
+    case 'certificate': {
+      const { engineerId, audit } = body as Certificate;
+      return engineerId === memberId || audit.some((entry) => entry.memberId === memberId);
+    }
+    case 'stockItem':
+    case 'cylinder':
+      return (body as Pick<StockItem, 'memberId'>).memberId === memberId;
+    case 'message':
+    case 'readMarker':
+    case 'certificateEvent':
+    case 'stockMovement':
+    case 'gasMovement':
+      return author === memberId;
+    default:
+      return false;
+  }
+}
