@@ -42,6 +42,11 @@ function extensionOf({ mime }: MediaRef): string {
   return EXTENSIONS[subtype] ?? subtype;
 }
 
+/** For a name that starts with what someone typed, which may be nothing or a word that Windows reserves. */
+function nameOr(fallback: string, ...parts: string[]): string {
+  return fileStem(...parts).replace(/^(con|prn|aux|nul|com\d|lpt\d)(?= *(\.|$))/i, '$1_') || fallback;
+}
+
 const isKind = <K extends Kind>(record: Stored, kind: K): record is Stored<K> => record.kind === kind;
 
 class Output implements Lookup {
@@ -106,18 +111,17 @@ class Output implements Lookup {
     if (isKind(record, 'company') && record.body.logo) return named(record.body.logo, 'Logo');
     if (isKind(record, 'message') && record.body.type !== 'text') {
       const { body } = record;
-      const stem = fileStem(conversationName(this, body.conversationId), formatUkTime(body.sentAt));
+      const stem = nameOr('Chat', conversationName(this, body.conversationId), formatUkTime(body.sentAt));
       return named(body.type === 'photo' ? body.image : body.audio, `Messages/${stem}`);
     }
     if (!isKind(record, 'jobItem') || record.body.type === 'certificate') return undefined;
     const { body } = record;
     const job = this.body('job', body.jobId);
-    // With two parts, no name is one that Windows reserves.
-    const folder = fileStem(fileStem(this.body('customer', job?.customerId)?.name ?? '') || 'Job', fileStem(job?.title ?? '') || 'Job');
-    if (body.type === 'photo') return named(body.photo.image, `Jobs/${folder}/${fileStem('Photo', body.photo.caption)}`);
+    const folder = nameOr('Job', this.body('customer', job?.customerId)?.name ?? '', job?.title ?? '');
+    if (body.type === 'photo')
+      return named(body.photo.image, `Jobs/${folder}/${fileStem('Photo', body.photo.caption)}`);
     const [, name = body.name, extension] = /^(.*)\.([a-z0-9]{1,8})$/is.exec(body.name) ?? [];
-    const stem = fileStem(name).replace(/^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i, '$1_') || 'Document';
-    return named(body.file, `Jobs/${folder}/${stem}`, extension);
+    return named(body.file, `Jobs/${folder}/${nameOr('Document', name)}`, extension);
   }
 
   async writeOther<K extends Kind>(record: Stored<K>): Promise<void> {
@@ -199,7 +203,8 @@ export async function writeReadable(contents: Contents, put: Put, onProgress?: O
   for await (const page of contents.pages()) {
     onProgress?.(0);
     page.forEach((record) => output.note(record));
-    if (page.length > 0) await put(`Data/records-${++pages}.json`, new TextEncoder().encode(JSON.stringify(page, null, 1)));
+    if (page.length > 0)
+      await put(`Data/records-${++pages}.json`, new TextEncoder().encode(JSON.stringify(page, null, 1)));
   }
 
   let done = 0;

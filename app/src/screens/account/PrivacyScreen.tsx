@@ -30,7 +30,7 @@ const LIMITS = [
   'Colleagues share one company key. The server, not the encryption, keeps a direct chat from the others.',
   'Someone who leaves keeps what their device already had.',
   "On a phone, your records rest under the phone's own encryption. In a browser, the app's code comes from the server, and your records and keys rest in the browser profile.",
-  'If this build reports crashes, Sentry gets the type of fault, the place in the code and the app version, with no record or personal data.',
+  'If this build reports crashes, Sentry gets the type of fault, the place in the code, and the app and system versions, with no record or personal data.',
 ];
 
 export function PrivacyScreen(): ReactElement {
