@@ -41,6 +41,7 @@ export function openSqlite(file: string): Promise<Db> {
   for (const pragma of ['page_size = 8192', 'journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON']) {
     database.pragma(pragma);
   }
+  database.pragma('temp_store = MEMORY');
   // At the default, every large batch would be followed by a checkpoint and its two further flushes.
   database.pragma('wal_autocheckpoint = 4000');
   return migrated(new Kysely({ dialect: new SqliteDialect({ database: reusingStatements(database) }) }));

@@ -10,6 +10,7 @@ import { lockCompany } from './companies';
 import { Ledger } from './ledger';
 import type { ChoreRow, CompanyRow, Db } from './schema';
 import { type Caller, seatedSessions } from './sessions';
+import { transact } from './transactions';
 
 /** One transaction on one locked company. Changes to `company` and `ledger` are saved when it ends. */
 export class Work {
@@ -72,7 +73,7 @@ export async function commit<Result>(
   scope: Scope,
   job: (work: Work) => Promise<Result>,
 ): Promise<Result> {
-  const { work, result, records } = await context.db.transaction().execute(async (transaction) => {
+  const { work, result, records } = await transact(context.db, async (transaction) => {
     const opened = new Work(transaction, await scope.open(transaction), instant(context));
     return { work: opened, result: await job(opened), records: await opened.save() };
   });

@@ -21,7 +21,12 @@ async function sweepMedia(work: Work, before: string): Promise<void> {
     .where('unnamed_since', 'is', null)
     .where((where) => where.not(isNamed))
     .execute();
-  const gone = await db.deleteFrom('media').where('company_id', '=', company.id).where('unnamed_since', '<', before).returning('id').execute();
+  const gone = await db
+    .deleteFrom('media')
+    .where('company_id', '=', company.id)
+    .where('unnamed_since', '<', before)
+    .returning('id')
+    .execute();
   for (const { id } of gone) work.promise('discard', id);
 }
 
@@ -32,8 +37,6 @@ export async function sweep(context: Context): Promise<void> {
   await db.deleteFrom('invites').where('expires_at', '<', instant(context)).execute();
   for (const { id } of await db.selectFrom('companies').select('id').where('unconfirmed', '=', 0).execute()) {
     await withCompany(context, id, (work) => sweepMedia(work, instant(context, -UNNAMED_GRACE_MS)));
-    // SQLite answers without yielding, so requests get their turn here.
-    await new Promise(setImmediate);
   }
 }
 
