@@ -250,6 +250,7 @@ test('a four-head multi-split in heating is issued, then corrected', async ({ pa
     'Duration 1,440 min (24 h)',
     'Vacuum reached 0.5 Torr (500 microns)',
     'Rise while held 2.5 Torr (2,500 microns)',
+    'Vacuum test – FAILED',
     'Vacuum result Fail',
     'Mode Heating',
     'Ambient 5 °C',

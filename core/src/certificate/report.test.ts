@@ -70,7 +70,7 @@ test('a failed test or check can be issued, and is marked', () => {
   const failed = reportOf(issued(enter(multiCertificate(), { 'Vacuum result': 'Fail' }))).filter(
     (section) => section.failed,
   );
-  expect(failed.map(({ key }) => key)).toEqual(['vacuum', 'checklist']);
+  expect(failed.map(({ title }) => title)).toEqual(['Vacuum test – FAILED', 'Installation checks']);
 });
 
 test('decommissioning records the disposal and ends the next service and leak checks', () => {

@@ -100,6 +100,7 @@ export function reportOf(certificate: Certificate): ReportSection[] {
       ({ fields, worked }) =>
         worked?.length || fields.some((field) => !PRESET.has(field.path) && printedValue(certificate, field) !== ''),
     );
-    return filled ? [{ key, title, failed, blocks: blocksOf(certificate, groups) }] : [];
+    const heading = failed && (key === 'pressure' || key === 'vacuum') ? `${title} – FAILED` : title;
+    return filled ? [{ key, title: heading, failed, blocks: blocksOf(certificate, groups) }] : [];
   });
 }

@@ -31,7 +31,9 @@ export function entriesOf(group: Group, { draft, problems, showBlanks, target }:
   return group.fields.map((field) => {
     const value = field.kind === 'figure' ? typedText(draft, field) : valueAt(draft, field.path);
     const problem = problems.get(field.path);
-    const message = showBlanks || !isBlank(value) || problem?.kind === 'invalid' ? problem?.message : undefined;
+    const wanted = target?.path === field.path ? target.count : undefined;
+    const message =
+      showBlanks || wanted || !isBlank(value) || problem?.kind === 'invalid' ? problem?.message : undefined;
     const printed = field.kind === 'figure' ? printedFigure(draft, field) : '';
     return {
       field,
@@ -40,7 +42,7 @@ export function entriesOf(group: Group, { draft, problems, showBlanks, target }:
       value: field.kind === 'signature' ? value !== null : value,
       [problem?.kind === 'odd' ? 'question' : 'error']: message,
       echo: printed && (printed.includes('(') || /[a-z,]/i.test(value as string)) ? printed : undefined,
-      wanted: target?.path === field.path ? target.count : undefined,
+      wanted,
     };
   });
 }

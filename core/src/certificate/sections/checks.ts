@@ -45,6 +45,7 @@ function resultQuestion({ result, checklist, pressure, vacuum, leakCheck, defect
   const failedTest =
     (pressure.performed && [pressure.tightness.passed, pressure.strength?.passed].includes(false)) ||
     (vacuum.performed && vacuum.passed === false);
+  if (result === null) return 'None is given, so the certificate will say that it was not recorded';
   if (result === 'passWithDefects') return defects.trim() === '' && 'No defects are described';
   if (result !== 'pass') return false;
   if (failedTest) return 'Marked as a pass, but a test failed';
