@@ -27,7 +27,8 @@ function listenToTheEnd() {
   window.heard = new Promise((resolve) => {
     HTMLMediaElement.prototype.play = function () {
       const bytes = fetch(this.src).then(async (file) => [...new Uint8Array(await file.arrayBuffer())]);
-      this.addEventListener('ended', () => resolve(bytes));
+      // The player is released at its last time update, before it can report `ended`.
+      this.addEventListener('timeupdate', () => this.ended && resolve(bytes), { capture: true });
       return play.call(this);
     };
   });
