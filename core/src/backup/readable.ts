@@ -181,6 +181,8 @@ class Output implements Lookup {
         'Consignment note': line.consignmentNote,
         Details: gasLineText(line),
         Engineer: row.Engineer,
+        // A correction or copy repeats its original's lines, under the same ids.
+        'Line id': line.id,
       })),
     );
     this.addRows(
