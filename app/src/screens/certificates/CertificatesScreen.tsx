@@ -22,8 +22,22 @@ function SelectionActions({ ids }: { ids: Id[] }): ReactElement {
   const disabled = ids.length === 0;
   return (
     <Row>
-      <Button grow variant="outline" icon="folder-zip" label="Export" disabled={disabled} onPress={() => nav.go('ExportCertificates', { ids })} />
-      <Button grow variant="accent" icon="mail" label="Email" disabled={disabled} onPress={() => nav.go('EmailCertificates', { ids })} />
+      <Button
+        grow
+        variant="outline"
+        icon="folder-zip"
+        label="Export"
+        disabled={disabled}
+        onPress={() => nav.go('ExportCertificates', { ids })}
+      />
+      <Button
+        grow
+        variant="accent"
+        icon="mail"
+        label="Email"
+        disabled={disabled}
+        onPress={() => nav.go('EmailCertificates', { ids })}
+      />
     </Row>
   );
 }
@@ -61,16 +75,35 @@ function CertificateList({ open, shown }: { open(id: Id): void; shown: Id | null
     </>
   );
   const clear = { label: 'Show all', onPress: () => changeFilters({ status: undefined, type: undefined, search: '' }) };
-  const noMatch = <EmptyState icon="search-off" title="No matches" message="No certificate fits this search and filter." action={clear} />;
+  const noMatch = (
+    <EmptyState
+      icon="search-off"
+      title="No matches"
+      message="No certificate fits this search and filter."
+      action={clear}
+    />
+  );
 
   return (
-    <Screen title={picked ? `${picked.length} selected` : 'Certificates'} actions={actions} footer={picked && <SelectionActions ids={picked} />} scroll={false}>
+    <Screen
+      title={picked ? `${picked.length} selected` : 'Certificates'}
+      actions={actions}
+      footer={picked && <SelectionActions ids={picked} />}
+      scroll={false}
+    >
       <List
+        testID="certificate-list"
         data={rows.data ?? []}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={<CertificateFilters filters={filters} onChange={changeFilters} />}
         ListEmptyComponent={<Loaded live={rows}>{() => (filtered ? noMatch : <NoCertificates />)}</Loaded>}
-        renderItem={({ item }) => <CertificateCard row={item} selected={picked?.includes(item.id) ?? item.id === shown} onPress={() => press(item)} />}
+        renderItem={({ item }) => (
+          <CertificateCard
+            row={item}
+            selected={picked?.includes(item.id) ?? item.id === shown}
+            onPress={() => press(item)}
+          />
+        )}
         onEndReached={() => rows.data?.length === limit && setLimit(limit * 2)}
       />
     </Screen>
