@@ -12,6 +12,7 @@ const server = await testServer();
 afterAll(() => server.close());
 
 const unlock = vi.fn();
+const journal = { entries: () => [['draft', 'typed']], remove: vi.fn() };
 let phone;
 
 /** A fresh launch of the app, on a phone that is already signed in. */
@@ -19,6 +20,7 @@ async function launch(serverUrl = server.url) {
   vi.resetModules();
   vi.doMock('../platform/address', () => ({ serverUrl, resetAddress: () => {} }));
   vi.doMock('../platform/device', () => ({ device: phone.device }));
+  vi.doMock('../platform/journal', () => ({ journalOf: () => journal }));
   vi.doMock('../platform/unlock', () => ({ unlock }));
   vi.doMock('./reminderService', () => ({ forgetReminders: async () => {} }));
   const app = { ...(await import('./session')), ...(await import('./feedback')) };
@@ -80,6 +82,7 @@ it('warns of unsent work before signing out, then wipes the device and ends the 
   expect(app.stage()).toBe('signedOut');
   expect(await readVault(phone.device.secrets, scope)).toBeNull();
   expect(await (await phone.device.openDatabase(scope)).all('SELECT name FROM sqlite_master')).toEqual([]);
+  expect(journal.remove).toHaveBeenCalledWith('draft');
   const useToken = () => call(createApi(server.url, phone.token), 'GET /account');
   await vi.waitFor(() => expect(useToken()).rejects.toBeInstanceOf(Unauthorised), { timeout: 30_000 });
   expect((await launch()).stage()).toBe('signedOut');

@@ -5,6 +5,7 @@ import { Unauthorised } from '../api/failures';
 import { OpenInAnotherTab } from '../data/errors';
 import { resetAddress, serverUrl, watchLinks } from '../platform/address';
 import { device } from '../platform/device';
+import { journalOf } from '../platform/journal';
 import { unlock } from '../platform/unlock';
 import { openAccount, wipeAccount, type Login, type OpenAccount, type Seat } from '../sync/account/open';
 import { holdsKeys } from '../sync/account/recover';
@@ -172,7 +173,7 @@ export function forgetAccount(): Promise<void> {
     // A calendar that cannot be cleared must not keep the account on the device.
     if (client) await import('./reminderService').then((service) => service.forgetReminders(client)).catch(showError);
     const closed = await close();
-    if (closed) await wipeAccount(device, closed);
+    if (closed) await wipe(closed);
     await keep(() => ({ session: null }));
     show({ name: 'signedOut' });
   });
@@ -218,11 +219,18 @@ export async function signOut(): Promise<void> {
   call(createApi(serverUrl, token), 'DELETE /auth/session').catch(() => {});
 }
 
+/** Keystrokes that never reached the database go with it. */
+function wipe(account: Parameters<typeof wipeAccount>[1]): Promise<void> {
+  const journal = journalOf(account.memberId);
+  for (const [id] of journal.entries()) journal.remove(id);
+  return wipeAccount(device, account);
+}
+
 export async function eraseDormant(): Promise<void> {
   const { dormant } = useSession.getState();
   const unsent = dormant.reduce((sum, account) => sum + account.unsent, 0);
   const message = `${unsentWarning(unsent)}The earlier account's records and keys are removed from this device.`;
   if (!(await confirm({ title: 'Erase what is on this device?', message, label: 'Erase', danger: true }))) return;
-  for (const account of dormant) await wipeAccount(device, account);
+  for (const account of dormant) await wipe(account);
   await keep(() => ({ dormant: [] }));
 }

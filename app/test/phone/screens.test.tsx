@@ -1,4 +1,4 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { join } from 'node:path';
 import { App } from '../../src/App';
 import { screens } from '../../src/navigation/routes';
@@ -15,6 +15,16 @@ afterAll(() => demo.stop());
 const patience = { timeout: 60_000 };
 const settled = () => waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0), patience);
 
+async function walkTheEditor() {
+  for (const step of ['Customer', 'Unit', 'Checks', 'Readings', 'F-Gas', 'Photos', 'Sign', 'Finish', 'Customer']) {
+    const name = new RegExp(`^${step}(,|$)`);
+    await act(async () => fireEvent.press(screen.getByRole('tab', { name })));
+    expect(screen.getByRole('tab', { name })).toBeSelected();
+  }
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Phone'), '0113 496 0999'));
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('0113 496 0999');
+}
+
 test('every screen mounts over the sample company, with the phone adapters', async () => {
   demo = await launchDemo(join(__dirname, '../../..'));
   jest.replaceProperty(require('../../src/platform/address'), 'serverUrl', demo.url);
@@ -29,6 +39,7 @@ test('every screen mounts over the sample company, with the phone adapters', asy
     await act(async () => nav.go(route, params[route]));
     await settled();
     expect(navigationRef.getCurrentRoute().name).toBe(route);
+    if (route === 'Editor') await walkTheEditor();
     const failed = screen.queryAllByText(/Something went wrong|Couldn't load|isn't here/);
     faults.push(...failed.map(({ props }) => `${route}: ${props.children}`));
     await act(async () => nav.back());
