@@ -4,7 +4,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { readPdf } from '../core/test/readPdf';
 import { root } from '../scripts/run';
-import { atHome, joinTeam, recover, signIn, signUp } from './support/account';
+import { atHome, joinTeam, keepRecoveryCode, recover, signIn, signUp } from './support/account';
 import { button, download, expectAccessible, field, openMore, readyForOffline, tap, text } from './support/actions';
 import { issueCertificate } from './support/editor';
 import { launchServer } from './support/server';
@@ -67,6 +67,20 @@ test('backup, its failure, deleting accounts and the company, and coming back on
     await expect(text(office, 'Your session has ended')).toBeVisible();
     await expect(button(page, 'Sign out other devices')).toBeHidden();
     await office.context().close();
+    await tap(page, 'Back');
+  });
+
+  await test.step('after the code is replaced, the copy asks for the old one', async () => {
+    await openMore(page, 'Recovery code');
+    await tap(page, 'Replace code');
+    await tap(page, 'Replace');
+    await keepRecoveryCode(page);
+    await page.goto('/app/backup');
+    await chooseCopy(page, /^Restore from a file/, copy.bytes);
+    await field(page, 'Recovery code').fill(me.recoveryCode);
+    await tap(page, 'Open backup');
+    await inDialog(page, 'Restore');
+    await expect(text(page, 'Nothing was missing')).toBeVisible();
     await tap(page, 'Back');
   });
 

@@ -163,6 +163,8 @@ describe('Backup Now', () => {
     // The trial is now over.
     expect(await tap()).toEqual([0, 1]);
     expect((await savedCopy(master, stubPdf)).missing).toBe(0);
+    await call(client.api, 'DELETE /company');
+    await expect.poll(stored).toEqual([]);
   });
 
   it('keeps the last good backup when one fails or arrives damaged, and goes on from where it stopped', async () => {
@@ -271,10 +273,10 @@ describe('restoring', () => {
   });
 });
 
-describe('with the phone and the server both gone', () => {
-  async function revived(serverUrl, bytes, code, lastNumber = 0) {
+describe('with the server gone', () => {
+  async function revived(serverUrl, bytes, code, lastNumber = 0, device = nodeDevice()) {
     const login = uuid();
-    const session = await signInLocally({ device: nodeDevice(), serverUrl }, login);
+    const session = await signInLocally({ device, serverUrl }, login);
     const revival = await prepareRevival(await openCopy(bytes, code), code);
     const account = await openAccount(session, await reviveCompany(session, revival, lastNumber));
     await restore(account.client, revival.backup);
@@ -322,6 +324,25 @@ describe('with the phone and the server both gone', () => {
     expect(await call(joiner.api, 'POST /sync/resend', forged(joiner.memberId, 5))).toMatchObject(refusal);
     const { seq } = (await office.records.get('company', office.companyId)) ?? {};
     expect(await call(office.api, 'POST /sync/resend', forged(office.memberId, seq))).toMatchObject(refusal);
+  });
+
+  it('takes later work too from a phone that outlived its server, whatever key that had reached', async () => {
+    const old = await testServer();
+    const master = await setUpCompany(old.url);
+    await replaceRecoveryCode(master);
+    await issue(master.client);
+    const [{ bytes }, { code }] = [await savedCopy(master, stubPdf), master.keys.vault()];
+    await issue(master.client);
+    await old.close();
+    await issue(master.client);
+    await master.client.close();
+
+    const next = await testServer({ settings: { PORT: new URL(old.url).port } });
+    onTestFinished(() => next.close());
+    const { client: office } = await anotherDevice(await revived(next.url, bytes, code, 0, master.device));
+    await office.sync.run();
+    const numbers = (await office.records.list('certificate')).map(({ issue }) => issue.number.slice(-5));
+    expect(numbers.sort()).toEqual(['00001', '00002', '00003']);
   });
 
   it("does not go below the copy's own last number", async () => {

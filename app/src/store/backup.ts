@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { BackupResult } from '../sync/backup/upload';
 import type { Client } from '../sync/types';
 import type * as Engine from './backup/engine';
-import { getClient } from './client';
+import { getClient, useOpenClient } from './client';
 import { toast } from './feedback';
 import { useLive, type Live } from './live';
 import { useRequest } from './request';
@@ -60,7 +60,9 @@ export async function backUpNow({ allPdfs = false }: { allPdfs?: boolean } = {})
   if (isOurs() && useRun.getState().fraction !== null) return;
   useRun.setState({ ...IDLE, client, fraction: 0 });
   try {
-    const result = await (await backupEngine()).backUp({
+    const result = await (
+      await backupEngine()
+    ).backUp({
       allPdfs,
       isFinishing: () => useRun.getState().finishing,
       onProgress: (fraction) => show({ fraction: Math.round(fraction * 100) / 100 }),
@@ -70,6 +72,6 @@ export async function backUpNow({ allPdfs = false }: { allPdfs?: boolean } = {})
     toast('Backed up and checked.');
   } catch (error) {
     show({ ...IDLE, failure: (error as Error).message });
-    toast(BACKUP_FAILED, 'danger');
+    if (useOpenClient.getState().client === client) toast(BACKUP_FAILED, 'danger');
   }
 }

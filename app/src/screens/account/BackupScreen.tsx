@@ -7,9 +7,16 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ProgressBar } from '../../components/States';
 import { Text } from '../../components/Text';
-import { BACKUP_FAILED, backUpNow, finishBackupSoon, useBackupRun, useBackups, useLastBackup } from '../../store/backup';
+import {
+  BACKUP_FAILED,
+  backUpNow,
+  finishBackupSoon,
+  useBackupRun,
+  useBackups,
+  useLastBackup,
+} from '../../store/backup';
 import { SaveButton } from './SaveButton';
-import { useRestore } from './useRestore';
+import { useRestore, type Restore } from './useRestore';
 import { counted } from './wording';
 
 function BackupNow(): ReactElement {
@@ -46,13 +53,19 @@ function BackupNow(): ReactElement {
   );
 }
 
-function Restoring(): ReactElement {
+function Restoring({ start, busy, sheet }: Restore): ReactElement {
   const backups = useBackups();
-  const { start, busy, status } = useRestore();
   return (
-    <Section title="Restore">
+    <Section
+      title="Restore"
+      aside={!backups.data && !backups.error && <Text variant="small">Looking for backups…</Text>}
+    >
       {backups.error && (
-        <Notice tone="neutral" title="Couldn't list your backups" action={{ label: 'Try again', onPress: backups.reload }}>
+        <Notice
+          tone="neutral"
+          title="Couldn't list your backups"
+          action={{ label: 'Try again', onPress: backups.reload }}
+        >
           {backups.error.message}
         </Notice>
       )}
@@ -75,14 +88,15 @@ function Restoring(): ReactElement {
           onPress={() => start((engine) => engine.pickCopy())}
         />
       </MenuGroup>
-      {status}
+      {sheet}
     </Section>
   );
 }
 
 export function BackupScreen(): ReactElement {
+  const restore = useRestore();
   return (
-    <Screen title="Backup and restore">
+    <Screen title="Backup and restore" footer={restore.status}>
       <BackupNow />
       <Section title="Your own copy">
         <Card gap="sm">
@@ -93,7 +107,7 @@ export function BackupScreen(): ReactElement {
           <SaveButton job="saveCopy" />
         </Card>
       </Section>
-      <Restoring />
+      <Restoring {...restore} />
     </Screen>
   );
 }

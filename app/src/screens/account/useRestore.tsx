@@ -2,7 +2,6 @@ import type { Backup } from '@hvac/core/backup/format';
 import { formatInstant } from '@hvac/core/calendar/dates';
 import { parseRecoveryCode } from '@hvac/core/keys/codes';
 import { useState, type ReactElement } from 'react';
-import { Card } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { ProgressBar } from '../../components/States';
@@ -16,11 +15,13 @@ import { counted } from './wording';
 
 type Engine = Awaited<ReturnType<typeof backupEngine>>;
 
-interface Restore {
+export interface Restore {
   start(choose: (engine: Engine) => Locked | Promise<Locked | null>): Promise<void>;
   busy: boolean;
-  /** Its progress, outcome or question. */
-  status: ReactElement;
+  /** Its progress or outcome, if it has any. */
+  status: ReactElement | null;
+  /** Asks for an earlier recovery code. */
+  sheet: ReactElement | null;
 }
 
 /** Unlock, check all of it, ask, then merge. Only the check can be stopped. */
@@ -62,32 +63,28 @@ export function useRestore(): Restore {
     await restore(backup).catch(fail);
   }
 
-  const status = (
-    <>
-      {check.progress && <Card>{check.progress}</Card>}
-      {merged !== null && (
-        <Card>
-          <ProgressBar label="Restoring. Keep the app open" fraction={merged} />
-        </Card>
-      )}
-      {outcome && (
-        <Notice tone={outcome.tone} title={outcome.title}>
-          {outcome.text}
-        </Notice>
-      )}
-      {locked && (
-        <Sheet title="Another recovery code" onClose={() => setLocked(null)}>
-          <Text>Your current code does not open this backup.</Text>
-          <CodeEntry
-            label="Recovery code"
-            hint="The one that you had when the backup was made."
-            submitLabel="Open backup"
-            parse={parseRecoveryCode}
-            onSubmit={(code) => unlock(locked, code)}
-          />
-        </Sheet>
-      )}
-    </>
+  const merging = merged === null ? null : <ProgressBar label="Restoring. Keep the app open" fraction={merged} />;
+  const notice = outcome && (
+    <Notice tone={outcome.tone} title={outcome.title}>
+      {outcome.text}
+    </Notice>
   );
-  return { start: (choose) => begin(choose).catch(fail), busy: check.busy || merged !== null, status };
+  const sheet = locked && (
+    <Sheet title="Another recovery code" onClose={() => setLocked(null)}>
+      <Text>Your current code does not open this backup.</Text>
+      <CodeEntry
+        label="Recovery code"
+        hint="The one that you had when the backup was made."
+        submitLabel="Open backup"
+        parse={parseRecoveryCode}
+        onSubmit={(code) => unlock(locked, code)}
+      />
+    </Sheet>
+  );
+  return {
+    start: (choose) => begin(choose).catch(fail),
+    busy: check.busy || merged !== null,
+    status: check.progress ?? merging ?? notice,
+    sheet,
+  };
 }

@@ -3,17 +3,19 @@ import type { OnProgress } from '@hvac/core/backup/format';
 import { saveStream } from '../../platform/share';
 import { PDFS_A_RUN, type PrintPdfs } from '../../sync/backup/contents';
 import { writeCopy } from '../../sync/backup/copy';
+import { reachOf } from '../../sync/backup/reach';
 import { backUp as upload, type BackupResult } from '../../sync/backup/upload';
 import type { Client } from '../../sync/types';
 import { documentEngine } from '../documents';
 import { getAccount } from '../session';
 import { today } from '../today';
 
-/** The PDF code loads only if there is a PDF to make. */
+/** The PDF code loads only if there is a PDF to make, and the photos fetched for it are not kept. */
 function printer(client: Client): PrintPdfs {
+  const readMedia = reachOf(client).file;
   return async function* print(id) {
     const { wholePdfs, press } = await documentEngine();
-    yield* wholePdfs(client, id, press);
+    yield* wholePdfs(client, id, { ...press, readMedia });
   };
 }
 
