@@ -1,11 +1,12 @@
 import { localDate, localMoment, localTime } from '@hvac/core/calendar/dates';
 import type { Instant, IsoDate } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { DateInput } from '../platform/DateInput';
 import { IconButton } from './Button';
 import { Field, type FieldProps } from './Field';
 import { Row, Stack } from './Layout';
+import { Text } from './Text';
 
 interface Props<T> extends FieldProps {
   value: T | null;
@@ -20,6 +21,12 @@ function Clear<T>({ label, value, clearable, onChange }: Props<T>): ReactElement
   ) : null;
 }
 
+/** A browser's date box may put the month first, and a page cannot change that. */
+function SpelledOut({ date }: { date: IsoDate | null }): ReactElement | null {
+  if (Platform.OS !== 'web' || !date) return null;
+  return <Text variant="muted">{localMoment(date).toLocaleDateString('en-GB', { dateStyle: 'full' })}</Text>;
+}
+
 export function DateField(props: Props<IsoDate>): ReactElement {
   const { label, hint, error, value, onChange } = props;
   return (
@@ -30,6 +37,7 @@ export function DateField(props: Props<IsoDate>): ReactElement {
         </Stack>
         <Clear {...props} />
       </Row>
+      <SpelledOut date={value} />
     </Field>
   );
 }
@@ -71,6 +79,7 @@ export function DateTimeField(props: Props<Instant>): ReactElement {
         </View>
         <Clear {...props} />
       </Row>
+      <SpelledOut date={date} />
     </Field>
   );
 }

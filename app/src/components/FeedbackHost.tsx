@@ -1,5 +1,5 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cardShadow, colours, radius, space } from '../constants/theme';
 import { registerHost, useFeedback, type Question, type Toast } from '../store/feedback';
@@ -38,19 +38,30 @@ function Dialog({ title, message, answers, cancelLabel, settle }: Question): Rea
   );
 }
 
-function ToastBar({ message, tone }: Toast): ReactElement {
-  const { top } = useSafeAreaInsets();
+/** Clears a tab bar, or a footer of a line and a row of buttons. */
+const ABOVE_FOOTER = 108;
+
+/** Always drawn, so that it knows of a keyboard that is already up, and a screen reader is already listening. */
+function ToastPlace({ toast, atTop }: { toast: Toast | null; atTop?: boolean }): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const margins = { marginTop: top + space.sm, marginBottom: bottom + ABOVE_FOOTER };
   return (
-    <View aria-live="polite" style={[styles.toastPlace, { top: top + 68 }]}>
-      <View style={styles.toast}>
-        <Notice tone={tone}>{message}</Notice>
-      </View>
-    </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      aria-live="polite"
+      style={[StyleSheet.absoluteFill, styles.toastPlace, !atTop && styles.atFoot]}
+    >
+      {toast && (
+        <View style={[styles.toast, margins]}>
+          <Notice tone={toast.tone}>{toast.message}</Notice>
+        </View>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 /** Shows questions and toasts. The app has one and so has each modal, since nothing outside a modal can cover it. */
-export function FeedbackHost(): ReactElement | null {
+export function FeedbackHost({ toastsAtTop }: { toastsAtTop?: boolean }): ReactElement | null {
   const id = useId();
   useEffect(() => registerHost(id), [id]);
   const { hosts, question, toast } = useFeedback();
@@ -58,7 +69,7 @@ export function FeedbackHost(): ReactElement | null {
   return (
     <>
       {question && <Dialog {...question} />}
-      {toast && <ToastBar {...toast} />}
+      <ToastPlace toast={toast} atTop={toastsAtTop} />
     </>
   );
 }
@@ -68,10 +79,11 @@ const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
   dialog: { width: '100%', maxWidth: 420, alignSelf: 'center', borderRadius: radius.lg, padding: 20 },
   message: { marginBottom: space.sm },
-  toastPlace: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center', pointerEvents: 'none' },
+  toastPlace: { paddingHorizontal: space.md, alignItems: 'center', pointerEvents: 'none' },
+  atFoot: { justifyContent: 'flex-end' },
   toast: {
     width: '100%',
-    maxWidth: 480,
+    maxWidth: 420,
     borderRadius: radius.md,
     borderWidth: 1,
     borderColor: colours.inputBorder,

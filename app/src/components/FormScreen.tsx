@@ -3,8 +3,10 @@ import { FormProvider, useForm, type DefaultValues, type FieldValues } from 'rea
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { useNav } from '../navigation/useNav';
 import { toast } from '../store/feedback';
+import { useReadOnly } from '../store/readOnly';
 import { Button } from './Button';
 import { changedAndAll } from './formValues';
+import { ReadOnlyNotice } from './ReadOnlyNotice';
 import { Screen } from './Screen';
 
 interface Props<Values> {
@@ -35,8 +37,13 @@ export function FormScreen<Values extends FieldValues>({
     nav.back();
   }
 
+  const footer = useReadOnly() ? (
+    <ReadOnlyNotice />
+  ) : (
+    <Button variant="accent" label="Save" onPress={form.handleSubmit(save)} />
+  );
   return (
-    <Screen title={title} footer={<Button variant="accent" label="Save" onPress={form.handleSubmit(save)} />}>
+    <Screen title={title} footer={footer}>
       <FormProvider {...form}>{children}</FormProvider>
     </Screen>
   );

@@ -29,14 +29,25 @@ export function Select({ options, value, onChange, name, placeholder = 'Chooseâ€
       onValueChange={(chosen) => onChange(chosen || null)}
       dropdownIconColor={colours.heading}
       itemStyle={styles.wheel}
-      style={[Platform.OS === 'web' && box, inputStyles.text]}
+      style={[Platform.OS === 'web' && [box, styles.bare], inputStyles.text]}
     >
       {[{ value: '', label: placeholder }, ...options].map((option) => (
         <Picker.Item key={option.value} {...option} />
       ))}
     </Picker>
   );
-  if (Platform.OS === 'web') return <Field {...field}>{picker}</Field>;
+  if (Platform.OS === 'web') {
+    return (
+      <Field {...field}>
+        <View style={styles.middle}>
+          {picker}
+          <View style={styles.arrow}>
+            <Icon name="expand-more" />
+          </View>
+        </View>
+      </Field>
+    );
+  }
   if (Platform.OS === 'android') {
     return (
       <Field {...field}>
@@ -65,6 +76,12 @@ export function Select({ options, value, onChange, name, placeholder = 'Chooseâ€
 }
 
 const styles = StyleSheet.create({
+  bare: Platform.select<object>({
+    web: { appearance: 'none', paddingRight: 40, fontFamily: 'System', textOverflow: 'ellipsis', cursor: 'pointer' },
+    default: {},
+  }),
+  middle: { justifyContent: 'center' },
+  arrow: { position: 'absolute', right: 12, pointerEvents: 'none' },
   wheel: { color: colours.text },
   tight: { paddingVertical: 0, paddingHorizontal: 0 },
   closed: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

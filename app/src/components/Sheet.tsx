@@ -42,7 +42,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
           ) : null}
         </View>
       </KeyboardAvoidingView>
-      <FeedbackHost />
+      <FeedbackHost toastsAtTop />
     </Modal>
   );
 }

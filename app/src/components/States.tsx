@@ -40,7 +40,7 @@ export function Loading(): ReactElement {
   );
 }
 
-interface LoadedProps<T> {
+export interface LoadedProps<T> {
   live: Live<T>;
   /** What to call the record when the query finds nothing: "customer". */
   what?: string;

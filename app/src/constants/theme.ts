@@ -80,6 +80,17 @@ export const tones: Record<Tone, { text: string; fill: string }> = isDark
       neutral: { text: '#475569', fill: '#EEF2F7' },
     };
 
+/** The sign-in buttons, whose colours their owners set. */
+export const brands: Record<'apple' | 'google', { text: string; fill: string; edge: string }> = isDark
+  ? {
+      apple: { text: '#000000', fill: '#FFFFFF', edge: '#FFFFFF' },
+      google: { text: '#E3E3E3', fill: '#131314', edge: '#8E918F' },
+    }
+  : {
+      apple: { text: '#FFFFFF', fill: '#000000', edge: '#000000' },
+      google: { text: '#1F1F1F', fill: '#FFFFFF', edge: '#747775' },
+    };
+
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 40 } as const;
 export const radius = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
 export const size = { target: 48, control: 52, tabBar: 64, outline: 1.5, column: 720, wide: 1000 } as const;

@@ -72,7 +72,8 @@ function wholeSerial(tokens: readonly Token[], value: Value): string | null {
   const parts: Token[] = prefixed && !DESCRIPTION.test(before.text) ? [before, value] : [value];
   for (const token of tokens.slice(at + 1, at + 8)) {
     if (token.line !== value.line || !isNear(token) || token.kind === 'label') break;
-    if (parts.some(({ text }) => text.length > 5) && !token.gap.includes('-')) break;
+    const isSuffix = /^[A-Z]$/.test(token.text) && tokens[tokens.indexOf(token) + 1]?.line !== token.line;
+    if (parts.some(({ text }) => text.length > 5) && !token.gap.includes('-') && !isSuffix) break;
     if (token.kind === 'smudge') return null;
     if (!isPlain(token) || (token.kind === 'word' && token.text.length > 2)) break;
     parts.push(token);
@@ -170,11 +171,14 @@ function unlabelledModel(tokens: readonly Token[], loose: readonly Value[], pair
   if (spaced) return { text: spaced, role: null, tagged: false, rank: 0 };
   const shaped = loose.filter((value) => {
     const before = tokens[tokens.indexOf(value) - 1];
-    const followsMaker =
-      before?.kind === 'word' && before.line === value.line && makersNamed([before.text], null).length > 0;
+    // After the maker's name or "Unit", or alone on the line under that name.
+    const isIntroduced =
+      before?.kind === 'word' &&
+      (before.line === value.line || standsAlone(tokens, value)) &&
+      (/^unit$/i.test(before.text) || makersNamed([before.text], null).length > 0);
     return (
       value.text.length >= 6 &&
-      (followsMaker ? modelLikeness(value) >= 0.4 : modelLikeness(value) >= 0.8 && standsAlone(tokens, value))
+      (isIntroduced ? modelLikeness(value) >= 0.4 : modelLikeness(value) >= 0.8 && standsAlone(tokens, value))
     );
   });
   return !label && shaped.length === 1 && shaped[0]

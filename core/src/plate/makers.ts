@@ -80,17 +80,21 @@ const MAKERS: readonly Maker[] = [
     Swegon, Blue Box, Bosch, Buderus, NIBE, Stiebel Eltron, Grant, Baxi, Dimplex, Kensa, Ariston, Atlantic, Alpha Innotec, Thermia,
     CTC, Ochsner, Warmflow, Firebird, Calorex, Riello, Ferroli, Immergas, Glow-worm, Hisense, TCL, AUX, Chigo, Sharp, Sinclair,
     Kaisai, Airwell, Argo, Olimpia Splendid, De'Longhi, Electrolux, Whirlpool, Vivax, Tosot, Cooper & Hunter, Kaysun,
-    Goodman, Rheem, Ruud, Amana, Bryant, American Standard, Danfoss, Copeland, Bitzer, Tecumseh, J&E Hall, Zanotti, Rivacold, Marstair`
+    Goodman, Rheem, Ruud, Amana, Bryant, American Standard, Danfoss, Copeland, Bitzer, Tecumseh, J&E Hall, Zanotti, Rivacold, Marstair,
+    Foster, Williams, Hoshizaki, Rittal, Remeha, De Dietrich, Saunier Duval, Weishaupt, Wolf, Daitsu, Mundoclima, Rotenso,
+    Aircalo, Hidros, Thermocold, Uniflair, Emerson, Embraco, Frigoblock, Kelvion, Ebac, Mastertherm, Heliotherm`
     .split(/,\s+/)
     .map((name) => ({ name })),
 ];
 
 /** Names that are also words or places. They count only at the head of a line, alone or before a company word. */
 const EVERYDAY = new Set(
-  'York Grant Sharp Carrier AUX Atlantic Goodman Bryant Sinclair Argo CTC Firebird Thermia'.split(' '),
+  'York Grant Sharp Carrier AUX Atlantic Goodman Bryant Sinclair Argo CTC Firebird Thermia Foster Williams Wolf Emerson'.split(
+    ' ',
+  ),
 );
 const COMPANY_WORD =
-  /^(?:$|corp|inc|ltd|limited|co$|sa$|scs|spa|gmbh|uk$|air|aer|engineering|international|by$|group|electr|heat$|aqua|chiller|inverter|split|united|model|serial|type|global|manufact|climat|transicold|montluel|r$|tm$)/i;
+  /^(?:$|corp|inc|ltd|limited|co$|sa$|scs|spa|gmbh|uk$|air|aer|engineering|international|by$|group|electr|refriger|heat$|aqua|chiller|inverter|split|united|model|serial|type|global|manufact|climat|transicold|montluel|r$|tm$)/i;
 const INSTALLER = /install(?:er|ed by|ation by)|approved|accredited|dealer|partner|specialist|supplied by/i;
 const PART_MAKER = /(?:compress|verdichter|motor).*/i;
 

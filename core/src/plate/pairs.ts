@@ -160,6 +160,9 @@ export function pairUp(tokens: readonly Token[]): Pair[] {
     const crossed = Math.max(0, (settledBefore[to] ?? 0) - (settledBefore[from + 1] ?? 0));
     const inColumn = waiting.has(label.line - 1) || waiting.has(label.line + 1);
     if (!inColumn && (crossed > 0 || to - from > 4)) return 0;
+    // A weight on the gas's own line is about the gas, whatever other label is waiting.
+    if (value.kind === 'mass' && label.term === 'component' && lines[value.line]?.some(({ kind }) => kind === 'gas'))
+      return 0;
     // A figure written straight under "Additional charge" is that, even when the factory's box above is blank.
     const isOwnBox = label.term === 'additional' && value.kind === 'mass' && value.line === label.line + 1;
     const suits = isOwnBox ? 1 : fit(label, value);

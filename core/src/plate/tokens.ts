@@ -40,6 +40,7 @@ const DATE = new RegExp(
 const NUMBER = /\d+(?:[.,]\d+)?(?=$|[^\w./#?-]|\.(?!\w)|\/(?:[\d.,]+(?:$|[ /)])| |$))/y;
 const TOKEN_START = /[a-z\d]|(?<=^| )\.(?=\d+ ?k)/iy;
 const FRACTION = /\d+\/\d+(?= |$)/y;
+const SIZE = /\d{3,4}A(?= |$)/y;
 const POSTCODE = /[A-Z]{1,2}\d\d? \d[A-Z]{2}\b/y;
 const SHORT_SERIAL = /\d{4}[A-Z]/y;
 const WORD = /[a-z]+(?=$|[^\w./(-]|\((?!\d\d\))|[./-](?![\w./-]*\d))/iy;
@@ -127,6 +128,9 @@ class LineReader {
     // The "75/6 A" of "VWL 75/6 A" is a size, not amps.
     if (before?.kind === 'word' && /^[A-Z]{3}$/.test(before.text) && this.addValue('code', this.ahead(FRACTION)))
       return true;
+    // So is the "300A" that ends a name: "Type LD 300A".
+    const inName = before?.kind === 'word' && (this.open?.term === 'model' || this.open?.term === 'type');
+    if (inName && this.addValue('code', this.ahead(SIZE))) return true;
     const quantity = this.open?.term === 'serial' && this.ahead(SHORT_SERIAL) ? null : quantityAt(this.text, this.at);
     if (!quantity) return false;
     const text = quantity.kind === 'tonnes' ? quantity.figure : this.text.slice(this.at, quantity.end);

@@ -3,7 +3,6 @@ import type { ProviderId } from '@hvac/core/protocol/terms';
 import { useState, type ReactElement } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Button } from '../../components/Button';
-import type { IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Loading } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -11,13 +10,8 @@ import { signIn } from '../../store/onboarding';
 import { useServerInfo } from '../../store/request';
 import { useSession } from '../../store/session';
 import { DormantNotice } from './DormantNotice';
+import { ProviderButton } from './ProviderButton';
 import { Welcome } from './Welcome';
-
-const PROVIDERS: Record<ProviderId, { label: string; icon: IconName }> = {
-  apple: { label: 'Sign in with Apple', icon: 'apple' },
-  google: { label: 'Sign in with Google', icon: 'account-circle' },
-  local: { label: 'Sign in on this computer', icon: 'computer' },
-};
 
 export function SignInScreen(): ReactElement {
   const server = useServerInfo();
@@ -52,13 +46,8 @@ export function SignInScreen(): ReactElement {
         </>
       )}
       {!server.data && !server.error && <Loading />}
-      {providers.map((provider, index) => (
-        <Button
-          key={provider}
-          {...PROVIDERS[provider]}
-          variant={index === 0 ? 'primary' : 'outline'}
-          onPress={() => start(provider)}
-        />
+      {providers.map((provider) => (
+        <ProviderButton key={provider} provider={provider} onPress={() => start(provider)} />
       ))}
       {invite && Platform.OS === 'web' && (
         <Button variant="link" label="Open in the phone app" onPress={() => Linking.openURL(inviteAppLink(invite))} />

@@ -6,13 +6,18 @@ import { Text } from '../../components/Text';
 import { writeTo } from '../../store/customerRecords';
 import { callCustomer } from '../../store/due';
 
+/** Lets a long address wrap at its @, and not in the middle of a word. */
+const breakable = (email: string): string => email.replace('@', '\u200B@');
+
 export function ContactCard({ customer: { email, phone, notes } }: { customer: Customer }): ReactElement {
   return (
     <>
       {phone || email ? (
         <MenuGroup>
-          {phone ? <MenuRow icon="call" label={phone} detail="Call" onPress={() => callCustomer(phone)} /> : null}
-          {email ? <MenuRow icon="mail" label={email} detail="Email" onPress={() => writeTo(email)} /> : null}
+          {phone ? <MenuRow icon="call" label="Call" detail={phone} onPress={() => callCustomer(phone)} /> : null}
+          {email ? (
+            <MenuRow icon="mail" label="Email" detail={breakable(email)} onPress={() => writeTo(email)} />
+          ) : null}
         </MenuGroup>
       ) : null}
       {notes ? (

@@ -4,8 +4,7 @@ import { oneLine } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
 import { FormChoice } from '../../components/FormChoice';
 import { FormScreen } from '../../components/FormScreen';
-import { Screen } from '../../components/Screen';
-import { Loaded } from '../../components/States';
+import { LoadedScreen } from '../../components/LoadedScreen';
 import { useParams } from '../../navigation/useNav';
 import { editRecord, useUnit } from '../../store/customerRecords';
 import { useSites } from '../../store/customers';
@@ -21,27 +20,20 @@ function SiteField({ customerId }: { customerId: Id | null }): ReactElement | nu
 
 export default function EditUnitScreen(): ReactElement {
   const { id } = useParams('EditUnit');
-  const live = useUnit(id);
-  if (!live.data) {
-    return (
-      <Screen title="Edit unit">
-        <Loaded live={live} what="unit">
-          {() => null}
-        </Loaded>
-      </Screen>
-    );
-  }
 
   function save(changed: Partial<Values>, all: Values): Promise<void> {
     const fields = Object.entries(equipmentFrom(all)).filter(([name]) => name in changed);
     return editRecord('unit', id, Object.fromEntries(fields));
   }
 
-  const { unit, customerId } = live.data;
   return (
-    <FormScreen title="Edit unit" values={{ ...valuesOf(equipmentOf(unit)), siteId: unit.siteId }} onSave={save}>
-      <SiteField customerId={customerId} />
-      <UnitFields unitId={id} />
-    </FormScreen>
+    <LoadedScreen title="Edit unit" live={useUnit(id)} what="unit">
+      {({ unit, customerId }) => (
+        <FormScreen title="Edit unit" values={{ ...valuesOf(equipmentOf(unit)), siteId: unit.siteId }} onSave={save}>
+          <SiteField customerId={customerId} />
+          <UnitFields unitId={id} />
+        </FormScreen>
+      )}
+    </LoadedScreen>
   );
 }

@@ -7,6 +7,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { FormText } from '../../components/FormText';
 import { Icon } from '../../components/Icon';
 import { Row, Section } from '../../components/Layout';
+import { LoadedScreen } from '../../components/LoadedScreen';
 import { LogoField } from '../../components/LogoField';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -15,6 +16,7 @@ import { colours, radius, size } from '../../constants/theme';
 import { saveCompany, useCompany } from '../../store/company';
 import { useBrandingPreview } from '../../store/documents';
 import { keepImage } from '../../store/images';
+import { MastersOnly } from '../team/MastersOnly';
 import { PagePicture } from './PagePicture';
 
 type Branding = Pick<Company, 'logo' | 'accentColour' | 'footerText'>;
@@ -85,15 +87,19 @@ function save({ accentColour, ...changed }: Partial<Branding>): Promise<void> {
   );
 }
 
+const TITLE = 'Branding';
+
 export default function BrandingScreen(): ReactElement {
   return (
-    <Loaded live={useCompany()} what="company">
-      {({ logo, accentColour, footerText }) => (
-        <FormScreen<Branding> title="Branding" values={{ logo, accentColour, footerText }} onSave={save}>
-          <BrandingFields />
-        </FormScreen>
-      )}
-    </Loaded>
+    <MastersOnly title={TITLE}>
+      <LoadedScreen title={TITLE} live={useCompany()} what="company">
+        {({ logo, accentColour, footerText }) => (
+          <FormScreen<Branding> title={TITLE} values={{ logo, accentColour, footerText }} onSave={save}>
+            <BrandingFields />
+          </FormScreen>
+        )}
+      </LoadedScreen>
+    </MastersOnly>
   );
 }
 

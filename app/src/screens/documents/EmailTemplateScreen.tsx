@@ -14,11 +14,12 @@ import { Facts } from '../../components/Facts';
 import { FormScreen } from '../../components/FormScreen';
 import { FormText } from '../../components/FormText';
 import { Card, Section } from '../../components/Layout';
-import { Loaded } from '../../components/States';
+import { LoadedScreen } from '../../components/LoadedScreen';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { saveCompany, useCompany } from '../../store/company';
 import { confirm } from '../../store/feedback';
+import { MastersOnly } from '../team/MastersOnly';
 
 type Template = Pick<Company, 'emailSubject' | 'emailBody' | 'copyEmailToOffice'>;
 
@@ -67,22 +68,26 @@ function TemplateFields({ officeAddress }: { officeAddress: string }): ReactElem
   );
 }
 
+const TITLE = 'Email template';
+
 export default function EmailTemplateScreen(): ReactElement {
   return (
-    <Loaded live={useCompany()} what="company">
-      {({ emailSubject, emailBody, copyEmailToOffice, email }) => (
-        <FormScreen<Template>
-          title="Email template"
-          values={{
-            emailSubject: emailSubject || DEFAULT_SUBJECT,
-            emailBody: emailBody || DEFAULT_BODY,
-            copyEmailToOffice,
-          }}
-          onSave={saveCompany}
-        >
-          <TemplateFields officeAddress={email} />
-        </FormScreen>
-      )}
-    </Loaded>
+    <MastersOnly title={TITLE}>
+      <LoadedScreen title={TITLE} live={useCompany()} what="company">
+        {({ emailSubject, emailBody, copyEmailToOffice, email }) => (
+          <FormScreen<Template>
+            title={TITLE}
+            values={{
+              emailSubject: emailSubject || DEFAULT_SUBJECT,
+              emailBody: emailBody || DEFAULT_BODY,
+              copyEmailToOffice,
+            }}
+            onSave={saveCompany}
+          >
+            <TemplateFields officeAddress={email} />
+          </FormScreen>
+        )}
+      </LoadedScreen>
+    </MastersOnly>
   );
 }

@@ -1,5 +1,6 @@
 import type { Id } from '@hvac/core/records/common';
 import { useState, type ReactElement } from 'react';
+import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import { useNav, useParams } from '../../navigation/useNav';
@@ -7,7 +8,6 @@ import { mayEdit } from '../../store/certificates';
 import { useDraftForm, useOpenedCertificate, type Opened } from '../../store/draft';
 import { toast } from '../../store/feedback';
 import { useReadOnly } from '../../store/readOnly';
-import { ReadOnlyNotice } from '../team/TrialNotice';
 import { EditorContext } from './context';
 import { DraftEditor } from './DraftEditor';
 import { Focus } from './focus';

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import type { IconName } from '../../components/Icon';
 import { Section } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
+import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
 import { useNav, useParams } from '../../navigation/useNav';
 import { startCertificate } from '../../store/certificates';
 import { useRecord } from '../../store/live';
 import { useReadOnly } from '../../store/readOnly';
-import { ReadOnlyNotice } from '../team/TrialNotice';
 
 const TYPES: readonly { type: CertificateType; icon: IconName; detail: string }[] = [
   {

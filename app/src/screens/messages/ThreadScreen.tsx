@@ -4,6 +4,7 @@ import { useEffect, useState, useSyncExternalStore, type ReactElement } from 're
 import { AppState, StyleSheet } from 'react-native';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
+import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -13,7 +14,6 @@ import { useParams } from '../../navigation/useNav';
 import { showError } from '../../store/feedback';
 import { markRead, useOnlineMembers, useThread } from '../../store/messages';
 import { useReadOnly } from '../../store/readOnly';
-import { ReadOnlyNotice } from '../team/TrialNotice';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
 import { dayOf } from './wording';

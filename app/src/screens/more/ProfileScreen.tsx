@@ -1,17 +1,19 @@
 import type { ReactElement } from 'react';
 import { FormScreen } from '../../components/FormScreen';
-import { Loaded } from '../../components/States';
+import { LoadedScreen } from '../../components/LoadedScreen';
 import { saveProfile, useProfile } from '../../store/company';
 import { ProfileFields } from './ProfileFields';
 
+const TITLE = 'Your profile';
+
 export default function ProfileScreen(): ReactElement {
   return (
-    <Loaded live={useProfile()} what="profile">
+    <LoadedScreen title={TITLE} live={useProfile()} what="profile">
       {(profile) => (
-        <FormScreen title="Your profile" values={profile} onSave={saveProfile}>
+        <FormScreen title={TITLE} values={profile} onSave={saveProfile}>
           <ProfileFields />
         </FormScreen>
       )}
-    </Loaded>
+    </LoadedScreen>
   );
 }

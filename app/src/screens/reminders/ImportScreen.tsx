@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
+import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useNav } from '../../navigation/useNav';
@@ -10,7 +11,6 @@ import { useStanding } from '../../store/client';
 import { toast } from '../../store/feedback';
 import { commitImport, previewImport, saveTemplate, type ImportPreview } from '../../store/importCustomers';
 import { useReadOnly } from '../../store/readOnly';
-import { ReadOnlyNotice } from '../team/TrialNotice';
 import { ImportReview } from './ImportReview';
 
 const TITLE = 'Import customers';

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
+import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
 import { Loaded, ProgressBar } from '../../components/States';
 import { Text } from '../../components/Text';
@@ -20,7 +21,6 @@ import { InviteSheet } from './InviteSheet';
 import { MastersOnly } from './MastersOnly';
 import { MemberSheet } from './MemberSheet';
 import { ROLE_LABELS, nameOf } from './names';
-import { ReadOnlyNotice } from './TrialNotice';
 import { promptUpgrade } from './upgradePrompt';
 
 const TITLE = 'Team and invites';
