@@ -71,6 +71,26 @@ it.each([
   expect([await client.records.list('customer'), await reasons(client)]).toEqual([[], ['unreadable']]);
 });
 
+it('refuses a record whose body says other than the header by which the server judged it', async () => {
+  const { client } = await setUpCompany(server.url);
+  const payload = (body) => ({ schema: 1, edits: { other: 1 }, body });
+  const sealUnder = (kind, shown, body) => {
+    const version = { kind, id: uuid(), op: uuid(), base: null, author: client.memberId, payload: payload(shown) };
+    return sealVersion(nodeCipher, client.keys, client.companyId, { ...version, text: JSON.stringify(payload(body)) });
+  };
+  const [draft, conversationId] = [splitCertificate(), uuid()];
+  const chat = { memberIds: [client.memberId], title: '', isGroup: true };
+  await push(client, [
+    await sealAs(client, 'conversation', conversationId, payload(chat)),
+    await sealUnder('certificate', draft, issued(draft)),
+    await sealUnder('customer', customer('Ada'), null),
+    await sealUnder('conversation', chat, { ...chat, memberIds: [client.memberId, uuid()] }),
+    await sealUnder('readMarker', { conversationId }, { conversationId: uuid(), readToSeq: 1 }),
+  ]);
+  await client.sync.run();
+  expect(await reasons(client)).toEqual(Array(4).fill('unreadable'));
+});
+
 it('keeps an issued certificate whatever the server sends', async () => {
   const { client } = await setUpCompany(server.url);
   const id = uuid();

@@ -9,7 +9,7 @@ import { issued, splitCertificate } from '../../core/test/certificates';
 import { confirmCompany } from '../src/sync/account/confirm';
 import { addMember, anotherDevice, relaunch, setUpCompany, testServer } from './support/company';
 import { fillEveryKind } from './support/everyKind';
-import { interfereOnce, syncAll } from './support/network';
+import { interfere, interfereOnce, syncAll } from './support/network';
 
 let server;
 beforeAll(async () => void (server = await testServer()));
@@ -90,6 +90,27 @@ describe('a restored server', () => {
     expect((await everything(fresh)).filter(({ id }) => id !== next)).toEqual(before);
     expect((await fresh.records.get('certificate', next)).issue.number).toMatch(/-00002$/);
     expect(new TextDecoder().decode(await fresh.media.read(photo.id))).toBe('After the backup');
+  });
+
+  it('gets everything back over a line that never carries two requests in a row', async () => {
+    const [own, backup] = [await testServer(), scratch()];
+    onTestFinished(() => own.close());
+    let master = await setUpCompany(own.url);
+    await own.backUp(backup);
+    const long = Array.from({ length: 3 }, () => ({ id: uuid(), body: customer('x'.repeat(1_100_000)) }));
+    await master.client.records.putMany('customer', long);
+    await master.client.sync.run();
+    await own.restore(backup);
+
+    master = await relaunch(master, { signIn: true });
+    let requests = 0;
+    interfere(master.client, (path) => (path.includes('resend') && requests++ % 2 === 1 ? 'loseRequest' : 'none'));
+    const rounds = [];
+    for (let round = 0; round < 4; round++) rounds.push(await master.client.sync.run());
+    expect(rounds).toContain(true);
+    const { client: fresh } = await anotherDevice(master);
+    await fresh.sync.run();
+    expect(await fresh.records.list('customer')).toHaveLength(3);
   });
 });
 

@@ -176,6 +176,24 @@ test('two offline draws both survive, and any shortfall is flagged', async () =>
   );
 });
 
+test('gas is not lost unasked when two offline devices each discard a different copy of one draft', async () => {
+  const { using, drawn } = await stockedVan(2000, 4);
+  const id = await service(phone, using(phone, 700, 1));
+  await syncAll(phone, tablet);
+  await save(phone, id, { defects: 'One' });
+  await save(tablet, id, { defects: 'The other' });
+  await syncAll(phone, tablet);
+  const copies = async () => (await tablet.records.list('certificate')).filter(({ body }) => body.conflictOf === id);
+  await commands.discardDraft(phone, id, { gasUsed: false });
+  await commands.discardDraft(tablet, (await copies())[0].id, { gasUsed: false });
+  await syncAll(...devices);
+  for (const device of devices) expect(await drawn(device)).toEqual([700, 1]);
+
+  await commands.discardDraft(tablet, (await copies())[0].id, { gasUsed: false });
+  await syncAll(...devices);
+  for (const device of devices) expect(await drawn(device)).toEqual([0, 0]);
+});
+
 test('the lines that a correction drops go back into stock and leave the log', async () => {
   const { using, drawn } = await stockedVan(2000, 5);
   async function issue(id) {

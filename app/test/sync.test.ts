@@ -232,6 +232,21 @@ describe('conflicts', () => {
     await syncAll(a, b);
     expect((await a.records.list('customer')).map(({ id }) => id)).toEqual([needed]);
   });
+
+  it.each([
+    ['a draft', (draft) => draft],
+    ['an issued certificate', issued],
+  ])('undoes an offline deletion when %s that refers to the record reached the server first', async (_, finish) => {
+    const [a, b] = await twoDevices();
+    const customerId = await shared(a, b, 'customer', customer('Ada', { notes: 'Key at reception' }));
+    await a.records.remove('customer', customerId);
+    await b.records.put('certificate', uuid(), finish(draftBy(b, { customerId })));
+    await b.sync.run();
+    await syncAll(a);
+    expect((await a.records.get('customer', customerId))?.body.notes).toBe('Key at reception');
+    await syncAll(b, a);
+    expect(await b.records.get('customer', customerId)).toEqual(await a.records.get('customer', customerId));
+  });
 });
 
 describe('refusals', () => {

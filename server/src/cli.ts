@@ -18,12 +18,16 @@ interface DataOption {
   data: string;
 }
 
-const program = new Command('hvac-cert').description('The server and browser app of HVAC Certificates.').showHelpAfterError();
+const program = new Command('hvac-cert')
+  .description('The server and browser app of HVAC Certificates.')
+  .showHelpAfterError();
 const print = (line: string): void => console.log(line);
 const log = (line: string): void => console.error(`${new Date().toISOString()} ${line}`);
 
 function command(name: string, description: string): Command {
-  const data = new Option('--data <dir>', 'folder for the database, media and journal').env('DATA_DIR').default('hvac-data');
+  const data = new Option('--data <dir>', 'folder for the database, media and journal')
+    .env('DATA_DIR')
+    .default('hvac-data');
   return program.command(name).description(description).addOption(data);
 }
 
@@ -33,7 +37,11 @@ function days(text: string): number {
 }
 
 /** Only a restore may start from nothing: for the others, a missing database means a mistyped folder. */
-async function withData(data: string, job: (context: Context) => Promise<void>, mayBeNew: boolean = false): Promise<void> {
+async function withData(
+  data: string,
+  job: (context: Context) => Promise<void>,
+  mayBeNew: boolean = false,
+): Promise<void> {
   const config = readConfig({ ...process.env, DATA_DIR: data });
   if (!mayBeNew && !config.databaseUrl && !existsSync(join(data, SQLITE_FILE))) {
     throw new OperatorError(`There is no database in ${data}. Name the server's folder with --data.`);
@@ -49,11 +57,19 @@ command('serve', 'run the server and the browser app')
   .action(async ({ data, port, host, web }: DataOption & { port: string; host?: string; web?: string }) => {
     const packaged = join(import.meta.dirname, 'web');
     const WEB_DIR = web ?? (existsSync(packaged) ? packaged : undefined);
-    const server = await startServer({ settings: { ...process.env, DATA_DIR: data, PORT: port, HOST: host, WEB_DIR }, log });
-    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close().then(() => process.exit()));
+    const server = await startServer({
+      settings: { ...process.env, DATA_DIR: data, PORT: port, HOST: host, WEB_DIR },
+      log,
+    });
+    for (const signal of ['SIGINT', 'SIGTERM'])
+      process.on(signal, () => void server.close().then(() => process.exit()));
     const { config } = server.context;
     print(`HVAC Certificates is running at ${server.url}`);
-    print(isLocal(config) ? 'It has the local sign-in, so it answers this computer alone.' : `Its public address is ${config.publicUrl}`);
+    print(
+      isLocal(config)
+        ? 'It has the local sign-in, so it answers this computer alone.'
+        : `Its public address is ${config.publicUrl}`,
+    );
   });
 
 command('backup', 'copy the database and media to a new folder, while the server runs')
@@ -73,15 +89,22 @@ command('restore', 'replace the database with a backup and replay the journal; s
       async (context) => {
         const { companies, unconfirmed, missingFiles } = await restore(context, folder);
         print(`Companies restored: ${companies}. Everyone signs in again, and their devices send back later work.`);
-        for (const id of unconfirmed) print(`Company ${id} has no journal. It waits for a master to confirm its team and last number.`);
-        if (missingFiles > 0) print(`Files missing from the backup: ${missingFiles}. Devices that hold them will upload them again.`);
+        for (const id of unconfirmed)
+          print(`Company ${id} has no journal. It waits for a master to confirm its team and last number.`);
+        if (missingFiles > 0)
+          print(
+            `Files missing or damaged in the backup: ${missingFiles}. Devices that hold them will upload them again.`,
+          );
       },
       true,
     ),
   );
 
-command('companies', 'list companies, their members, and sign-ins that have no company').action(({ data }: DataOption) =>
-  withData(data, async (context) => [...(await listCompanies(context)), ...(await listNewcomers(context))].forEach(print)),
+command('companies', 'list companies, their members, and sign-ins that have no company').action(
+  ({ data }: DataOption) =>
+    withData(data, async (context) =>
+      [...(await listCompanies(context)), ...(await listNewcomers(context))].forEach(print),
+    ),
 );
 
 command('plan', "set a company's plan, as paid or as a trial")
@@ -121,7 +144,8 @@ program
   });
 
 await program.parseAsync().catch((error: unknown) => {
-  const isExpected = error instanceof OperatorError || error instanceof Refusal || (error instanceof Error && 'code' in error);
+  const isExpected =
+    error instanceof OperatorError || error instanceof Refusal || (error instanceof Error && 'code' in error);
   console.error(isExpected ? error.message || String(error) : error);
   process.exitCode = 1;
 });

@@ -6,9 +6,10 @@ import type { Client, SyncStatus } from '../sync/types';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-function describe({ phase, unsent, needsAttention }: SyncStatus): [caption: string, colour: string] {
+function describe({ phase, unsent, needsAttention, problem }: SyncStatus): [caption: string, colour: string] {
   if (needsAttention > 0) return ['Needs attention', colours.danger];
   if (phase === 'unauthorised') return ['Signed out', colours.danger];
+  if (phase === 'offline' && problem) return ['Sync paused', colours.accent];
   if (phase === 'offline') return [unsent > 0 ? `Offline · ${unsent} to send` : 'Offline', colours.inputBorder];
   return phase === 'syncing' || unsent > 0 ? ['Syncing', colours.accent] : ['Synced', colours.success];
 }

@@ -1,6 +1,6 @@
 import { countOf } from '@hvac/core/protocol/terms';
 import type { Id } from '@hvac/core/records/common';
-import { confirmCompany } from '../sync/account/confirm';
+import { confirmCompany, rotationsAfter } from '../sync/account/confirm';
 import { readTeam, type Colleague } from '../sync/account/roster';
 import type { Live } from './live';
 import { useRequest } from './request';
@@ -18,7 +18,7 @@ async function readRestored(): Promise<RestoredCompany> {
   const account = getAccount();
   const { records, standing } = account.client;
   const { members, keyVersion } = await readTeam(account);
-  const lost = (await records.list('keyRotation')).filter(({ body }) => body.version > keyVersion);
+  const lost = await rotationsAfter(account, keyVersion);
   const issued = await records.query<{ number: string }>('SELECT number FROM certificates WHERE number IS NOT NULL');
   return {
     members,

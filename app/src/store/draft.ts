@@ -153,7 +153,7 @@ export function useDraftForm(id: Id, opened: Certificate, events: Omit<AutosaveE
       if (certificate?.status === 'draft') values.set(readyToEdit(certificate, client.newId));
       events.replaced(certificate);
     }
-    const saver = new Autosave(client, journalOf(client.memberId), id, opened.updatedAt, {
+    const saver = new Autosave(client, journalOf(client.memberId), id, opened, {
       ...events,
       replaced,
       failed,

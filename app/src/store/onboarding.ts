@@ -19,8 +19,8 @@ import type { Login } from '../sync/account/open';
 import { recoverKeys } from '../sync/account/recover';
 import { newNonce } from '../sync/account/signIn';
 import { getClient } from './client';
-import { saveCompany } from './company';
 import { toast } from './feedback';
+import { addFirstLogo } from './firstLogo';
 import { keepImage } from './images';
 import { enter, guarded, sessionEnded, takeSeat, useSession } from './session';
 
@@ -49,8 +49,7 @@ export function dropInviteLink(): void {
 }
 
 async function addLogo(logo: ImageBytes): Promise<void> {
-  await getClient().sync.run();
-  await saveCompany({ logo: await keepImage(logo) });
+  await addFirstLogo(getClient(), await keepImage(logo));
 }
 
 export async function setUpCompany(login: Login, details: NewCompany, logo: ImageBytes | null): Promise<void> {

@@ -103,11 +103,11 @@ function openDue(date: string): void {
 
 let running: readonly Chore[] = [];
 
-/** Before an account is wiped from this phone: its reminders and calendar events go with it. */
-export async function forgetReminders(client: Client): Promise<void> {
+/** Before an account is wiped from this phone: its reminders go with it, and its calendar events if it is open. */
+export async function forgetReminders(client: Client | null): Promise<void> {
   await Promise.all(running.map((each) => each.stop()));
   for (const { day } of await scheduler.pending()) await scheduler.cancel(day);
-  await removeCalendarEvents(client);
+  if (client) await removeCalendarEvents(client);
 }
 
 /** Keeps the phone's notifications and the connected calendar true: on launch, on return, on sync and on any change. */

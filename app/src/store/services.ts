@@ -8,6 +8,7 @@ import { syncOnReturn } from './syncing';
 export type Service = (client: Client) => () => void;
 
 const services: readonly (() => Promise<{ default: Service }>)[] = [
+  () => import('./firstLogo'),
   () => import('./keyService'),
   () => import('./reminderService'),
   () => import('./unsavedDrafts'),

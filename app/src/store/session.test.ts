@@ -11,7 +11,7 @@ import { scopeOf } from '../sync/scope';
 const server = await testServer();
 afterAll(() => server.close());
 
-const unlock = vi.fn();
+const [unlock, clearScratch, forgetReminders] = [vi.fn(), vi.fn(), vi.fn()];
 const journal = { entries: () => [['draft', 'typed']], remove: vi.fn() };
 let phone;
 
@@ -22,13 +22,20 @@ async function launch(serverUrl = server.url) {
   vi.doMock('../platform/device', () => ({ device: phone.device }));
   vi.doMock('../platform/journal', () => ({ journalOf: () => journal }));
   vi.doMock('../platform/unlock', () => ({ unlock }));
-  vi.doMock('./reminderService', () => ({ forgetReminders: async () => {} }));
+  vi.doMock('./reminderService', () => ({ forgetReminders }));
+  vi.doMock('../platform/scratch', () => ({ clearScratch }));
   const app = { ...(await import('./session')), ...(await import('./feedback')) };
   await app.startSession();
   return { ...app, stage: () => app.useSession.getState().stage.name };
 }
 
+function expectNoTraces() {
+  expect(journal.remove).toHaveBeenCalledWith('draft');
+  for (const clear of [clearScratch, forgetReminders]) expect(clear).toHaveBeenCalledOnce();
+}
+
 beforeEach(async () => {
+  vi.clearAllMocks();
   unlock.mockReset().mockResolvedValue(true);
   phone = await setUpCompany(server.url, { device: nodeDevice() });
   const { companyId, memberId, standing } = phone.client;
@@ -82,8 +89,18 @@ it('warns of unsent work before signing out, then wipes the device and ends the 
   expect(app.stage()).toBe('signedOut');
   expect(await readVault(phone.device.secrets, scope)).toBeNull();
   expect(await (await phone.device.openDatabase(scope)).all('SELECT name FROM sqlite_master')).toEqual([]);
-  expect(journal.remove).toHaveBeenCalledWith('draft');
+  expectNoTraces();
   const useToken = () => call(createApi(server.url, phone.token), 'GET /account');
   await vi.waitFor(() => expect(useToken()).rejects.toBeInstanceOf(Unauthorised), { timeout: 30_000 });
   expect((await launch()).stage()).toBe('signedOut');
+});
+
+it('erases an account whose session has ended as thoroughly as a sign-out does', async () => {
+  const app = await launch();
+  await app.sessionEnded();
+  const done = app.eraseDormant();
+  (await vi.waitUntil(() => app.useFeedback.getState().question, { timeout: 30_000 })).settle(0);
+  await done;
+  expect(await readVault(phone.device.secrets, scopeOf({ ...phone, ...phone.client }))).toBeNull();
+  expectNoTraces();
 });

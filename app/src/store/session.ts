@@ -6,6 +6,7 @@ import { OpenInAnotherTab } from '../data/errors';
 import { resetAddress, serverUrl, watchLinks } from '../platform/address';
 import { device } from '../platform/device';
 import { journalOf } from '../platform/journal';
+import { clearScratch } from '../platform/scratch';
 import { unlock } from '../platform/unlock';
 import { openAccount, wipeAccount, type Login, type OpenAccount, type Seat } from '../sync/account/open';
 import { holdsKeys } from '../sync/account/recover';
@@ -166,12 +167,16 @@ export function startSession(): Promise<void> {
   });
 }
 
+/** A calendar that cannot be cleared must not keep an account on the device. */
+function forgetReminders(): Promise<void> {
+  const { client } = useOpenClient.getState();
+  return import('./reminderService').then((service) => service.forgetReminders(client)).catch(showError);
+}
+
 /** Deletes the open account from this device with no question, and returns to Sign-in. */
 export function forgetAccount(): Promise<void> {
   return guarded(async () => {
-    const { client } = useOpenClient.getState();
-    // A calendar that cannot be cleared must not keep the account on the device.
-    if (client) await import('./reminderService').then((service) => service.forgetReminders(client)).catch(showError);
+    await forgetReminders();
     const closed = await close();
     if (closed) await wipe(closed);
     await keep(() => ({ session: null }));
@@ -219,10 +224,11 @@ export async function signOut(): Promise<void> {
   call(createApi(serverUrl, token), 'DELETE /auth/session').catch(() => {});
 }
 
-/** Keystrokes that never reached the database go with it. */
+/** Keystrokes that never reached the database go with it, and so do the files made for sharing. */
 function wipe(account: Parameters<typeof wipeAccount>[1]): Promise<void> {
   const journal = journalOf(account.memberId);
   for (const [id] of journal.entries()) journal.remove(id);
+  clearScratch();
   return wipeAccount(device, account);
 }
 
@@ -231,6 +237,7 @@ export async function eraseDormant(): Promise<void> {
   const unsent = dormant.reduce((sum, account) => sum + account.unsent, 0);
   const message = `${unsentWarning(unsent)}The earlier account's records and keys are removed from this device.`;
   if (!(await confirm({ title: 'Erase what is on this device?', message, label: 'Erase', danger: true }))) return;
+  await forgetReminders();
   for (const account of dormant) await wipe(account);
   await keep(() => ({ dormant: [] }));
 }

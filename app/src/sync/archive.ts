@@ -27,12 +27,16 @@ export function createArchive(context: Context, rounds: Queue): Archive {
     get: (ids) =>
       store.read(async (sql) => {
         const held = await heldById(sql, ids);
-        return archived(sql, ids.flatMap((id) => held.get(id) ?? []));
+        return archived(
+          sql,
+          ids.flatMap((id) => held.get(id) ?? []),
+        );
       }),
     // Sync waits for the last page, or it would offer the server everything again after each one.
     merge: (pages) =>
       rounds(async () => {
         context.behind = true;
+        context.resentThrough = 0;
         let changed = 0;
         for await (const records of pages) changed += await store.write('local', (tx) => merge(tx, records));
         return changed;
@@ -41,7 +45,10 @@ export function createArchive(context: Context, rounds: Queue): Archive {
 }
 
 async function archived(sql: Sql, page: readonly Held[]): Promise<ArchivedRecord[]> {
-  const chains = await chainsOf(sql, page.filter(({ unsent }) => unsent).map(({ id }) => id));
+  const chains = await chainsOf(
+    sql,
+    page.filter(({ unsent }) => unsent).map(({ id }) => id),
+  );
   const plain = ({ op, author, payload }: Version): ArchivedVersion => ({ op, author, payload });
   const records: ArchivedRecord[] = [];
   for (const held of page) {
@@ -57,7 +64,10 @@ function revive<V extends ArchivedVersion>({ kind, id }: ArchivedRecord, version
 }
 
 async function merge(tx: Transaction, records: readonly ArchivedRecord[]): Promise<number> {
-  await reconcile(tx, records.flatMap((record) => (record.accepted ? [revive(record, record.accepted)] : [])));
+  await reconcile(
+    tx,
+    records.flatMap((record) => (record.accepted ? [revive(record, record.accepted)] : [])),
+  );
   // The server may have lost them too, and is offered them again.
   if (tx.ids.size > 0) await tx.remember(SETTINGS.resend, true);
   for (const record of records) await mergeUnsent(tx, record);

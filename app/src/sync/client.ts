@@ -47,7 +47,7 @@ export async function openClient(options: ClientOptions): Promise<Client> {
   const requests = new AbortController();
   api.defaults.signal = requests.signal;
   const cursor = await records.setting<Cursor>(SETTINGS.cursor);
-  const context: Context = { companyId, api, store, cipher, keys, standing, cursor, behind: true };
+  const context: Context = { companyId, api, store, cipher, keys, standing, cursor, behind: true, resentThrough: 0 };
   const media = new MediaStore(context, files);
   const socketUrl = `${serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;
   const engine = new Engine(context, media, () => device.openSocket(socketUrl), token);

@@ -18,6 +18,8 @@ export interface Context {
   cursor: Cursor | null;
   /** The server may have changes that this device has not seen. */
   behind: boolean;
+  /** The `seq` up to which a resend got before the signal went. */
+  resentThrough: number;
 }
 
 export const SETTINGS = { cursor: 'sync.cursor', standing: 'sync.standing', resend: 'sync.resend' } as const;

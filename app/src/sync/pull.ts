@@ -21,10 +21,14 @@ export async function pull(context: Context): Promise<void> {
   let page = await fetchPage(context, context.cursor);
   await context.standing.set(page.standing);
 
-  const restored = context.cursor !== null && epochOf(context.cursor) !== epochOf(page.cursor);
+  const isNewEpoch = (epochOf(context.cursor) ?? 1) !== epochOf(page.cursor);
+  // Nothing may be sealed with a key that the server has lost.
+  if (isNewEpoch) await context.keys.catchUp();
+  const restored = isNewEpoch && context.cursor !== null;
   if (restored || (await context.store.read((sql) => createReader(sql).setting(SETTINGS.resend)))) {
     await resendAll(context);
     page = await fetchPage(context, null);
+    context.resentThrough = 0;
   }
 
   while (page.more) {

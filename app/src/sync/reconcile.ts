@@ -6,9 +6,10 @@ import { includesEdits, mediaIn, SCHEMA } from '@hvac/core/records/payload';
 import { moveFiles } from '../data/files';
 import { ancestorOf, chainsOf, dropChains } from '../data/outbox';
 import type { Transaction } from '../data/transaction';
-import { heldById, selectHeld, type Held, type Version } from '../data/versions';
+import { heldById, type Held, type Version } from '../data/versions';
 import { acknowledge, heldOf, noteAccepted, type Accepted } from './accept';
-import { applyResolution, writeOver } from './resolve';
+import { reviewDeletions } from './deletions';
+import { applyResolution } from './resolve';
 
 export interface SetAside {
   version: Accepted;
@@ -17,7 +18,6 @@ export interface SetAside {
 
 /** Member records are also written by joining and by key changes, and read markers keep no history. */
 const UNTRACKED: readonly Kind[] = ['member', 'readMarker'];
-const REFERABLE: readonly Kind[] = ['customer', 'site', 'unit'];
 
 /** Whether `later` was made in knowledge of `earlier`. */
 export function follows(later: Version, earlier: Version): boolean {
@@ -32,7 +32,10 @@ const isErased = ({ kind, payload }: Version): boolean => payload.body === null 
  */
 export async function reconcile(tx: Transaction, incoming: readonly Accepted[], current = false): Promise<SetAside[]> {
   if (incoming.length === 0) return [];
-  const local = await heldById(tx.sql, incoming.map(({ id }) => id));
+  const local = await heldById(
+    tx.sql,
+    incoming.map(({ id }) => id),
+  );
   const plain: Accepted[] = [];
   const contested: [Held, Accepted][] = [];
   const setAside: SetAside[] = [];
@@ -52,17 +55,19 @@ export async function reconcile(tx: Transaction, incoming: readonly Accepted[], 
 
   await adopt(tx, plain);
   for (const [held, theirs] of contested) await settle(tx, held, theirs);
-  for (const theirs of plain) {
-    const held = local.get(theirs.id);
-    if (held?.payload.body && !theirs.payload.body) await reviveIfNeeded(tx, held, theirs);
-  }
+  await reviewDeletions(tx, plain, local);
   return setAside;
 }
 
 async function adopt(tx: Transaction, versions: readonly Accepted[]): Promise<void> {
   await noteAccepted(tx, versions);
   await tx.show(versions.map(heldOf));
-  await moveFiles(tx, versions.flatMap(({ payload }) => mediaIn(payload.body)), 'owed', 'kept');
+  await moveFiles(
+    tx,
+    versions.flatMap(({ payload }) => mediaIn(payload.body)),
+    'owed',
+    'kept',
+  );
 }
 
 /** The device has a version that the server's may not account for. */
@@ -87,20 +92,9 @@ export function resolutionOf(mine: Version, theirs: Version, ancestor: Version |
   const [body, status] = [mine.payload.body, statusOf(theirs.kind, theirs.payload.body)];
   // The server has gone back to a version that this one was made from.
   if (follows(mine, theirs) && status !== 'issued') return { write: { body } };
-  return resolveConflict(mine.kind, { mine: body, theirs: theirs.payload.body, ancestor: ancestor?.payload.body ?? null });
-}
-
-/** A deletion does not stand against a certificate that is submitted, or that its deleter could not have seen. */
-async function reviveIfNeeded(tx: Transaction, held: Held, tombstone: Accepted): Promise<void> {
-  if (!REFERABLE.includes(held.kind)) return;
-  const referring = await selectHeld(
-    tx.sql,
-    'r.id IN (SELECT id FROM records WHERE links IS NOT NULL AND instr(links, ?))',
-    [held.id],
-  );
-  const needed = referring.some(
-    ({ kind, payload, unsent, seq }) => unsent || (seq ?? 0) > tombstone.seq || statusOf(kind, payload.body) !== 'draft',
-  );
-  if (!needed) return;
-  await writeOver(tx, heldOf(tombstone), tx.compose(held.kind, held.id, held.payload.body, tombstone.payload.edits));
+  return resolveConflict(mine.kind, {
+    mine: body,
+    theirs: theirs.payload.body,
+    ancestor: ancestor?.payload.body ?? null,
+  });
 }

@@ -65,16 +65,21 @@ export async function resendAll(context: Context): Promise<void> {
   const { store } = context;
   await ensureKey(context, context.standing.get().keyVersion);
   const all = await store.read((sql) =>
-    sql.all<{ id: Id; size: number }>(
-      'SELECT id, octet_length(payload) AS size FROM accepted JOIN records USING (id) ORDER BY seq',
+    sql.all<{ id: Id; seq: number; size: number }>(
+      'SELECT id, seq, octet_length(payload) AS size FROM accepted JOIN records USING (id) WHERE seq > ? ORDER BY seq',
+      [context.resentThrough],
     ),
   );
 
-  for (let start = 0; start < all.length; ) {
+  for (let start = 0; start < all.length;) {
     const ids = fitting(all.slice(start, start + BATCH_RECORDS)).map(({ id }) => id);
     const versions = await store.read((sql) => acceptedVersions(sql, ids));
-    await offer(context, versions.map((version) => ({ ...version, base: null })));
+    await offer(
+      context,
+      versions.map((version) => ({ ...version, base: null })),
+    );
     start += ids.length;
+    context.resentThrough = all[start - 1]?.seq ?? 0;
   }
 
   await commit(context, null, async (tx) => {

@@ -28,6 +28,27 @@ function keyOf(keys: Keys, version: number): Uint8Array {
   return key;
 }
 
+type Claims = Pick<Header, 'status' | 'conversationId' | 'members' | 'deleted'>;
+
+/** The plain fields by which the server decides who may write and read a record. */
+function claimsOf(kind: Kind, id: Id, body: unknown): Claims {
+  return {
+    status: statusOf(kind, body),
+    conversationId: CHAT_KINDS.includes(kind) ? (parentOf(kind, body) ?? id) : null,
+    members: kind === 'conversation' ? (body as Conversation).memberIds : null,
+    deleted: body === null,
+  };
+}
+
+/** Otherwise a member could pass a body by the server's rules under another body's header. */
+function keepsClaims(header: Header, body: unknown): boolean {
+  if (header.deleted || body === null) return header.deleted && body === null;
+  const { status, conversationId, members } = claimsOf(header.kind, header.id, body);
+  return (
+    status === header.status && conversationId === header.conversationId && String(members) === String(header.members)
+  );
+}
+
 /** Seals with the current key. */
 export async function sealVersion(
   cipher: Cipher,
@@ -44,11 +65,8 @@ export async function sealVersion(
     base,
     author,
     keyVersion: keys.currentVersion(),
-    status: statusOf(kind, body),
-    conversationId: CHAT_KINDS.includes(kind) ? (parentOf(kind, body) ?? id) : null,
-    members: kind === 'conversation' ? (body as Conversation).memberIds : null,
     media: mediaIn(body),
-    deleted: body === null,
+    ...claimsOf(kind, id, body),
   };
   const sealed = await cipher.seal(keyOf(keys, header.keyVersion), encoder.encode(text), associatedData(header));
   return { ...header, sealed };
@@ -62,7 +80,7 @@ export async function openVersion(cipher: Cipher, keys: Keys, envelope: Envelope
       ? JSON.stringify({ schema: SCHEMA, edits: {}, body: null })
       : decoder.decode(await cipher.open(keyOf(keys, keyVersion), sealed, associatedData(envelope)));
     const payload: unknown = JSON.parse(text);
-    if (isPayload(payload)) return { kind, id, op, author, text, payload };
+    if (isPayload(payload) && keepsClaims(envelope, payload.body)) return { kind, id, op, author, text, payload };
   } catch {
     // Each cipher has its own error for a bad tag.
   }
@@ -98,7 +116,13 @@ const FILE_HEADER = 5;
 
 const fileBinding = (companyId: Id, id: Id): Uint8Array => encoder.encode(JSON.stringify(['file', companyId, id]));
 
-export async function sealFile(cipher: Cipher, keys: Keys, companyId: Id, id: Id, bytes: Uint8Array): Promise<Uint8Array> {
+export async function sealFile(
+  cipher: Cipher,
+  keys: Keys,
+  companyId: Id,
+  id: Id,
+  bytes: Uint8Array,
+): Promise<Uint8Array> {
   const version = keys.currentVersion();
   const sealed = await cipher.seal(keyOf(keys, version), bytes, fileBinding(companyId, id));
   const file = new Uint8Array(FILE_HEADER + sealed.length);
@@ -113,7 +137,13 @@ export function keyVersionOfFile(file: Uint8Array): number {
   return new DataView(file.buffer, file.byteOffset).getUint32(1);
 }
 
-export async function openFile(cipher: Cipher, keys: Keys, companyId: Id, id: Id, file: Uint8Array): Promise<Uint8Array> {
+export async function openFile(
+  cipher: Cipher,
+  keys: Keys,
+  companyId: Id,
+  id: Id,
+  file: Uint8Array,
+): Promise<Uint8Array> {
   const key = keyOf(keys, keyVersionOfFile(file));
   return cipher.open(key, file.subarray(FILE_HEADER), fileBinding(companyId, id)).catch(() => {
     throw new Unreadable();

@@ -37,7 +37,7 @@ export interface Sync {
 
 /** The company's keys, one a version. */
 export interface KeyRing extends Keys {
-  /** Fetches and replays the rotations that this device has not seen. */
+  /** Fetches and replays the rotations that this device has not seen. Rejects if its keys are not the company's. */
   catchUp(): Promise<void>;
 }
 

@@ -4,8 +4,11 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 export const KEY_BYTES = 32;
 
-/** The first four come from a recovery code, `invite` and `proof` from an invite, and `rotation` from X25519. */
-export type KeyUse = 'ring' | 'identity' | 'backup' | 'backupCheck' | 'invite' | 'proof' | 'rotation';
+/**
+ * The first four come from a recovery code, `invite` and `proof` from an invite, `rotation` from X25519, and `name`
+ * from a company key.
+ */
+export type KeyUse = 'ring' | 'identity' | 'backup' | 'backupCheck' | 'invite' | 'proof' | 'rotation' | 'name';
 
 /** HKDF-SHA-256. The secrets are random, not passwords, so they need no stretching. */
 export function deriveKey(secret: Uint8Array, use: KeyUse, salt?: Uint8Array): Uint8Array {

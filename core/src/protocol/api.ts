@@ -32,7 +32,7 @@ export interface Api {
   'GET /members': { reply: C.Roster };
   'PUT /members/:id/role': { params: { id: Id }; body: C.RoleRequest; reply: Done };
   'POST /keys/rotate': { body: C.RotateRequest; reply: C.CompanyStanding };
-  'GET /keys/rotations': { query: C.RotationsQuery; reply: { records: R.ServerRecord[] } };
+  'GET /keys/rotations': { query: C.RotationsQuery; reply: { records: R.ServerRecord[]; unconfirmed: boolean } };
   'POST /invites': { body: C.InviteRequest; reply: C.OpenInvite };
   'DELETE /invites/:code': { params: { code: string }; reply: Done };
   'POST /invites/look-up': { body: C.LookUpRequest; reply: C.InviteDetails };

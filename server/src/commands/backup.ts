@@ -7,6 +7,7 @@ import { OperatorError } from '../config/config';
 import { type Context, instant } from '../context';
 import { isPostgres } from '../models/batch';
 import { openSqlite, SQLITE_FILE } from '../models/database';
+import type { BlobStore } from '../storage/blobStore';
 import { folderStore } from '../storage/folderStore';
 import { MEDIA_FOLDER } from '../storage/stores';
 import { copyFiles, copyTables } from './copy';
@@ -14,10 +15,14 @@ import { copyFiles, copyTables } from './copy';
 /** Written last, so a folder without it is not a backup. */
 export const MANIFEST_FILE = 'backup.json';
 
+/** A line for each file in `media/`, as `sha256sum` writes them. */
+export const CHECKSUMS_FILE = 'media.sha256';
+
 export interface Manifest {
   format: 1;
   createdAt: string;
   databaseSha256: string;
+  checksumsSha256: string;
 }
 
 export async function fileSha256(path: string): Promise<string> {
@@ -26,15 +31,26 @@ export async function fileSha256(path: string): Promise<string> {
   return hash.digest('hex');
 }
 
+export async function checksumLine(folder: string, key: string): Promise<string> {
+  const path = `${MEDIA_FOLDER}/${key}`;
+  return `${await fileSha256(join(folder, path))}  ${path}`;
+}
+
+async function* checksumLines(folder: string, files: BlobStore): AsyncGenerator<string> {
+  for await (const key of files.keys()) yield `${await checksumLine(folder, key)}\n`;
+}
+
 /** One moment of the database, as SQLite whichever it came from, with the files that it lists. The server can keep running. */
 export async function backUp(context: Context, folder: string): Promise<void> {
   const { db } = context;
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  if ((await readdir(folder)).length > 0) throw new OperatorError(`${folder} is not empty. Give each backup a new folder.`);
+  if ((await readdir(folder)).length > 0)
+    throw new OperatorError(`${folder} is not empty. Give each backup a new folder.`);
   const file = join(folder, SQLITE_FILE);
   const createdAt = instant(context);
 
   if (!isPostgres(db)) await sql`vacuum into ${file}`.execute(db);
+  const files = await folderStore(join(folder, MEDIA_FOLDER));
   const copy = await openSqlite(file);
   try {
     if (isPostgres(db)) {
@@ -44,10 +60,17 @@ export async function backUp(context: Context, folder: string): Promise<void> {
         .execute((snapshot) => copy.transaction().execute((target) => copyTables(snapshot, target)));
     }
     for (const table of ['sessions', 'invites'] as const) await copy.deleteFrom(table).execute();
-    await copyFiles(copy, context.media, await folderStore(join(folder, MEDIA_FOLDER)));
+    await copyFiles(copy, context.media, files);
   } finally {
     await copy.destroy();
   }
-  const manifest: Manifest = { format: 1, createdAt, databaseSha256: await fileSha256(file) };
+  const checksums = join(folder, CHECKSUMS_FILE);
+  await writeFile(checksums, checksumLines(folder, files), { flush: true });
+  const manifest: Manifest = {
+    format: 1,
+    createdAt,
+    databaseSha256: await fileSha256(file),
+    checksumsSha256: await fileSha256(checksums),
+  };
   await writeFile(join(folder, MANIFEST_FILE), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true });
 }

@@ -9,10 +9,11 @@ import { openSqlite, SQLITE_FILE } from '../models/database';
 import { loadReceipts } from '../models/receipts';
 import { recordIn, rowsWithIds } from '../models/records';
 import type { Db } from '../models/schema';
+import type { BlobStore } from '../storage/blobStore';
 import { folderReader } from '../storage/folderStore';
 import { MEDIA_FOLDER, mediaKey } from '../storage/stores';
 import { doLeftoverChores } from '../upkeep/chores';
-import { fileSha256, type Manifest, MANIFEST_FILE } from './backup';
+import { checksumLine, CHECKSUMS_FILE, fileSha256, type Manifest, MANIFEST_FILE } from './backup';
 import { copyFiles, copyTables } from './copy';
 import { replay } from './replay';
 
@@ -29,9 +30,21 @@ async function checkBackup(folder: string): Promise<void> {
     .catch(() => null);
   if (!manifest) throw new OperatorError(`${folder} is not a finished backup: its ${MANIFEST_FILE} cannot be read.`);
   if (manifest.format !== 1) throw new OperatorError('This backup was made by a newer release of hvac-cert.');
-  if ((await fileSha256(join(folder, SQLITE_FILE)).catch(() => null)) !== manifest.databaseSha256) {
-    throw new OperatorError('The database in this backup is damaged. Nothing was changed.');
+  const checksums = { [SQLITE_FILE]: manifest.databaseSha256, [CHECKSUMS_FILE]: manifest.checksumsSha256 };
+  for (const [name, checksum] of Object.entries(checksums)) {
+    if ((await fileSha256(join(folder, name)).catch(() => null)) !== checksum) {
+      throw new OperatorError(`${name} in this backup is damaged. Nothing was changed.`);
+    }
   }
+}
+
+/** Files are write-once, so a damaged one that was restored could never be replaced. It counts as missing instead. */
+async function soundFiles(folder: string): Promise<Pick<BlobStore, 'get'>> {
+  const lines = new Set((await readFile(join(folder, CHECKSUMS_FILE), 'utf8')).split('\n'));
+  const files = folderReader(join(folder, MEDIA_FOLDER));
+  return {
+    get: async (key) => (lines.has(await checksumLine(folder, key).catch(() => 'unreadable')) ? files.get(key) : null),
+  };
 }
 
 /**
@@ -86,7 +99,7 @@ async function replaceWith(context: Context, db: Db, backup: Db, folder: string)
     if (await replay(context, db, id, replaced.find((company) => company.id === id)?.epoch)) unconfirmed.push(id);
   }
 
-  const missingFiles = await copyFiles(db, folderReader(join(folder, MEDIA_FOLDER)), context.media);
+  const missingFiles = await copyFiles(db, await soundFiles(folder), context.media);
   const companies = await db.selectFrom('companies').select('id').execute();
   for (const { id } of companies) await adoptFiles(context, db, id);
   return { companies: companies.length, unconfirmed, missingFiles };

@@ -85,7 +85,12 @@ export function cancelInvite(context: Context, caller: Caller, code: string): Pr
   });
 }
 
-async function findInvite(db: Db, now: string, { code, proof }: LookUpRequest): Promise<InviteRow> {
+async function findInvite(
+  db: Db,
+  now: string,
+  { identityId }: Session,
+  { code, proof }: LookUpRequest,
+): Promise<InviteRow> {
   const invite = await db
     .selectFrom('invites')
     .selectAll()
@@ -94,17 +99,24 @@ async function findInvite(db: Db, now: string, { code, proof }: LookUpRequest): 
     .where('expires_at', '>', now)
     .executeTakeFirst();
   if (!invite) throw new Refusal('badInvite');
+  // Or the master who made it could use it, to read the member's chats and sign in their name.
+  if (invite.replaces && (await membershipOf(db, identityId))?.memberId !== invite.member_id) {
+    throw new Refusal(
+      'badInvite',
+      'This invite is for a member who signs in another way. Use the sign-in that you had before.',
+    );
+  }
   return invite;
 }
 
-export async function lookUpInvite(context: Context, request: LookUpRequest): Promise<InviteDetails> {
+export async function lookUpInvite(context: Context, session: Session, request: LookUpRequest): Promise<InviteDetails> {
   const { db } = context;
   const {
     company_id: companyId,
     member_id: memberId,
     role,
     wrapped_ring,
-  } = await findInvite(db, instant(context), request);
+  } = await findInvite(db, instant(context), session, request);
   return {
     companyId,
     memberId,
@@ -119,7 +131,7 @@ export async function lookUpInvite(context: Context, request: LookUpRequest): Pr
 
 async function seatJoiner(work: Work, session: Session, request: RedeemRequest): Promise<void> {
   const { db, company } = work;
-  const invite = await findInvite(db, work.now, request);
+  const invite = await findInvite(db, work.now, session, request);
   if (invite.company_id !== company.id) throw new Refusal('badInvite');
   await db.deleteFrom('invites').where('code', '=', invite.code).execute();
 

@@ -1,9 +1,9 @@
 import { type Role, seatLimit } from '@hvac/core/plans/plans';
+import type { Reply } from '@hvac/core/protocol/api';
 import type { CompanyStanding, Roster, RotateRequest } from '@hvac/core/protocol/company';
-import type { ServerRecord } from '@hvac/core/protocol/records';
 import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
-import { activeMembers, standingOf } from '../models/companies';
+import { activeMembers, getCompany, standingOf } from '../models/companies';
 import { cancelInvites, depart } from '../models/departures';
 import { recordIn, rowsOfKind } from '../models/records';
 import type { MemberRow } from '../models/schema';
@@ -52,7 +52,12 @@ export function setRole(context: Context, caller: Caller, memberId: Id, role: Ro
       // They may hold an invite that would make them a master again.
       await cancelInvites(work);
     }
-    await db.updateTable('members').set({ role }).where('company_id', '=', company.id).where('id', '=', memberId).execute();
+    await db
+      .updateTable('members')
+      .set({ role })
+      .where('company_id', '=', company.id)
+      .where('id', '=', memberId)
+      .execute();
     work.announce();
   });
 }
@@ -72,7 +77,8 @@ export function rotate(context: Context, caller: Caller, request: RotateRequest)
     const members = await activeMembers(db, company.id);
     const leaver = remove && pick(members, remove);
     const staying = members.filter(({ id }) => id !== remove);
-    if (recipients.length !== staying.length || !staying.every(({ id }) => recipients.includes(id))) throw new Refusal('staleRoster');
+    if (recipients.length !== staying.length || !staying.every(({ id }) => recipients.includes(id)))
+      throw new Refusal('staleRoster');
 
     await acceptOrRefuse(work, record, seat, 'rotate');
     if (leaver) await depart(work, leaver, 'removed');
@@ -97,11 +103,18 @@ export function rotate(context: Context, caller: Caller, request: RotateRequest)
   });
 }
 
-export async function rotationsFrom({ db }: Context, { companyId }: Caller, keyVersion: number): Promise<ServerRecord[]> {
-  return (await rowsOfKind(db, companyId, 'keyRotation'))
+export async function rotationsFrom(
+  { db }: Context,
+  { companyId }: Caller,
+  keyVersion: number,
+): Promise<Reply<'GET /keys/rotations'>> {
+  // Read first: a confirmation in between then adds rotations, and never makes them seem lost.
+  const { unconfirmed } = await getCompany(db, companyId);
+  const records = (await rowsOfKind(db, companyId, 'keyRotation'))
     .map(recordIn)
     .filter((record) => record.keyVersion >= keyVersion)
     .sort((a, b) => a.keyVersion - b.keyVersion);
+  return { records, unconfirmed: unconfirmed === 1 };
 }
 
 export function eraseMember(context: Context, caller: Caller): Promise<void> {

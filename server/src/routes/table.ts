@@ -24,7 +24,9 @@ interface Call {
 }
 
 /** A route that has nothing to say returns nothing. */
-type Answer<Name extends Route> = Promise<Reply<Name> | RawReply | (Reply<Name> extends Record<string, never> ? void : never)>;
+type Answer<Name extends Route> = Promise<
+  Reply<Name> | RawReply | (Reply<Name> extends Record<string, never> ? void : never)
+>;
 
 /** A master's routes are a member's here: the role is checked under the company's lock. */
 export type Handler<Name extends Route> =
@@ -51,30 +53,57 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
         return { idToken: await providers.signLocal(name, nonce) };
       },
     },
-    'POST /auth/session': { anyone: ({ body }) => sessions.signIn(context, providers, check(account.signInRequest, body)) },
-    'DELETE /auth/session': { signedIn: (session, _, seat) => sessions.signOut(context, session, seat, session.sessionId) },
-    'GET /auth/sessions': { signedIn: async (session) => ({ sessions: await sessions.listSessions(context, session) }) },
+    'POST /auth/session': {
+      anyone: ({ body }) => sessions.signIn(context, providers, check(account.signInRequest, body)),
+    },
+    'DELETE /auth/session': {
+      signedIn: (session, _, seat) => sessions.signOut(context, session, seat, session.sessionId),
+    },
+    'GET /auth/sessions': {
+      signedIn: async (session) => ({ sessions: await sessions.listSessions(context, session) }),
+    },
     'DELETE /auth/sessions': { signedIn: (session, _, seat) => sessions.signOut(context, session, seat, 'others') },
-    'DELETE /auth/sessions/:id': { signedIn: (session, call, seat) => sessions.signOut(context, session, seat, idIn(call)) },
+    'DELETE /auth/sessions/:id': {
+      signedIn: (session, call, seat) => sessions.signOut(context, session, seat, idIn(call)),
+    },
     'GET /account': { signedIn: (session) => sessions.account(context, session) },
     'DELETE /account': { signedIn: (session, _, seat) => sessions.deleteAccount(context, session, seat) },
 
-    'POST /company': { signedIn: (session, { body }) => createCompany(context, session, check(company.createCompanyRequest, body)) },
-    'PUT /company/prefix': { member: (caller, { body }) => setPrefix(context, caller, check(company.prefixRequest, body).prefix) },
-    'PUT /company/plan': { member: (caller, { body }) => purchase(context, caller, check(company.planRequest, body).plan) },
-    'POST /company/confirm': { member: (caller, { body }) => confirm(context, caller, check(company.confirmRequest, body)) },
+    'POST /company': {
+      signedIn: (session, { body }) => createCompany(context, session, check(company.createCompanyRequest, body)),
+    },
+    'PUT /company/prefix': {
+      member: (caller, { body }) => setPrefix(context, caller, check(company.prefixRequest, body).prefix),
+    },
+    'PUT /company/plan': {
+      member: (caller, { body }) => purchase(context, caller, check(company.planRequest, body).plan),
+    },
+    'POST /company/confirm': {
+      member: (caller, { body }) => confirm(context, caller, check(company.confirmRequest, body)),
+    },
     'DELETE /company': { member: (caller) => deleteCompany(context, caller) },
 
     'GET /members': { member: (caller) => roster(context, caller) },
-    'PUT /members/:id/role': { member: (caller, call) => setRole(context, caller, idIn(call), check(company.roleRequest, call.body).role) },
+    'PUT /members/:id/role': {
+      member: (caller, call) => setRole(context, caller, idIn(call), check(company.roleRequest, call.body).role),
+    },
     'POST /keys/rotate': { member: (caller, { body }) => rotate(context, caller, check(company.rotateRequest, body)) },
     'GET /keys/rotations': {
-      member: async (caller, { request }) => ({ records: await rotationsFrom(context, caller, check(company.rotationsQuery, request.query).from) }),
+      member: (caller, { request }) =>
+        rotationsFrom(context, caller, check(company.rotationsQuery, request.query).from),
     },
-    'POST /invites': { member: (caller, { body }) => createInvite(context, caller, check(company.inviteRequest, body)) },
-    'DELETE /invites/:code': { member: (caller, { request }) => cancelInvite(context, caller, check(company.inviteCode, request.params.code)) },
-    'POST /invites/look-up': { signedIn: (_, { body }) => lookUpInvite(context, check(company.lookUpRequest, body)) },
-    'POST /invites/redeem': { signedIn: (session, { body }) => redeemInvite(context, session, check(company.redeemRequest, body)) },
+    'POST /invites': {
+      member: (caller, { body }) => createInvite(context, caller, check(company.inviteRequest, body)),
+    },
+    'DELETE /invites/:code': {
+      member: (caller, { request }) => cancelInvite(context, caller, check(company.inviteCode, request.params.code)),
+    },
+    'POST /invites/look-up': {
+      signedIn: (session, { body }) => lookUpInvite(context, session, check(company.lookUpRequest, body)),
+    },
+    'POST /invites/redeem': {
+      signedIn: (session, { body }) => redeemInvite(context, session, check(company.redeemRequest, body)),
+    },
 
     'POST /sync/push': { member: (caller, { body }) => push(context, caller, check(records.pushRequest, body)) },
     'GET /sync/pull': {
@@ -84,7 +113,9 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
       },
     },
     'POST /sync/resend': { member: (caller, { body }) => resend(context, caller, check(records.resendRequest, body)) },
-    'POST /certificates/:id/issue': { member: (caller, call) => issue(context, caller, idIn(call), check(records.issueRequest, call.body)) },
+    'POST /certificates/:id/issue': {
+      member: (caller, call) => issue(context, caller, idIn(call), check(records.issueRequest, call.body)),
+    },
 
     'POST /media': {
       async member(caller, { request }) {
@@ -93,8 +124,14 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
         return { key: query.id };
       },
     },
-    'GET /media/:key': { member: async (caller, call) => fileReply(await download(context, caller, idIn(call, 'key'))) },
-    'POST /media/missing': { member: async (caller, { body }) => ({ ids: await missingFiles(context, caller, check(account.mediaIds, body).ids) }) },
+    'GET /media/:key': {
+      member: async (caller, call) => fileReply(await download(context, caller, idIn(call, 'key'))),
+    },
+    'POST /media/missing': {
+      member: async (caller, { body }) => ({
+        ids: await missingFiles(context, caller, check(account.mediaIds, body).ids),
+      }),
+    },
     'POST /backups': { member: (caller, { body }) => keepBackup(context, caller, check(account.backupRequest, body)) },
     'GET /backups': { member: async (caller) => ({ backups: await listBackups(context, caller) }) },
   };

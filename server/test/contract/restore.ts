@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { appendFileSync, rmSync } from 'node:fs';
+import { appendFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../../src/context';
@@ -166,6 +166,23 @@ export function restoreContract(backend: Backend) {
     await engineer.resend(issued);
     expect(await master.find(issued.id)).toMatchObject(issued);
     expect((await master.issue()).issue.number).toBe('PC-2027-00003');
+  });
+
+  test('a file that has decayed in a backup is not restored, so a device can upload it again', async () => {
+    const { server, master, backup, JOURNAL_DIR } = await firm();
+    const [decayed, sound] = [randomUUID(), randomUUID()];
+    await master.save(master.record('certificate', { media: [decayed, sound] }));
+    await Promise.all([master.upload(decayed), master.upload(sound)]);
+    await server.backUp(backup);
+    await server.close();
+    writeFileSync(join(backup, 'media', master.companyId, decayed), bytes());
+
+    const next = await ownServer({ ...(await backend.empty()), JOURNAL_DIR });
+    expect((await next.restore(backup)).missingFiles).toBe(1);
+    const { ids } = await (
+      await master.another(next.url)
+    ).call('POST /media/missing', { body: { ids: [decayed, sound] } });
+    expect(ids).toEqual([decayed]);
   });
 
   test('a damaged or unfinished backup is refused and changes nothing', async () => {

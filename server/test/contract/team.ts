@@ -106,22 +106,23 @@ export function teamContract(backend: Backend) {
     expect(await outcome(tablet.pull())).toBe('unauthorised');
   });
 
-  test.each(['the same', 'a new'])(
-    'a re-invite to %s sign-in keeps the member and their seat, and owes a rotation',
-    async (which) => {
-      const master = await newCompany(backend.shared.url);
-      const lost = await master.hire();
-      for (let seat = 3; seat <= 5; seat++) await master.invite();
-      const found = await (which === 'a new' ? await stranger() : await lost.another()).redeem(
-        await master.invite('master', lost.memberId),
-      );
-      expect(found.memberId).toBe(lost.memberId);
-      expect((await found.pull()).standing).toMatchObject({ role: 'engineer', rotationOwed: true });
-      expect(await outcome(lost.pull())).toBe('unauthorised');
-      await master.rotate();
-      expect((await found.pull()).standing.rotationOwed).toBe(false);
-    },
-  );
+  test("a re-invite works only for the member's own sign-in, keeps their seat, and owes a rotation", async () => {
+    const master = await newCompany(backend.shared.url);
+    const lost = await master.hire();
+    for (let seat = 3; seat <= 5; seat++) await master.invite();
+    const invite = await master.invite('master', lost.memberId);
+    const [found, other] = [await lost.another(), await stranger()];
+    const body = await found.redeemRequest(invite);
+    for (const route of ['POST /invites/look-up', 'POST /invites/redeem'] as const)
+      expect(await outcome(other.call(route, { body }))).toBe('badInvite');
+
+    await found.redeem(invite);
+    expect(found.memberId).toBe(lost.memberId);
+    expect((await found.pull()).standing).toMatchObject({ role: 'engineer', rotationOwed: true });
+    expect(await outcome(lost.pull())).toBe('unauthorised');
+    await master.rotate();
+    expect((await found.pull()).standing.rotationOwed).toBe(false);
+  });
 
   test('a company always keeps a master', async () => {
     const master = await newCompany(backend.shared.url);

@@ -15,7 +15,7 @@ async function open() {
     entries: () => [...notes],
   };
   const events = { replaced: vi.fn(), conflict: vi.fn(), failed: vi.fn() };
-  const autosave = new Autosave(client, journal, id, draft.updatedAt, events);
+  const autosave = new Autosave(client, journal, id, draft, events);
   const type = (defects) => autosave.change({ ...draft, defects });
   const all = async () =>
     (await client.records.list('certificate'))
@@ -54,6 +54,20 @@ test('edits keep their order when the clock goes back', async () => {
   time.now -= 3_600_000;
   expect(type('ab').updatedAt > first.updatedAt).toBe(true);
 });
+
+test.each(['before', 'after'])(
+  "with a clock behind the draft's, an edit with the same time that arrives %s a save here is not written over",
+  async (when) => {
+    const { type, time, all, elsewhere, autosave } = await open();
+    time.now -= 400 * 86_400_000;
+    const { updatedAt } = type('mine');
+    if (when === 'after') await autosave.flush();
+    await elsewhere(updatedAt);
+    if (when === 'after') type('mine');
+    await autosave.flush();
+    expect((await all()).map((draft) => draft.split(': ')[1]).sort()).toEqual(['mine', 'theirs']);
+  },
+);
 
 test('a failed save is reported and kept, and works when tried again', async () => {
   const { client, type, all, notes, events, autosave } = await open();

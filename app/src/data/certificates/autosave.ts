@@ -1,6 +1,7 @@
+import { digest } from '@hvac/core/certificate/fingerprint';
 import { conflictCopy } from '@hvac/core/certificate/transitions';
 import type { Certificate } from '@hvac/core/certificate/types';
-import type { Id, Instant } from '@hvac/core/records/common';
+import type { Id } from '@hvac/core/records/common';
 import type { Client } from '../../sync/types';
 import { createQueue } from '../queue';
 import type { Writer } from '../types';
@@ -15,8 +16,8 @@ export interface Journal {
 
 interface Unsaved {
   format: 1;
-  /** The `updatedAt` of each stored version that this edit was made in knowledge of. */
-  known: Instant[];
+  /** The digest of each stored version that this edit was made in knowledge of. With wrong clocks, times can be equal. */
+  known: string[];
   draft: Certificate;
 }
 
@@ -28,8 +29,10 @@ function save(client: Client, id: Id, { known, draft }: Unsaved): Promise<Outcom
   async function write(writer: Writer): Promise<Outcome> {
     const stored = (await writer.get('certificate', id))?.body;
     const open = stored?.status === 'draft';
-    if (stored?.updatedAt === draft.updatedAt) return {};
-    if (open && known.includes(stored.updatedAt)) return writer.put('certificate', id, draft).then(() => ({}));
+    // Fields that only a newer release knows are left out, since a save keeps them.
+    const version = stored && digest(Object.fromEntries(Object.entries(stored).filter(([field]) => field in draft)));
+    if (open && version && known.includes(version)) return writer.put('certificate', id, draft).then(() => ({}));
+    if (version === digest(draft)) return {};
 
     const copyId = client.newId();
     const wins = open && draft.updatedAt > stored.updatedAt;
@@ -68,6 +71,13 @@ export interface AutosaveEvents {
   failed(error: Error | null): void;
 }
 
+interface Seen {
+  draft: Certificate;
+  digest: string;
+}
+
+const seenAs = (draft: Certificate): Seen => ({ draft, digest: digest(draft) });
+
 const PAUSE_MS = 1000;
 const LONGEST_WAIT_MS = 5000;
 
@@ -76,6 +86,8 @@ const LONGEST_WAIT_MS = 5000;
  * since that also seals, indexes and sends it.
  */
 export class Autosave {
+  /** The stored version that the editor shows. */
+  private seen: Seen;
   private unsaved: Unsaved | null = null;
   private unsavedSince = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -85,18 +97,19 @@ export class Autosave {
     private readonly client: Client,
     private readonly journal: Journal,
     private readonly id: Id,
-    /** The `updatedAt` of the stored version that the editor shows. */
-    private seen: Instant,
+    opened: Certificate,
     private readonly events: AutosaveEvents,
-  ) {}
+  ) {
+    this.seen = seenAs(opened);
+  }
 
   /** Gives the draft with its new `updatedAt`, which always moves forward, even if the clock does not. */
   change(edited: Certificate): Certificate {
     const now = this.client.clock.now().getTime();
-    const last = Date.parse(this.unsaved?.draft.updatedAt ?? this.seen);
+    const last = Date.parse((this.unsaved ?? this.seen).draft.updatedAt);
     const draft = { ...edited, updatedAt: new Date(Math.max(now, last + 1)).toISOString() };
     if (!this.unsaved) this.unsavedSince = now;
-    this.unsaved = { format: 1, known: this.unsaved?.known ?? [this.seen], draft };
+    this.unsaved = { format: 1, known: this.unsaved?.known ?? [this.seen.digest], draft };
     const urgent = !this.note(this.unsaved) || now - this.unsavedSince > LONGEST_WAIT_MS;
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.saveSoon(), urgent ? 0 : PAUSE_MS);
@@ -111,9 +124,10 @@ export class Autosave {
       if (!saving) return;
       this.unsavedSince = this.client.clock.now().getTime();
       // Typing goes on during the write, and the app may close between the commit and the journal's hearing of it.
-      this.unsaved = { ...saving, known: [this.seen, saving.draft.updatedAt] };
+      const saved = seenAs(saving.draft);
+      this.unsaved = { ...saving, known: [this.seen.digest, saved.digest] };
       try {
-        await this.settle(saving.draft, await save(this.client, this.id, saving));
+        await this.settle(saved, await save(this.client, this.id, saving));
         this.events.failed(null);
       } catch (error) {
         this.events.failed(error as Error);
@@ -132,8 +146,8 @@ export class Autosave {
     const look = (): Promise<void> =>
       this.queue(async () => {
         const stored = (await this.client.records.get('certificate', this.id))?.body ?? null;
-        if (this.unsaved || stored?.updatedAt === this.seen) return;
-        this.seen = stored?.updatedAt ?? this.seen;
+        if (this.unsaved || (stored && digest(stored) === this.seen.digest)) return;
+        if (stored) this.seen = seenAs(stored);
         this.events.replaced(stored);
       });
     const stop = this.client.records.subscribe(({ ids, source }) => {
@@ -145,9 +159,9 @@ export class Autosave {
     };
   }
 
-  private async settle(saved: Certificate, outcome: Outcome): Promise<void> {
-    const later = this.unsaved?.draft === saved ? null : this.unsaved;
-    this.seen = saved.updatedAt;
+  private async settle(saved: Seen, outcome: Outcome): Promise<void> {
+    const later = this.unsaved?.draft === saved.draft ? null : this.unsaved;
+    this.seen = saved;
     this.unsaved = later;
     if (!later) this.journal.remove(this.id);
     if (outcome.movedTo) await this.move(outcome.movedTo);

@@ -86,7 +86,7 @@ describe('deleting and erasing', () => {
     expect(await searchCustomers(client.records, '', 30)).toEqual([]);
   });
 
-  test('an issued certificate blocks deletion, and outlives an erasure unchanged', async () => {
+  test('an issued certificate blocks deletion, and outlives an erasure, which still works after a trial', async () => {
     const client = await soleTrader();
     const id = await service(client);
     const issued = await submitCertificate(client, id);
@@ -95,6 +95,7 @@ describe('deleting and erasing', () => {
         'has issued certificates',
       );
     }
+    await client.standing.set({ ...client.standing.get(), trialEndsAt: '2020-01-01T00:00:00.000Z' });
     await eraseContactDetails(client.records, issued.customerId, true);
     expect((await client.records.get('customer', issued.customerId)).body).toEqual({
       name: 'Erased customer',

@@ -17,20 +17,28 @@ const CERTIFICATES_OF: Record<Removable, string> = {
 };
 
 async function certificateCounts(reader: Reader, kind: Removable, id: Id): Promise<{ issued: number; open: number }> {
-  const rows = await reader.query<{ state: string }>(`SELECT state FROM certificates WHERE ${CERTIFICATES_OF[kind]}`, [id]);
+  const rows = await reader.query<{ state: string }>(`SELECT state FROM certificates WHERE ${CERTIFICATES_OF[kind]}`, [
+    id,
+  ]);
   const issued = rows.filter(({ state }) => state === 'issued' || state === 'awaitingNumber').length;
   return { issued, open: rows.length - issued };
 }
 
 function unfinished(kind: Removable, open: number): Error {
-  const them = open === 1 ? 'an unfinished certificate. Issue or discard it' : `${open} unfinished certificates. Issue or discard them`;
+  const them =
+    open === 1
+      ? 'an unfinished certificate. Issue or discard it'
+      : `${open} unfinished certificates. Issue or discard them`;
   return new Error(`This ${kind} has ${them} first.`);
 }
 
 export async function requireRemovable(reader: Reader, kind: Removable, id: Id): Promise<void> {
   const { issued, open } = await certificateCounts(reader, kind, id);
   if (issued > 0) {
-    const instead = { customer: ' You can erase their contact details instead.', unit: ' You can stop its reminders instead.' };
+    const instead = {
+      customer: ' You can erase their contact details instead.',
+      unit: ' You can stop its reminders instead.',
+    };
     const advice = kind === 'customer' || kind === 'unit' ? instead[kind] : '';
     throw new Error(`This ${kind} has issued certificates, so it cannot be deleted.${advice}`);
   }
@@ -60,8 +68,11 @@ export async function requireErasable(reader: Reader, id: Id): Promise<void> {
 
 /** Issued certificates stay as they were signed. So do sites and units, which the F-Gas record needs. */
 export function eraseContactDetails(records: Records, id: Id, nameToo: boolean): Promise<void> {
-  return records.transaction(async (writer) => {
-    await requireErasable(writer, id);
-    await writer.patch('customer', id, { email: '', phone: '', notes: '', ...(nameToo && { name: ERASED_NAME }) });
-  });
+  return records.transaction(
+    async (writer) => {
+      await requireErasable(writer, id);
+      await writer.patch('customer', id, { email: '', phone: '', notes: '', ...(nameToo && { name: ERASED_NAME }) });
+    },
+    { afterTrial: true },
+  );
 }

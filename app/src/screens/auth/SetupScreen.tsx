@@ -1,7 +1,7 @@
 import { PREFIX_RULE, readCounter, readPrefix, suggestPrefix } from '@hvac/core/company/numbering';
 import { PLANS, PLAN_IDS, TRIAL_DAYS, type Plan } from '@hvac/core/plans/plans';
 import { MAX_NUMBER, certificateNumber } from '@hvac/core/protocol/terms';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useFormContext, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { Segmented } from '../../components/Choice';
@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { ImageBytes } from '../../platform/images';
 import { setUpCompany, switchAccount } from '../../store/onboarding';
+import { setupNotes } from '../../store/setupNotes';
 import { CompanyFields, type CompanyValues } from '../more/CompanyFields';
 import { ProfileFields, type ProfileValues } from '../more/ProfileFields';
 import { DormantNotice } from './DormantNotice';
@@ -21,7 +22,7 @@ import { SignInId } from './SignInId';
 import { trimmed } from '../../components/formValues';
 import { askingFirst, useWayBack } from './useWayBack';
 
-type Values = CompanyValues & ProfileValues & { prefix: string; firstNumber: string };
+type Values = CompanyValues & ProfileValues & { prefix: string; firstNumber: string; plan: Plan };
 
 const BLANK = { name: '', address: '', phone: '', email: '', fgasCertNo: '', fgasOperativeNo: '', prefix: '' };
 
@@ -58,21 +59,30 @@ function NumberingFields(): ReactElement {
 }
 
 interface Props {
- stage: SignedIn;
- onJoin: () => void;
- onCopy: () => void;
+  stage: SignedIn;
+  onJoin: () => void;
+  onCopy: () => void;
 }
 
 export function SetupScreen({ stage, onJoin, onCopy }: Props): ReactElement {
-  const defaultValues = { ...BLANK, displayName: stage.personName, category: null, firstNumber: '1' };
-  const form = useForm<Values>({ defaultValues });
+  const [notes] = useState(() => setupNotes<Values>(stage.identityId));
+  const blank = { ...BLANK, displayName: stage.personName, category: null, firstNumber: '1', plan: 'solo' } as const;
+  const form = useForm<Values>({ defaultValues: { ...blank, ...notes.typed } });
   const [logo, setLogo] = useState<ImageBytes | null>(null);
-  const [plan, setPlan] = useState<Plan>('solo');
-  const { isDirty } = form.formState;
+  const plan = useWatch({ control: form.control, name: 'plan' });
+  const isDirty = form.formState.isDirty || Object.keys(notes.typed).length > 0;
+  useEffect(() => {
+    const stop = form.subscribe({ formState: { values: true }, callback: ({ values }) => notes.keep(values) });
+    // A reload or a closed app runs no clean-up. Every other way out has submitted or asked first.
+    return () => {
+      stop();
+      notes.forget();
+    };
+  }, [form, notes]);
   const back = useWayBack(isDirty, () => switchAccount(stage.login));
 
   function submit(values: Values): Promise<void> {
-    const { displayName, fgasOperativeNo, category, prefix, firstNumber, ...company } = trimmed(values);
+    const { displayName, fgasOperativeNo, category, prefix, firstNumber, plan, ...company } = trimmed(values);
     const numbering = {
       prefix: readPrefix(prefix) ?? suggestPrefix(company.name),
       firstNumber: readCounter(firstNumber) ?? 1,
@@ -118,7 +128,7 @@ export function SetupScreen({ stage, onJoin, onCopy }: Props): ReactElement {
             label="Plan"
             options={PLAN_IDS.map((value) => ({ value, label: PLANS[value].name }))}
             value={plan}
-            onChange={setPlan}
+            onChange={(chosen) => form.setValue('plan', chosen)}
           />
           <Text variant="muted">{`${PLANS[plan].suits}. Free for ${TRIAL_DAYS} days, with no card. Certificates and photos are unlimited.`}</Text>
         </Card>

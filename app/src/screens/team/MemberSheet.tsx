@@ -37,7 +37,7 @@ export function MemberSheet({ member, onChanged, onReinvite, onClose }: Props): 
   }
 
   async function reinvite(): Promise<void> {
-    const message = `For someone who has lost both phone and recovery code. Whoever uses the invite becomes ${name}, and their other devices are signed out.`;
+    const message = `For someone who has lost both phone and recovery code. It works only with ${name}'s own sign-in, and signs out their other devices.`;
     if (await confirm({ title: `Re-invite ${name}?`, message, label: 'Make invite' })) await onReinvite();
   }
 

@@ -3,24 +3,25 @@ import { KEY_BYTES } from '@hvac/core/keys/derive';
 import type { RotateRequest } from '@hvac/core/protocol/company';
 import type { Id } from '@hvac/core/records/common';
 import { call } from '../../api/client';
-import { isRefusal } from '../../api/failures';
+import { isRefusal, NoSignal } from '../../api/failures';
+import { rotationIdOf } from '../keys/keys';
 import { loadIdentity, wrapRing } from '../keys/wrap';
 import type { OpenAccount } from './open';
+import { holdsCode } from './recover';
 import { readTeam, sealerOf, type Colleague } from './roster';
-import { newId, sealDirect, type Sealer } from './sealing';
+import { sealDirect, type Sealer } from './sealing';
 import { refreshStanding } from './standing';
 
 const TRIES = 4;
 
-/** Tries again when someone else changed the members or the key first. */
+/** Starts from the company's newest key, and tries again when someone else changed the members or the key first. */
 export async function retryingStale<T>(account: OpenAccount, attempt: () => Promise<T>): Promise<T> {
   for (let tries = 1; ; tries++) {
+    await account.keys.catchUp();
     try {
       return await attempt();
     } catch (error) {
-      const stale = isRefusal(error, 'staleKey') || isRefusal(error, 'staleRoster');
-      if (!stale || tries === TRIES) throw error;
-      await account.keys.catchUp();
+      if (!isRefusal(error, 'staleKey', 'staleRoster') || tries === TRIES) throw error;
     }
   }
 }
@@ -47,9 +48,8 @@ async function rotate(account: OpenAccount, remove: Id | null, code: Uint8Array 
   const { client, keys } = account;
   const { publicKeyOf, wrapKey } = await loadIdentity();
   const team = await readTeam(account);
-  // A leaver who has already gone, or a code that is already in use, means that an earlier try arrived.
+  // A leaver who has already gone means that an earlier try arrived.
   if (remove && !team.members.some(({ id }) => id === remove)) return;
-  if (code && !keys.vault().nextCode) return;
 
   const sealer = sealerOf(account);
   const { cipher, companyId, memberId } = sealer;
@@ -58,7 +58,7 @@ async function rotate(account: OpenAccount, remove: Id | null, code: Uint8Array 
   const wrapped: Record<Id, string> = {};
   for (const member of staying) {
     const { id } = member;
-    const publicKey = id === memberId ? publicKeyOf(code ?? keys.vault().code) : await newestPublicKey(account, member);
+    const publicKey = code && id === memberId ? publicKeyOf(code) : await newestPublicKey(account, member);
     wrapped[id] = await wrapKey(cipher, { companyId, memberId: id, version }, publicKey, key).catch((cause) => {
       throw new Error(UNREADABLE, { cause });
     });
@@ -67,7 +67,7 @@ async function rotate(account: OpenAccount, remove: Id | null, code: Uint8Array 
   const self = staying.find(({ id }) => id === memberId);
   const body: RotateRequest = {
     rosterVersion: team.version,
-    record: await sealDirect(sealer, { kind: 'keyRotation', id: newId(cipher), body: { version, wrapped } }),
+    record: await sealDirect(sealer, { kind: 'keyRotation', id: rotationIdOf(key), body: { version, wrapped } }),
     recipients: Object.keys(wrapped),
     remove,
     replace: code && self ? await replacement({ ...sealer, ring: [...sealer.ring, key] }, self, code) : null,
@@ -94,5 +94,22 @@ export async function replaceRecoveryCode(account: OpenAccount): Promise<void> {
   const { keys, device } = account;
   const nextCode = keys.vault().nextCode ?? device.cipher.randomBytes(SECRET_BYTES);
   await keys.update((vault) => ({ ...vault, nextCode }));
-  await retryingStale(account, () => rotate(account, null, nextCode));
+  await retryingStale(account, async () => {
+    // Catching up puts the code into use if an earlier try arrived.
+    if (keys.vault().nextCode) await rotate(account, null, nextCode);
+  });
+}
+
+/** A restore without the journal goes back to the recovery codes of its backup. This puts a later one in force again. */
+export async function reinstateCode(account: OpenAccount): Promise<void> {
+  const { client, keys } = account;
+  const { membership } = await call(client.api, 'GET /account');
+  if (!membership || (await holdsCode(account, membership))) return;
+  if (!(await client.sync.run())) throw new NoSignal();
+  await retryingStale(account, async () => {
+    const { code } = keys.vault();
+    // The member's record has been sent back by now, and says which code is their newest.
+    const self = (await readTeam(account)).members.find(({ id }) => id === client.memberId);
+    if (self?.profile?.publicKey === (await loadIdentity()).publicKeyOf(code)) await rotate(account, null, code);
+  });
 }

@@ -1,19 +1,23 @@
 import type { OpenAccount } from './open';
-import { makeOwedRotation } from './rotation';
+import { makeOwedRotation, reinstateCode } from './rotation';
 
 const RETRY_MS = 60_000;
-
-async function settle(account: OpenAccount): Promise<void> {
-  const { keyVersion, rotationOwed, role, unconfirmed } = account.client.standing.get();
-  if (unconfirmed) return;
-  if (keyVersion > account.keys.currentVersion()) await account.keys.catchUp();
-  if (rotationOwed && role === 'master') await makeOwedRotation(account);
-}
 
 /** Fetches each new company key and, on a master's device, makes the rotations that the company is owed. */
 export function keepKeysFresh(account: OpenAccount): () => void {
   let [busy, again, stopped] = [false, false, false];
   let retry: ReturnType<typeof setTimeout> | undefined;
+  let codeChecked = false;
+
+  async function settle(): Promise<void> {
+    const { keyVersion, rotationOwed, role, unconfirmed, epoch } = account.client.standing.get();
+    if (unconfirmed) return;
+    if (keyVersion > account.keys.currentVersion()) await account.keys.catchUp();
+    if (rotationOwed && role === 'master') await makeOwedRotation(account);
+    if (epoch === 1 || codeChecked) return;
+    await reinstateCode(account);
+    codeChecked = true;
+  }
 
   async function check(): Promise<void> {
     again = true;
@@ -22,7 +26,7 @@ export function keepKeysFresh(account: OpenAccount): () => void {
     while (again && !stopped) {
       again = false;
       clearTimeout(retry);
-      await settle(account).catch(() => {
+      await settle().catch(() => {
         if (!stopped) retry = setTimeout(check, RETRY_MS);
       });
     }

@@ -1,4 +1,7 @@
+import { deriveKey } from '@hvac/core/keys/derive';
 import type { ServerRecord } from '@hvac/core/protocol/records';
+import type { Id } from '@hvac/core/records/common';
+import { v4 } from 'uuid';
 import { call, type Api } from '../../api/client';
 import type { Device } from '../../data/ports';
 import { scopeOf, type Account } from '../scope';
@@ -7,10 +10,10 @@ import type { KeyRing } from '../types';
 import { writeVault, type Vault } from './vault';
 import { loadIdentity, type Ring } from './wrap';
 
-/** This device's recovery code has been replaced elsewhere, so it cannot open the newest key. */
+/** This device's recovery code has been replaced elsewhere, or a restored server has lost its newest key. */
 export class KeysOutOfDate extends Error {
   constructor() {
-    super('Your recovery code has changed. Enter the new one to carry on.');
+    super("This device's keys are out of date. Enter your recovery code to carry on.");
   }
 }
 
@@ -32,6 +35,21 @@ export function fixedKeys(ring: Ring): SealingKeys {
   return { currentVersion: () => ring.length, key: (version) => ring[version - 1] ?? null };
 }
 
+/** A rotation is named after the key that it adds, so that a device can tell whether it holds that very key. */
+export function rotationIdOf(key: Uint8Array): Id {
+  return v4({ random: deriveKey(key, 'name').slice(0, 16) });
+}
+
+export function holdsKeyOf(ring: Ring, rotationId: Id, version: number): boolean {
+  const key = ring[version - 1];
+  return key !== undefined && rotationIdOf(key) === rotationId;
+}
+
+function outOfDate({ onOutOfDate }: KeysOptions): never {
+  onOutOfDate?.();
+  throw new KeysOutOfDate();
+}
+
 async function replay(options: KeysOptions, vault: Vault, record: ServerRecord): Promise<Vault> {
   const { device, companyId, memberId } = options;
   const version = vault.ring.length + 1;
@@ -48,13 +66,22 @@ async function replay(options: KeysOptions, vault: Vault, record: ServerRecord):
     const ring = [...vault.ring, key];
     return code === vault.code ? { ...vault, ring } : { ring, code, codeSaved: false, nextCode: null };
   }
-  options.onOutOfDate?.();
-  throw new KeysOutOfDate();
+  return outOfDate(options);
 }
 
-/** The vault after every rotation that the server has and it lacks. */
+/**
+ * The vault after every rotation that the server has and it lacks. A device never drops a key on the server's word,
+ * since a leaver holds the one before: if the server has lost it, the member is asked for their recovery code.
+ */
 export async function withRotations(options: KeysOptions, vault: Vault): Promise<Vault> {
-  const { records } = await call(options.api, 'GET /keys/rotations', { query: { from: vault.ring.length } });
+  const held = vault.ring.length;
+  const query = { from: Math.max(1, held - 1) };
+  const { records, unconfirmed } = await call(options.api, 'GET /keys/rotations', { query });
+  if (held > 1) {
+    const newest = records.shift();
+    // Until a master confirms, a lost rotation may yet be sent back.
+    if (newest ? !holdsKeyOf(vault.ring, newest.id, held) : !unconfirmed) outOfDate(options);
+  }
   let current = vault;
   for (const record of records) current = await replay(options, current, record);
   return current;
