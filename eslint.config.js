@@ -18,6 +18,34 @@ function forbid(files, ...patterns) {
 const folders = (names, message) => ({ regex: `^(\\.\\./)+(${names})/`, allowTypeImports: true, message });
 const noReact = { regex: '^(react|expo|@expo|@react-|zustand)', message: 'This layer also runs in Node.' };
 
+/** What Chromium and Node have and a phone's engine, Hermes with Expo's additions, does not. */
+const NOT_ON_PHONES = 'A phone lacks this.';
+const phoneRuntime = {
+  files: ['{core,app}/src/**'],
+  ignores: [...tests, '**/*.{web,worker}.{ts,tsx}'],
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...['Buffer', 'document', 'location', 'localStorage', 'navigator', 'indexedDB', 'crypto', 'WebAssembly'].map(
+        (name) => ({ name, message: NOT_ON_PHONES }),
+      ),
+    ],
+    'no-restricted-syntax': [
+      'error',
+      ...[
+        'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted|toBase64|fromBase64)$/]',
+        'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+        'NewExpression[callee.name="TextDecoder"][arguments.0][arguments.0.value!="utf-8"]',
+        'Literal[regex.flags=/v/]',
+      ].map((selector) => ({ selector, message: NOT_ON_PHONES })),
+      {
+        selector: 'JSXOpeningElement[name.name="Modal"]:not(:has(JSXAttribute[name.name="supportedOrientations"]))',
+        message: 'Use Sheet or FullScreen, which take their turn on iOS and show questions and the lock.',
+      },
+    ],
+  },
+};
+
 export default typescript.config(
   { ignores: ['dist', '.cache', '.data', 'test-results', 'app/.expo', 'app/ios', 'app/android'] },
   js.configs.recommended,
@@ -44,6 +72,7 @@ export default typescript.config(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  phoneRuntime,
   forbid(['core/src/**'], noReact, { regex: '^node:|/(app|server)/', message: 'Core is pure.' }),
   forbid(['server/src/**'], noReact, { regex: '@hvac/app|/app/src/', message: 'The server imports core alone.' }),
   forbid(

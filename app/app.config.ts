@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins.js';
+import { withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins.js';
 
 const NAVY = '#0B1E3F';
 const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'uk.hvaccertificates.app';
@@ -29,9 +29,13 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark-white.png',
       backgroundColor: NAVY,
     },
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // Push messages and install tracking, which come with expo-notifications.
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
   },
   web: { output: 'single' },
   plugins: [
@@ -68,8 +72,17 @@ const config: ExpoConfig = {
   ],
 };
 
+// The image picker opens the camera on Android 9 and earlier only if it may write to storage. Later versions need not ask.
+const withCameraStorage = withAndroidManifest(config, (result) => {
+  for (const { $ } of result.modResults.manifest['uses-permission'] ?? []) {
+    if ($['android:name'] === 'android.permission.WRITE_EXTERNAL_STORAGE')
+      Object.assign($, { 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' });
+  }
+  return result;
+});
+
 // Reminders are local, so the push entitlement that expo-notifications adds is taken off again.
-export default withEntitlementsPlist(config, (result) => {
+export default withEntitlementsPlist(withCameraStorage, (result) => {
   delete result.modResults['aps-environment'];
   return result;
 });

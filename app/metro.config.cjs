@@ -1,6 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+// Sentry's native side is off, so a report names no release, and only the id that this stamps finds its source map.
+const config = process.env.EXPO_PUBLIC_SENTRY_DSN
+  ? require('@sentry/react-native/metro').getSentryExpoConfig(__dirname)
+  : getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 // jsPDF imports these for `html()` and SVG, which the app never calls.

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
 import { root } from '../../scripts/run';
@@ -78,11 +78,29 @@ test('Android asks for what the app uses and keeps its data out of system backup
     'USE_FINGERPRINT',
     'VIBRATE',
     'WRITE_CALENDAR',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
+  // Up to Android 9 the image picker will not open the camera without it.
+  expect(asked.find(({ $ }) => $['android:name'].endsWith('_STORAGE')).$['android:maxSdkVersion']).toBe('28');
   // Up to Android 11 a Bluetooth scan needs location.
   expect(manifest['uses-permission-sdk-23'].map(({ $ }) => $['android:maxSdkVersion'])).toEqual(['30', '30']);
   expect(manifest.application[0].$['android:allowBackup']).toBe('false');
   expect(manifest.application[0].service).toBeUndefined();
+});
+
+test("no library's pod needs a later iOS than the project is made for", () => {
+  const { dependencies } = JSON.parse(readFileSync(join(root, 'app/package.json'), 'utf8'));
+  const needs = (name) =>
+    ['', 'ios']
+      .map((folder) => join(root, 'node_modules', name, folder))
+      .filter((folder) => existsSync(folder))
+      .flatMap((folder) => readdirSync(folder).map((file) => join(folder, file)))
+      .filter((file) => file.endsWith('.podspec'))
+      .flatMap((file) => /:ios(?: =>|,) ['"]([\d.]+)/.exec(readFileSync(file, 'utf8'))?.[1] ?? [])
+      .map(parseFloat);
+  expect(needs('@react-native-ml-kit/text-recognition')).toHaveLength(1);
+  // A generated project takes Expo's own minimum.
+  expect(Math.max(...Object.keys(dependencies).flatMap(needs))).toBe(needs('expo')[0]);
 });
 
 test('a DSN brings in the Sentry plugin', () => {

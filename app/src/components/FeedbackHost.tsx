@@ -1,23 +1,22 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cardShadow, colours, radius, space } from '../constants/theme';
 import { registerHost, useFeedback, type Question, type Toast } from '../store/feedback';
+import { useLocked } from '../store/lock';
 import { Button } from './Button';
+import { Cover } from './Layer';
 import { Card } from './Layout';
+import { LockCover } from './LockCover';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
 function Dialog({ title, message, answers, cancelLabel, settle }: Question): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const clear = { paddingTop: top + space.lg, paddingBottom: bottom + space.lg };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => settle(null)}
-    >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.middle}>
+    <Cover label={title} onClose={() => settle(null)}>
+      <ScrollView style={styles.scrim} contentContainerStyle={[styles.middle, clear]}>
         <Card gap="sm" style={styles.dialog}>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
@@ -34,7 +33,7 @@ function Dialog({ title, message, answers, cancelLabel, settle }: Question): Rea
           <Button label={cancelLabel} variant="outline" onPress={() => settle(null)} />
         </Card>
       </ScrollView>
-    </Modal>
+    </Cover>
   );
 }
 
@@ -45,6 +44,10 @@ const ABOVE_FOOTER = 108;
 function ToastPlace({ toast, atTop }: { toast: Toast | null; atTop?: boolean }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const margins = { marginTop: top + space.sm, marginBottom: bottom + ABOVE_FOOTER };
+  useEffect(() => {
+    // iOS has no live regions.
+    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -60,12 +63,14 @@ function ToastPlace({ toast, atTop }: { toast: Toast | null; atTop?: boolean }):
   );
 }
 
-/** Shows questions and toasts. The app has one and so has each modal, since nothing outside a modal can cover it. */
+/** Shows questions, toasts and the lock. The app has one and so has each modal, which nothing outside can cover. */
 export function FeedbackHost({ toastsAtTop }: { toastsAtTop?: boolean }): ReactElement | null {
   const id = useId();
   useEffect(() => registerHost(id), [id]);
   const { hosts, question, toast } = useFeedback();
+  const locked = useLocked();
   if (hosts.at(-1) !== id) return null;
+  if (locked) return <LockCover />;
   return (
     <>
       {question && <Dialog {...question} />}
@@ -76,7 +81,7 @@ export function FeedbackHost({ toastsAtTop }: { toastsAtTop?: boolean }): ReactE
 
 const styles = StyleSheet.create({
   scrim: { backgroundColor: colours.scrim },
-  middle: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
+  middle: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.lg },
   dialog: { width: '100%', maxWidth: 420, alignSelf: 'center', borderRadius: radius.lg, padding: 20 },
   message: { marginBottom: space.sm },
   toastPlace: { paddingHorizontal: space.md, alignItems: 'center', pointerEvents: 'none' },

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { colours } from '../constants/theme';
 import { PlacementContext, type Placement } from '../navigation/placement';
 import { FeedbackHost } from './FeedbackHost';
+import { Layer } from './Layer';
 
 const ALONE: Placement = { canGoBack: false, aboveTabBar: false };
 
@@ -17,11 +18,14 @@ export function FullScreen({
   children: ReactNode;
 }): ReactElement {
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <SafeAreaProvider>
+    <Layer label={label} onClose={onClose}>
+      {/* Focus here must not scroll the screen beneath. */}
+      <View style={styles.page} onFocus={(event) => event.stopPropagation()}>
         <PlacementContext value={ALONE}>{children}</PlacementContext>
-        <FeedbackHost />
-      </SafeAreaProvider>
-    </Modal>
+      </View>
+      <FeedbackHost />
+    </Layer>
   );
 }
+
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: colours.page } });

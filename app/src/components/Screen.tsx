@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, space } from '../constants/theme';
 import { usePlacement } from '../navigation/placement';
+import { FormScroll } from './FormScroll';
 import { Header, type HeaderProps } from './Header';
 import { surfaces } from './Layout';
 
@@ -27,20 +28,20 @@ export function Screen({ top, footer, scroll = true, scrollRef, children, ...hea
   };
   return (
     // Android draws edge to edge, so its window no longer shrinks for the keyboard and needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    // The keyboard covers the home bar, so the room kept for that is given back.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-edges.paddingBottom} style={styles.page}>
       <Header {...header} />
       <View style={[styles.fill, footer ? styles.white : null, edges]}>
         {top}
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
             tabIndex={0}
             style={styles.page}
             contentContainerStyle={[surfaces.column, styles.content]}
-            keyboardShouldPersistTaps="handled"
           >
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={styles.page}>{children}</View>
         )}

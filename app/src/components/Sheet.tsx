@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radius, space } from '../constants/theme';
 import { IconButton } from './Button';
 import { FeedbackHost } from './FeedbackHost';
+import { FormScroll } from './FormScroll';
+import { Layer } from './Layer';
 import { Row, Stack, useWide } from './Layout';
 import { Text } from './Text';
 
@@ -19,9 +21,10 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
   const insets = useSafeAreaInsets();
   const wide = useWide();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Layer label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, wide && styles.middle, { paddingTop: insets.top + space.lg }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -32,9 +35,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
             </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
           {footer ? (
             <Stack gap="sm" style={styles.foot}>
               {footer}
@@ -43,7 +44,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactElement
         </View>
       </KeyboardAvoidingView>
       <FeedbackHost toastsAtTop />
-    </Modal>
+    </Layer>
   );
 }
 

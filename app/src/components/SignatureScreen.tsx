@@ -66,7 +66,11 @@ export function SignatureScreen({ title, name, statement, onSigned, onClose }: P
             maxLength={100}
             error={errors.name}
           />
-          {statement ? <Text variant="muted">{statement}</Text> : null}
+          {statement ? (
+            <Text variant="muted" maxFontSizeMultiplier={1.2}>
+              {statement}
+            </Text>
+          ) : null}
           <View style={[inputStyles.box, styles.pad, errors.ink ? inputStyles.invalid : null]}>
             <SignaturePad ref={pad} onRead={(dataUrl) => void finish(dataUrl).catch(showError)} />
           </View>
@@ -78,9 +82,11 @@ export function SignatureScreen({ title, name, statement, onSigned, onClose }: P
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
   pad: {
     flex: 1,
+    // Large text and the keyboard would otherwise squeeze it to nothing.
+    minHeight: 120,
     maxHeight: 320,
     paddingHorizontal: 0,
     paddingVertical: 0,

@@ -10,9 +10,10 @@ const entries = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   code: { autoCapitalize: 'characters', autoCorrect: false, spellCheck: false },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
-  phone: { inputMode: 'tel' },
-  whole: { inputMode: 'numeric' },
-  decimal: { inputMode: 'decimal' },
+  // An iPhone's number pads have no return key. Naming one puts it on a bar above them.
+  phone: { inputMode: 'tel', enterKeyHint: 'done' },
+  whole: { inputMode: 'numeric', enterKeyHint: 'done' },
+  decimal: { inputMode: 'decimal', enterKeyHint: 'done' },
 } satisfies Record<string, TextInputProps>;
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
@@ -28,6 +29,7 @@ export function TextField({ label, hint, error, entry = 'text', style, ...input 
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colours.muted}
+          maxFontSizeMultiplier={2}
           {...entries[entry]}
           {...input}
           style={[
@@ -63,6 +65,7 @@ export function SearchField({ label, ...input }: SearchProps): ReactElement {
         clearButtonMode="while-editing"
         enterKeyHint="search"
         maxLength={200}
+        maxFontSizeMultiplier={2}
         {...input}
         style={[inputStyles.box, inputStyles.text, styles.searchInput]}
       />

@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 const light = {
   page: '#FAF9F6',
@@ -59,6 +59,9 @@ const dark: Record<Colour, string> = {
 
 /** Read once, at launch, so that style sheets stay static. */
 export const isDark: boolean = Appearance.getColorScheme() === 'dark';
+
+// Keeps the system's keyboards and pickers in step, should the phone change scheme while the app is open.
+if (Platform.OS !== 'web') Appearance.setColorScheme(isDark ? 'dark' : 'light');
 
 export const colours: Record<Colour, string> = isDark ? dark : light;
 

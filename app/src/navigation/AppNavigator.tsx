@@ -19,13 +19,14 @@ const Tabs = createBottomTabNavigator();
 
 const STACKED: Placement = { canGoBack: true, aboveTabBar: false };
 const TABBED: Placement = { canGoBack: false, aboveTabBar: true };
+const BESIDE_SIDEBAR: Placement = { canGoBack: false, aboveTabBar: false };
 
 const theme: Theme = { ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colours.page } };
 
 function TabScreens(): ReactElement {
   const wide = useWide();
   return (
-    <PlacementContext value={TABBED}>
+    <PlacementContext value={wide ? BESIDE_SIDEBAR : TABBED}>
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={({ state }) => !wide && <TabBar current={state.routeNames[state.index] ?? 'Home'} />}

@@ -54,10 +54,15 @@ vi.mock(
   '../../../node_modules/expo-crypto/src/aes/ExpoCryptoAES',
   () => import('../../../node_modules/expo-crypto/src/aes/ExpoCryptoAES.web'),
 );
-vi.mock('expo-crypto', async () => ({
-  ...(await import('../../../node_modules/expo-crypto/src/aes')),
-  getRandomValues: (bytes) => crypto.getRandomValues(bytes),
-}));
+vi.mock('expo-crypto', async () => {
+  const aes = await import('../../../node_modules/expo-crypto/src/aes');
+  return {
+    ...aes,
+    // As on an Android whose cipher asks for room for the tag as well.
+    aesDecryptAsync: async (...args) => Uint8Array.of(...(await aes.aesDecryptAsync(...args)), ...new Uint8Array(16)),
+    getRandomValues: (bytes) => crypto.getRandomValues(bytes),
+  };
+});
 
 beforeEach(() => {
   disk.clear();

@@ -79,12 +79,12 @@ beforeEach(() => {
 });
 
 test('a streamed file reaches the share sheet whole, under a name that stays in its folder', async () => {
-  await saveStream({ name: '../A/B 100%.pdf', mime: 'application/pdf' }, async (write) => {
+  await saveStream({ name: '../A/B [2^] 100%.pdf', mime: 'application/pdf' }, async (write) => {
     await write(Uint8Array.of(1, 2));
     await write(Uint8Array.of(3));
   });
   const [uri, options] = phone.shareAsync.mock.calls[0];
-  expect(uri).toMatch(/^file:\/\/\/cache\/scratch\/[\d-]+\/\.\._A_B 100_\.pdf$/);
+  expect(uri).toMatch(/^file:\/\/\/cache\/scratch\/[\d-]+\/\.\._A_B _2__ 100_\.pdf$/);
   expect(options.mimeType).toBe('application/pdf');
   expect(phone.disk.get(uri)).toEqual([1, 2, 3]);
   clearScratch();

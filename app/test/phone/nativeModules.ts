@@ -5,16 +5,42 @@ global.IS_REACT_ACT_ENVIRONMENT = false;
 
 // jest-expo's SQLite and AES throw, and its random values are zeros.
 jest.mock('../../src/platform/device', () => ({ device: require('../support/nodeDevice').nodeDevice() }));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  initialWindowMetrics: {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, bottom: 34, left: 0, right: 0 },
+  },
+}));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
-jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('react-native-webview', () => {
+  const { Component, createElement } = require('react');
+  class WebView extends Component {
+    injectJavaScript() {}
+    render() {
+      return createElement('WebView', this.props);
+    }
+  }
+  return { WebView };
+});
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
+}));
 jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual('expo-local-authentication'),
-  authenticateAsync: async () => ({ success: true }),
+  getEnrolledLevelAsync: async () => 3,
+  authenticateAsync: jest.fn(async () => ({ success: true })),
 }));
 jest.mock('expo-audio', () => {
   const recorder = { isRecording: false, stop: async () => {} };
-  return { RecordingPresets: { HIGH_QUALITY: {} }, useAudioRecorder: () => recorder };
+  return {
+    RecordingPresets: { HIGH_QUALITY: {} },
+    useAudioRecorder: () => recorder,
+    getRecordingPermissionsAsync: async () => ({ granted: true }),
+  };
 });
 jest.mock('expo-calendar', () => ({
   EntityTypes: { EVENT: 'event' },
@@ -22,7 +48,14 @@ jest.mock('expo-calendar', () => ({
   getCalendars: async () => [],
 }));
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationChannelAsync: async () => null,
+  setNotificationHandler: () => {},
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  scheduleNotificationAsync: async () => {},
+  cancelScheduledNotificationAsync: async () => {},
+  requestPermissionsAsync: async () => ({ granted: true }),
   getLastNotificationResponse: () => null,
   getAllScheduledNotificationsAsync: async () => [],
   getPermissionsAsync: async () => ({ granted: true }),
@@ -33,6 +66,17 @@ jest.mock('../../src/platform/fonts', () => {
     require('node:fs').readFileSync(require.resolve(`@hvac/core/fonts/Inter-${weight}.ttf`), 'base64');
   return { loadFonts: async () => ({ regular: read('Regular'), bold: read('Bold') }) };
 });
+
+const { AppState } = require('react-native');
+AppState.currentState = 'active';
+AppState.listeners = new Set();
+AppState.addEventListener = (event, listener) => {
+  if (event === 'change') AppState.listeners.add(listener);
+  return { remove: () => AppState.listeners.delete(listener) };
+};
+
+// Hermes lacks it, so a library that called it would throw.
+delete Array.prototype.toSorted;
 
 // A phone has no `Buffer`. Where it sees one, the text decoder takes Expo's UTF-8-only `TextDecoder` for Node's.
 const { Buffer } = global;

@@ -5,10 +5,10 @@ import { recoverKeys } from '../../src/sync/account/recover';
 import { signInLocally } from '../../src/sync/account/signIn';
 
 /** Runs what `npm start -- --demo` does, and reads its instructions as a user would. */
-export async function launchDemo(root) {
+export async function launchDemo(root, settings = {}) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'demo/start.ts'], {
     cwd: root,
-    env: { ...process.env, PORT: '0' },
+    env: { ...process.env, PORT: '0', ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   let output = '';

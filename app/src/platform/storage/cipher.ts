@@ -1,6 +1,9 @@
 import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, getRandomValues } from 'expo-crypto';
 import type { Cipher } from '../../data/ports';
 
+/** The nonce and the tag. */
+const OVERHEAD = 12 + 16;
+
 const imported = new WeakMap<Uint8Array, Promise<AESEncryptionKey>>();
 
 function keyOf(bytes: Uint8Array): Promise<AESEncryptionKey> {
@@ -18,6 +21,8 @@ export const cipher: Cipher = {
   },
 
   async open(key, sealed, additionalData) {
-    return aesDecryptAsync(AESSealedData.fromCombined(sealed), await keyOf(key), { additionalData });
+    const plain = await aesDecryptAsync(AESSealedData.fromCombined(sealed), await keyOf(key), { additionalData });
+    // Android hands back the whole buffer that its cipher asked for, which may be longer than what was written to it.
+    return plain.subarray(0, sealed.length - OVERHEAD);
   },
 };

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { deferred } from '../../components/deferred';
 import { Loading } from '../../components/States';
 import { finishSignInWindow } from '../../platform/address';
+import { lockAfterAbsence } from '../../store/lock';
 import { startSession, useSession, watchInviteLinks } from '../../store/session';
 
 const Entrance = deferred(() => import('./Entrance'));
@@ -17,8 +18,10 @@ export function AuthGate({ children }: { children: ReactNode }): ReactNode {
     void startSession();
     return stop;
   }, []);
+  const open = stage.name === 'open';
+  useEffect(() => (open ? lockAfterAbsence() : undefined), [open]);
 
-  if (stage.name === 'open' && !codeUnsaved) return children;
+  if (open && !codeUnsaved) return children;
   return (
     <View role="main" style={styles.fill}>
       {stage.name === 'starting' ? <Waiting /> : <Entrance stage={stage} />}

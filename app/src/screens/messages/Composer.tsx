@@ -74,6 +74,7 @@ export function Composer({ conversationId }: { conversationId: Id }): ReactEleme
               aria-label="Message"
               placeholder="Message"
               placeholderTextColor={colours.muted}
+              maxFontSizeMultiplier={2}
               value={text}
               onChangeText={type}
               onKeyPress={wide && Platform.OS === 'web' ? sendOnEnter : undefined}

@@ -1,5 +1,5 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { escaped } from '../../text/html';
-import { base64 } from '@scure/base';
 import { PAGE, type Mark } from '../layout/marks';
 import { noticeFor, pictureKey, type Fonts, type Printable } from './printable';
 
@@ -32,7 +32,8 @@ function element(mark: Mark, bitmaps: Printable['bitmaps']): string {
     return noticeFor(mark)
       .map((part) => element(part, bitmaps))
       .join('');
-  const source = `data:${escaped(bitmap.mime)};base64,${base64.encode(bitmap.bytes)}`;
+  // This encoder is native on a phone too, where one in JavaScript takes seconds over a file's worth of photos.
+  const source = `data:${escaped(bitmap.mime)};base64,${toBase64(bitmap.bytes)}`;
   return `<image ${frame} role="img" aria-label="${escaped(mark.name)}" preserveAspectRatio="none" href="${source}"/>`;
 }
 
