@@ -3,7 +3,7 @@ import type { Id } from '@hvac/core/records/common';
 import { type Context, instant } from '../context';
 import { chunks, putRows } from '../models/batch';
 import { nextEpoch, wasDeleted } from '../models/companies';
-import { clearAfter, deleteCompanyRows } from '../models/departures';
+import { clearAfter, deleteCompanyRows, dropCompanyRows } from '../models/departures';
 import { epochStart, recordIn } from '../models/records';
 import type { CompanyRow, Db, MemberRow, RecordRow } from '../models/schema';
 import { Work } from '../models/work';
@@ -46,7 +46,12 @@ export async function replay(
     return false;
   }
 
-  const backedUp = await db.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirst();
+  let backedUp = await db.selectFrom('companies').selectAll().where('id', '=', companyId).executeTakeFirst();
+  if (state && backedUp && state.company.first_epoch > backedUp.first_epoch) {
+    // It has since been brought back from a saved copy, with new keys that open nothing in this backup.
+    await dropCompanyRows(db, companyId);
+    backedUp = undefined;
+  }
   // A journal older than the backup says nothing of what came after it.
   const current = state && state.company.roster_version >= (backedUp?.roster_version ?? 0) ? state : null;
   const latest = current?.company ?? backedUp;

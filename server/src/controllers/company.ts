@@ -10,6 +10,7 @@ import type { CompanyRow, Db } from '../models/schema';
 import type { Caller, Seat, Session } from '../models/sessions';
 import { asMember, commit, type Work } from '../models/work';
 import { Refusal } from '../refusal';
+import { readEntry, stateKey } from '../upkeep/journal';
 import { seatsTaken } from './invites';
 import { isWellFormed } from './rules';
 import { acceptOrRefuse } from './sync';
@@ -28,8 +29,11 @@ export async function createCompany(
   const epoch = copyEpoch ? nextEpoch(context, copyEpoch) : 1;
   const taken = copyEpoch ? new Refusal('companyKnown') : new Refusal('invalid', 'That company id is taken.');
 
+  // The database may be empty only until it is restored, and a new company would overwrite this one's journal.
+  const isJournalled = (await readEntry(context.journal, stateKey(companyId))) !== null;
+
   const open = async (db: Db): Promise<CompanyRow> => {
-    if (await wasDeleted(db, companyId)) throw taken;
+    if (isJournalled || (await wasDeleted(db, companyId))) throw taken;
     const company: CompanyRow = {
       id: companyId,
       prefix: request.prefix,
@@ -68,7 +72,7 @@ export async function createCompany(
     work.announce();
   }).catch((error: unknown) => {
     // A retry, a second company or someone else's id: the membership tells which.
-    if (!isUniqueViolation(error)) throw error;
+    if (error !== taken && !isUniqueViolation(error)) throw error;
   });
 
   const membership = await membershipOf(context.db, session.identityId);

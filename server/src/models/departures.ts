@@ -14,7 +14,11 @@ export async function dropBackups(work: Work, backupIds: Id[]): Promise<void> {
   if (backupIds.length === 0) return;
   const { db, company } = work;
   await db.deleteFrom('backups').where('company_id', '=', company.id).where('id', 'in', backupIds).execute();
-  await db.deleteFrom('backup_media').where('company_id', '=', company.id).where('backup_id', 'in', backupIds).execute();
+  await db
+    .deleteFrom('backup_media')
+    .where('company_id', '=', company.id)
+    .where('backup_id', 'in', backupIds)
+    .execute();
   const parts = await db
     .deleteFrom('media')
     .where('company_id', '=', company.id)
@@ -57,9 +61,18 @@ export async function clearAfter(work: Work, member: Pick<MemberRow, 'id' | 'sta
     .where('company_id', '=', work.company.id)
     .where('member_id', '=', member.id)
     .execute();
-  await dropBackups(work, backups.map(({ id }) => id));
+  await dropBackups(
+    work,
+    backups.map(({ id }) => id),
+  );
   // Parts that their backups shared, or that no finished backup names.
-  const parts = await work.db.deleteFrom('media').where('company_id', '=', work.company.id).where('uploader_id', '=', member.id).where('backup_id', 'is not', null).returning('id').execute();
+  const parts = await work.db
+    .deleteFrom('media')
+    .where('company_id', '=', work.company.id)
+    .where('uploader_id', '=', member.id)
+    .where('backup_id', 'is not', null)
+    .returning('id')
+    .execute();
   for (const { id } of parts) work.promise('discard', id);
   if (member.state === 'erased') await eraseWritings(work, member.id);
 }
@@ -81,12 +94,16 @@ export async function depart(work: Work, member: MemberRow, state: 'removed' | '
   work.announce();
 }
 
-/** Its files and journal follow, by the `journalState` chore. The id is never given out again. */
-export async function deleteCompanyRows(db: Db, companyId: Id): Promise<void> {
+export async function dropCompanyRows(db: Db, companyId: Id): Promise<void> {
   const identities = db.selectFrom('members').select('identity_id').where('company_id', '=', companyId);
   await db.deleteFrom('sessions').where('identity_id', 'in', identities).execute();
   for (const table of COMPANY_TABLES) await db.deleteFrom(table).where('company_id', '=', companyId).execute();
   await db.deleteFrom('companies').where('id', '=', companyId).execute();
+}
+
+/** Its files and journal follow, by the `journalState` chore. The id is never given out again. */
+export async function deleteCompanyRows(db: Db, companyId: Id): Promise<void> {
+  await dropCompanyRows(db, companyId);
   await db
     .insertInto('deleted_companies')
     .values({ id: companyId })

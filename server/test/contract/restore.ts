@@ -168,6 +168,43 @@ export function restoreContract(backend: Backend) {
     expect((await master.issue()).issue.number).toBe('PC-2027-00003');
   });
 
+  const fromCopy = (who: Device, { companyId }: Device) => {
+    const request = who.setUpRequest();
+    who.companyId = companyId;
+    const records = [who.record('member'), who.record('company')];
+    return { body: { ...request, companyId, records, copyEpoch: 1 } };
+  };
+
+  test('a company that only the journal knows of cannot be set up again, so its numbers and keys wait for the restore', async () => {
+    const { server, master, backup, JOURNAL_DIR } = await firm();
+    await server.backUp(backup);
+    await master.issue();
+    await server.close();
+
+    const next = await ownServer({ ...(await backend.empty()), JOURNAL_DIR });
+    const who = await master.another(next.url);
+    const { body } = fromCopy(who, master);
+    expect(await outcome(who.call('POST /company', { body }))).toBe('companyKnown');
+    expect(await outcome(who.call('POST /company', { body: { ...body, copyEpoch: undefined } }))).toBe('invalid');
+    expect((await next.restore(backup)).unconfirmed).toEqual([]);
+    expect((await (await who.signIn()).issue()).issue.number).toBe('PC-2027-00002');
+  });
+
+  test('a backup from before a company was brought back from a saved copy gives it nothing under its old key', async () => {
+    const { server, master, backup } = await firm();
+    const old = await master.save(master.record('customer'));
+    await server.backUp(backup);
+
+    const next = await ownServer({ ...(await backend.empty()), JOURNAL_DIR: scratchFolder() });
+    const who = await master.another(next.url);
+    who.take(await who.call('POST /company', fromCopy(who, master)));
+    const issued = await who.save(who.record('certificate', { status: 'issued' }));
+    expect((await next.restore(backup)).unconfirmed).toEqual([]);
+    await who.signIn();
+    expect([await who.find(old.id), await who.find(issued.id)]).toMatchObject([undefined, issued]);
+    expect((await who.issue()).issue.number).toBe('PC-2027-00002');
+  });
+
   test('a file that has decayed in a backup is not restored, so a device can upload it again', async () => {
     const { server, master, backup, JOURNAL_DIR } = await firm();
     const [decayed, sound] = [randomUUID(), randomUUID()];
