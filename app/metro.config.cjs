@@ -6,6 +6,13 @@ const config = process.env.EXPO_PUBLIC_SENTRY_DSN
   : getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
+// A module runs when it is first used, so a launch pays nothing for screens that it does not show.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (...given) => {
+  const options = await getTransformOptions(...given);
+  return { ...options, transform: { ...options.transform, inlineRequires: true } };
+};
+
 // jsPDF imports these for `html()` and SVG, which the app never calls.
 const UNUSED = ['html2canvas', 'canvg', 'dompurify'];
 config.resolver.resolveRequest = (context, name, platform) =>

@@ -13,6 +13,28 @@ export interface Live<T> {
   reload(): void;
 }
 
+const GATHER_MS = 40;
+let reading = 0;
+let answers: (() => void)[] = [];
+
+function showAnswers(): void {
+  const ready = answers;
+  answers = [];
+  for (const show of ready) show();
+}
+
+/** A screen's queries answer one after another. Drawing after each would hold up the rest, so they show together. */
+async function gather<T>(read: Promise<T>, show: (state: Omit<Live<T>, 'reload'>) => void): Promise<void> {
+  reading++;
+  const state = await read.then(
+    (data) => ({ data, error: null }),
+    (error: Error) => ({ data: undefined, error }),
+  );
+  answers.push(() => show(state));
+  if (--reading === 0) showAnswers();
+  else setTimeout(showAnswers, GATHER_MS);
+}
+
 /**
  * Reads from the device's database, and again whenever `inputs` or a record of those kinds changes. A screen that is
  * covered waits until it is shown, so that typing in the editor does not rerun the lists beneath it.
@@ -38,12 +60,7 @@ export function useLive<T>(
       loading = true;
       while (stale && mounted) {
         stale = false;
-        try {
-          const data = await read(client);
-          if (mounted) setState({ data, error: null });
-        } catch (error) {
-          if (mounted) setState({ data: undefined, error: error as Error });
-        }
+        await gather((async () => read(client))(), (answer) => mounted && setState(answer));
       }
       loading = false;
     }

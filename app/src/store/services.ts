@@ -14,18 +14,23 @@ const services: readonly (() => Promise<{ default: Service }>)[] = [
   () => import('./unsavedDrafts'),
 ];
 
+const AFTER_FIRST_SCREEN_MS = 250;
+
 export function useServices(): void {
   useEffect(() => {
     const client = getClient();
     const stops = [syncOnReturn(client)];
     let open = true;
-    for (const load of services) {
-      load()
-        .then(({ default: start }) => open && stops.push(start(client)))
-        .catch(showError);
-    }
+    const timer = setTimeout(() => {
+      for (const load of services) {
+        load()
+          .then(({ default: start }) => open && stops.push(start(client)))
+          .catch(showError);
+      }
+    }, AFTER_FIRST_SCREEN_MS);
     return () => {
       open = false;
+      clearTimeout(timer);
       for (const stop of stops) stop();
     };
   }, []);

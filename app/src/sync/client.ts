@@ -29,8 +29,8 @@ export async function openClient(options: ClientOptions): Promise<Client> {
   const { cipher, clock } = device;
   const scope = scopeOf(options);
   const newId = (): Id => uuid({ random: cipher.randomBytes(16) });
-  const files = await device.openFiles(scope);
-  const store = await Store.open(await device.openDatabase(scope), { memberId, projections, clock, newId });
+  const [database, files] = await Promise.all([device.openDatabase(scope), device.openFiles(scope)]);
+  const store = await Store.open(database, { memberId, projections, clock, newId });
   const records = createRecords(store, () => isReadOnly(standing.get(), clock.now()));
 
   const known = observable((await records.setting<Standing>(SETTINGS.standing)) ?? options.standing);
