@@ -30,7 +30,7 @@ function Tab({ name, count, active, side }: TabProps): ReactElement {
       <View>
         <Icon name={tabIcons[name]} size={24} colour={active && side ? colours.accent : colour} />
         {count > 0 && (
-          <View style={styles.count}>
+          <View style={[styles.count, side && styles.sideCount]}>
             <Text variant="small" colour={colours.onAccent} allowFontScaling={false} style={styles.bold}>
               {Math.min(count, 99)}
             </Text>
@@ -107,5 +107,6 @@ const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.sm },
   sideTabs: { gap: space.xs },
   sideTab: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, borderRadius: radius.sm },
+  sideCount: { top: 4, left: 156 },
   sideActive: { backgroundColor: colours.heroLine },
 });

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Chips, type Option } from '../../components/Choice';
-import { Row, Stack } from '../../components/Layout';
+import { Row, Stack, useWide } from '../../components/Layout';
 import { SearchField } from '../../components/TextField';
 import { colours, space } from '../../constants/theme';
 import type { CertificateQuery, StatusFilter } from '../../data/certificates/list';
@@ -25,20 +25,53 @@ const TYPES: Option<CertificateType | undefined>[] = [
   ...Object.entries(TYPE_LABELS).map(([value, label]) => ({ value: value as CertificateType, label })),
 ];
 
-export function CertificateFilters({ filters, onChange }: { filters: Filters; onChange(changed: Filters): void }): ReactElement {
+export function CertificateFilters({
+  filters,
+  onChange,
+}: {
+  filters: Filters;
+  onChange(changed: Filters): void;
+}): ReactElement {
   const [typesOpen, setTypesOpen] = useState(false);
+  const wide = useWide();
+  const statuses = (
+    <Chips bare label="Status" options={STATUSES} value={filters.status} onChange={(status) => onChange({ status })} />
+  );
   return (
     <Stack gap="sm">
       <Row gap="xs">
         <Stack grow>
-          <SearchField label="Number, customer or serial" value={filters.search ?? ''} onChangeText={(search) => onChange({ search })} />
+          <SearchField
+            label="Number, customer or serial"
+            value={filters.search ?? ''}
+            onChangeText={(search) => onChange({ search })}
+          />
         </Stack>
-        <IconButton icon="tune" label="Filter by type" aria-expanded={typesOpen} colour={filters.type && colours.accentText} onPress={() => setTypesOpen(!typesOpen)} />
+        <IconButton
+          icon="tune"
+          label="Filter by type"
+          aria-expanded={typesOpen}
+          colour={filters.type && colours.accentText}
+          onPress={() => setTypesOpen(!typesOpen)}
+        />
       </Row>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.bleed} contentContainerStyle={styles.strip}>
-        <Chips bare label="Status" options={STATUSES} value={filters.status} onChange={(status) => onChange({ status })} />
-      </ScrollView>
-      {(typesOpen || filters.type) && <Chips bare label="Type" options={TYPES} value={filters.type} onChange={(type) => onChange({ type })} />}
+      {/* A mouse cannot swipe, so in a wide window the chips wrap. */}
+      {wide ? (
+        statuses
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.bleed}
+          contentContainerStyle={styles.strip}
+        >
+          {statuses}
+        </ScrollView>
+      )}
+      {(typesOpen || filters.type) && (
+        <Chips bare label="Type" options={TYPES} value={filters.type} onChange={(type) => onChange({ type })} />
+      )}
     </Stack>
   );
 }
