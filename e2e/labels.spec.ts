@@ -127,6 +127,7 @@ test('a printed label, shown to the camera, opens its unit with both certificate
     await tap(page, 'Print label');
     const job = page.locator(`iframe[title=Print][srcdoc*="size:${size}"]`);
     const html = await job.getAttribute('srcdoc');
+    await expect(page.getByRole('button', { name: 'Print label' })).toHaveAttribute('aria-busy', 'false');
     await paper.setContent(html);
     return { html, ...readPdf(await paper.pdf({ preferCSSPageSize: true })) };
   }

@@ -6,6 +6,8 @@ import { launchOptions } from './browser';
 
 const feed = join(tmpdir(), `hvac-camera-${process.pid}.y4m`);
 const [WIDTH, HEIGHT] = [1280, 960];
+// Without the file Chromium has no camera at all, not even one to refuse.
+writeFeed(Buffer.alloc(WIDTH * HEIGHT));
 process.on('exit', () => rmSync(feed, { force: true }));
 
 /** For `test.use`. Chromium reads the file each time that a page opens the camera. */
@@ -26,7 +28,10 @@ export async function photograph(page, html, { tilt = 0, blur = 0, zoom = 1, dim
 
 export function showToCamera(png) {
   const { data } = PNG.sync.read(png);
-  const luma = Buffer.alloc(WIDTH * HEIGHT).map((_, at) => data[at * 4 + 1]);
+  writeFeed(Buffer.alloc(WIDTH * HEIGHT).map((_, at) => data[at * 4 + 1]));
+}
+
+function writeFeed(luma) {
   const head = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
   writeFileSync(feed, Buffer.concat([head, luma, Buffer.alloc((WIDTH * HEIGHT) / 2, 128)]));
 }
