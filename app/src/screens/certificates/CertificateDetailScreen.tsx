@@ -1,4 +1,5 @@
 import { DRAFT_LABEL } from '@hvac/core/certificate/state';
+import type { Id } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
@@ -13,8 +14,8 @@ import { AuditLog } from './AuditLog';
 import { CertificateNotices } from './CertificateNotices';
 import { CertificateSummary } from './CertificateSummary';
 
-export default function CertificateDetailScreen(): ReactElement {
-  const live = useCertificateDetail(useParams('CertificateDetail').id);
+function Detail({ id }: { id: Id }): ReactElement {
+  const live = useCertificateDetail(id);
   const toApprove = useAwaitsMe(live.data?.certificate);
   return (
     <Screen
@@ -42,4 +43,10 @@ export default function CertificateDetailScreen(): ReactElement {
       </Loaded>
     </Screen>
   );
+}
+
+export default function CertificateDetailScreen(): ReactElement {
+  const { id } = useParams('CertificateDetail');
+  // Submitting comes back here with another id. The last certificate's buttons must not stay while that one loads.
+  return <Detail key={id} id={id} />;
 }
