@@ -101,7 +101,7 @@ export function PhotoGrid(props: Props): ReactElement {
           const label = [`Photo ${earlier + index + 1}`, photo.caption].filter(Boolean).join(': ');
           return (
             <Touchable key={photo.image.id} label={label} onPress={() => open(photo)} style={styles.cell}>
-              <MediaImage image={photo.image} label={label} style={styles.thumb} />
+              <MediaImage image={photo.printCopy ?? photo.image} label={label} style={styles.thumb} />
               <Text variant="small" numberOfLines={2}>
                 {photo.caption || (readOnly ? '' : 'Add a caption')}
               </Text>

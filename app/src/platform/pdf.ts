@@ -1,6 +1,6 @@
 import { PAGE } from '@hvac/core/document/layout/marks';
 import { toHtml } from '@hvac/core/document/render/html';
-import { PRINT_QUALITY } from '@hvac/core/document/files';
+import { PRINT_QUALITY } from '@hvac/core/document/printSize';
 import type { Bitmap, Fonts, Printable } from '@hvac/core/document/render/printable';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';

@@ -1,4 +1,4 @@
-import { PRINT_QUALITY } from '@hvac/core/document/files';
+import { PRINT_QUALITY } from '@hvac/core/document/printSize';
 import { toPdf } from '@hvac/core/document/render/direct';
 import { toHtml } from '@hvac/core/document/render/html';
 import type { Letterer } from '@hvac/core/document/render/otherScripts';

@@ -1,3 +1,4 @@
+import { PRINT_LIMITS, PRINT_QUALITY, printSized } from '@hvac/core/document/printSize';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -30,4 +31,12 @@ export async function interruptedPictures(): Promise<string[]> {
 export async function resizeImage(image: Pick<ImageBytes, 'bytes' | 'mime'>, format: ImageFormat): Promise<ImageBytes> {
   const held = holdBytes(image.bytes, image.mime);
   return encodeImage(held.uri, format).finally(held.release);
+}
+
+/** Null for a photo that is light enough to print as it is. */
+export async function printCopyOf(photo: ImageBytes): Promise<ImageBytes | null> {
+  const copy = await printSized(photo, PRINT_LIMITS.photo, (maxSide) =>
+    resizeImage(photo, { maxSide, type: 'jpeg', quality: PRINT_QUALITY }),
+  );
+  return copy === photo ? null : copy;
 }

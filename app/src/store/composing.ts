@@ -5,7 +5,7 @@ import { sendMessage } from '../data/messages/commands';
 import type { VoiceNote } from '../platform/recordings';
 import { getClient } from './client';
 import { showError } from './feedback';
-import { addPhotos, type PhotoSource } from './images';
+import { eachPicture, keepImage, type PhotoSource } from './images';
 
 export interface Unsent {
   text: string;
@@ -63,8 +63,8 @@ export function useUnsentText(conversationId: Id): Unsent {
 }
 
 export function sendPhotos(conversationId: Id, source: PhotoSource): Promise<void> {
-  return addPhotos(source, conversationId, ({ image }) =>
-    sendMessage(getClient(), conversationId, { type: 'photo', image }),
+  return eachPicture(source, conversationId, async (picture) =>
+    sendMessage(getClient(), conversationId, { type: 'photo', image: await keepImage(picture) }),
   );
 }
 

@@ -1,7 +1,14 @@
 import type { Id, ImageRef, MediaRef, Photo } from '@hvac/core/records/common';
 import { useEffect, useState } from 'react';
 import { encodeImage, holdBytes, type ImageBytes, type ImageFormat } from '../platform/images';
-import { LOGO_FORMAT, PHOTO_FORMAT, choosePictures, interruptedPictures, takePicture } from '../platform/photos';
+import {
+  LOGO_FORMAT,
+  PHOTO_FORMAT,
+  choosePictures,
+  interruptedPictures,
+  printCopyOf,
+  takePicture,
+} from '../platform/photos';
 import { openSettings } from '../platform/settings';
 import { getClient } from './client';
 import { confirm } from './feedback';
@@ -12,6 +19,15 @@ export type PhotoSource = 'camera' | 'library' | 'interrupted';
 
 export async function keepImage({ bytes, mime, width, height }: ImageBytes): Promise<ImageRef> {
   return { ...(await getClient().media.add(bytes, mime)), width, height };
+}
+
+export async function keepPhoto(picture: ImageBytes, caption: string = ''): Promise<Photo> {
+  const image = await keepImage(picture);
+  // The copy only saves time later, so failing to make it must not cost the photo.
+  const printCopy = await printCopyOf(picture)
+    .then((copy) => copy && keepImage(copy))
+    .catch(() => null);
+  return { image, ...(printCopy && { printCopy }), caption, takenAt: getClient().clock.now().toISOString() };
 }
 
 export function encodePicture(uri: string, format: ImageFormat): Promise<ImageBytes> {
@@ -37,18 +53,25 @@ async function pictures(source: PhotoSource, ownerId: Id): Promise<string[]> {
   return [];
 }
 
-/** Hands over each photo as soon as it is kept. One unreadable picture does not cost the others. */
-export async function addPhotos(source: PhotoSource, ownerId: Id, onAdd: (photo: Photo) => unknown): Promise<void> {
+/** Hands over each picture as soon as it is read. One unreadable picture does not cost the others. */
+export async function eachPicture(
+  source: PhotoSource,
+  ownerId: Id,
+  onRead: (picture: ImageBytes) => Promise<unknown>,
+): Promise<void> {
   let failure: unknown;
   for (const uri of await pictures(source, ownerId)) {
     try {
-      const image = await keepImage(await encodePicture(uri, PHOTO_FORMAT));
-      await onAdd({ image, caption: '', takenAt: getClient().clock.now().toISOString() });
+      await onRead(await encodePicture(uri, PHOTO_FORMAT));
     } catch (error) {
       failure = error;
     }
   }
   if (failure) throw failure;
+}
+
+export function addPhotos(source: PhotoSource, ownerId: Id, onAdd: (photo: Photo) => unknown): Promise<void> {
+  return eachPicture(source, ownerId, async (picture) => onAdd(await keepPhoto(picture)));
 }
 
 /** Undefined while it loads, and null while neither this device nor the server has the file. */

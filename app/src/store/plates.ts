@@ -3,8 +3,7 @@ import type { Photo } from '@hvac/core/records/common';
 import { holdBytes, type ImageBytes } from '../platform/images';
 import { recogniseText } from '../platform/ocr';
 import { PHOTO_FORMAT } from '../platform/photos';
-import { getClient } from './client';
-import { encodePicture, keepImage } from './images';
+import { encodePicture, keepPhoto } from './images';
 
 export interface PlateReading {
   image: ImageBytes;
@@ -30,6 +29,6 @@ export async function readPlate(uri: string): Promise<PlateReading> {
   }
 }
 
-export async function keepPlatePhoto(image: ImageBytes): Promise<Photo> {
-  return { image: await keepImage(image), caption: 'Data plate', takenAt: getClient().clock.now().toISOString() };
+export function keepPlatePhoto(image: ImageBytes): Promise<Photo> {
+  return keepPhoto(image, 'Data plate');
 }

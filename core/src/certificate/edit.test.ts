@@ -153,3 +153,20 @@ test('after any run of edits, a draft with no blocking problem issues, intact, s
   );
   expect(issuedCount).toBeGreaterThan(20);
 });
+
+test('deleting the end pressure takes its drop away, and leaves a typed one', () => {
+  const end = (draft, text) => enter(draft, { 'Tightness test: End pressure': text });
+  const read = ['41', '4'].reduce(end, splitCertificate());
+  expect(end(read, '').pressure.tightness.dropBar).toBeNull();
+  expect(end(enter(read, { 'Tightness test: Pressure drop': '0.2' }), '').pressure.tightness.dropBar).toBe(0.2);
+});
+
+test.each([
+  ['site.region', { 'Site address': '1 Quay Road, Belfast bt1 1aa' }],
+  ['leakCheck.method', { 'Leak check result': 'Leak found' }, { leakCheck: blank().leakCheck }],
+  ['leakCheck.result', {}, { leakCheck: blank().leakCheck }],
+  ['gasLines.gas-vrf.facility.certNo', { 'Gas added: Origin': 'Reclaimed' }],
+])('a gap in the F-Gas record at %s asks and does not block', (path, entries, changes = {}) => {
+  const draft = enter({ ...vrfCertificate(), ...changes }, entries);
+  expect(problemsOf(draft)).toContainEqual(expect.objectContaining({ path, kind: 'odd' }));
+});

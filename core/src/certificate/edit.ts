@@ -62,7 +62,9 @@ const followPressure: FollowOn = (before, after) => {
     const [was, run] = [before.pressure[key], after.pressure[key]];
     if (!was || !run) continue;
     const [drop, minutes] = [dropOf(run), minutesOf(run)];
-    if (drop !== null && drop !== dropOf(was)) next = derive(next, `pressure.${key}.dropBar`, drop);
+    // Deleting the end pressure a digit at a time must not leave behind the drop that its first digit gave.
+    const stale = run.dropBar === dropOf(was);
+    if (drop !== dropOf(was) && (drop !== null || stale)) next = derive(next, `pressure.${key}.dropBar`, drop);
     if (minutes !== null && minutes >= 0 && minutes !== minutesOf(was)) {
       next = derive(next, `pressure.${key}.durationMin`, minutes);
     }

@@ -5,7 +5,6 @@ import { parseReading, type ParsedReading } from './reading';
 import type { Certificate, Reading } from './types';
 
 const GAUGE_UNITS = { microns: 'microns', torr: 'Torr', mbar: 'mbar' };
-const OVER_RANGE = /^\s*>/;
 
 const storedPerUnit = ({ quantity }: FigureField): number => (QUANTITIES[quantity].unit === 'kg' ? 1000 : 1);
 
@@ -38,16 +37,16 @@ export function typedText(certificate: Certificate, field: FigureField): string 
 }
 
 export function readTyped(field: FigureField, text: string): ParsedReading {
-  return parseReading(field.overRangePath ? text.replace(OVER_RANGE, '') : text, field.quantity, field.typedIn);
+  return parseReading(text, field.quantity, field.typedIn);
 }
 
 /** Keeps the text as typed. The figure is null until the text makes one. */
 export function withTypedFigure(certificate: Certificate, field: FigureField, text: string): Certificate {
-  const { value } = readTyped(field, text);
+  const { value, above = false } = readTyped(field, text);
   const perUnit = storedPerUnit(field);
   const stored = value === undefined ? null : perUnit === 1 ? value : Math.round(value * perUnit);
   const next = withValue({ ...certificate, typed: { ...certificate.typed, [field.path]: text } }, field.path, stored);
-  return field.overRangePath ? withValue(next, field.overRangePath, stored !== null && OVER_RANGE.test(text)) : next;
+  return field.overRangePath ? withValue(next, field.overRangePath, above) : next;
 }
 
 /** "41.5 bar", ">999 MΩ", "1,440 min (24 h)", "2 Torr (2,000 microns)". Blank when it was not taken. */

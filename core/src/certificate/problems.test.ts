@@ -56,7 +56,14 @@ test.each([
   ],
   [{ 'Next service': '2027-01-06' }, 'invalid Next service'],
   [{ Defects: 'x'.repeat(10_001) }, 'invalid Defects'],
-  [{ 'Gas added: Origin': 'Reclaimed', 'Gas added: Facility': 'A-Gas' }, 'missing Gas added: Facility address'],
+  [
+    {
+      'Gas added: Origin': 'Reclaimed',
+      'Gas added: Facility certificate number': 'RC-1',
+      'Gas added: Facility': 'A-Gas',
+    },
+    'missing Gas added: Facility address',
+  ],
   [{ 'Vacuum reached': '25000' }, 'odd Vacuum reached'],
   [{ 'Factory charge': '760' }, 'odd Factory charge'],
   [{ 'Supply voltage': '215' }, 'odd Supply voltage'],

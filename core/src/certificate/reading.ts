@@ -1,6 +1,7 @@
-import { formatNumber, QUANTITIES, type Quantity } from './quantities';
+import { FAHRENHEIT, formatNumber, QUANTITIES, type Quantity } from './quantities';
 
-export type ParsedReading = { value: number; error?: undefined } | { value?: undefined; error: string };
+export type ParsedReading =
+  { value: number; above?: true; error?: undefined } | { value?: undefined; above?: undefined; error: string };
 
 const LONGEST = 40;
 const FIGURE = /^([+-]?)\s*([\d.,][\d.,\s]*)(.*)$/;
@@ -24,6 +25,15 @@ function meanings(digits: string, whole: boolean): number[] {
   return whole ? [...decimal, grouped] : decimal;
 }
 
+/** "Deg C" and "ºC" are "°c", and "bar (g)" is "barg". */
+function unitSpelling(typed: string): string {
+  return typed
+    .toLowerCase()
+    .replace(/[ ()]|\.$/g, '')
+    .replace(/^(?:[º˚]|deg(?:rees?)?)/, '°')
+    .replace('µ', 'μ');
+}
+
 /**
  * Reads a figure as people type it: either decimal mark, any minus sign, grouped thousands, and a unit after it.
  * `assumedUnit` is the one that a bare figure is in, when that is not the quantity's own.
@@ -31,22 +41,26 @@ function meanings(digits: string, whole: boolean): number[] {
 export function parseReading(text: string, quantity: Quantity, assumedUnit?: string): ParsedReading {
   if (text.length > LONGEST) return { error: 'That is too long for a figure' };
   const clean = text
-    .replace(/[−–—‐‑]/g, '-')
+    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/[−–—‐‑‒]/g, '-')
+    .replace('·', '.')
     .replace(/\s+/g, ' ')
     .trim();
   if (clean === '') return { error: 'Enter a figure' };
 
   const rule = QUANTITIES[quantity];
-  const [, sign, digits = '', rest = ''] = FIGURE.exec(clean) ?? [];
-  const unit = rest.toLowerCase().replace(/ |\.$/g, '') || assumedUnit;
+  const above = rule.overRange && clean.startsWith('>');
+  const [, sign, digits = '', rest = ''] = FIGURE.exec(above ? clean.slice(1).trim() : clean) ?? [];
+  const unit = unitSpelling(rest) || assumedUnit;
   if (digits && unit !== undefined && !Object.hasOwn(rule.typedUnits, unit)) {
     return { error: rule.unit ? `Enter a figure in ${rule.unit}` : 'Enter a figure only' };
   }
   const factor = unit === undefined ? 1 : (rule.typedUnits[unit] ?? 1);
+  const zero = unit !== undefined && Object.hasOwn(FAHRENHEIT, unit) ? 32 : 0;
   // Grams are never typed with decimals, and Torr or hours often are.
   const whole = factor === 1 ? rule.whole === true : factor <= 0.01;
   const values = meanings(digits.trim(), whole).map(
-    (meaning) => Number(((sign === '-' ? -meaning : meaning) * factor).toFixed(3)) + 0,
+    (meaning) => Number((((sign === '-' ? -meaning : meaning) - zero) * factor).toFixed(3)) + 0,
   );
   if (values[0] === undefined) return { error: 'That is not a number. Use one decimal point' };
 
@@ -54,5 +68,5 @@ export function parseReading(text: string, quantity: Quantity, assumedUnit?: str
   if (value === undefined) return { error: rangeProblem(values[0], quantity) ?? '' };
   if (other !== undefined) return { error: `That could be ${value} or ${other}. Type the one you mean` };
   if (whole && factor === 1 && !Number.isInteger(value)) return { error: 'Enter a whole number' };
-  return { value };
+  return above ? { value, above } : { value };
 }

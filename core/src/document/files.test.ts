@@ -7,7 +7,7 @@ import { readPdf } from '../../test/readPdf';
 import { writeArchive } from './certificate/archive';
 import { certificateParts } from './certificate/pages';
 import { fileStem } from './fileName';
-import { MAX_PDF_BYTES, makePdf, splitIntoFiles } from './files';
+import { MAX_PDF_BYTES, makePdf, splitIntoFiles, withPictures } from './files';
 import { reportPages } from './report';
 
 const pdfOf = (source, press) => makePdf(certificateParts(source)[0], press);
@@ -59,6 +59,18 @@ test('a picture that is absent or damaged is named, in its place', async () => {
   expect(missing).toEqual(['Logo', 'Photo 2']);
   expect(pages[0]).toContain('Logo missing: not on this device');
   expect(pages[2]).toMatch(/Photo 2 missing: not on this device.*Roof.*Photo 3 missing: the picture is damaged/);
+});
+
+test('a photo prints from its print copy with no scaling, and from the original if the copy is absent', async () => {
+  const media = mediaStore();
+  const jpeg = (bytes) => media.keep(new Uint8Array(bytes), 'image/jpeg', 1600, 1200);
+  const photos = [0, 1].map(() => ({ ...media.photo(), image: jpeg(400_000), printCopy: jpeg(90_000) }));
+  media.files.delete(photos[1].printCopy.id);
+  const shrink = vi.fn(async ({ mime }) => ({ mime, bytes: new Uint8Array(70_000) }));
+  const [part] = certificateParts(sourceOf({ ...splitCertificate(), photos }));
+  const { bitmaps } = await withPictures(part, { ...media.press, shrink });
+  expect(photos.map(({ image }) => bitmaps.get(image.id).bytes.length)).toEqual([90_000, 70_000]);
+  expect(shrink).toHaveBeenCalledOnce();
 });
 
 test('500 heavy photos make nine files, each under 10 MB and read only when its turn comes', async () => {

@@ -1,6 +1,7 @@
 import { base64 } from '@scure/base';
 import type { Id } from '../records/common';
 import type { ImageMark, Page } from './layout/marks';
+import { PRINT_LIMITS, printSized } from './printSize';
 import { imagesOn, pictureKey, type Bitmap, type Printable } from './render/printable';
 
 export const PDF_MIME = 'application/pdf';
@@ -8,13 +9,7 @@ export const MAX_PDF_BYTES = 10_000_000;
 /** Later photos go in annexes, each a file of its own, so neither a file nor memory grows with their number. */
 export const PHOTOS_PER_FILE = 60;
 
-/** JPEG quality, from 0 to 1, of a photo that has been scaled for print. */
-export const PRINT_QUALITY = 0.7;
-
-const PHOTO_BYTES = 150_000;
-const LOGO_BYTES = 60_000;
-/** Tried in turn. A photo prints at most 3.5 inches wide, so the first is 285 dots an inch. */
-const SIDES = { photo: [1000, 800, 600, 400], logo: [600, 420, 300] } as const;
+const PHOTO_BYTES = PRINT_LIMITS.photo.bytes;
 const AT_ONCE = 4;
 
 /** One file's worth of pages. */
@@ -84,15 +79,14 @@ export function splitIntoFiles(stem: string, title: string, pages: readonly Page
 
 async function sized({ picture }: ImageMark, source: PictureSource, photoBytes: number): Promise<Bitmap | null> {
   if (picture.role === 'signature') return { mime: 'image/png', bytes: base64.decode(picture.png) };
-  const { id, mime, width, height } = picture.ref;
-  const bytes = await source.readMedia(id);
+  const { ref, printCopy, role } = picture;
+  const bytes = (printCopy && (await source.readMedia(printCopy.id))) ?? (await source.readMedia(ref.id));
   if (!bytes) return null;
-  let bitmap: Bitmap = { mime, bytes };
-  for (const side of SIDES[picture.role]) {
-    if (!source.shrink || bitmap.bytes.length <= (picture.role === 'logo' ? LOGO_BYTES : photoBytes)) break;
-    bitmap = await source.shrink({ mime, bytes }, Math.min(side, Math.max(width, height)));
-  }
-  return bitmap;
+  const bitmap: Bitmap = { mime: ref.mime, bytes };
+  const { shrink } = source;
+  if (!shrink) return bitmap;
+  const limit = role === 'photo' ? { ...PRINT_LIMITS.photo, bytes: photoBytes } : PRINT_LIMITS.logo;
+  return printSized(bitmap, limit, (side) => shrink(bitmap, Math.min(side, Math.max(ref.width, ref.height))));
 }
 
 /** Reads the pages' pictures, a few at a time, at their size for print. */

@@ -45,14 +45,17 @@ function spellingKey(text: string): string {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '')
-    .replace(/^(?:refrigerant|hcfc|hfc|hfo|hc)?r?(?=\d)/, '');
+    .replace(/^(?:refrigerant|freon|hcfc|hfc|hfo|hc)?r?(?=\d)/, '')
+    .replace(/^\d[\do]*/, (number) => number.replace(/o/g, '0'));
 }
 
 const BY_SPELLING: ReadonlyMap<string, Refrigerant> = new Map(
   REFRIGERANTS.flatMap((gas) => {
     const others = OTHER_NAMES[gas.name] ?? [];
     const both = others.flatMap((other) => [`${gas.name} ${other}`, `${other} ${gas.name}`]);
-    return [gas.name, ...others, ...both].map((spelling) => [spellingKey(spelling), gas] as const);
+    return [gas.name, `${gas.name} ${gas.safetyClass}`, ...others, ...both].map(
+      (spelling) => [spellingKey(spelling), gas] as const,
+    );
   }),
 );
 

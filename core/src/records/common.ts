@@ -24,6 +24,9 @@ export interface ImageRef extends MediaRef {
 
 export interface Photo {
   image: ImageRef;
+  /** A lighter copy of the same type, made once, so that no PDF has to scale it. A small photo has none. */
+  printCopy?: ImageRef;
   caption: string;
+  /** When it was added, which for a photo from the library is later than when it was taken. */
   takenAt: Instant;
 }

@@ -2,6 +2,7 @@ import { blankPartLine } from '../blank';
 import { adding, choice, figure, removing, text, type Group, type Section } from '../fields';
 import { RESULT_LABELS } from '../state';
 import type { Certificate, ChecklistItem } from '../types';
+import { failedTests } from './tests';
 
 export const ANSWERS: Record<NonNullable<ChecklistItem['answer']>, string> = {
   done: 'Done',
@@ -41,14 +42,12 @@ export function partsSection({ parts }: Certificate): Section {
   return { title: 'Parts replaced', groups: [...groups, { key: 'add', fields: [], adds }] };
 }
 
-function resultQuestion({ result, checklist, pressure, vacuum, leakCheck, defects }: Certificate): string | false {
-  const failedTest =
-    (pressure.performed && [pressure.tightness.passed, pressure.strength?.passed].includes(false)) ||
-    (vacuum.performed && vacuum.passed === false);
+function resultQuestion(certificate: Certificate): string | false {
+  const { result, checklist, leakCheck, defects } = certificate;
   if (result === null) return 'None is given, so the certificate will say that it was not recorded';
   if (result === 'passWithDefects') return defects.trim() === '' && 'No defects are described';
   if (result !== 'pass') return false;
-  if (failedTest) return 'Marked as a pass, but a test failed';
+  if (failedTests(certificate).length > 0) return 'Marked as a pass, but a test failed';
   if (leakCheck.result === 'leakFound' && !leakCheck.repaired) return 'Marked as a pass, but a leak is not repaired';
   return checklist.some(({ answer }) => answer === 'failed') && 'Marked as a pass, but a check failed';
 }

@@ -1,5 +1,7 @@
 import { formatDate } from '../../calendar/dates';
 import { formatInterval, formatKg, formatTonnes } from '../../fgas/format';
+import { intervalReasons } from '../../fgas/intervalReasons';
+import { equipmentStatus } from '../../fgas/status';
 import { fgasSummary } from '../../fgas/summary';
 import { fgasWarnings } from '../../fgas/warnings';
 import { blankGasLine } from '../blank';
@@ -57,9 +59,19 @@ function lineGroup(line: GasLine, lines: readonly GasLine[]): Group {
         added && (line.origin === 'recycled' || required),
         text(`${at}.facility.name`, 'Facility', 'name', { required }),
         text(`${at}.facility.address`, 'Facility address', 'text', { required }),
-        text(`${at}.facility.certNo`, 'Facility certificate number', 'code'),
+        text(`${at}.facility.certNo`, 'Facility certificate number', 'code', {
+          ask: required && !line.facility.certNo.trim() && 'The F-Gas record needs it, if the facility has one',
+        }),
       ),
-      ...when(!added, text(`${at}.consignmentNote`, 'Consignment note', 'code')),
+      ...when(
+        !added,
+        text(`${at}.consignmentNote`, 'Consignment note', 'code', {
+          ask:
+            line.reason === 'decommissioning' &&
+            !line.consignmentNote.trim() &&
+            'Gas that leaves the site travels with one',
+        }),
+      ),
     ],
     remove: removing(`Remove ${title.toLowerCase()}`, 'gasLines', line.id),
   };
@@ -76,12 +88,19 @@ export function gasSection({ gasLines }: Certificate): Section {
   };
 }
 
-export function leakCheckSection({ leakCheck, type }: Certificate): Section {
-  const { result, repaired } = leakCheck;
+export function leakCheckSection({ leakCheck, type, equipment, site }: Certificate): Section {
+  const { result, method, repaired } = leakCheck;
+  const firstCheckOwed = type === 'commissioning' && equipmentStatus(equipment, site.region).leakCheckMonths !== null;
   const hint = type === 'commissioning' ? 'New equipment is checked at start-up' : 'Leave blank if no check was made';
   const fields = [
-    choice('leakCheck.result', 'Leak check result', LEAK_RESULTS, { hint: !result && hint }),
-    ...when(result, choice('leakCheck.method', 'Method', LEAK_METHODS)),
+    choice('leakCheck.result', 'Leak check result', LEAK_RESULTS, {
+      hint: !result && hint,
+      ask: !result && firstCheckOwed && 'None is recorded, and this system must be checked by law',
+    }),
+    ...when(
+      result,
+      choice('leakCheck.method', 'Method', LEAK_METHODS, { ask: !method && 'Say how the check was made' }),
+    ),
     ...(result === 'leakFound'
       ? [
           text('leakCheck.location', 'Where the leak was', 'text', { required: true }),
@@ -107,7 +126,11 @@ function fgasFigures(certificate: Certificate): Worked[] {
   if (tonnesCo2e !== null) {
     figures.push(
       { label: 'CO₂ equivalent', value: `${formatTonnes(tonnesCo2e)} t`, working: [`${total} × ${gwp} ÷ 1,000`] },
-      { label: 'Leak checks', value: formatInterval(leakCheckMonths) },
+      {
+        label: 'Leak checks',
+        value: formatInterval(leakCheckMonths),
+        working: intervalReasons(certificate.equipment, certificate.site.region),
+      },
     );
   }
   if (nextLeakCheckOn) figures.push({ label: 'Next leak check', value: formatDate(nextLeakCheckOn) });

@@ -1,6 +1,6 @@
 import { correctedChange } from '../../fgas/pressure';
 import { blankPressureRun } from '../blank';
-import { choice, figure, plain, setting, text } from '../fields';
+import { choice, figure, plain, setting, text, when } from '../fields';
 import type { ChoiceField, FigureField, Group, Section, Worked } from '../fields';
 import { formatFigure, formatNumber } from '../quantities';
 import type { Certificate, PressureRun } from '../types';
@@ -36,6 +36,15 @@ function testSection(certificate: Certificate, at: 'pressure' | 'vacuum', title:
     groups: [{ key: 'performed', fields: [toggle, reason] }],
     notPerformed: { reason: notPerformedReason },
   };
+}
+
+/** The tests that were performed and marked as failed. */
+export function failedTests({ pressure, vacuum }: Certificate): ('pressure' | 'vacuum')[] {
+  const { tightness, strength } = pressure;
+  return [
+    ...when(pressure.performed && [tightness.passed, strength?.passed].includes(false), 'pressure' as const),
+    ...when(vacuum.performed && vacuum.passed === false, 'vacuum' as const),
+  ];
 }
 
 /** Real elapsed time, so a test that spans a clock change has its true length. */
@@ -114,7 +123,7 @@ export function pressureSection(certificate: Certificate): Section {
   return testSection(certificate, 'pressure', title, {
     title,
     groups: [runGroup(tightness, 'tightness'), strengthGroup],
-    failed: tightness.passed === false || strength?.passed === false,
+    failed: failedTests(certificate).includes('pressure'),
   });
 }
 

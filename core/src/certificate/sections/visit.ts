@@ -4,6 +4,8 @@ import { choice, plain, setting, text, when, type Section } from '../fields';
 import { TYPE_LABELS } from '../state';
 import type { Certificate } from '../types';
 
+const NI_POSTCODE = /\bBT\d{1,2} ?\d[A-Z]{2}\b/i;
+
 export function visitSection({ visitDate, updatedAt }: Certificate): Section {
   const ahead = visitDate !== null && visitDate > localDate(new Date(updatedAt));
   const fields = [
@@ -25,10 +27,21 @@ export function customerSection({ customer }: Certificate): Section {
   return { title: 'Customer', groups: [{ key: 'customer', fields }] };
 }
 
-export function siteSection(): Section {
+export function siteSection({ site }: Certificate): Section {
   const fields = [
     text('site.address', 'Site address', 'long'),
-    choice('site.region', 'Region', { GB: 'Great Britain', NI: 'Northern Ireland' }, { clearable: false }),
+    choice(
+      'site.region',
+      'Region',
+      { GB: 'Great Britain', NI: 'Northern Ireland' },
+      {
+        clearable: false,
+        ask:
+          site.region === 'GB' &&
+          NI_POSTCODE.test(site.address) &&
+          'A BT postcode is in Northern Ireland, where the rules differ',
+      },
+    ),
   ];
   return { title: 'Site', groups: [{ key: 'site', fields }] };
 }

@@ -1,4 +1,5 @@
 import { formatDate } from '../../calendar/dates';
+import { failedTests } from '../../certificate/sections/tests';
 import { RESULT_LABELS } from '../../certificate/state';
 import { TEMPLATE_VERSION } from '../../certificate/submit';
 import type { Certificate } from '../../certificate/types';
@@ -63,7 +64,7 @@ function nextLeakCheck({ snapshot: { fgas }, decommissioned }: CertificateSource
   if (fgas.nextLeakCheckOn) return formatDate(fgas.nextLeakCheckOn);
   if (decommissioned) return 'Out of service';
   if (fgas.tonnesCo2e === null) return 'Not worked out';
-  return fgas.leakCheckMonths === null ? formatInterval(null) : 'Not set this visit';
+  return fgas.leakCheckMonths === null ? formatInterval(null) : 'See last check';
 }
 
 function glanceBand({ certificate }: CertificateSource): Piece {
@@ -79,12 +80,21 @@ function glanceBand({ certificate }: CertificateSource): Piece {
   return onPanel(overlay([resultCell(result), ...cells]), WIDTH, { fill: ink.panel, radius: 5 });
 }
 
-function notices({ certificate: { corrects, snapshot, leakCheck } }: CertificateSource): Piece[] {
-  const { recheckOn } = snapshot.fgas;
+/** What a customer or an auditor must not have to turn the page for. */
+function notices({ certificate }: CertificateSource): Piece[] {
+  const { corrects, snapshot, leakCheck, decommissioned } = certificate;
+  const { recheckOn, leakCheckMonths, nextLeakCheckOn } = snapshot.fgas;
+  const unchecked = leakCheckMonths !== null && leakCheck.result === null && !decommissioned;
   return [
     snapshot.templateVersion > TEMPLATE_VERSION &&
       'This copy may be incomplete: it was printed by an older version of the app than the one that recorded it.',
     corrects && `This certificate corrects and replaces ${corrects.number}.`,
+    decommissioned && 'This system was decommissioned and taken out of service.',
+    ...failedTests(certificate).map((test) => `The ${test} test failed.`),
+    unchecked &&
+      (nextLeakCheckOn
+        ? 'No start-up leak check is recorded on this certificate.'
+        : 'No leak check was made at this visit, so any date set by the last check still stands.'),
     leakCheck.result === 'leakFound' &&
       !leakCheck.repaired &&
       'A refrigerant leak was found and has not been repaired.',

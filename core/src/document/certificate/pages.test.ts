@@ -178,3 +178,27 @@ test('a certificate from a newer release says that this copy may be incomplete',
   source.certificate.snapshot.templateVersion += 1;
   expect(textOf(certificatePages(source)[0])).toContain('This copy may be incomplete');
 });
+
+describe('page one tells an auditor', () => {
+  const vrf = vrfCertificate();
+  const leakCheck = { ...vrf.leakCheck, result: null };
+  const holding = (refrigerant, factoryChargeGrams, more = {}) => ({
+    equipment: { ...vrf.equipment, refrigerant, factoryChargeGrams, additionalChargeGrams: null, ...more },
+  });
+  test.each([
+    ['The vacuum test failed.', { vacuum: { ...vrf.vacuum, passed: false } }],
+    ['No start-up leak check is recorded', { leakCheck }],
+    ['No leak check was made at this visit', { type: 'serviceQuick', leakCheck }],
+    ['was decommissioned', { type: 'serviceQuick', decommissioned: { disposal: 'Sent for reclaim' } }],
+    [
+      'Northern Ireland counts its 1.244 kg of HFO',
+      { ...holding('R454B (A2L)', 4000), site: { ...vrf.site, region: 'NI' } },
+    ],
+    ['No set interval Under 5 t before rounding', holding('R32', 7400)],
+    ['R22 goes by weight', holding('Freon 22', 2900)],
+    ['Exempt as hermetically sealed', holding('R41OA', 4000, { hermetic: true })],
+    ['Every 24 months Doubled by fixed leak detection', holding('R410A', 4000, { leakDetection: true })],
+  ])('%s', (words, changes) => {
+    expect(textOf(certificatePages(sourceOf({ ...vrf, ...changes }))[0])).toContain(words);
+  });
+});

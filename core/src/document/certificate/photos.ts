@@ -10,13 +10,16 @@ import { formatUkTime } from '../../calendar/ukTime';
 /** Three rows, each with two lines of caption, fit a page. */
 const ROOM = { width: HALF, height: 186 };
 
-function figure({ image, caption, takenAt }: Photo, number: number): Piece[] {
+function figure({ image, printCopy, caption, takenAt }: Photo, number: number): Piece[] {
   const name = `Photo ${number}`;
-  const picture = { height: ROOM.height, marks: [fitted({ role: 'photo', ref: image }, name, image, ROOM, 0.5)] };
+  const picture = {
+    height: ROOM.height,
+    marks: [fitted({ role: 'photo', ref: image, printCopy }, name, image, ROOM, 0.5)],
+  };
   return [
     onPanel(picture, HALF, { fill: ink.panel }),
     gap(3),
-    overlay([paragraph(name, type.strong, HALF), paragraph(formatUkTime(takenAt), type.label, HALF, 1)]),
+    overlay([paragraph(name, type.strong, HALF), paragraph(`Added ${formatUkTime(takenAt)}`, type.label, HALF, 1)]),
     ...(caption.trim() ? textLines(caption, type.body, HALF) : []),
   ];
 }

@@ -21,11 +21,15 @@ const PARTNERS: readonly (readonly [SectionKey, SectionKey])[] = [
   ['running', 'electrical'],
 ];
 
-function narrow({ key, title, blocks }: ReportSection): Block {
-  const [only] = blocks;
-  // "Gas added" says more than the section's own title does.
-  if (key === 'gas' && blocks.length === 1 && only?.type === 'rows')
-    return titled(only.title ?? title, factRows(only.rows, HALF), HALF);
+/** "Gas added" says more than the section's own title does. */
+function retitled(section: ReportSection): ReportSection {
+  const [only, second] = section.blocks;
+  if (section.key !== 'gas' || second || only?.type !== 'rows') return section;
+  return { ...section, title: only.title ?? section.title, blocks: [{ ...only, title: undefined }] };
+}
+
+function narrow(section: ReportSection): Block {
+  const { title, blocks } = retitled(section);
   const rows = blocks.flatMap((block) =>
     block.type === 'rows'
       ? [...(block.title ? [subheading(block.title, HALF)] : []), ...factRows(block.rows, HALF)]
@@ -41,13 +45,16 @@ function wideParts(block: ReportBlock): Block[] {
   return [
     { head: block.title ? subheading(block.title, WIDTH) : undefined, rows: wideFactRows(short) },
     ...long.map(({ label, value }) => ({
-      head: subheading(block.title && short.length === 0 ? `${block.title}: ${label}` : label, WIDTH),
+      head: subheading(label, WIDTH),
       rows: proseRows(value),
     })),
   ];
 }
 
-const wide = ({ title, blocks }: ReportSection): Block[] => underTitle(title, blocks.flatMap(wideParts));
+function wide(section: ReportSection): Block[] {
+  const { title, blocks } = retitled(section);
+  return underTitle(title, blocks.flatMap(wideParts));
+}
 
 const tablesOf = ({ blocks }: ReportSection): ReportBlock[] => blocks.filter((block) => block.type === 'table');
 

@@ -42,7 +42,8 @@ export interface StrokeMark {
   weight: number;
 }
 
-export type Picture = { role: 'logo' | 'photo'; ref: ImageRef } | { role: 'signature'; png: string };
+export type Picture =
+  { role: 'logo' | 'photo'; ref: ImageRef; printCopy?: ImageRef } | { role: 'signature'; png: string };
 
 export interface ImageMark extends Frame {
   kind: 'image';
