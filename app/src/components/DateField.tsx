@@ -68,7 +68,7 @@ export function DateTimeField(props: Props<Instant>): ReactElement {
             onChange={(next) => set(next, time ?? localTime(new Date()))}
           />
         </View>
-        <View style={{ flexGrow: 2, flexBasis: 110 }}>
+        <View style={{ flexGrow: 2, flexBasis: 136 }}>
           <DateInput
             mode="time"
             label={`${label} time`}

@@ -1,14 +1,15 @@
 import { useEffect, useId, type ReactElement } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { cardShadow, colours, radius, space } from '../constants/theme';
+import { cardShadow, colours, radius, space, tones } from '../constants/theme';
 import { registerHost, useFeedback, type Question, type Toast } from '../store/feedback';
 import { useLocked } from '../store/lock';
 import { Button } from './Button';
+import { Icon } from './Icon';
 import { Cover } from './Layer';
-import { Card } from './Layout';
+import { Card, Row } from './Layout';
 import { LockCover } from './LockCover';
-import { Notice } from './Notice';
+import { toneIcons } from './Notice';
 import { Text } from './Text';
 
 function Dialog({ title, message, answers, cancelLabel, settle }: Question): ReactElement {
@@ -55,9 +56,15 @@ function ToastPlace({ toast, atTop }: { toast: Toast | null; atTop?: boolean }):
       style={[StyleSheet.absoluteFill, styles.toastPlace, !atTop && styles.atFoot]}
     >
       {toast && (
-        <View style={[styles.toast, margins]}>
-          <Notice tone={toast.tone}>{toast.message}</Notice>
-        </View>
+        <Row
+          role={toast.tone === 'danger' ? 'alert' : undefined}
+          style={[styles.toast, margins, { backgroundColor: tones[toast.tone].text }]}
+        >
+          <Icon name={toneIcons[toast.tone]} size={20} colour={colours.card} />
+          <Text variant="label" colour={colours.card}>
+            {toast.message}
+          </Text>
+        </Row>
       )}
     </KeyboardAvoidingView>
   );
@@ -87,11 +94,10 @@ const styles = StyleSheet.create({
   toastPlace: { paddingHorizontal: space.md, alignItems: 'center', pointerEvents: 'none' },
   atFoot: { justifyContent: 'flex-end' },
   toast: {
-    width: '100%',
-    maxWidth: 420,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: 12,
     borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colours.inputBorder,
     boxShadow: cardShadow,
   },
 });

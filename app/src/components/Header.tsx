@@ -29,7 +29,7 @@ export function Header({ title, subtitle, actions, onBack }: HeaderProps): React
       <Row gap="xs" style={[styles.row, !back && styles.indent]}>
         {back && <IconButton icon="arrow-back" label="Back" onPress={back} />}
         <Stack gap="none" grow>
-          <Text variant="heading" role="heading" aria-level={1} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="heading" role="heading" aria-level={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
           {subtitle ? (
@@ -48,6 +48,6 @@ export function Header({ title, subtitle, actions, onBack }: HeaderProps): React
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colours.card, borderBottomWidth: 1, borderBottomColor: colours.border },
-  row: { minHeight: 60, paddingHorizontal: space.xs },
+  row: { minHeight: 60, padding: space.xs },
   indent: { paddingLeft: space.md },
 });

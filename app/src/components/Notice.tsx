@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { Action } from './useAction';
 
-const icons: Record<Tone, IconName> = {
+export const toneIcons: Record<Tone, IconName> = {
   info: 'info',
   warning: 'warning',
   success: 'check-circle',
@@ -27,7 +27,7 @@ export function Notice({ tone = 'info', title, children, action }: Props): React
   const { text, fill } = tones[tone];
   return (
     <Row role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: fill }]}>
-      <Icon name={icons[tone]} size={20} colour={text} />
+      <Icon name={toneIcons[tone]} size={20} colour={text} />
       <Stack gap="none" grow>
         {title ? (
           <Text variant="label" colour={text}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours } from '../constants/theme';
 import { useObservable, useOpenClient } from '../store/client';
+import { useReadOnly } from '../store/readOnly';
 import type { Client, SyncStatus } from '../sync/types';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -16,12 +17,18 @@ function describe({ phase, unsent, needsAttention, problem }: SyncStatus): [capt
 
 function Status({ client }: { client: Client }): ReactElement {
   const [caption, colour] = describe(useObservable(client.sync.status));
+  const readOnly = useReadOnly();
   return (
-    <Row gap="xs" testID="sync-status">
+    <Row gap="xs">
       <View style={[styles.dot, { backgroundColor: colour }]} />
-      <Text variant="small" numberOfLines={1}>
+      <Text variant="small" numberOfLines={1} testID="sync-status">
         {caption}
       </Text>
+      {readOnly && (
+        <Text variant="small" numberOfLines={1} colour={colours.accentText}>
+          · Read-only
+        </Text>
+      )}
     </Row>
   );
 }

@@ -36,4 +36,8 @@ const variants = StyleSheet.create({
   },
 });
 
-const styles = StyleSheet.create({ base: { flexShrink: 1 }, centre: { textAlign: 'center' } });
+// Without its two bounds, a browser lets one long word push text out of its row or chip.
+const styles = StyleSheet.create({
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  centre: { textAlign: 'center' },
+});

@@ -1,7 +1,13 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
-import { countCertificates, listCertificates, type CertificateCounts, type CertificateQuery } from '../data/certificates/list';
+import {
+  countCertificates,
+  listCertificates,
+  type CertificateCounts,
+  type CertificateQuery,
+} from '../data/certificates/list';
 import type { CertificateRow } from '../data/certificates/projection';
+import { getClient, useStanding } from './client';
 import { useLive, type Live } from './live';
 
 const KINDS = ['certificate', 'certificateEvent'] as const;
@@ -10,8 +16,14 @@ export function useCertificateRows(query: CertificateQuery): Live<CertificateRow
   return useLive(KINDS, ({ records }) => listCertificates(records, query), [query]);
 }
 
+/** An engineer's workload is their own certificates. A master's is everyone's, and then this is undefined. */
+export function useWorkloadOwner(): Id | undefined {
+  return useStanding().role === 'engineer' ? getClient().memberId : undefined;
+}
+
 export function useCertificateCounts(): Live<CertificateCounts> {
-  return useLive(KINDS, ({ records }) => countCertificates(records));
+  const owner = useWorkloadOwner();
+  return useLive(KINDS, ({ records }) => countCertificates(records, owner), [owner]);
 }
 
 export interface CertificateDetail {

@@ -59,6 +59,14 @@ test('in whatever order records arrive, only a numbered correction supersedes an
   );
 });
 
+test("an engineer's counts and lists leave out their colleagues' work", async () => {
+  const own = stored({ ...draft.body, engineerId: randomUUID() });
+  const { engineerId } = own.body;
+  const reader = await readerAfter([...records, own]);
+  expect(await countCertificates(reader, engineerId)).toEqual({ draft: 1, pending: 0, rejected: 0, toEmail: 0 });
+  expect(await listCertificates(reader, { status: 'draft', engineerId })).toMatchObject([{ id: own.id }]);
+});
+
 test.each([
   [{ search: '00002' }, [correction]],
   [{ search: 'pc-2027-00001' }, [original]],

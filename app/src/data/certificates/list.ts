@@ -23,6 +23,7 @@ export interface CertificateQuery {
   unitId?: Id;
   customerId?: Id;
   correctsId?: Id;
+  engineerId?: Id;
   ids?: readonly Id[];
   limit?: number;
 }
@@ -36,7 +37,8 @@ export function listCertificates(reader: Reader, query: CertificateQuery): Promi
     conditions.push(condition);
     params.push(value);
   }
-  for (const column of ['type', 'unitId', 'customerId', 'correctsId'] as const) where(`${column} = ?`, query[column]);
+  for (const column of ['type', 'unitId', 'customerId', 'correctsId', 'engineerId'] as const)
+    where(`${column} = ?`, query[column]);
   for (const term of searchTerms(query.search ?? '')) where('instr(search, ?)', term);
   where('id IN (SELECT value FROM json_each(?))', query.ids && JSON.stringify(query.ids));
   return reader.query(`SELECT * FROM certificates WHERE ${conditions.join(' AND ')} ORDER BY sortKey DESC LIMIT ?`, [
@@ -47,10 +49,15 @@ export function listCertificates(reader: Reader, query: CertificateQuery): Promi
 
 export type CertificateCounts = Record<Exclude<StatusFilter, 'issued'>, number>;
 
-export async function countCertificates(reader: Reader): Promise<CertificateCounts> {
+/** The whole company's, or one engineer's. */
+export async function countCertificates(reader: Reader, engineerId?: Id): Promise<CertificateCounts> {
+  const whose = engineerId ? 'AND engineerId = ?' : '';
   const counts = (['draft', 'pending', 'rejected', 'toEmail'] as const).map(
-    (status) => `(SELECT count(*) FROM certificates WHERE ${STATUS_CONDITIONS[status]}) AS ${status}`,
+    (status) => `(SELECT count(*) FROM certificates WHERE ${STATUS_CONDITIONS[status]} ${whose}) AS ${status}`,
   );
-  const [row] = await reader.query<CertificateCounts>(`SELECT ${counts.join(', ')}`);
+  const [row] = await reader.query<CertificateCounts>(
+    `SELECT ${counts.join(', ')}`,
+    engineerId ? counts.map(() => engineerId) : [],
+  );
   return row as CertificateCounts;
 }

@@ -22,7 +22,7 @@ export function ProviderButton({ provider, onPress }: { provider: ProviderId; on
       style={[styles.button, { backgroundColor: fill, borderColor: edge }]}
     >
       {provider === 'apple' ? (
-        <Icon name="apple" size={24} colour={text} />
+        <Icon name="apple" size={26} colour={text} />
       ) : (
         <Image aria-hidden source={googleMark} style={styles.mark} />
       )}

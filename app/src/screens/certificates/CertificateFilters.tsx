@@ -5,11 +5,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Chips, type Option } from '../../components/Choice';
 import { Row, Stack, useWide } from '../../components/Layout';
+import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
 import { colours, space } from '../../constants/theme';
 import type { CertificateQuery, StatusFilter } from '../../data/certificates/list';
 
-export type Filters = Pick<CertificateQuery, 'status' | 'type' | 'search'>;
+export type Filters = Pick<CertificateQuery, 'status' | 'type' | 'search' | 'engineerId'>;
 
 export const STATUSES: Option<StatusFilter | undefined>[] = [
   { value: undefined, label: 'All' },
@@ -69,6 +70,7 @@ export function CertificateFilters({
           {statuses}
         </ScrollView>
       )}
+      {filters.engineerId && <Text variant="muted">{"Yours only. All shows your colleagues' too."}</Text>}
       {(typesOpen || filters.type) && (
         <Chips bare label="Type" options={TYPES} value={filters.type} onChange={(type) => onChange({ type })} />
       )}

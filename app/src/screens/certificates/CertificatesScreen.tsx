@@ -8,7 +8,7 @@ import { EmptyState, Loaded } from '../../components/States';
 import type { CertificateRow } from '../../data/certificates/projection';
 import { ListDetail } from '../../navigation/ListDetail';
 import { useNav, useParams } from '../../navigation/useNav';
-import { useCertificateRows } from '../../store/certificateLists';
+import { useCertificateRows, useWorkloadOwner } from '../../store/certificateLists';
 import { toast } from '../../store/feedback';
 import { useReadOnly } from '../../store/readOnly';
 import { CertificateCard } from './CertificateCard';
@@ -50,7 +50,9 @@ function CertificateList({ open, shown }: { open(id: Id): void; shown: Id | null
   const [rest, setRest] = useState<Filters>({});
   const [limit, setLimit] = useState(PAGE);
   const [picked, setPicked] = useState<Id[] | null>(null);
-  const filters = { ...rest, status: STATUSES.find(({ value }) => value === asked)?.value };
+  const owner = useWorkloadOwner();
+  const status = STATUSES.find(({ value }) => value === asked)?.value;
+  const filters = { ...rest, status, engineerId: status && status !== 'issued' ? owner : undefined };
   const rows = useCertificateRows({ ...filters, limit });
   const filtered = Boolean(filters.status || filters.type || filters.search);
 

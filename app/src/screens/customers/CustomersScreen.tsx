@@ -18,7 +18,7 @@ const PAGE = 30;
 
 function CustomerCard({ row, ...card }: { row: CustomerRow; selected: boolean; onPress(): void }): ReactElement {
   const { name, address, phone, email, siteCount, unitCount } = row;
-  const units = counted(unitCount, 'unit') + (siteCount > 1 ? ` at ${counted(siteCount, 'site')}` : '');
+  const units = [unitCount > 0 && counted(unitCount, 'unit'), siteCount > 1 && counted(siteCount, 'site')];
   return (
     <ListCard
       {...card}
@@ -26,7 +26,7 @@ function CustomerCard({ row, ...card }: { row: CustomerRow; selected: boolean; o
       lines={[
         { icon: 'place', text: oneLine(address ?? '') },
         phone ? { icon: 'call', text: phone } : { icon: 'mail', text: email },
-        { icon: 'ac-unit', text: unitCount > 0 || siteCount > 1 ? units : '' },
+        { icon: 'ac-unit', text: units.filter(Boolean).join(' at ') },
       ]}
     />
   );

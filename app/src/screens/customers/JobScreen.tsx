@@ -44,7 +44,10 @@ export default function JobScreen(): ReactElement {
   const editable = !useReadOnly() && Boolean(live.data);
 
   return (
-    <Screen title="Job folder" actions={editable && <IconButton icon="edit" label="Edit job" onPress={() => setEditing(true)} />}>
+    <Screen
+      title="Job folder"
+      actions={editable && <IconButton icon="edit" label="Edit job" onPress={() => setEditing(true)} />}
+    >
       <Loaded live={live} what="job">
         {(job) => (
           <>
@@ -58,10 +61,13 @@ export default function JobScreen(): ReactElement {
               />
               {job.notes ? <Text selectable>{job.notes}</Text> : null}
             </Card>
-            <JobDocuments job={job} editable={editable} />
-            <JobPhotos job={job} editable={editable} />
-            <JobCertificates job={job} editable={editable} />
-            <DeleteButton {...removal('job', id)} message="Its documents and photos are deleted on every device. Its certificates stay." />
+            {(editable || job.documents.length > 0) && <JobDocuments job={job} editable={editable} />}
+            {(editable || job.photos.length > 0) && <JobPhotos job={job} editable={editable} />}
+            {(editable || job.links.length > 0) && <JobCertificates job={job} editable={editable} />}
+            <DeleteButton
+              {...removal('job', id)}
+              message="Its documents and photos are deleted on every device. Its certificates stay."
+            />
             {editing && <JobForm customerId={job.customerId} job={job} onClose={() => setEditing(false)} />}
           </>
         )}

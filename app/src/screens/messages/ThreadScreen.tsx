@@ -12,7 +12,7 @@ import { space } from '../../constants/theme';
 import type { Thread } from '../../data/messages/threads';
 import { useParams } from '../../navigation/useNav';
 import { showError } from '../../store/feedback';
-import { markRead, useOnlineMembers, useThread } from '../../store/messages';
+import { markRead, useLeaverWatch, useOnlineMembers, useThread } from '../../store/messages';
 import { useReadOnly } from '../../store/readOnly';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
@@ -78,6 +78,7 @@ export default function ThreadScreen(): ReactElement {
   const online = useOnlineMembers();
   const thread = live.data;
   useReading(id, thread?.unreadTo);
+  useLeaverWatch();
 
   const present = thread?.others.filter(({ hasLeft }) => !hasLeft) ?? [];
   const members = [...present.map(({ name }) => name), 'you'].join(', ');

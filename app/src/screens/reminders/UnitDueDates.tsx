@@ -37,12 +37,13 @@ function Stopped({ unitId, stopped }: { unitId: Id; stopped: NonNullable<UnitDue
 
 function Dates({ due, today }: { due: DueUnit | undefined; today: IsoDate }): ReactElement {
   const [managing, setManaging] = useState(false);
+  const label = useReadOnly() ? 'Contact the customer' : 'Book, snooze or stop';
   return (
     <Card gap="sm">
       {due ? (
         <>
           <DutyLines due={due} today={today} />
-          <Button variant="outline" icon="event" label="Book, snooze or stop" onPress={() => setManaging(true)} />
+          <Button variant="outline" icon="event" label={label} onPress={() => setManaging(true)} />
           {managing && <DueActions onUnitPage units={[due]} today={today} onClose={() => setManaging(false)} />}
         </>
       ) : (
