@@ -46,7 +46,13 @@ const PNGS = [
 
 /** The draft with both signatures. */
 export function signed(draft: Certificate, customerName = 'Priya Shah'): Certificate {
-  const signature = (png, printedName) => ({ png, width: 300, height: 100, printedName, signedAt: actor.at });
+  const signature = (png: string | undefined, printedName: string) => ({
+    png: png as string,
+    width: 300,
+    height: 100,
+    printedName,
+    signedAt: actor.at,
+  });
   return {
     ...draft,
     engineerSignature: signature(PNGS[0], actor.memberName),
@@ -58,7 +64,7 @@ export function issued(draft: Certificate, needsApproval = false): Certificate {
   return submit(draft, { actor, company, engineer, needsApproval });
 }
 
-const installed = (id, grams) => ({
+const installed = (id: string, grams: number) => ({
   ...blankGasLine(id, 'added'),
   grams,
   reason: 'installation' as const,
@@ -66,10 +72,10 @@ const installed = (id, grams) => ({
   cylinderNo: 'BOC-448120',
 });
 
-const heads = (model, locations) =>
+const heads = (model: string, locations: string[]) =>
   locations.map((location, index) => ({ id: `indoor-${index + 1}`, model, serial: `E0${41200 + index}`, location }));
 
-const airOf = (units, onC, offC) =>
+const airOf = (units: { id: string }[], onC: number, offC: number) =>
   Object.fromEntries(units.map(({ id }, index) => [id, { onC, offC: offC + index / 2 }]));
 
 /** A Daikin R32 wall split: 0.76 + 0.08 kg, 0.57 t. */
@@ -124,7 +130,13 @@ export function splitCertificate(): Certificate {
 export function multiCertificate(): Certificate {
   const split = splitCertificate();
   const indoorUnits = heads('CTXM15R2V1B', ['Lounge', 'Kitchen', 'Main bedroom', 'Study']);
-  const run = (lengthM, index) => ({ id: `run-${index + 1}`, liquidMm: 6.35, gasMm: 9.52, lengthM, gramsPerMetre: 20 });
+  const run = (lengthM: number, index: number) => ({
+    id: `run-${index + 1}`,
+    liquidMm: 6.35,
+    gasMm: 9.52,
+    lengthM,
+    gramsPerMetre: 20,
+  });
   const draft: Certificate = {
     ...split,
     customer: { name: 'Siân Llŷr', email: 'sian@llyr.example', phone: '029 2018 0789' },

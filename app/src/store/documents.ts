@@ -1,11 +1,12 @@
 import type { Brand } from '@hvac/core/document/layout/sheets';
 import type { Report } from '@hvac/core/document/report';
-import type { Id, IsoDate } from '@hvac/core/records/common';
+import type { Id } from '@hvac/core/records/common';
 import type { EmailPlan } from '../data/documents/emails';
-import { issuedBetween } from '../data/documents/period';
+import { countIssuedIn, issuedIn, type Period } from '../data/documents/period';
 import type { MailRoute } from '../platform/mail';
 import type * as Engine from './documents/engine';
 import type { Preview } from './documents/previews';
+import { getClient } from './client';
 import { useLive, type Live } from './live';
 
 /** The one way into layout, fonts and the PDF library, which keeps them out of start-up. */
@@ -39,6 +40,10 @@ export function useEmailPlan(ids: readonly Id[]): Live<EmailPlan & { route: Mail
   );
 }
 
-export function useIssuedBetween(from: IsoDate | null, to: IsoDate | null): Live<Id[]> {
-  return useLive(['certificate'], ({ records }) => issuedBetween(records, from, to), [from, to]);
+export function useIssuedCount(period: Period): Live<number> {
+  return useLive(['certificate'], ({ records }) => countIssuedIn(records, period), [period]);
+}
+
+export function issuedIds(period: Period): Promise<Id[]> {
+  return issuedIn(getClient().records, period);
 }

@@ -81,6 +81,7 @@ export const certificatesProjection: Projection = {
     CREATE INDEX certificates_order ON certificates (sortKey, search);
     CREATE INDEX certificates_open ON certificates (state, sortKey) WHERE state <> 'issued';
     CREATE INDEX certificates_to_email ON certificates (sortKey) WHERE toEmail = 1;
+    CREATE INDEX certificates_visit ON certificates (visitDate) WHERE number IS NOT NULL;
     CREATE INDEX certificates_unit ON certificates (unitId);
     CREATE INDEX certificates_customer ON certificates (customerId);
     CREATE INDEX certificates_corrects ON certificates (correctsId) WHERE correctsId IS NOT NULL;

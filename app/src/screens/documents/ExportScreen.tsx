@@ -1,5 +1,5 @@
 import { dateParts, localDate } from '@hvac/core/calendar/dates';
-import type { Id, IsoDate } from '@hvac/core/records/common';
+import type { IsoDate } from '@hvac/core/records/common';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Choice';
@@ -8,15 +8,11 @@ import { Card } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
+import type { Period } from '../../data/documents/period';
 import { useParams } from '../../navigation/useNav';
 import { getClient } from '../../store/client';
-import { documentEngine, useIssuedBetween } from '../../store/documents';
+import { documentEngine, issuedIds, useIssuedCount } from '../../store/documents';
 import { useJob } from './useJob';
-
-interface Period {
-  from: IsoDate | null;
-  to: IsoDate | null;
-}
 
 function usualPeriods(today: IsoDate): { label: string; value: Period }[] {
   const [year] = dateParts(today);
@@ -28,14 +24,12 @@ function usualPeriods(today: IsoDate): { label: string; value: Period }[] {
   ];
 }
 
-function Contents({ ids }: { ids: readonly Id[] }): ReactElement {
+function Contents({ count }: { count: number }): ReactElement {
   return (
     <Card gap="xs">
-      <Text variant="heading">
-        {ids.length === 1 ? '1 certificate' : `${ids.length.toLocaleString('en-GB')} certificates`}
-      </Text>
+      <Text variant="heading">{count === 1 ? '1 certificate' : `${count.toLocaleString('en-GB')} certificates`}</Text>
       <Text variant="muted">
-        {ids.length === 0
+        {count === 0
           ? 'No issued certificate has a visit in this period. Choose other dates.'
           : 'One ZIP file, with a PDF of each and an index that opens in a spreadsheet. Keep the app open until it finishes.'}
       </Text>
@@ -48,9 +42,9 @@ export default function ExportScreen(): ReactElement {
   const [today] = useState(() => localDate(getClient().clock.now()));
   const [period, setPeriod] = useState<Period>({ from: null, to: null });
   const { from, to } = period;
-  const found = useIssuedBetween(from, to);
+  const found = useIssuedCount(period);
   const { run, busy, progress } = useJob('Making the PDFs');
-  const ids = chosen ?? found.data ?? [];
+  const count = chosen?.length ?? found.data ?? 0;
   const periods = usualPeriods(today);
   const name = from ? `Certificates ${from} to ${to ?? today}` : to ? `Certificates to ${to}` : `Certificates ${today}`;
 
@@ -61,15 +55,19 @@ export default function ExportScreen(): ReactElement {
         variant="accent"
         icon="folder-zip"
         label="Export ZIP"
-        disabled={busy || ids.length === 0}
-        onPress={() => run(async (onProgress) => (await documentEngine()).exportCertificates(ids, name, onProgress))}
+        disabled={busy || count === 0}
+        onPress={() =>
+          run(async (onProgress) =>
+            (await documentEngine()).exportCertificates(chosen ?? (await issuedIds(period)), name, onProgress),
+          )
+        }
       />
     </>
   );
   return (
     <Screen title="Export certificates" footer={footer}>
       {chosen ? (
-        <Contents ids={chosen} />
+        <Contents count={count} />
       ) : (
         <>
           <Chips
@@ -86,7 +84,7 @@ export default function ExportScreen(): ReactElement {
             error={from && to && to < from ? 'This is before the first date.' : undefined}
             onChange={(date) => setPeriod({ from, to: date })}
           />
-          <Loaded live={found}>{(all) => <Contents ids={all} />}</Loaded>
+          <Loaded live={found}>{() => <Contents count={count} />}</Loaded>
         </>
       )}
     </Screen>
