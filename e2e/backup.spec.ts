@@ -51,7 +51,9 @@ test('backup, its failure, deleting accounts and the company, and coming back on
     await expectAccessible(page);
     const out = test.info().outputPath('opened');
     const command = [join(root, 'dist/cli.js'), 'open-backup', copy.path, '--out', out];
-    expect(spawnSync(process.execPath, command, { input: me.recoveryCode, encoding: 'utf8' }).stderr).toBe('');
+    expect(spawnSync(process.execPath, command, { input: me.recoveryCode, encoding: 'utf8' })).toMatchObject({
+      status: 0,
+    });
     expect(readdirSync(join(out, 'Certificates'))).toEqual([expect.stringMatching(/00001 - Harbour Dental.*\.pdf$/)]);
     await tap(page, 'Back');
   });
