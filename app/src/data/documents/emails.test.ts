@@ -68,3 +68,9 @@ test('photo annexes that one email cannot carry follow in more', async () => {
   expect(emails.map(({ files }) => files.map(({ part }) => part))).toEqual([[0], [1, 2]]);
   expect(emails[1].subject).toBe(`${emails[0].subject} (more photos)`);
 });
+
+test('a draft is previewed as it would be issued', async () => {
+  const split = splitCertificate();
+  const id = await putDraft(client, { ...split, equipment: { ...split.equipment, refrigerant: 'r-32' } });
+  expect((await certificateSource(client, id)).certificate.equipment.refrigerant).toBe('R32');
+});

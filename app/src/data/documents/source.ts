@@ -1,4 +1,4 @@
-import { snapshotOf } from '@hvac/core/certificate/submit';
+import { snapshotOf, tidy } from '@hvac/core/certificate/submit';
 import type { Certificate, Snapshot } from '@hvac/core/certificate/types';
 import type { CertificateSource } from '@hvac/core/document/certificate/source';
 import type { Id } from '@hvac/core/records/common';
@@ -30,6 +30,8 @@ export async function certificateSource(account: Account, id: Id): Promise<Certi
     listCertificates(account.records, { ids: [id] }),
   ]);
   if (!stored) throw new Error('This certificate has been deleted, or has not reached this device yet.');
-  const snapshot = stored.body.snapshot ?? (await snapshotNow(account, stored.body));
-  return { certificate: { ...stored.body, snapshot }, issue: stored.issue, supersededBy: row?.supersededBy ?? null };
+  // A draft is shown as it would be issued, without whatever has been switched off.
+  const body = stored.body.snapshot ? stored.body : tidy(stored.body);
+  const snapshot = body.snapshot ?? (await snapshotNow(account, body));
+  return { certificate: { ...body, snapshot }, issue: stored.issue, supersededBy: row?.supersededBy ?? null };
 }

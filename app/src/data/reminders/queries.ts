@@ -99,7 +99,8 @@ export async function dueOverview(records: Reader, scope: Scope, today: IsoDate)
      FROM due_units WHERE ${IN_SCOPE}`,
     [scope, overdue.to, week.to, month.to],
   );
-  const monthOf = (column: string): string => `iif(${column} >= ?2, substr(${column}, 1, 7), NULL)`;
+  // What is overdue is this month's work, and repeats from now.
+  const monthOf = (column: string): string => `substr(max(${column}, ?2), 1, 7)`;
   const rhythms = await records.query<Rhythm>(
     `SELECT ${monthOf('serviceOn')} AS serviceIn, serviceMonths, ${monthOf('leakCheckOn')} AS leakCheckIn,
        leakCheckMonths, ${monthOf('recheckOn')} AS recheckIn, count(*) AS units

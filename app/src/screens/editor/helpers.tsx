@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { CustomerMatches, SiteChoice } from './CustomerHelpers';
 import type { Entry } from './entries';
 import { NextService } from './FinishHelpers';
+import { LeakCheckDue } from './LeakCheckDue';
 import { CylinderChoice, PartFromStock } from './StockHelpers';
 import { CommonGases, KnownModels, SerialMatches } from './UnitHelpers';
 
@@ -26,4 +27,5 @@ const BENEATH: Record<string, () => ReactElement | null> = {
   'equipment.model': KnownModels,
   'equipment.serial': SerialMatches,
   'equipment.refrigerant': CommonGases,
+  'leakCheck.result': LeakCheckDue,
 };
