@@ -85,8 +85,12 @@ test('booking and snoozing never move or hide a legal date', async () => {
 
 test('an overdue unit is this month’s work, and repeats from now', async () => {
   const client = await localClient();
-  const [unit] = await addUnits(client, 1);
+  const [unit] = await addUnits(client, 1, () => ({ factoryChargeGrams: 30_000 }));
   await client.records.putMany('certificate', [serviceOf(client, unit, '2025-03-01')]);
   const { months } = await dueOverview(client.records, null, TODAY);
-  expect(months.filter(({ visits }) => visits > 0).map(({ month }) => month)).toEqual(['2027-01-01', '2028-01-01']);
+  expect(months.filter(({ visits }) => visits > 0).map(({ month }) => month)).toEqual([
+    '2027-01-01',
+    '2027-07-01',
+    '2028-01-01',
+  ]);
 });
