@@ -4,6 +4,7 @@ import {
   chooseFiles,
   expectAccessible,
   field,
+  openMore,
   openTab,
   picture,
   readyForOffline,
@@ -55,6 +56,7 @@ test('a voice note gets its Read tick when it is opened @check-12', async ({ pag
     await expect(bubbles(sam, 'you')).toContainText('Sent');
     await expect(sam.getByRole('timer')).toBeHidden();
   });
+  const chatAddress = sam.url();
 
   await test.step('it is unread until it is opened, and then it plays', async () => {
     await priya.getByRole('tab', { name: 'Messages, 1 unread' }).click();
@@ -131,5 +133,16 @@ test('a voice note gets its Read tick when it is opened @check-12', async ({ pag
     await tap(priya, 'Back');
     await openTab(priya, 'Messages');
     await expect(row(priya, /^Leeds crew, 1 unread, Sam Carter: Yard at 7/)).toBeVisible();
+  });
+
+  await test.step('a chat opened by its address says that its other member has left', async () => {
+    await sam.goto('/');
+    await openMore(sam, 'Team and invites');
+    await row(sam, /^Priya Shah/).click();
+    await tap(sam, 'Remove from company');
+    await tap(sam, 'Remove');
+    await expect(text(sam, '1 of 5 seats taken')).toBeVisible();
+    await sam.goto(chatAddress);
+    await expect(text(sam, 'Priya Shah has left the company.')).toBeVisible();
   });
 });

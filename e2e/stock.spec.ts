@@ -27,6 +27,11 @@ async function saveSheet(page, values = {}) {
   await expect(button(page, 'Save')).toBeHidden();
 }
 
+async function remove(page, what) {
+  await tap(page, `Delete ${what}`);
+  await tap(page, 'Delete');
+}
+
 async function addCylinder(page, kind, gas, number, kg) {
   await tap(page, 'Add cylinder');
   await choose(page, kind);
@@ -231,8 +236,12 @@ test('job files added with no signal open on a colleague’s device', async ({ p
   await tap(page, 'Keep editing');
   await saveSheet(page, { 'Scheduled date': '2030-03-04', 'Scheduled time': '08:30', Notes: 'Park at the rear.' });
   await expect(text(page, '4 Mar 2030, 08:30')).toBeVisible();
+  await tap(page, 'Edit job');
+  await expect(text(page, /^Monday,? 4 March 2030$/)).toBeVisible();
+  await tap(page, 'Close');
 
   await context.setOffline(true);
+  await expect(text(page, /^Offline/)).toBeVisible();
   const quote = { name: 'Quote 42.txt', mimeType: 'text/plain', buffer: Buffer.from('Supply and fit: £1,850') };
   await chooseFiles(page, 'Add document', quote);
   await chooseFiles(page, 'Choose photos', picture());
@@ -257,8 +266,35 @@ test('job files added with no signal open on a colleague’s device', async ({ p
   await openTab(office, 'Stock');
   await field(office, 'Van').selectOption({ label: 'Alex Reid' });
   await expect(button(office, 'VAN-2, R32, Supply, 9.0 kg')).toBeVisible();
+  await row(office, /^VAN-2/).click();
+  await tap(office, 'Edit cylinder');
+  await choose(office, 'Sam Carter');
+  await saveSheet(office, { 'Cylinder number': 'VAN-1' });
+  await tap(office, 'Back');
+  await expect(text(office, 'No cylinders in this van')).toBeVisible();
+  await field(office, 'Van').selectOption({ label: 'My van' });
+  await row(office, /^VAN-1/).click();
+  await remove(office, 'cylinder');
+  await expect(text(office, 'No cylinders in this van')).toBeVisible();
+
   await openTab(office, 'Customers');
   await row(office, /^Mill Lane Bakery/).click();
+  await tap(office, 'Edit customer');
+  await saveSheet(office, { Phone: '0113 496 0999' });
+  await expect(button(office, 'Call, 0113 496 0999')).toBeVisible();
+  await tap(office, 'Add unit');
+  await saveSheet(office, { Model: 'RXM35', 'Serial number': 'J777' });
+  await tap(office, 'Add site');
+  await saveSheet(office, { 'Site address': 'The annexe' });
+  await row(office, /^RXM35/).click();
+  await tap(office, 'Edit unit');
+  await choose(office, 'The annexe');
+  await saveSheet(office);
+  await tap(office, 'Back');
+  await tap(office, 'Edit site The annexe');
+  await remove(office, 'site');
+  await expect(button(office, 'Edit site The annexe')).toBeHidden();
+  await expect(row(office, /^RXM35/)).toBeHidden();
   await row(office, /^Edit site/).click();
   await choose(office, 'Northern Ireland');
   await saveSheet(office, { 'Site address': '2 Quay Street, Belfast' });
@@ -269,8 +305,7 @@ test('job files added with no signal open on a colleague’s device', async ({ p
   await expect(button(office, 'Photo 1: The old unit').locator('img')).toHaveJSProperty('naturalWidth', 320);
   await expect(button(office, 'Unlink Draft')).toBeVisible();
 
-  await tap(office, 'Delete job');
-  await tap(office, 'Delete');
+  await remove(office, 'job');
   await expect(text(office, 'No jobs yet')).toBeVisible();
   await expect(text(page, "This job isn't here")).toBeVisible();
 });

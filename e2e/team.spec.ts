@@ -120,12 +120,15 @@ test('seats, invites, roles, removal and the end of the trial @check-9', async (
   await page.goto('/');
   await expect(text(page, 'Your trial has ended')).toBeVisible();
   await expect(button(page, 'New Certificate')).toBeHidden();
+  await openMore(page, 'Company details');
+  await expect(text(page, '· Read-only')).toBeVisible();
+  await expect(button(page, 'Save')).toBeHidden();
   await tap(page, 'Choose a plan');
   await tap(page, 'Choose Team');
   await tap(page, 'Confirm plan');
   await expect(text(page, 'You are on Team. Nothing was charged.')).toBeVisible();
   await tap(page, 'Back');
-  await expect(button(page, 'New Certificate')).toBeVisible();
+  await expect(button(page, 'Save')).toBeVisible();
 });
 
 test('a master confirms a restore that had no journal, then re-invites a member', async ({

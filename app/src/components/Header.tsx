@@ -26,7 +26,7 @@ export function Header({ title, subtitle, actions, onBack }: HeaderProps): React
   const back = onBack ?? (canGoBack ? nav.back : undefined);
   return (
     <View style={[styles.bar, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <Row gap="xs" style={[styles.row, !back && styles.indent]}>
+      <Row gap="xs" style={[styles.row, !back && styles.indent, !actions && styles.margin]}>
         {back && <IconButton icon="arrow-back" label="Back" onPress={back} />}
         <Stack gap="none" grow>
           <Text variant="heading" role="heading" aria-level={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>
@@ -49,5 +49,6 @@ export function Header({ title, subtitle, actions, onBack }: HeaderProps): React
 const styles = StyleSheet.create({
   bar: { backgroundColor: colours.card, borderBottomWidth: 1, borderBottomColor: colours.border },
   row: { minHeight: 60, padding: space.xs },
+  margin: { paddingRight: space.md },
   indent: { paddingLeft: space.md },
 });

@@ -1,4 +1,4 @@
-import { PLANS, planChangeProblem, type Plan } from '@hvac/core/plans/plans';
+import { PLANS, isReadOnly, planChangeProblem, type Plan } from '@hvac/core/plans/plans';
 import { call } from '../api/client';
 import { listCertificates } from '../data/certificates/list';
 import { localBilling } from '../sync/account/billing';
@@ -15,7 +15,10 @@ export async function choosePlan(plan: Plan): Promise<void> {
   ]);
   const pendingCertificates = queue.filter(({ state }) => state === 'pending').length;
   const problem = planChangeProblem(current.plan, plan, { seatsTaken: seats.used, pendingCertificates });
-  if (problem) throw new Error(problem);
+  // Approving is a change, so once the trial is over the queue can be cleared only on a team plan.
+  const isStuck = pendingCertificates > 0 && isReadOnly(client.standing.get(), client.clock.now());
+  if (problem)
+    throw new Error(isStuck ? `${problem} Choose ${PLANS[current.plan].name} for now, to clear the queue.` : problem);
 
   const { name } = PLANS[plan];
   const message = 'This server takes no payments, so nothing is charged.';

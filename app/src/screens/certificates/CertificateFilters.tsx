@@ -1,6 +1,6 @@
 import { TYPE_LABELS } from '@hvac/core/certificate/state';
 import type { CertificateType } from '@hvac/core/certificate/types';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Chips, type Option } from '../../components/Choice';
@@ -35,6 +35,15 @@ export function CertificateFilters({
 }): ReactElement {
   const [typesOpen, setTypesOpen] = useState(false);
   const wide = useWide();
+  const strip = useRef<ScrollView>(null);
+  // Home can choose a chip that lies past the edge of a phone.
+  const isFar = filters.status === 'toEmail' || filters.status === 'rejected';
+  function reveal(): void {
+    if (isFar) strip.current?.scrollToEnd({ animated: false });
+    else strip.current?.scrollTo({ x: 0, animated: false });
+  }
+  const onChosen = useEffectEvent(reveal);
+  useEffect(() => onChosen(), [isFar]);
   const statuses = (
     <Chips bare label="Status" options={STATUSES} value={filters.status} onChange={(status) => onChange({ status })} />
   );
@@ -61,6 +70,8 @@ export function CertificateFilters({
         statuses
       ) : (
         <ScrollView
+          ref={strip}
+          onContentSizeChange={reveal}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
