@@ -58,25 +58,27 @@ export function DateTimeField(props: Props<Instant>): ReactElement {
   const invalid = Boolean(error);
   return (
     <Field label={label} hint={hint} error={error}>
-      <Row gap="xs" wrap>
-        <View style={{ flexGrow: 3, flexBasis: 150 }}>
-          <DateInput
-            mode="date"
-            label={`${label} date`}
-            value={date}
-            invalid={invalid}
-            onChange={(next) => set(next, time ?? localTime(new Date()))}
-          />
-        </View>
-        <View style={{ flexGrow: 2, flexBasis: 136 }}>
-          <DateInput
-            mode="time"
-            label={`${label} time`}
-            value={time}
-            invalid={invalid}
-            onChange={(next) => set(date ?? localDate(new Date()), next)}
-          />
-        </View>
+      <Row gap="xs">
+        <Row gap="xs" wrap grow>
+          <View style={{ flexGrow: 3, flexBasis: 150 }}>
+            <DateInput
+              mode="date"
+              label={`${label} date`}
+              value={date}
+              invalid={invalid}
+              onChange={(next) => set(next, time ?? localTime(new Date()))}
+            />
+          </View>
+          <View style={{ flexGrow: 2, flexBasis: 136 }}>
+            <DateInput
+              mode="time"
+              label={`${label} time`}
+              value={time}
+              invalid={invalid}
+              onChange={(next) => set(date ?? localDate(new Date()), next)}
+            />
+          </View>
+        </Row>
         <Clear {...props} />
       </Row>
       <SpelledOut date={date} />

@@ -1,5 +1,5 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cardShadow, colours, radius, space, tones } from '../constants/theme';
 import { registerHost, useFeedback, type Question, type Toast } from '../store/feedback';
