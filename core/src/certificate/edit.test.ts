@@ -165,6 +165,11 @@ test.each([
   ['site.region', { 'Site address': '1 Quay Road, Belfast bt1 1aa' }],
   ['leakCheck.method', { 'Leak check result': 'Leak found' }, { leakCheck: blank().leakCheck }],
   ['leakCheck.result', {}, { leakCheck: blank().leakCheck }],
+  [
+    'leakCheck.result',
+    { 'Certificate type': 'Comprehensive service', 'Leak checked with an instrument: Result': 'Done' },
+    { leakCheck: blank().leakCheck },
+  ],
   ['gasLines.gas-vrf.facility.certNo', { 'Gas added: Origin': 'Reclaimed' }],
 ])('a gap in the F-Gas record at %s asks and does not block', (path, entries, changes = {}) => {
   const draft = enter({ ...vrfCertificate(), ...changes }, entries);

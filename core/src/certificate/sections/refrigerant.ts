@@ -88,14 +88,18 @@ export function gasSection({ gasLines }: Certificate): Section {
   };
 }
 
-export function leakCheckSection({ leakCheck, type, equipment, site }: Certificate): Section {
+export function leakCheckSection({ leakCheck, type, equipment, site, checklist }: Certificate): Section {
   const { result, method, repaired } = leakCheck;
   const firstCheckOwed = type === 'commissioning' && equipmentStatus(equipment, site.region).leakCheckMonths !== null;
+  const ticked = checklist.some(({ key, answer }) => key === 'detector' && answer === 'done');
+  const unrecorded =
+    (firstCheckOwed && 'None is recorded, and this system must be checked by law') ||
+    (ticked && 'The tasks say that one was made. It counts only once it has a result');
   const hint = type === 'commissioning' ? 'New equipment is checked at start-up' : 'Leave blank if no check was made';
   const fields = [
     choice('leakCheck.result', 'Leak check result', LEAK_RESULTS, {
       hint: !result && hint,
-      ask: !result && firstCheckOwed && 'None is recorded, and this system must be checked by law',
+      ask: !result && unrecorded,
     }),
     ...when(
       result,

@@ -94,7 +94,7 @@ function notices({ certificate }: CertificateSource): Piece[] {
     unchecked &&
       (nextLeakCheckOn
         ? 'No start-up leak check is recorded on this certificate.'
-        : 'No leak check was made at this visit, so any date set by the last check still stands.'),
+        : 'No leak check is recorded for this visit, so any date set by the last check still stands.'),
     leakCheck.result === 'leakFound' &&
       !leakCheck.repaired &&
       'A refrigerant leak was found and has not been repaired.',

@@ -188,7 +188,7 @@ describe('page one tells an auditor', () => {
   test.each([
     ['The vacuum test failed.', { vacuum: { ...vrf.vacuum, passed: false } }],
     ['No start-up leak check is recorded', { leakCheck }],
-    ['No leak check was made at this visit', { type: 'serviceQuick', leakCheck }],
+    ['No leak check is recorded for this visit', { type: 'serviceQuick', leakCheck }],
     ['was decommissioned', { type: 'serviceQuick', decommissioned: { disposal: 'Sent for reclaim' } }],
     [
       'Northern Ireland counts its 1.244 kg of HFO',
