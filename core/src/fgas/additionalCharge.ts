@@ -15,17 +15,10 @@ const sum = (values: number[]): number => values.reduce((total, value) => total 
 /** Drops the noise of binary fractions: 12.3 − 10 is 2.3. */
 const tidy = (value: number): number => Number(value.toFixed(6));
 
-function splitCharge(runs: MeasuredRun[], prechargedM: number): AdditionalCharge {
-  const rate = Math.min(...runs.map((run) => run.gramsPerMetre));
-  if (runs.some((run) => run.gramsPerMetre !== rate)) {
-    // A pre-charged length is quoted for the unit's standard pipe, which is its smallest. The working says so.
-    const covered = tidy(prechargedM * rate);
-    return summed(
-      runs,
-      -covered,
-      `Pre-charged, taken at the lowest rate: ${prechargedM} m × ${rate} g/m = −${covered} g`,
-    );
-  }
+function splitCharge(runs: MeasuredRun[], prechargedM: number): AdditionalCharge | null {
+  const [rate, ...otherRates] = new Set(runs.map((run) => run.gramsPerMetre));
+  // With two rates the answer depends on which pipe the factory charge covers, and only the manual says.
+  if (rate === undefined || otherRates.length > 0) return null;
   const lengthM = tidy(sum(runs.map((run) => run.lengthM)));
   const working = runs.length > 1 ? [`${runs.map((run) => `${run.lengthM} m`).join(' + ')} = ${lengthM} m`] : [];
   const grams = Math.round(tidy(Math.max(0, lengthM - prechargedM) * rate));
@@ -37,33 +30,29 @@ function splitCharge(runs: MeasuredRun[], prechargedM: number): AdditionalCharge
   return { grams, working };
 }
 
-/** Each run at its own rate, and then an adjustment, which `explained` describes. */
-function summed(runs: MeasuredRun[], adjustment: number, explained: string): AdditionalCharge {
+function vrfCharge(runs: MeasuredRun[], allowanceGrams: number): AdditionalCharge {
   const gramsOf = (run: MeasuredRun): number => tidy(run.lengthM * run.gramsPerMetre);
   const working = runs.map((run) => {
     const size = run.liquidMm === null ? '' : `${pipeSizeLabel(run.liquidMm)}: `;
     return `${size}${run.lengthM} m × ${run.gramsPerMetre} g/m = ${gramsOf(run)} g`;
   });
-  if (adjustment !== 0) working.push(explained);
-  const total = Math.round(tidy(sum(runs.map(gramsOf)) + adjustment));
+  if (allowanceGrams !== 0) {
+    working.push(`Maker's allowance: ${allowanceGrams < 0 ? '−' : '+'}${Math.abs(allowanceGrams)} g`);
+  }
+  const total = Math.round(tidy(sum(runs.map(gramsOf)) + allowanceGrams));
   working.push(total < 0 ? 'The total is below zero, so nothing is added' : `Total: ${formatKg(total)}`);
   return { grams: Math.max(0, total), working };
 }
 
-function vrfCharge(runs: MeasuredRun[], allowance: number): AdditionalCharge {
-  return summed(runs, allowance, `Maker's allowance: ${allowance < 0 ? '−' : '+'}${Math.abs(allowance)} g`);
-}
-
 /**
  * Null until every run that has been started has its length and rate (and, for a split, the pre-charged length is
- * known), since a part sum would look like the answer. A split's run with no rate takes the one that the others share.
+ * known), since a part sum would look like the answer. A split's runs share one rate, which need be typed only once.
  */
 export function additionalCharge(
   pipework: Pick<Pipework, 'method' | 'runs' | 'prechargedM' | 'allowanceGrams'>,
 ): AdditionalCharge | null {
   const isSplit = pipework.method === 'split';
-  const rates = [...new Set(pipework.runs.flatMap((run) => run.gramsPerMetre ?? []))];
-  const sharedRate = isSplit && rates.length === 1 ? rates[0] : null;
+  const sharedRate = isSplit ? pipework.runs.find((run) => run.gramsPerMetre !== null)?.gramsPerMetre : null;
   const runs = pipework.runs
     .filter((run) => run.lengthM !== null || run.gramsPerMetre !== null)
     .map((run) => ({ ...run, gramsPerMetre: run.gramsPerMetre ?? sharedRate ?? null }));

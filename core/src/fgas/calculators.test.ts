@@ -101,17 +101,8 @@ describe('additional charge', () => {
     });
   });
 
-  test('a multi-split with two rates takes its pre-charged length at the lower, and guesses no missing rate', () => {
-    expect(split([run(25, 20), run(15, 40)], 30)).toEqual({
-      grams: 500,
-      working: [
-        '25 m × 20 g/m = 500 g',
-        '15 m × 40 g/m = 600 g',
-        'Pre-charged, taken at the lowest rate: 30 m × 20 g/m = −600 g',
-        'Total: 0.5 kg',
-      ],
-    });
-    expect(split([run(5, 20), run(5, 40)], 30).grams).toBe(0);
+  test('a multi-split with two rates gets no figure, since only its manual says which pipe is pre-charged', () => {
+    expect(split([run(25, 20), run(15, 40)], 30)).toBeNull();
     expect(split([run(25, 20), run(15, 40), run(5, null)], 30)).toBeNull();
   });
 

@@ -46,12 +46,16 @@ export function pipeworkSection({ pipework }: Certificate): Section {
   };
 }
 
+const TWO_RATES =
+  "With two rates, the charge depends on which pipe the factory charge covers. Take it from the unit's manual.";
+
 export function chargeSection({ pipework, equipment }: Certificate): Section {
   const calculated = additionalCharge(pipework);
   const added = equipment.additionalChargeGrams;
   const differs = calculated && Math.abs(calculated.grams - (added ?? 0)) > (added ? CHARGE_TOLERANCE_GRAMS : 0);
   const room = roomAdvice(equipment.refrigerant, totalChargeGrams(equipment), pipework);
   const roomGiven = pipework.smallestRoomM2 !== null || pipework.mounting !== null;
+  const rates = new Set(pipework.runs.flatMap((run) => run.gramsPerMetre ?? []));
   const charge: Group = {
     key: 'charge',
     fields: [
@@ -89,6 +93,9 @@ export function chargeSection({ pipework, equipment }: Certificate): Section {
   return {
     title: 'Additional charge',
     groups: [charge, roomSize],
-    warnings: when(room && !roomGiven && room.fits === null, room?.message ?? ''),
+    warnings: [
+      ...when(pipework.method === 'split' && rates.size > 1, TWO_RATES),
+      ...when(room && !roomGiven && room.fits === null, room?.message ?? ''),
+    ],
   };
 }
