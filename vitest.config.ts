@@ -6,6 +6,7 @@ export default defineConfig({
   test: {
     include: ['{core,app,server}/{src,test}/**/*.test.ts'],
     setupFiles: ['core/test/seed.ts'],
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

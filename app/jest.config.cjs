@@ -38,6 +38,7 @@ process.env.TZ = 'Europe/London';
 module.exports = {
   projects: [project('ios'), project('android')],
   testTimeout: 120_000,
+  maxWorkers: '100%',
   // Sentry's SDK starts an interval on import and never clears it.
   forceExit: true,
 };

@@ -32,12 +32,11 @@ export function Field({ label, children, ...message }: FieldProps & { children: 
   );
 }
 
-const inBrowser = (style: object): object => (Platform.OS === 'web' ? style : {});
+const CONTAINED = { display: 'block', width: '100%', contain: 'strict' };
 
 export const inputStyles = StyleSheet.create({
-  // A browser lays out the whole page at each keystroke, unless the input is contained and is not a flex item.
-  holder: inBrowser({ display: 'block' }),
-  held: inBrowser({ display: 'block', width: '100%', contain: 'strict' }),
+  /** For an input in an `InputHolder`. */
+  held: Platform.OS === 'web' ? (CONTAINED as object) : {},
   box: {
     minHeight: size.control,
     borderWidth: size.outline,

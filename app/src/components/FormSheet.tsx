@@ -32,7 +32,11 @@ export function FormSheet<Values extends FieldValues>(props: Props<Values>): Rea
   }
 
   return (
-    <Sheet title={title} onClose={close} footer={<Button variant="accent" label="Save" onPress={form.handleSubmit(save)} />}>
+    <Sheet
+      title={title}
+      onClose={close}
+      footer={<Button variant="accent" label="Save" onPress={form.handleSubmit(save)} />}
+    >
       <FormProvider {...form}>{children}</FormProvider>
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import type { Id, Photo } from '@hvac/core/records/common';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { memo, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colours, radius, size, space } from '../constants/theme';
 import { confirm, showError } from '../store/feedback';
@@ -42,6 +42,34 @@ function AddTile({ icon, label, onPress }: { icon: IconName; label: string; onPr
   );
 }
 
+function Caption({ photo, onCaption }: Pick<Props, 'onCaption'> & { photo: Photo }): ReactElement {
+  const [caption, setCaption] = useState(photo.caption);
+  function type(text: string): void {
+    setCaption(text);
+    Promise.resolve(onCaption(photo.image.id, text)).catch(showError);
+  }
+  return <TextField label="Caption" value={caption} onChangeText={type} maxLength={200} />;
+}
+
+interface ThumbProps {
+  photo: Photo;
+  number: number;
+  readOnly?: boolean;
+  onOpen(photo: Photo): void;
+}
+
+const Thumb = memo(function Thumb({ photo, number, readOnly, onOpen }: ThumbProps): ReactElement {
+  const label = [`Photo ${number}`, photo.caption].filter(Boolean).join(': ');
+  return (
+    <Touchable label={label} onPress={() => onOpen(photo)} style={styles.cell}>
+      <MediaImage image={photo.printCopy ?? photo.image} label={label} style={styles.thumb} />
+      <Text variant="small" numberOfLines={2}>
+        {photo.caption || (readOnly ? '' : 'Add a caption')}
+      </Text>
+    </Touchable>
+  );
+});
+
 function PhotoSheet({
   photo,
   readOnly,
@@ -49,15 +77,10 @@ function PhotoSheet({
   onRemove,
   onClose,
 }: Props & { photo: Photo; onClose(): void }): ReactElement {
-  const [caption, setCaption] = useState(photo.caption);
   async function remove(): Promise<void> {
     if (!(await confirm({ title: 'Remove this photo?', label: 'Remove photo', danger: true }))) return;
     onClose();
     await onRemove(photo.image.id);
-  }
-  function type(text: string): void {
-    setCaption(text);
-    Promise.resolve(onCaption(photo.image.id, text)).catch(showError);
   }
   const footer = !readOnly && (
     <Row>
@@ -67,12 +90,8 @@ function PhotoSheet({
   );
   return (
     <Sheet title="Photo" onClose={onClose} footer={footer}>
-      <MediaImage image={photo.image} label={caption || 'Photo'} fit="contain" style={styles.large} />
-      {readOnly ? (
-        <Text>{caption}</Text>
-      ) : (
-        <TextField label="Caption" value={caption} onChangeText={type} maxLength={200} />
-      )}
+      <MediaImage image={photo.image} label={photo.caption || 'Photo'} fit="contain" style={styles.large} />
+      {readOnly ? <Text>{photo.caption}</Text> : <Caption photo={photo} onCaption={onCaption} />}
     </Sheet>
   );
 }
@@ -97,17 +116,9 @@ export function PhotoGrid(props: Props): ReactElement {
         <Button variant="link" label={`Show earlier photos (${earlier})`} onPress={() => setShown(shown + PAGE)} />
       )}
       <Row wrap gap="none" style={styles.grid}>
-        {photos.slice(earlier).map((photo, index) => {
-          const label = [`Photo ${earlier + index + 1}`, photo.caption].filter(Boolean).join(': ');
-          return (
-            <Touchable key={photo.image.id} label={label} onPress={() => open(photo)} style={styles.cell}>
-              <MediaImage image={photo.printCopy ?? photo.image} label={label} style={styles.thumb} />
-              <Text variant="small" numberOfLines={2}>
-                {photo.caption || (readOnly ? '' : 'Add a caption')}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {photos.slice(earlier).map((photo, index) => (
+          <Thumb key={photo.image.id} photo={photo} number={earlier + index + 1} readOnly={readOnly} onOpen={open} />
+        ))}
       </Row>
       {opened && <PhotoSheet {...props} photo={opened} onClose={() => open(null)} />}
     </Stack>

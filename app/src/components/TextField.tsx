@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colours } from '../constants/theme';
+import { InputHolder } from '../platform/InputHolder';
 import { Field, inputStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 
@@ -24,7 +25,7 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 export function TextField({ label, hint, error, entry = 'text', style, ...input }: TextFieldProps): ReactElement {
   return (
     <Field label={label} hint={hint} error={error}>
-      <View style={inputStyles.holder}>
+      <InputHolder>
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -41,7 +42,7 @@ export function TextField({ label, hint, error, entry = 'text', style, ...input 
             style,
           ]}
         />
-      </View>
+      </InputHolder>
     </Field>
   );
 }

@@ -79,17 +79,21 @@ async function errorsOf(id: Id, draft: Certificate): Promise<FieldErrors<Certifi
   return Object.fromEntries(problems.map(({ path, step, message }) => [path, { type: step, message }]));
 }
 
-/** The form's values. Watching the form itself would copy the whole certificate, photos and all, at every keystroke. */
+/** The draft as it stands. The form copies whatever it is given, photos and all, so it is told once typing stops. */
 function valuesOf(form: UseFormReturn<Certificate>): Values {
   const listeners = new Set<(typing: boolean) => void>();
   let current = form.getValues();
+  let inForm = current;
   return {
     get: () => current,
     set(draft, typing = false) {
-      for (const key of Object.keys(draft) as (keyof Certificate)[]) {
-        if (draft[key] !== current[key]) form.setValue(key, draft[key]);
+      current = draft;
+      if (!typing) {
+        for (const key of Object.keys(draft) as (keyof Certificate)[]) {
+          if (draft[key] !== inForm[key]) form.setValue(key, draft[key]);
+        }
+        inForm = draft;
       }
-      if (draft !== current) current = form.getValues();
       for (const listener of listeners) listener(typing);
     },
     subscribe(listener) {

@@ -9,6 +9,7 @@ import { Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colours, radius, size, space } from '../../constants/theme';
+import { InputHolder } from '../../platform/InputHolder';
 import { useEditor, useLatest } from './context';
 import { labelOf, type Entry } from './entries';
 import { EntryMessage, useSettled } from './EntryMessage';
@@ -21,18 +22,59 @@ function extraKey(field: FigureField): { face: string; label: string; mark: stri
     : null;
 }
 
+/** The only part of a row that is drawn again at each keystroke. The rest follows at the next pause. */
+function FigureInput({
+  field,
+  name,
+  error,
+  onType,
+}: Entry<FigureField> & { onType(text: string): void }): ReactElement {
+  const text = useLatest((draft) => typedText(draft, field));
+  const { focus } = useEditor();
+  const { fontScale } = useWindowDimensions();
+  const unit = unitOf(field);
+  const whole = QUANTITIES[field.quantity].whole && (field.typedIn ?? 'microns') === 'microns';
+  return (
+    <InputHolder>
+      <TextInput
+        ref={(input) => focus.register(field.path, input)}
+        aria-label={name}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={unit}
+        value={text}
+        onChangeText={onType}
+        onSubmitEditing={() => focus.next(field.path)}
+        inputMode={whole ? 'numeric' : 'decimal'}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        autoComplete="off"
+        autoCorrect={false}
+        maxLength={40}
+        maxFontSizeMultiplier={1.5}
+        style={[
+          inputStyles.box,
+          inputStyles.held,
+          styles.input,
+          { paddingRight: (unit.length > 4 ? 70 : 46) * Math.min(fontScale, 1.5) },
+          error ? inputStyles.invalid : null,
+        ]}
+      />
+    </InputHolder>
+  );
+}
+
 /** A label on the left, and on the right a box with its unit. */
 export function FigureRow(props: Entry<FigureField>): ReactElement {
-  const text = useLatest((draft) => typedText(draft, props.field));
-  const entry = useSettled({ ...props, value: text });
-  const { field, name, error, echo } = entry;
+  const entry = useSettled(props);
+  const text = props.value as string;
+  const { field, name, echo } = entry;
   const editor = useEditor();
   const { focus } = editor;
   const { fontScale } = useWindowDimensions();
   const type = (typed: string): unknown => editor.type((draft) => withTypedFigure(draft, field, typed));
   const key = extraKey(field);
   const unit = unitOf(field);
-  const whole = QUANTITIES[field.quantity].whole && (field.typedIn ?? 'microns') === 'microns';
   const suggestion = field.suggested === undefined ? text : typeable(field, field.suggested);
 
   return (
@@ -48,7 +90,8 @@ export function FigureRow(props: Entry<FigureField>): ReactElement {
             tabIndex={-1}
             style={styles.key}
             onPress={() => {
-              type(key.marked.test(text) ? text.replace(key.marked, '') : key.mark + text.trim());
+              const latest = typedText(editor.get(), field);
+              type(key.marked.test(latest) ? latest.replace(key.marked, '') : key.mark + latest.trim());
               focus.enter(field.path);
             }}
           >
@@ -56,32 +99,7 @@ export function FigureRow(props: Entry<FigureField>): ReactElement {
           </Touchable>
         )}
         <View style={[styles.box, { width: 148 * Math.min(fontScale, 1.5) }]}>
-          <View style={inputStyles.holder}>
-            <TextInput
-              ref={(input) => focus.register(field.path, input)}
-              aria-label={name}
-              aria-invalid={Boolean(error)}
-              accessibilityHint={unit}
-              value={text}
-              onChangeText={type}
-              onSubmitEditing={() => focus.next(field.path)}
-              inputMode={whole ? 'numeric' : 'decimal'}
-              enterKeyHint="next"
-              submitBehavior="submit"
-              blurOnSubmit={false}
-              autoComplete="off"
-              autoCorrect={false}
-              maxLength={40}
-              maxFontSizeMultiplier={1.5}
-              style={[
-                inputStyles.box,
-                inputStyles.held,
-                styles.input,
-                { paddingRight: (unit.length > 4 ? 70 : 46) * Math.min(fontScale, 1.5) },
-                error ? inputStyles.invalid : null,
-              ]}
-            />
-          </View>
+          <FigureInput {...entry} onType={type} />
           <Text variant="muted" maxFontSizeMultiplier={1.5} style={styles.unit}>
             {unit}
           </Text>
