@@ -51,6 +51,7 @@ interface SearchProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
 }
 
 export function SearchField({ label, ...input }: SearchProps): ReactElement {

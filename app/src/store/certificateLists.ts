@@ -21,6 +21,11 @@ export function useWorkloadOwner(): Id | undefined {
   return useStanding().role === 'engineer' ? getClient().memberId : undefined;
 }
 
+/** The first search after a launch reads its index from disk. A search for nothing does that before the first key. */
+export function prepareSearch(): void {
+  listCertificates(getClient().records, { search: 'zzzz', limit: 1 }).catch(() => undefined);
+}
+
 export function useCertificateCounts(): Live<CertificateCounts> {
   const owner = useWorkloadOwner();
   return useLive(KINDS, ({ records }) => countCertificates(records, owner), [owner]);

@@ -22,11 +22,13 @@ export async function chooseDocument(jobId: Id): Promise<void> {
 /** Hands it to the system, which offers the apps that can open it. A browser downloads it. */
 export async function openDocument({ name, file }: JobFolder['documents'][number]): Promise<void> {
   const bytes = await getClient().media.read(file.id);
-  if (!bytes) throw new Error(`${name} has not reached this device yet. It needs a signal, here and where it was added.`);
+  if (!bytes)
+    throw new Error(`${name} has not reached this device yet. It needs a signal, here and where it was added.`);
   await saveFile({ name, mime: file.mime, bytes });
 }
 
-export const addJobPhoto = (jobId: Id, photo: Photo): Promise<void> => addToJob(getClient(), jobId, { type: 'photo', photo });
+export const addJobPhoto = (jobId: Id, photo: Photo): Promise<void> =>
+  addToJob(getClient(), jobId, { type: 'photo', photo });
 
 export const captionJobPhoto = ({ id, photo }: JobFolder['photos'][number], caption: string): Promise<void> =>
   getClient().records.patch('jobItem', id, { photo: { ...photo, caption } });

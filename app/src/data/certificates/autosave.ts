@@ -79,6 +79,8 @@ interface Seen {
 const seenAs = (draft: Certificate): Seen => ({ draft, digest: digest(draft) });
 
 const PAUSE_MS = 1000;
+/** Lets the keystroke be drawn first. */
+const AFTER_PAINT_MS = 40;
 const LONGEST_WAIT_MS = 5000;
 
 /**
@@ -112,7 +114,7 @@ export class Autosave {
     this.unsaved = { format: 1, known: this.unsaved?.known ?? [this.seen.digest], draft };
     const urgent = !this.note(this.unsaved) || now - this.unsavedSince > LONGEST_WAIT_MS;
     clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.saveSoon(), urgent ? 0 : PAUSE_MS);
+    this.timer = setTimeout(() => this.saveSoon(), urgent ? AFTER_PAINT_MS : PAUSE_MS);
     return draft;
   }
 

@@ -67,7 +67,12 @@ export function FromCopyScreen({ stage, onBack }: { stage: SignedIn; onBack: () 
       ) : (
         <>
           <Text>If your old server is gone, a master's saved copy brings the company back on this one.</Text>
-          <Button variant={file ? 'outline' : 'accent'} icon="folder-open" label={file?.name ?? 'Choose the file'} onPress={choose} />
+          <Button
+            variant={file ? 'outline' : 'accent'}
+            icon="folder-open"
+            label={file?.name ?? 'Choose the file'}
+            onPress={choose}
+          />
           {checked !== null && <ProgressBar label="Checking the copy" fraction={checked} />}
           {file && (
             <CodeEntry

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
 import { colours, space } from '../../constants/theme';
 import type { CertificateQuery, StatusFilter } from '../../data/certificates/list';
+import { prepareSearch } from '../../store/certificateLists';
 
 export type Filters = Pick<CertificateQuery, 'status' | 'type' | 'search' | 'engineerId'>;
 
@@ -55,6 +56,7 @@ export function CertificateFilters({
             label="Number, customer or serial"
             value={filters.search ?? ''}
             onChangeText={(search) => onChange({ search })}
+            onFocus={prepareSearch}
           />
         </Stack>
         <IconButton

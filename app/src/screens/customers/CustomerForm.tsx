@@ -34,7 +34,13 @@ export function NewCustomerForm({ onAdded, onClose }: { onAdded(id: Id): void; o
   );
 }
 
-export function EditCustomerForm({ customer, onClose }: { customer: Customer & { id: Id }; onClose(): void }): ReactElement {
+export function EditCustomerForm({
+  customer,
+  onClose,
+}: {
+  customer: Customer & { id: Id };
+  onClose(): void;
+}): ReactElement {
   const { id, name, email, phone } = customer;
   return (
     <FormSheet

@@ -42,8 +42,16 @@ export default function CustomerScreen(): ReactElement {
             {view === 'history' && <CertificateHistory of={{ customerId: id }} />}
             {editable && (
               <Section title="Their data">
-                <Button variant="outline" icon="person-off" label="Erase contact details" onPress={() => askToErase(id)} />
-                <DeleteButton {...removal('customer', id)} message="Their sites, units and job folders are deleted too, on every device." />
+                <Button
+                  variant="outline"
+                  icon="person-off"
+                  label="Erase contact details"
+                  onPress={() => askToErase(id)}
+                />
+                <DeleteButton
+                  {...removal('customer', id)}
+                  message="Their sites, units and job folders are deleted too, on every device."
+                />
               </Section>
             )}
             {editing && <EditCustomerForm customer={customer} onClose={() => setEditing(false)} />}

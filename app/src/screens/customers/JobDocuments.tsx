@@ -21,13 +21,25 @@ export function JobDocuments({ job, editable }: { job: JobFolder; editable: bool
       {job.documents.length > 0 && (
         <MenuGroup>
           {job.documents.map((document) => (
-            <RemovableRow key={document.id} icon="delete" label={`Remove ${document.name}`} onRemove={editable ? () => remove(document) : undefined}>
-              <MenuRow icon="description" label={document.name} detail={sizeText(document.file.bytes)} onPress={() => openDocument(document)} />
+            <RemovableRow
+              key={document.id}
+              icon="delete"
+              label={`Remove ${document.name}`}
+              onRemove={editable ? () => remove(document) : undefined}
+            >
+              <MenuRow
+                icon="description"
+                label={document.name}
+                detail={sizeText(document.file.bytes)}
+                onPress={() => openDocument(document)}
+              />
             </RemovableRow>
           ))}
         </MenuGroup>
       )}
-      {editable && <Button variant="outline" icon="attach-file" label="Add document" onPress={() => chooseDocument(job.id)} />}
+      {editable && (
+        <Button variant="outline" icon="attach-file" label="Add document" onPress={() => chooseDocument(job.id)} />
+      )}
     </Section>
   );
 }

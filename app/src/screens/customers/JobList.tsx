@@ -17,7 +17,11 @@ export function JobList({ customerId }: { customerId: Id }): ReactElement {
       <Loaded live={useJobs(customerId)}>
         {(jobs) =>
           jobs.length === 0 ? (
-            <EmptyState icon="folder" title="No jobs yet" message="A job folder keeps a job’s documents, photos and certificates together." />
+            <EmptyState
+              icon="folder"
+              title="No jobs yet"
+              message="A job folder keeps a job’s documents, photos and certificates together."
+            />
           ) : (
             <MenuGroup>
               {jobs.map(({ id, title, scheduledAt }) => (
@@ -33,7 +37,9 @@ export function JobList({ customerId }: { customerId: Id }): ReactElement {
           )
         }
       </Loaded>
-      {!useReadOnly() && <Button variant="outline" icon="create-new-folder" label="Add job" onPress={() => setAdding(true)} />}
+      {!useReadOnly() && (
+        <Button variant="outline" icon="create-new-folder" label="Add job" onPress={() => setAdding(true)} />
+      )}
       {adding && <JobForm customerId={customerId} onClose={() => setAdding(false)} />}
     </>
   );

@@ -9,7 +9,11 @@ import { equipmentFrom, valuesOf } from './unitValues';
 export default function NewUnitScreen(): ReactElement {
   const { siteId } = useParams('NewUnit');
   return (
-    <FormScreen title="Add unit" values={valuesOf(blankEquipment())} onSave={(_, all) => addUnit(siteId, equipmentFrom(all))}>
+    <FormScreen
+      title="Add unit"
+      values={valuesOf(blankEquipment())}
+      onSave={(_, all) => addUnit(siteId, equipmentFrom(all))}
+    >
       <UnitFields />
     </FormScreen>
   );

@@ -19,7 +19,12 @@ export function SiteFields({ optional }: { optional?: boolean }): ReactElement {
   return (
     <>
       <FormText name="address" label="Site address" multiline autoCapitalize="words" maxLength={500} rules={rules} />
-      <FormChoice name="region" label="Region" hint="Northern Ireland has its own leak-check rules." options={REGIONS} />
+      <FormChoice
+        name="region"
+        label="Region"
+        hint="Northern Ireland has its own leak-check rules."
+        options={REGIONS}
+      />
     </>
   );
 }
@@ -36,7 +41,9 @@ export function SiteForm({ customerId, site, onClose }: Props): ReactElement {
     <FormSheet
       title={site ? 'Edit site' : 'Add site'}
       values={{ address: site?.address ?? '', region: site?.region ?? 'GB' }}
-      onSave={(changed, all) => (site ? editRecord('site', site.id, changed) : addRecord('site', { ...all, customerId }))}
+      onSave={(changed, all) =>
+        site ? editRecord('site', site.id, changed) : addRecord('site', { ...all, customerId })
+      }
       onClose={onClose}
     >
       <SiteFields />

@@ -20,7 +20,12 @@ export function valuesOf(equipment: Equipment): UnitValues {
 
 function filledIn(components: readonly Component[]): Component[] {
   return components
-    .map(({ id, model, serial, location }) => ({ id, model: model.trim(), serial: serial.trim(), location: location.trim() }))
+    .map(({ id, model, serial, location }) => ({
+      id,
+      model: model.trim(),
+      serial: serial.trim(),
+      location: location.trim(),
+    }))
     .filter(({ model, serial, location }) => model || serial || location);
 }
 

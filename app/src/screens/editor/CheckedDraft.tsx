@@ -4,7 +4,8 @@ import { startTransition, useEffect, useMemo, useState, type ReactElement, type 
 import { useGasLineProblems } from '../../store/stock';
 import { CheckedContext, useEditor } from './context';
 
-const PAUSE_MS = 200;
+/** Longer than the gap between two keys of one figure. */
+const PAUSE_MS = 400;
 
 /** Works out fields, figures and problems: at once after a tap, and after keystrokes at the next pause. */
 export function CheckedDraft({ children }: { children: ReactNode }): ReactElement {

@@ -81,7 +81,7 @@ export default function HomeScreen(): ReactElement {
         )}
         <Row wrap>
           <ActionTile icon="qr-code-scanner" label="Scan QR" detail="Open a unit" onPress={() => nav.go('ScanQr')} />
-<BackupTile />
+          <BackupTile />
         </Row>
       </Stack>
       <HomeNotices counts={counts} />

@@ -75,7 +75,11 @@ export function CylinderList({ memberId, header, onAdd }: VanListProps): ReactEl
       }
       ListFooterComponent={
         returned.length > 0 && !showReturned ? (
-          <Button variant="link" label={`Show returned cylinders (${returned.length})`} onPress={() => setShowReturned(true)} />
+          <Button
+            variant="link"
+            label={`Show returned cylinders (${returned.length})`}
+            onPress={() => setShowReturned(true)}
+          />
         ) : null
       }
     />

@@ -67,14 +67,23 @@ export default function CylinderScreen(): ReactElement {
             {editable && (
               <Row wrap>
                 {actionsFor(cylinder).map((kind) => (
-                  <ActionTile key={kind} icon={ENTRY_ICONS[kind]} label={GAS_ACTIONS[kind].title} onPress={() => open(kind)} />
+                  <ActionTile
+                    key={kind}
+                    icon={ENTRY_ICONS[kind]}
+                    label={GAS_ACTIONS[kind].title}
+                    onPress={() => open(kind)}
+                  />
                 ))}
               </Row>
             )}
             <MovementTimeline movements={cylinder.movements} format={formatKg} />
             <RecordExport record="statement" id={id} />
             {!used && (
-              <DeleteButton what="cylinder" message="No gas has been used from it." onDelete={() => deleteCylinder(id)} />
+              <DeleteButton
+                what="cylinder"
+                message="No gas has been used from it."
+                onDelete={() => deleteCylinder(id)}
+              />
             )}
             {form === 'edit' && <EditCylinderForm cylinder={cylinder} used={used} onClose={() => open(null)} />}
             {form && form !== 'edit' && <GasMovementForm cylinder={cylinder} kind={form} onClose={() => open(null)} />}

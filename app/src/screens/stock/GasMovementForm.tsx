@@ -17,7 +17,8 @@ export const GAS_ACTIONS: Record<Kind, { title: string; field: string; about: st
   weighed: {
     title: 'Weigh in',
     field: 'Gas in it now (kg)',
-    about: 'Enter the gas alone, without the cylinder’s own weight. It replaces the balance, and includes everything entered so far.',
+    about:
+      'Enter the gas alone, without the cylinder’s own weight. It replaces the balance, and includes everything entered so far.',
   },
   added: { title: 'Use gas', field: 'Added to a system (kg)', about: NOT_ON_A_CERTIFICATE },
   recovered: { title: 'Recover gas', field: 'Recovered (kg)', about: NOT_ON_A_CERTIFICATE },
@@ -42,7 +43,9 @@ export function GasMovementForm({ cylinder, kind, onClose }: Props): ReactElemen
   function problemWith(kg: number): string | null {
     if (kind === 'weighed' || returning) return null;
     if (toGrams(kg) === 0) return 'Enter a weight above zero';
-    return kind === 'added' && toGrams(kg) > cylinder.grams ? overdrawMessage(cylinder.grams, cylinder.cylinderNo) : null;
+    return kind === 'added' && toGrams(kg) > cylinder.grams
+      ? overdrawMessage(cylinder.grams, cylinder.cylinderNo)
+      : null;
   }
 
   function needsNote(text: string, values: Record<string, string>): true | string {
@@ -60,7 +63,13 @@ export function GasMovementForm({ cylinder, kind, onClose }: Props): ReactElemen
       <Text variant="muted">{about}</Text>
       <FormText name="kg" label={field} entry="decimal" rules={figure('kg', problemWith)} />
       {returning && (
-        <FormText name="consignmentNote" label="Consignment note number" entry="code" maxLength={60} rules={{ validate: needsNote }} />
+        <FormText
+          name="consignmentNote"
+          label="Consignment note number"
+          entry="code"
+          maxLength={60}
+          rules={{ validate: needsNote }}
+        />
       )}
       <FormText name="note" label={returning ? 'Returned to' : 'Note'} maxLength={200} />
     </FormSheet>

@@ -11,7 +11,9 @@ import { VanField } from './VanField';
 const pieces = (text: string): number => figureOf(text, 'stockLevel') ?? 0;
 
 function QuantityField(): ReactElement {
-  return <FormText name="qty" label="Quantity in the van" entry="whole" selectTextOnFocus rules={figure('stockLevel')} />;
+  return (
+    <FormText name="qty" label="Quantity in the van" entry="whole" selectTextOnFocus rules={figure('stockLevel')} />
+  );
 }
 
 function ItemFields(): ReactElement {

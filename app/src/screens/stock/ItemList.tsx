@@ -67,9 +67,9 @@ export function ItemList({ memberId, header, onAdd }: VanListProps): ReactElemen
       // Below the list, so that a row never moves from under a thumb that is counting.
       ListFooterComponent={
         low.length > 0 ? (
-            <Notice tone="warning" title="To reorder">
-              {low.map(({ name }) => name).join(', ')}
-            </Notice>
+          <Notice tone="warning" title="To reorder">
+            {low.map(({ name }) => name).join(', ')}
+          </Notice>
         ) : null
       }
       ListEmptyComponent={

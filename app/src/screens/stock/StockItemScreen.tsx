@@ -45,7 +45,11 @@ export default function StockItemScreen(): ReactElement {
             {item.movements.length === limit && (
               <Button variant="link" label="Show earlier movements" onPress={() => setLimit(limit + PAGE)} />
             )}
-            <DeleteButton what="part" message="Certificates that used it are not changed." onDelete={() => deleteItem(id)} />
+            <DeleteButton
+              what="part"
+              message="Certificates that used it are not changed."
+              onDelete={() => deleteItem(id)}
+            />
             {form === 'edit' && <EditItemForm item={item} onClose={() => open(null)} />}
             {form === 'adjust' && <AdjustItemForm item={item} onClose={() => open(null)} />}
           </>
