@@ -1,6 +1,5 @@
 import { useStanding } from '../store/client';
 import { useUnreadCount } from '../store/unread';
-import { screens } from './routes';
 import { tabNames, type TabName } from './tabs';
 
 /** The tabs that this plan has, each with the figure on its badge. */
@@ -8,7 +7,6 @@ export function useTabs(): { name: TabName; count: number }[] {
   const { plan } = useStanding();
   const unread = useUnreadCount();
   return tabNames
-    .filter((name) => name === 'Home' || name in screens)
     .filter((name) => name !== 'Messages' || plan !== 'solo')
     .map((name) => ({ name, count: name === 'Messages' ? unread : 0 }));
 }

@@ -3,7 +3,6 @@ import { Button } from '../../components/Button';
 import { Section } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Screen } from '../../components/Screen';
-import { screens } from '../../navigation/routes';
 import { useNav } from '../../navigation/useNav';
 import { useStanding } from '../../store/client';
 import { useCompany, useProfile } from '../../store/company';
@@ -15,8 +14,8 @@ export default function MoreScreen(): ReactElement {
   const { role, plan } = useStanding();
   const company = useCompany().data;
   const profile = useProfile().data;
-  const offered = ({ route, masterOnly, teamOnly }: MenuItem): boolean =>
-    route in screens && (!masterOnly || role === 'master') && (!teamOnly || plan !== 'solo');
+  const offered = ({ masterOnly, teamOnly }: MenuItem): boolean =>
+    (!masterOnly || role === 'master') && (!teamOnly || plan !== 'solo');
 
   return (
     <Screen title="More">
