@@ -16,7 +16,7 @@ function forbid(files, ...patterns) {
 }
 
 const folders = (names, message) => ({ regex: `^(\\.\\./)+(${names})/`, allowTypeImports: true, message });
-const noReact = { regex: '^(react|expo|@expo|@react-|zustand)', message: 'This layer also runs in Node.' };
+const noReact = { regex: '^(react|expo|@expo|@react-|zustand(?!/vanilla))', message: 'This layer also runs in Node.' };
 
 /** What Chromium and Node have and a phone's engine, Hermes with Expo's additions, does not. */
 const NOT_ON_PHONES = 'A phone lacks this.';

@@ -1,4 +1,4 @@
-import { formatRecoveryCode } from '@hvac/core/keys/codes';
+import { formatRecoveryCode } from '@hvac/core/account/keys/codes';
 import type { Id } from '@hvac/core/records/common';
 import { approveCertificate, submitCertificate } from '../app/src/data/certificates/commands';
 import { openDirectChat, sendMessage } from '../app/src/data/messages/commands';

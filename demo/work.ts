@@ -1,5 +1,5 @@
-import { localDate, monthsAfter } from '@hvac/core/calendar/dates';
-import type { Certificate, Signature } from '@hvac/core/certificate/types';
+import { localDate, monthsAfter } from '@hvac/core/dates/dates';
+import type { Certificate, Signature } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import { duplicateCertificate, editDraft, startCertificate } from '../app/src/data/certificates/commands';
 import type { Client } from '../app/src/sync/types';

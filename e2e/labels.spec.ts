@@ -1,7 +1,7 @@
-import { layOutLabel } from '@hvac/core/label/layout';
-import { qrModules } from '@hvac/core/label/modules';
-import { singlePage } from '@hvac/core/label/page';
-import { qrText } from '@hvac/core/label/token';
+import { layOutLabel } from '@hvac/core/labels/layout';
+import { qrModules } from '@hvac/core/labels/modules';
+import { singlePage } from '@hvac/core/labels/page';
+import { qrText } from '@hvac/core/labels/token';
 import { readPdf } from '../core/test/readPdf';
 import { signUp } from './support/account';
 import {

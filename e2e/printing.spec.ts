@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
-import { certificatePages, certificateParts } from '../core/src/document/certificate/pages';
-import { makePdf } from '../core/src/document/files';
-import { toHtml } from '../core/src/document/render/html';
+import { certificatePages, certificateParts } from '../core/src/documents/certificate/pages';
+import { makePdf } from '../core/src/documents/files';
+import { toHtml } from '../core/src/documents/render/html';
 import { awkwardSource } from '../core/test/awkwardCertificates';
 import { multiCertificate, splitCertificate, vrfCertificate } from '../core/test/certificates';
 import { faultsIn, fonts, mediaStore, sourceOf } from '../core/test/documents';
@@ -12,7 +12,7 @@ import { drawnFaults, printWithChromium } from './support/printing';
 // The phone's route: the HTML that expo-print is given, printed by the engine that Android uses.
 
 const pressOn = (page, media) => ({
-  ...media.press,
+  ...media.pdfMaker,
   print: (printable) => printWithChromium(page, toHtml(printable, fonts)),
 });
 
@@ -26,7 +26,7 @@ test('the printed HTML holds every value and picture, on the same pages as the d
     const printed = readPdf(bytes);
     expect(faultsIn(printed, source)).toEqual([]);
     const letters = ({ pages }) => pages.map((text) => text.replace(/\s/g, ''));
-    expect(letters(printed)).toEqual(letters(readPdf((await makePdf(part, media.press)).bytes)));
+    expect(letters(printed)).toEqual(letters(readPdf((await makePdf(part, media.pdfMaker)).bytes)));
     if (job === splitCertificate) expect([printed.pageCount, bytes.length <= 150_000]).toEqual([2, true]);
   }
 });

@@ -1,4 +1,4 @@
-import { daysAfter, formatDate, localDate, monthsAfter } from '@hvac/core/calendar/dates';
+import { daysAfter, formatDate, localDate, monthsAfter } from '@hvac/core/dates/dates';
 import ICAL from 'ical.js';
 import PostalMime from 'postal-mime';
 import { signUp } from './support/account';

@@ -1,4 +1,4 @@
-import { formatDate, localDate, monthsAfter } from '@hvac/core/calendar/dates';
+import { formatDate, localDate, monthsAfter } from '@hvac/core/dates/dates';
 import Papa from 'papaparse';
 import { joinTeam, signUp } from './support/account';
 import {

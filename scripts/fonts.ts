@@ -45,7 +45,7 @@ const metrics = {
 };
 const header = '// Written by scripts/fonts.ts. The widths are in font units, in the order of `characters`.';
 await writeFile(
-  'core/src/document/layout/metrics.ts',
+  'core/src/documents/layout/metrics.ts',
   `${header}\nexport const metrics = ${JSON.stringify(metrics, null, 2)} as const;\n`,
 );
 await copyFile(source('LICENSE_FONT'), 'core/fonts/OFL.txt');

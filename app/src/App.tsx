@@ -4,7 +4,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { FeedbackHost } from './components/FeedbackHost';
 import { colours, isDark } from './constants/theme';
 import { AppNavigator } from './navigation/AppNavigator';
-import { AuthGate } from './screens/auth/AuthGate';
+import { AuthGate } from './screens/account/entrance/AuthGate';
 
 export function App(): ReactElement {
   return (

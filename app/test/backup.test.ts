@@ -1,4 +1,4 @@
-import { BadBackup, lockOf, verify } from '@hvac/core/backup/format';
+import { BadBackup, lockOf, verify } from '@hvac/core/account/backup/format';
 import { KINDS } from '@hvac/core/protocol/wire';
 import { randomUUID as uuid } from 'node:crypto';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
@@ -269,7 +269,7 @@ describe('restoring', () => {
     await restore(fresh, await copyOf(master));
     await syncAll(fresh);
     expect((await fresh.records.list('certificate'))[0].issue.number).toMatch(/00001$/);
-    expect(fresh.sync.status.get()).toMatchObject({ unsent: 0, needsAttention: 0 });
+    expect(fresh.sync.status.getState()).toMatchObject({ unsent: 0, needsAttention: 0 });
   });
 });
 
@@ -313,7 +313,7 @@ describe('with the server gone', () => {
     await office.sync.run();
     expect(await everything(office)).toEqual(had);
     expect(await office.media.read(photo.id)).toEqual(bytesOf('On the old server'));
-    expect(back.client.sync.status.get()).toMatchObject({ unsent: 0, needsAttention: 0 });
+    expect(back.client.sync.status.getState()).toMatchObject({ unsent: 0, needsAttention: 0 });
     expect(await issue(office)).toBe('00008');
 
     // Only a master's word stands in for the old server's receipts, and only for that server's time.

@@ -1,4 +1,4 @@
-import { auditProblem } from '@hvac/core/certificate/audit';
+import { auditProblem } from '@hvac/core/certificates/audit';
 import { KINDS, unpack } from '@hvac/core/protocol/wire';
 import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -45,7 +45,7 @@ describe('format 1', () => {
     expect(all).toHaveLength(19);
     const customer = all.find(({ kind }) => kind === 'customer');
     expect(customer).toMatchObject({ unsent: true, body: { notes: 'Typed with no signal' } });
-    expect(client.sync.status.get()).toMatchObject({ unsent: 2, needsAttention: 1 });
+    expect(client.sync.status.getState()).toMatchObject({ unsent: 2, needsAttention: 1 });
     expect(await client.attention.list()).toMatchObject([{ reason: 'clash', other: '0113 496 0111' }]);
     expect((await listCertificates(client.records, {})).map(({ number }) => number).sort()).toEqual([
       'PC-2027-00001',

@@ -62,7 +62,7 @@ describe('after a restore without the journal', () => {
       for (let made = 0; made < laterKeys; made++) await replaceRecoveryCode(master);
       partner = await again(partner);
       await partner.client.sync.run();
-      expect(partner.client.sync.status.get().problem).toBe(new KeysOutOfDate().message);
+      expect(partner.client.sync.status.getState().problem).toBe(new KeysOutOfDate().message);
       await expect(createInvite(partner, 'engineer')).rejects.toBeInstanceOf(KeysOutOfDate);
       await expect(replaceRecoveryCode(partner)).rejects.toBeInstanceOf(KeysOutOfDate);
 
@@ -75,7 +75,7 @@ describe('after a restore without the journal', () => {
       await restoreWithoutJournal();
       partner = await again(partner);
       await confirmCompany(partner, idsOf(master, partner), 1);
-      expect(partner.client.standing.get().keyVersion).toBe(1 + laterKeys);
+      expect(partner.client.standing.getState().keyVersion).toBe(1 + laterKeys);
     },
   );
 
@@ -127,7 +127,7 @@ it.each(['the same code', 'an earlier code'])(
 
     const { companyId, memberId, standing, records } = phone.client;
     const revival = {
-      backup: { manifest: { companyId, memberId, standing: standing.get() } },
+      backup: { manifest: { companyId, memberId, standing: standing.getState() } },
       code: phone.keys.vault().code,
       company: (await records.get('company', companyId)).body,
       member: (await records.get('member', memberId)).body,

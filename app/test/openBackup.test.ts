@@ -1,4 +1,4 @@
-import { formatRecoveryCode, parseRecoveryCode } from '@hvac/core/keys/codes';
+import { formatRecoveryCode, parseRecoveryCode } from '@hvac/core/account/keys/codes';
 import { spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -109,7 +109,7 @@ it('brings a company back from a format 1 copy, with its unsent work', async () 
   expect(await client.records.list('customer')).toMatchObject([
     { unsent: false, body: { notes: 'Typed with no signal' } },
   ]);
-  expect(client.standing.get().nextNumber).toBe(3);
-  expect(client.sync.status.get()).toMatchObject({ unsent: 0, needsAttention: 0 });
+  expect(client.standing.getState().nextNumber).toBe(3);
+  expect(client.sync.status.getState()).toMatchObject({ unsent: 0, needsAttention: 0 });
   await client.close();
 });

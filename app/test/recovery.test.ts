@@ -79,7 +79,7 @@ describe('a restored server', () => {
 
     master = await relaunch(master, { signIn: true });
     const { client } = master;
-    expect([await client.sync.run(), client.standing.get().unconfirmed]).toEqual([false, true]);
+    expect([await client.sync.run(), client.standing.getState().unconfirmed]).toEqual([false, true]);
     await confirmCompany(master, [client.memberId, van.memberId], 0);
     const next = uuid();
     await client.records.put('certificate', next, issued(splitCertificate()));
@@ -152,7 +152,7 @@ describe("a device's archive", () => {
       'On the lost phone',
       'On the new phone',
     ]);
-    expect([await client.archive.merge([archive]), client.sync.status.get().unsent]).toEqual([0, 0]);
+    expect([await client.archive.merge([archive]), client.sync.status.getState().unsent]).toEqual([0, 0]);
   });
 
   it('gives a restored server what it lost when the phone is gone too', async () => {

@@ -1,4 +1,4 @@
-import { CertificateRefusal } from '@hvac/core/certificate/transitions';
+import { CertificateRefusal } from '@hvac/core/certificates/transitions';
 import { levelOf } from '@hvac/core/stock/levels';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';

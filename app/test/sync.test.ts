@@ -1,4 +1,4 @@
-import { approve, reject } from '@hvac/core/certificate/transitions';
+import { approve, reject } from '@hvac/core/certificates/transitions';
 import { unpack } from '@hvac/core/protocol/wire';
 import { randomUUID as uuid } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -54,7 +54,7 @@ describe('sending and fetching', () => {
 
     interfereOnce(a, /^\/media$/, 'loseRequest');
     expect(await a.sync.run()).toBe(false);
-    expect(a.sync.status.get()).toMatchObject({ phase: 'offline', unsent: 1 });
+    expect(a.sync.status.getState()).toMatchObject({ phase: 'offline', unsent: 1 });
     expect([await a.media.unsent([image.id]), await b.media.missingOnServer([image.id])]).toEqual([
       [image.id],
       [image.id],
@@ -62,7 +62,7 @@ describe('sending and fetching', () => {
     expect(await b.media.read(image.id)).toBeNull();
 
     await syncAll(a, b);
-    expect(a.sync.status.get()).toEqual({ phase: 'synced', unsent: 0, needsAttention: 0, problem: null });
+    expect(a.sync.status.getState()).toEqual({ phase: 'synced', unsent: 0, needsAttention: 0, problem: null });
     expect(await b.records.list('customer')).toHaveLength(2_100);
     expect([await b.media.read(image.id), await b.media.isOnDevice(image.id)]).toEqual([bytes, true]);
   });
@@ -93,10 +93,10 @@ describe('sending and fetching', () => {
     await master.client.records.put('customer', uuid(), customer('Ada'));
     await call(master.client.api, 'DELETE /auth/session');
     await master.client.sync.run();
-    expect(master.client.sync.status.get()).toMatchObject({ phase: 'unauthorised', unsent: 1 });
+    expect(master.client.sync.status.getState()).toMatchObject({ phase: 'unauthorised', unsent: 1 });
     const { client } = await relaunch(master, { signIn: true });
     await client.sync.run();
-    expect(client.sync.status.get()).toMatchObject({ phase: 'synced', unsent: 0 });
+    expect(client.sync.status.getState()).toMatchObject({ phase: 'synced', unsent: 0 });
   });
 
   it('uploads work that was queued before the trial ended', async () => {
@@ -258,7 +258,7 @@ describe('refusals', () => {
     await van.records.put('customer', uuid(), customer('Too large', { notes: 'x'.repeat(2_200_000) }));
     const id = await shared(van, office, 'customer', customer('Ada'));
     expect((await office.records.list('customer')).map((record) => record.id)).toEqual([id]);
-    expect(van.sync.status.get()).toMatchObject({ phase: 'synced', unsent: 4, needsAttention: 4 });
+    expect(van.sync.status.getState()).toMatchObject({ phase: 'synced', unsent: 4, needsAttention: 4 });
     expect((await van.attention.refusals()).get(van.companyId)).toBe('Only a master can do this.');
 
     for (const { recordId } of await van.attention.list()) await van.attention.discard(recordId);
@@ -327,7 +327,7 @@ describe('the socket', () => {
 
     const shown = ({ records }) => records.query('SELECT id, op, payload FROM records ORDER BY id');
     await eventually(async () => {
-      expect(clients.map(({ sync }) => sync.status.get().unsent)).toEqual([0, 0]);
+      expect(clients.map(({ sync }) => sync.status.getState().unsent)).toEqual([0, 0]);
       expect(await shown(clients[0])).toEqual(await shown(clients[1]));
     });
     const kept = JSON.stringify([
@@ -350,7 +350,9 @@ describe('the socket', () => {
     const [office, van] = [master.client, (await addMember(master, { device: { ...device, openSocket } })).client];
     onTestFinished(async () => void (await Promise.all([office.close(), van.close()])));
     for (const client of [office, van]) client.sync.start();
-    await eventually(() => expect([office.sync.presence.get().size, van.sync.presence.get().size]).toEqual([2, 2]));
+    await eventually(() =>
+      expect([office.sync.presence.getState().size, van.sync.presence.getState().size]).toEqual([2, 2]),
+    );
 
     const conversationId = uuid();
     for (const [kind, id, body] of [
@@ -368,9 +370,9 @@ describe('the socket', () => {
     const id = uuid();
     await office.records.put('customer', id, customer('Ada'));
     await eventually(async () => expect(await van.records.get('customer', id)).not.toBeNull());
-    await eventually(() => expect([sockets.length, van.sync.status.get().phase]).toEqual([2, 'synced']));
+    await eventually(() => expect([sockets.length, van.sync.status.getState().phase]).toEqual([2, 'synced']));
 
     await call(van.api, 'DELETE /auth/session');
-    await eventually(() => expect(van.sync.status.get().phase).toBe('unauthorised'));
+    await eventually(() => expect(van.sync.status.getState().phase).toBe('unauthorised'));
   });
 });

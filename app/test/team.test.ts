@@ -1,6 +1,6 @@
-import { formatInvite, parseInvite } from '@hvac/core/keys/invite';
-import { deriveKey } from '@hvac/core/keys/derive';
-import { formatRecoveryCode } from '@hvac/core/keys/codes';
+import { formatInvite, parseInvite } from '@hvac/core/account/keys/invite';
+import { deriveKey } from '@hvac/core/account/keys/derive';
+import { formatRecoveryCode } from '@hvac/core/account/keys/codes';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { connect, createServer, type AddressInfo } from 'node:net';
@@ -41,7 +41,7 @@ async function write({ client }, name) {
 
 async function customersOf({ client }) {
   await client.sync.run();
-  expect(client.sync.status.get()).toMatchObject({ phase: 'synced', unsent: 0, needsAttention: 0 });
+  expect(client.sync.status.getState()).toMatchObject({ phase: 'synced', unsent: 0, needsAttention: 0 });
   return (await client.records.list('customer')).map(({ body }) => body.name).sort();
 }
 
@@ -118,9 +118,9 @@ describe('rotation', () => {
     await call((await addMember(master)).client.api, 'DELETE /account');
     onTestFinished(keepKeysFresh(master));
     await master.client.sync.run();
-    await vi.waitUntil(() => master.client.standing.get().keyVersion === 2, { timeout: 30_000 });
+    await vi.waitUntil(() => master.client.standing.getState().keyVersion === 2, { timeout: 30_000 });
     await makeOwedRotation(master);
-    expect([master.keys.currentVersion(), master.client.standing.get().rotationOwed]).toEqual([2, false]);
+    expect([master.keys.currentVersion(), master.client.standing.getState().rotationOwed]).toEqual([2, false]);
   });
 });
 
@@ -136,7 +136,7 @@ describe('the recovery code', () => {
     expect(phone.keys.vault()).toMatchObject({ codeSaved: false, nextCode: null });
 
     await office.client.sync.run();
-    expect(office.client.sync.status.get().phase).toBe('unauthorised');
+    expect(office.client.sync.status.getState().phase).toBe('unauthorised');
     await office.client.close();
     const again = await signInLocally(office, office.login);
     expect(await holdsKeys(again, again.membership!)).toBe(false);
@@ -277,10 +277,10 @@ it('a master confirms a restore that had no journal, and the lost keys and remov
   await own.restore(join(folder, 'backup'));
   master = await relaunch(master, { signIn: true });
   await master.client.sync.run();
-  expect(master.client.standing.get().unconfirmed).toBe(true);
+  expect(master.client.standing.getState().unconfirmed).toBe(true);
   await confirmCompany(master, [master.client.memberId, engineer.client.memberId], 41);
   await makeOwedRotation(master);
-  expect(master.client.standing.get()).toMatchObject({ unconfirmed: false, keyVersion: 4, nextNumber: 42 });
+  expect(master.client.standing.getState()).toMatchObject({ unconfirmed: false, keyVersion: 4, nextNumber: 42 });
 
   const again = await signInLocally(engineer, engineer.login);
   expect(await holdsKeys(again, again.membership!)).toBe(true);

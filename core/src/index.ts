@@ -1,8 +1,8 @@
-export { monthsAfter } from './calendar/dates';
-export { readCustomerCsv } from './csv/customers';
-export { expectedStandingBar } from './fgas/pressure';
-export { saturationC } from './fgas/saturation';
-export { fgasStatus } from './fgas/status';
+export { monthsAfter } from './dates/dates';
+export { readCustomerCsv } from './imports/customers';
+export { expectedStandingBar } from './certificates/fgas/pressure';
+export { saturationC } from './certificates/fgas/saturation';
+export { fgasStatus } from './certificates/fgas/status';
 export { planReminders } from './reminders/plan';
-export { parseReading } from './certificate/reading';
-export { parsePlate } from './plate/parse';
+export { parseReading } from './certificates/reading';
+export { parsePlate } from './labels/plate/parse';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { blankCertificate } from '../src/certificate/blank';
-import { snapshotOf } from '../src/certificate/submit';
+import { blankCertificate } from '../src/certificates/blank';
+import { snapshotOf } from '../src/certificates/submit';
 import { actor, company, engineer, vrfCertificate } from './certificates';
 import { issue } from './documents';
 

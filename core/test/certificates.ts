@@ -4,10 +4,10 @@ import {
   blankPipework,
   blankPressureRun,
   blankRunning,
-} from '../src/certificate/blank';
-import { submit } from '../src/certificate/submit';
-import type { Actor, Certificate } from '../src/certificate/types';
-import type { Company, Member } from '../src/records/company';
+} from '../src/certificates/blank';
+import { submit } from '../src/certificates/submit';
+import type { Actor, Certificate } from '../src/certificates/records';
+import type { Company, Member } from '../src/team/records';
 
 /** Invented jobs. Each function gives a fresh, signed draft that is ready to submit; `issued` locks one. */
 

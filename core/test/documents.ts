@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { encode as encodePng } from 'fast-png';
 import jpeg from 'jpeg-js';
-import { shortFingerprint } from '../src/certificate/fingerprint';
-import { fieldsOf, sectionsOf } from '../src/certificate/form';
-import { printedValue } from '../src/certificate/report';
-import { submit } from '../src/certificate/submit';
-import { certificatePages } from '../src/document/certificate/pages';
-import { toPdf } from '../src/document/render/direct';
+import { shortFingerprint } from '../src/certificates/fingerprint';
+import { fieldsOf, sectionsOf } from '../src/certificates/form';
+import { printedValue } from '../src/certificates/report';
+import { submit } from '../src/certificates/submit';
+import { certificatePages } from '../src/documents/certificate/pages';
+import { toPdf } from '../src/documents/render/direct';
 import { actor, company, engineer } from './certificates';
 
 const font = (name) => readFileSync(new URL(`../fonts/${name}.ttf`, import.meta.url), 'base64');
@@ -43,7 +43,7 @@ export function pngOf(width, height) {
 
 const SMALL_PHOTOS = [0, 1, 2].map((seed) => jpegOf(seed));
 
-/** Media kept in memory, with a press that reads it. */
+/** Media kept in memory, with a PDF maker that reads it. */
 export function mediaStore() {
   const files = new Map();
   let kept = 0;
@@ -62,7 +62,7 @@ export function mediaStore() {
       caption,
       takenAt: actor.at,
     }),
-    press: { readMedia, print: (printable) => toPdf(printable, fonts) },
+    pdfMaker: { readMedia, print: (printable) => toPdf(printable, fonts) },
   };
 }
 

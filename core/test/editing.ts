@@ -1,9 +1,9 @@
-import { followThrough } from '../src/certificate/edit';
-import { withTypedFigure } from '../src/certificate/figures';
-import { fieldName, sectionsOf } from '../src/certificate/form';
-import { withValue } from '../src/certificate/paths';
-import { reportOf } from '../src/certificate/report';
-import type { Certificate } from '../src/certificate/types';
+import { followThrough } from '../src/certificates/edit';
+import { withTypedFigure } from '../src/certificates/figures';
+import { fieldName, sectionsOf } from '../src/certificates/form';
+import { withValue } from '../src/certificates/paths';
+import { reportOf } from '../src/certificates/report';
+import type { Certificate } from '../src/certificates/records';
 
 let ids = 0;
 export const newId = () => `id-${++ids}`;

@@ -1,4 +1,4 @@
-import { PLANS } from '@hvac/core/plans/plans';
+import { PLANS } from '@hvac/core/team/plans';
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { chooseFiles, field, openMore, synced, tap, text } from './actions';

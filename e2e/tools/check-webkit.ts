@@ -11,10 +11,10 @@ import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import fc from 'fast-check';
-import { certificatePages } from '../../core/src/document/certificate/pages';
-import { withPictures } from '../../core/src/document/files';
-import { PAGE } from '../../core/src/document/layout/marks';
-import { toHtml } from '../../core/src/document/render/html';
+import { certificatePages } from '../../core/src/documents/certificate/pages';
+import { withPictures } from '../../core/src/documents/files';
+import { PAGE } from '../../core/src/documents/layout/marks';
+import { toHtml } from '../../core/src/documents/render/html';
 import { awkwardSource } from '../../core/test/awkwardCertificates';
 import { multiCertificate, splitCertificate, vrfCertificate } from '../../core/test/certificates';
 import { fonts, mediaStore, sourceOf } from '../../core/test/documents';
@@ -46,7 +46,7 @@ try {
   for (const [n, source] of [...usual, ...fc.sample(awkwardSource, { seed: 4, numRuns: 12 })].entries()) {
     const pages = certificatePages(source);
     const file = join(folder, `${n}.html`);
-    writeFileSync(file, toHtml(await withPictures({ title: 'Check', pages }, mediaStore().press), fonts));
+    writeFileSync(file, toHtml(await withPictures({ title: 'Check', pages }, mediaStore().pdfMaker), fonts));
     await ask('POST', `/session/${sessionId}/url`, { url: pathToFileURL(file).href });
     const { faults, tallest } = await ask<{ faults: string[]; tallest: number }>(
       'POST',

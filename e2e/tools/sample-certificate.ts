@@ -2,12 +2,12 @@
 import { chromium } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
-import { submit } from '../../core/src/certificate/submit';
+import { submit } from '../../core/src/certificates/submit';
 import type { Photo } from '../../core/src/records/common';
-import type { Signature } from '../../core/src/certificate/types';
-import { certificatePages } from '../../core/src/document/certificate/pages';
-import type { CertificateSource } from '../../core/src/document/certificate/source';
-import { makePdf } from '../../core/src/document/files';
+import type { Signature } from '../../core/src/certificates/records';
+import { certificatePages } from '../../core/src/documents/certificate/pages';
+import type { CertificateSource } from '../../core/src/documents/certificate/source';
+import { makePdf } from '../../core/src/documents/files';
 import { actor, company, engineer, splitCertificate } from '../../core/test/certificates';
 import { fonts, mediaStore } from '../../core/test/documents';
 import { chromiumPath } from '../../scripts/tools';
@@ -97,7 +97,7 @@ const source = {
   supersededBy: null,
 } as CertificateSource;
 const pages = certificatePages(source, 'SAMPLE – the company, people and readings are fictional');
-const { bytes } = await makePdf({ fileName: '', title: 'Sample commissioning certificate', pages }, media.press);
+const { bytes } = await makePdf({ fileName: '', title: 'Sample commissioning certificate', pages }, media.pdfMaker);
 writeFileSync('docs/sample-certificate.pdf', bytes);
 execFileSync('pdftoppm', [
   '-png',

@@ -17,7 +17,12 @@ export function createApp(context: Context, providers: Providers): Express {
   if (config.logRequests) app.use(requestLog(log));
   app.use(securityHeaders(config));
   if (isLocal(config)) app.use(thisComputerOnly);
-  app.use(cors({ origin: (origin, answer) => answer(null, origin !== undefined && trustsOrigin(config, origin)), maxAge: 7_200 }));
+  app.use(
+    cors({
+      origin: (origin, answer) => answer(null, origin !== undefined && trustsOrigin(config, origin)),
+      maxAge: 7_200,
+    }),
+  );
 
   app.get('/health', async (_request, response) => {
     await db

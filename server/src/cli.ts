@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { formatUkTime } from '@hvac/core/calendar/ukTime';
-import { type Plan, PLAN_IDS } from '@hvac/core/plans/plans';
+import { formatUkTime } from '@hvac/core/dates/ukTime';
+import { type Plan, PLAN_IDS } from '@hvac/core/team/plans';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { listCompanies, listNewcomers, relink, setPlan } from './commands/accounts';
 import { backUp } from './commands/backup';

@@ -10,7 +10,8 @@ const MESSAGES: Record<RefusalCode, string> = {
   notFound: 'Not found.',
   badInvite: 'This invite is wrong, used or out of date. Ask your master for a new one.',
   alreadyMember: 'This account already belongs to a company.',
-  companyKnown: 'This server already has that company, or it was deleted here. If it is still in use, sign in as you did before or ask a master to re-invite you.',
+  companyKnown:
+    'This server already has that company, or it was deleted here. If it is still in use, sign in as you did before or ask a master to re-invite you.',
   noSeats: 'Every seat on this plan is taken.',
   queueNotEmpty: 'Certificates are waiting for approval.',
   lastMaster: 'A company needs a master. Make someone else a master first, or delete the company.',

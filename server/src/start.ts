@@ -41,11 +41,16 @@ async function listen(context: OpenContext, keyUrls: KeyUrls | undefined): Promi
   const { host, port: wanted } = context.config;
   await doLeftoverChores(context);
   // A large file on a weak signal needs longer than Node's five minutes, and a proxy's idle connections outlast its five seconds.
-  const server = createServer({ requestTimeout: 20 * MINUTE_MS, keepAliveTimeout: 75_000 }, createApp(context, createProviders(context, keyUrls)));
-  await once(server.listen({ port: wanted, host, backlog: 4_096 }), 'listening').catch((error: NodeJS.ErrnoException) => {
-    const cause = error.code === 'EADDRINUSE' ? 'another program is using it' : error.code;
-    throw new OperatorError(`Cannot listen on ${host} port ${wanted}: ${cause}. Choose another with PORT or --port.`);
-  });
+  const server = createServer(
+    { requestTimeout: 20 * MINUTE_MS, keepAliveTimeout: 75_000 },
+    createApp(context, createProviders(context, keyUrls)),
+  );
+  await once(server.listen({ port: wanted, host, backlog: 4_096 }), 'listening').catch(
+    (error: NodeJS.ErrnoException) => {
+      const cause = error.code === 'EADDRINUSE' ? 'another program is using it' : error.code;
+      throw new OperatorError(`Cannot listen on ${host} port ${wanted}: ${cause}. Choose another with PORT or --port.`);
+    },
+  );
   const sockets = serveWebSockets(context, server);
   const stopUpkeep = startUpkeep(context);
   const { port } = server.address() as AddressInfo;
@@ -76,7 +81,12 @@ async function listen(context: OpenContext, keyUrls: KeyUrls | undefined): Promi
   };
 }
 
-export async function startServer({ settings, clock, log = console.error, keyUrls }: ServerOptions = {}): Promise<RunningServer> {
+export async function startServer({
+  settings,
+  clock,
+  log = console.error,
+  keyUrls,
+}: ServerOptions = {}): Promise<RunningServer> {
   const context = await openContext(readConfig({ PORT: '0', ...settings }), clock ?? { now: () => new Date() }, log);
   return listen(context, keyUrls).catch(async (error: unknown) => {
     await context.close();

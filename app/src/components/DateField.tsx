@@ -1,4 +1,4 @@
-import { localDate, localMoment, localTime } from '@hvac/core/calendar/dates';
+import { localDate, localMoment, localTime } from '@hvac/core/dates/dates';
 import type { Instant, IsoDate } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useNav } from '../navigation/useNav';
 import { confirm, toast } from '../store/feedback';
-import { useReadOnly } from '../store/readOnly';
+import { useReadOnly } from '../store/team/readOnly';
 import { Button } from './Button';
 
 interface Props {

@@ -3,7 +3,7 @@ import { AccessibilityInfo, KeyboardAvoidingView, Platform, ScrollView, StyleShe
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cardShadow, colours, radius, space, tones } from '../constants/theme';
 import { registerHost, useFeedback, type Question, type Toast } from '../store/feedback';
-import { useLocked } from '../store/lock';
+import { useLocked } from '../store/account/lock';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Cover } from './Layer';

@@ -3,7 +3,7 @@ import { FormProvider, useForm, type DefaultValues, type FieldValues } from 'rea
 import { useLeaveGuard } from '../navigation/useLeaveGuard';
 import { useNav } from '../navigation/useNav';
 import { toast } from '../store/feedback';
-import { useReadOnly } from '../store/readOnly';
+import { useReadOnly } from '../store/team/readOnly';
 import { Button } from './Button';
 import { changedAndAll } from './formValues';
 import { ReadOnlyNotice } from './ReadOnlyNotice';

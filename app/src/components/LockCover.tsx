@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { BackHandler, ScrollView, StyleSheet } from 'react-native';
 import { colours } from '../constants/theme';
-import { askOwner } from '../store/lock';
+import { askOwner } from '../store/account/lock';
 import { Cover } from './Layer';
 import { EmptyState } from './States';
 

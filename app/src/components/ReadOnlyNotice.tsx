@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useNav } from '../navigation/useNav';
 import { useStanding } from '../store/client';
-import { useReadOnly } from '../store/readOnly';
+import { useReadOnly } from '../store/team/readOnly';
 import { Notice } from './Notice';
 
 /** Says why nothing can be changed, and shows nothing while the app is writable. */

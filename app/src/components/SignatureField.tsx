@@ -1,5 +1,5 @@
-import { formatInstant } from '@hvac/core/calendar/dates';
-import type { Signature } from '@hvac/core/certificate/types';
+import { formatInstant } from '@hvac/core/dates/dates';
+import type { Signature } from '@hvac/core/certificates/records';
 import { useState, type ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { colours, radius, space } from '../constants/theme';

@@ -1,4 +1,4 @@
-import type { Signature } from '@hvac/core/certificate/types';
+import type { Signature } from '@hvac/core/certificates/records';
 import { base64 } from '@scure/base';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

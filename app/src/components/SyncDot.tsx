@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { colours } from '../constants/theme';
-import { useObservable, useOpenClient } from '../store/client';
-import { useReadOnly } from '../store/readOnly';
+import { useOpenClient } from '../store/client';
+import { useReadOnly } from '../store/team/readOnly';
 import type { Client, SyncStatus } from '../sync/types';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -16,7 +17,7 @@ function describe({ phase, unsent, needsAttention, problem }: SyncStatus): [capt
 }
 
 function Status({ client }: { client: Client }): ReactElement {
-  const [caption, colour] = describe(useObservable(client.sync.status));
+  const [caption, colour] = describe(useStore(client.sync.status));
   const readOnly = useReadOnly();
   return (
     <Row gap="xs">

@@ -1,5 +1,5 @@
 import type { Id, Instant } from '@hvac/core/records/common';
-import type { Clash } from '@hvac/core/records/conflicts';
+import type { Clash } from '@hvac/core/records/merging';
 import type { Kind } from '@hvac/core/records/kinds';
 import type { Sql } from './ports';
 import { insertRows } from './rows';

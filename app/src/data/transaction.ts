@@ -1,4 +1,4 @@
-import type { CertificateStatus } from '@hvac/core/certificate/types';
+import type { CertificateStatus } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
 import { linksOf, parentOf } from '@hvac/core/records/links';

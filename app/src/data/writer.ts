@@ -1,4 +1,4 @@
-import type { Certificate } from '@hvac/core/certificate/types';
+import type { Certificate } from '@hvac/core/certificates/records';
 import { CHAT_KINDS } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';

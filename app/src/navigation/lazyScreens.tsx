@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { deferred } from '../components/deferred';
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import HomeScreen from '../screens/home/HomeScreen';
+import HomeScreen from '../screens/shell/HomeScreen';
 import { screens, type RouteName } from './routes';
 
 function guarded(Content: ComponentType): ComponentType {

@@ -1,5 +1,5 @@
 import { useStanding } from '../store/client';
-import { useUnreadCount } from '../store/unread';
+import { useUnreadCount } from '../store/messages/unread';
 import { tabNames, type TabName } from './tabs';
 
 /** The tabs that this plan has, each with the figure on its badge. */

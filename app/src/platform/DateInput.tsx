@@ -1,4 +1,4 @@
-import { formatDate, localDate, localMoment, localTime } from '@hvac/core/calendar/dates';
+import { formatDate, localDate, localMoment, localTime } from '@hvac/core/dates/dates';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';

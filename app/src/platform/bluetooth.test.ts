@@ -1,4 +1,4 @@
-import { sendJob } from '@hvac/core/label/link';
+import { sendJob } from '@hvac/core/labels/link';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import * as phone from './bluetooth';
 import * as browser from './bluetooth.web';

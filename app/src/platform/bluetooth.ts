@@ -1,4 +1,4 @@
-import { PRINTER_PORTS, PrinterError, type PrinterLink, type PrinterProblem } from '@hvac/core/label/link';
+import { PRINTER_PORTS, PrinterError, type PrinterLink, type PrinterProblem } from '@hvac/core/labels/link';
 import { base64 } from '@scure/base';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleErrorCode, BleManager, State, type Characteristic, type Device } from 'react-native-ble-plx';

@@ -1,5 +1,5 @@
 /// <reference types="web-bluetooth" />
-import { PRINTER_PORTS, PrinterError } from '@hvac/core/label/link';
+import { PRINTER_PORTS, PrinterError } from '@hvac/core/labels/link';
 import type * as Phone from './bluetooth';
 
 /** A page holds a device only while it is open, so after a reload the browser asks for the printer again, by name. */

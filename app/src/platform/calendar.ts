@@ -1,4 +1,4 @@
-import { daysAfter, localDate, localMoment } from '@hvac/core/calendar/dates';
+import { daysAfter, localDate, localMoment } from '@hvac/core/dates/dates';
 import type { CalendarEvent } from '@hvac/core/reminders/events';
 import * as Calendar from 'expo-calendar';
 import { Platform } from 'react-native';

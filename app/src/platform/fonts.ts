@@ -1,4 +1,4 @@
-import type { Fonts } from '@hvac/core/document/render/printable';
+import type { Fonts } from '@hvac/core/documents/render/printable';
 import bold from '@hvac/core/fonts/Inter-Bold.ttf';
 import regular from '@hvac/core/fonts/Inter-Regular.ttf';
 import { base64 } from '@scure/base';

@@ -1,5 +1,5 @@
-import type { CertificateEvent } from '@hvac/core/certificate/types';
-import { safeDraft, type MailDraft } from '@hvac/core/document/email/draft';
+import type { CertificateEvent } from '@hvac/core/certificates/records';
+import { safeDraft, type MailDraft } from '@hvac/core/documents/email/draft';
 import { setStringAsync } from 'expo-clipboard';
 import { MailComposerStatus, composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { Platform, Share } from 'react-native';

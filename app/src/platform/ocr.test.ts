@@ -1,4 +1,4 @@
-import { parsePlate } from '@hvac/core/plate/parse';
+import { parsePlate } from '@hvac/core/labels/plate/parse';
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { expect, test, vi } from 'vitest';
 import { recogniseText } from './ocr';

@@ -1,4 +1,4 @@
-import { textInRows } from '@hvac/core/plate/rows';
+import { textInRows } from '@hvac/core/labels/plate/rows';
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 
 /** The text in an upright picture, row by row. It is read on the device. */

@@ -1,5 +1,5 @@
-import { letteringOf, type Grey } from '@hvac/core/plate/ink';
-import { levelled } from '@hvac/core/plate/level';
+import { letteringOf, type Grey } from '@hvac/core/labels/plate/ink';
+import { levelled } from '@hvac/core/labels/plate/level';
 import { OEM, PSM, createWorker, type Page, type Worker } from 'tesseract.js';
 import type * as Phone from './ocr';
 

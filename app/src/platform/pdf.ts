@@ -1,7 +1,7 @@
-import { PAGE } from '@hvac/core/document/layout/marks';
-import { toHtml } from '@hvac/core/document/render/html';
-import { PRINT_QUALITY } from '@hvac/core/document/printSize';
-import type { Bitmap, Fonts, Printable } from '@hvac/core/document/render/printable';
+import { PAGE } from '@hvac/core/documents/layout/marks';
+import { toHtml } from '@hvac/core/documents/render/html';
+import { PRINT_QUALITY } from '@hvac/core/documents/printSize';
+import type { Bitmap, Fonts, Printable } from '@hvac/core/documents/render/printable';
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { resizeImage } from './photos';

@@ -1,14 +1,14 @@
-import { PRINT_QUALITY } from '@hvac/core/document/printSize';
-import { toPdf } from '@hvac/core/document/render/direct';
-import { toHtml } from '@hvac/core/document/render/html';
-import type { Letterer } from '@hvac/core/document/render/otherScripts';
+import { PRINT_QUALITY } from '@hvac/core/documents/printSize';
+import { toPdf } from '@hvac/core/documents/render/direct';
+import { toHtml } from '@hvac/core/documents/render/html';
+import type { TextRasteriser } from '@hvac/core/documents/render/otherScripts';
 import type * as Phone from './pdf';
 import { printHtml } from './print';
 
 /** Pixels a point: 432 dots an inch. */
 const DENSITY = 6;
 
-const letter: Letterer = (text, { size, bold, colour }, maxWidth) => {
+const letter: TextRasteriser = (text, { size, bold, colour }, maxWidth) => {
   const canvas = document.createElement('canvas');
   const context = canvas.getContext('2d') as CanvasRenderingContext2D;
   const font = `${bold ? 700 : 400} ${size * DENSITY}px sans-serif`;

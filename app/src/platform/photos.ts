@@ -1,4 +1,4 @@
-import { PRINT_LIMITS, PRINT_QUALITY, printSized } from '@hvac/core/document/printSize';
+import { PRINT_LIMITS, PRINT_QUALITY, printSized } from '@hvac/core/documents/printSize';
 import {
   getPendingResultAsync,
   launchCameraAsync,

@@ -50,5 +50,5 @@ export async function takeOtherValue(item: AttentionItem & { reason: 'clash' }):
 
 export async function syncNow(): Promise<void> {
   const { sync } = getClient();
-  if (!(await sync.run())) toast(sync.status.get().problem ?? "Can't reach the server, try again", 'danger');
+  if (!(await sync.run())) toast(sync.status.getState().problem ?? "Can't reach the server, try again", 'danger');
 }

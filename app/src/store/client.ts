@@ -1,6 +1,5 @@
-import { useSyncExternalStore } from 'react';
-import { create } from 'zustand';
-import type { Client, Observable, Standing } from '../sync/types';
+import { create, useStore } from 'zustand';
+import type { Client, Standing } from '../sync/types';
 
 /** The open account, or null before sign-in and unlock. */
 export const useOpenClient = create<{ client: Client | null }>(() => ({ client: null }));
@@ -12,10 +11,6 @@ export function getClient(): Client {
   return client;
 }
 
-export function useObservable<T>(observable: Observable<T>): T {
-  return useSyncExternalStore(observable.subscribe, observable.get);
-}
-
 export function useStanding(): Standing {
-  return useObservable(getClient().standing);
+  return useStore(getClient().standing);
 }

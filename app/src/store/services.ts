@@ -8,10 +8,10 @@ import { syncOnReturn } from './syncing';
 export type Service = (client: Client) => () => void;
 
 const services: readonly (() => Promise<{ default: Service }>)[] = [
-  () => import('./firstLogo'),
-  () => import('./keyService'),
-  () => import('./reminderService'),
-  () => import('./unsavedDrafts'),
+  () => import('./team/firstLogo'),
+  () => import('./account/keyService'),
+  () => import('./reminders/service'),
+  () => import('./certificates/unsavedDrafts'),
 ];
 
 const AFTER_FIRST_SCREEN_MS = 250;

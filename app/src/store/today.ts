@@ -1,4 +1,4 @@
-import { daysAfter, localDate, localMoment } from '@hvac/core/calendar/dates';
+import { daysAfter, localDate, localMoment } from '@hvac/core/dates/dates';
 import type { IsoDate } from '@hvac/core/records/common';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';

@@ -1,4 +1,4 @@
-import type { ArchivedRecord, ArchivedVersion } from '@hvac/core/backup/records';
+import type { ArchivedRecord, ArchivedVersion } from '@hvac/core/account/backup/records';
 import type { Id } from '@hvac/core/records/common';
 import { SCHEMA } from '@hvac/core/records/payload';
 import { chainsOf } from '../data/outbox';

@@ -1,5 +1,5 @@
-import type { Certificate } from '@hvac/core/certificate/types';
-import { sameContent } from '@hvac/core/records/conflicts';
+import type { Certificate } from '@hvac/core/certificates/records';
+import { sameContent } from '@hvac/core/certificates/merge';
 import { statusOf } from '@hvac/core/records/links';
 import type { Id } from '@hvac/core/records/common';
 import { listAttention, removeNote, setRefusal, type Attention } from '../data/attention';

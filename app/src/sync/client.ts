@@ -1,7 +1,9 @@
-import { isReadOnly } from '@hvac/core/plans/plans';
+import { isReadOnly } from '@hvac/core/team/plans';
 import type { Cursor } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import { v4 as uuid } from 'uuid';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { createApi } from '../api/client';
 import type { Device } from '../data/ports';
 import { projections } from '../data/projections';
@@ -11,7 +13,6 @@ import { createAttention } from './attention';
 import { SETTINGS, type Context } from './context';
 import { Engine } from './engine';
 import { MediaStore } from './media';
-import { observable, sameFields } from './observable';
 import { scopeOf, type Account } from './scope';
 import type { Client, KeyRing, Standing } from './types';
 
@@ -31,14 +32,15 @@ export async function openClient(options: ClientOptions): Promise<Client> {
   const newId = (): Id => uuid({ random: cipher.randomBytes(16) });
   const [database, files] = await Promise.all([device.openDatabase(scope), device.openFiles(scope)]);
   const store = await Store.open(database, { memberId, projections, clock, newId });
-  const records = createRecords(store, () => isReadOnly(standing.get(), clock.now()));
+  const records = createRecords(store, () => isReadOnly(standing.getState(), clock.now()));
 
-  const known = observable((await records.setting<Standing>(SETTINGS.standing)) ?? options.standing);
+  const lastKnown = (await records.setting<Standing>(SETTINGS.standing)) ?? options.standing;
+  const known = createStore(() => lastKnown);
   const standing: Client['standing'] = {
     ...known,
-    async set(next) {
-      if (sameFields(known.get(), next)) return;
-      known.set(next);
+    async save(next) {
+      if (shallow(known.getState(), next)) return;
+      known.setState(next, true);
       await store.write('server', (tx) => tx.remember(SETTINGS.standing, next));
     },
   };

@@ -1,4 +1,4 @@
-import type { Certificate } from '@hvac/core/certificate/types';
+import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
 import { linksOf, statusOf } from '@hvac/core/records/links';

@@ -1,13 +1,13 @@
 import type { ChangeFrame, ServerFrame } from '@hvac/core/protocol/frames';
 import { readCursor } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
+import { createStore } from 'zustand/vanilla';
 import { isRefusal, Unauthorised } from '../api/failures';
 import { createQueue } from '../data/queue';
 import type { Change } from '../data/types';
 import { Alarm, backoffMs } from './backoff';
 import type { Context } from './context';
 import type { MediaStore } from './media';
-import { observable } from './observable';
 import { pull } from './pull';
 import { Pusher } from './push';
 import { receive, retrySetAside } from './receive';
@@ -26,7 +26,7 @@ const PASSES = 8;
 export class Engine implements Sync {
   /** Anything else that rewrites the outbox takes its turn here too. */
   readonly rounds = createQueue();
-  readonly presence = observable<ReadonlySet<Id>>(new Set());
+  readonly presence = createStore<ReadonlySet<Id>>(() => new Set());
   readonly board: StatusBoard;
   readonly status: Sync['status'];
   private readonly uploads = createQueue();
@@ -56,7 +56,7 @@ export class Engine implements Sync {
     this.pusher = new Pusher(context, this.socket);
     context.store.subscribe((change) => this.changed(change));
 
-    const terms = ({ role, plan, trialEndsAt, keyVersion } = context.standing.get()): string =>
+    const terms = ({ role, plan, trialEndsAt, keyVersion } = context.standing.getState()): string =>
       [role, plan, trialEndsAt, keyVersion].join();
     let known = terms();
     context.standing.subscribe(() => {
@@ -105,7 +105,7 @@ export class Engine implements Sync {
       if (context.behind) {
         context.behind = false;
         await pull(context);
-        if (this.status.get().phase === 'offline') this.board.show({ phase: 'syncing' });
+        if (this.status.getState().phase === 'offline') this.board.show({ phase: 'syncing' });
       }
       if (this.reconsider) {
         await context.store.write('server', async ({ sql, kinds }) => {
@@ -164,7 +164,7 @@ export class Engine implements Sync {
     // Pulling first finds out what became of a lost reply, and keeps autosaves coalescing while there is no signal.
     context.behind = true;
     if (isRefusal(error, 'unconfirmed')) {
-      await context.standing.set({ ...context.standing.get(), unconfirmed: true }).catch(() => undefined);
+      await context.standing.save({ ...context.standing.getState(), unconfirmed: true }).catch(() => undefined);
     }
     const signedOut = error instanceof Unauthorised || isRefusal(error, 'noCompany');
     if (signedOut) this.stop();
@@ -182,15 +182,15 @@ export class Engine implements Sync {
     if (this.state === 'started' && source === 'local') {
       if (autosave) this.autosave.set(AUTOSAVE_MS);
       else void this.sync();
-      if (this.status.get().phase === 'synced') this.board.show({ phase: 'syncing' });
+      if (this.status.getState().phase === 'synced') this.board.show({ phase: 'syncing' });
     }
     this.board.recount().catch(() => undefined);
   }
 
   private hear(frame: ServerFrame): void {
-    if (frame.type === 'presence') this.presence.set(new Set(frame.online));
+    if (frame.type === 'presence') this.presence.setState(new Set(frame.online), true);
     if (frame.type === 'ready' || frame.type === 'standing') {
-      this.context.standing.set(frame.standing).catch((error: unknown) => this.failed(error));
+      this.context.standing.save(frame.standing).catch((error: unknown) => this.failed(error));
     }
     if (frame.type === 'ready') {
       this.failures = 0;
@@ -202,7 +202,7 @@ export class Engine implements Sync {
 
   /** The retry pulls as well, so a network that blocks sockets is polled. */
   private dropped(): void {
-    this.presence.set(new Set());
+    this.presence.setState(new Set(), true);
     this.retryLater();
   }
 }

@@ -113,7 +113,7 @@ export class MediaStore implements Media {
     const { api, cipher, keys, companyId } = this.context;
     const bytes = await this.files.read(fileName(id));
     if (!bytes) return 'kept';
-    await ensureKey(this.context, this.context.standing.get().keyVersion);
+    await ensureKey(this.context, this.context.standing.getState().keyVersion);
     try {
       await call(api, 'POST /media', { query: { id }, body: await sealFile(cipher, keys, companyId, id, bytes) });
       return 'stored';

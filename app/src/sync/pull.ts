@@ -19,7 +19,7 @@ function fetchPage({ api }: Context, since: Cursor | null): Promise<PullReply> {
 
 export async function pull(context: Context): Promise<void> {
   let page = await fetchPage(context, context.cursor);
-  await context.standing.set(page.standing);
+  await context.standing.save(page.standing);
 
   const isNewEpoch = (epochOf(context.cursor) ?? 1) !== epochOf(page.cursor);
   // Nothing may be sealed with a key that the server has lost.

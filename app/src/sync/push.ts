@@ -41,7 +41,7 @@ export class Pusher {
    */
   async push(): Promise<boolean> {
     const { context } = this;
-    await ensureKey(context, context.standing.get().keyVersion);
+    await ensureKey(context, context.standing.getState().keyVersion);
     this.stopped.clear();
     try {
       for (let batch: Batch | null = await takeBatch(context, 0); batch;) {

@@ -70,7 +70,11 @@ async function reconcileWhatFits(tx: Transaction, versions: readonly Accepted[],
   }
 }
 
-export async function receive(context: Context, records: readonly ServerRecord[], cursor: Cursor | null): Promise<void> {
+export async function receive(
+  context: Context,
+  records: readonly ServerRecord[],
+  cursor: Cursor | null,
+): Promise<void> {
   if (records.length === 0 && (cursor === null || cursor === context.cursor)) return;
   const opened = await openAll(context, records);
   await commit(context, cursor, async (tx) => void (await storeAll(tx, opened)));
@@ -79,6 +83,8 @@ export async function receive(context: Context, records: readonly ServerRecord[]
 /** A new key or a new release may read what was set aside. */
 export async function retrySetAside(context: Context): Promise<void> {
   const items = await context.store.read(listAttention);
-  const records = items.flatMap((item) => ('record' in item ? [unpack(base64.decode(item.record)) as ServerRecord] : []));
+  const records = items.flatMap((item) =>
+    'record' in item ? [unpack(base64.decode(item.record)) as ServerRecord] : [],
+  );
   await receive(context, records, null);
 }

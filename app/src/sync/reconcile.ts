@@ -1,5 +1,6 @@
 import { ERASABLE_KINDS } from '@hvac/core/protocol/wire';
-import { resolveConflict, type Resolution } from '@hvac/core/records/conflicts';
+import { resolveConflict } from '@hvac/core/records/conflicts';
+import type { Resolution } from '@hvac/core/records/merging';
 import type { Kind } from '@hvac/core/records/kinds';
 import { statusOf } from '@hvac/core/records/links';
 import { includesEdits, mediaIn, SCHEMA } from '@hvac/core/records/payload';

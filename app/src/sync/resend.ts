@@ -63,7 +63,7 @@ async function offer(context: Context, offers: readonly Offer[]): Promise<void> 
 /** Offers a restored server everything that it once accepted, oldest first. */
 export async function resendAll(context: Context): Promise<void> {
   const { store } = context;
-  await ensureKey(context, context.standing.get().keyVersion);
+  await ensureKey(context, context.standing.getState().keyVersion);
   const all = await store.read((sql) =>
     sql.all<{ id: Id; seq: number; size: number }>(
       'SELECT id, seq, octet_length(payload) AS size FROM accepted JOIN records USING (id) WHERE seq > ? ORDER BY seq',

@@ -1,7 +1,7 @@
-import { conflictCopy } from '@hvac/core/certificate/transitions';
-import type { Certificate } from '@hvac/core/certificate/types';
+import { conflictCopy } from '@hvac/core/certificates/transitions';
+import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
-import type { Resolution } from '@hvac/core/records/conflicts';
+import type { Resolution } from '@hvac/core/records/merging';
 import { addNote } from '../data/attention';
 import { enqueue, keepAncestors } from '../data/outbox';
 import { createReader } from '../data/reader';

@@ -3,7 +3,7 @@ import { associatedData, CHAT_KINDS, isErasure, RECORD_FORMAT } from '@hvac/core
 import type { Id } from '@hvac/core/records/common';
 import type { Bodies, Kind } from '@hvac/core/records/kinds';
 import { parentOf, statusOf } from '@hvac/core/records/links';
-import type { Conversation } from '@hvac/core/records/message';
+import type { Conversation } from '@hvac/core/messages/records';
 import { isPayload, mediaIn, SCHEMA } from '@hvac/core/records/payload';
 import type { Cipher } from '../data/ports';
 import type { Version } from '../data/versions';

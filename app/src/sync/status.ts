@@ -1,19 +1,20 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { NoSignal, Unauthorised } from '../api/failures';
 import type { Store } from '../data/store';
-import { observable, sameFields } from './observable';
 import type { SyncStatus } from './types';
 
 type Counts = Pick<SyncStatus, 'unsent' | 'needsAttention'> & { owedFiles: number };
 
 export class StatusBoard {
-  readonly status = observable<SyncStatus>({ phase: 'syncing', unsent: 0, needsAttention: 0, problem: null });
+  readonly status = createStore<SyncStatus>(() => ({ phase: 'syncing', unsent: 0, needsAttention: 0, problem: null }));
   private counting: Promise<Counts> | null = null;
 
   constructor(private readonly store: Store) {}
 
   show(fields: Partial<SyncStatus>): void {
-    const next = { ...this.status.get(), ...fields };
-    if (!sameFields(this.status.get(), next)) this.status.set(next);
+    const next = { ...this.status.getState(), ...fields };
+    if (!shallow(this.status.getState(), next)) this.status.setState(next, true);
   }
 
   showFailure(error: unknown): void {

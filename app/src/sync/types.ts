@@ -1,5 +1,6 @@
 import type { CompanyStanding } from '@hvac/core/protocol/company';
 import type { Id } from '@hvac/core/records/common';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api/client';
 import type { Attention } from '../data/attention';
 import type { Clock } from '../data/ports';
@@ -7,11 +8,8 @@ import type { Media, Records } from '../data/types';
 import type { Archive } from './archive';
 import type { Keys } from './seal';
 
-/** A value that changes. Its shape suits React's `useSyncExternalStore`. */
-export interface Observable<T> {
-  get(): T;
-  subscribe(listener: () => void): () => void;
-}
+/** A value that only its owner changes. */
+type Watched<T> = Omit<StoreApi<T>, 'setState'>;
 
 /** What the server last said of this member and company. Kept on the device for offline starts. */
 export type Standing = CompanyStanding;
@@ -26,9 +24,9 @@ export interface SyncStatus {
 }
 
 export interface Sync {
-  status: Observable<SyncStatus>;
+  status: Watched<SyncStatus>;
   /** Members who are connected now. */
-  presence: Observable<ReadonlySet<Id>>;
+  presence: Watched<ReadonlySet<Id>>;
   /** Keeps syncing in the background, with the socket open, until the client closes. */
   start(): void;
   /** One full round now. Resolves when it ends, with whether the server was reached. */
@@ -45,7 +43,7 @@ export interface KeyRing extends Keys {
 export interface Client {
   companyId: Id;
   memberId: Id;
-  standing: Observable<Standing> & { set(standing: Standing): Promise<void> };
+  standing: Watched<Standing> & { save(standing: Standing): Promise<void> };
   /** Putting a certificate whose status is `issued` queues it for its number. */
   records: Records;
   media: Media;

@@ -1,5 +1,5 @@
 /** One journey through the whole app, with the phone's adapters and a real server. Each test starts where the last ended. */
-import { STEP_TITLES, stepsOf } from '@hvac/core/certificate/form';
+import { STEP_TITLES, stepsOf } from '@hvac/core/certificates/form';
 import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native/pure';
 import { authenticateAsync } from 'expo-local-authentication';
 import { openAuthSessionAsync } from 'expo-web-browser';
@@ -9,10 +9,10 @@ import { call, createApi } from '../../src/api/client';
 import { App } from '../../src/App';
 import { screens } from '../../src/navigation/routes';
 import { nav, navigationRef } from '../../src/navigation/useNav';
-import { startCertificate } from '../../src/store/certificates';
+import { startCertificate } from '../../src/store/certificates/commands';
 import { getClient } from '../../src/store/client';
 import { useFeedback } from '../../src/store/feedback';
-import { forgetAccount } from '../../src/store/session';
+import { forgetAccount } from '../../src/store/account/session';
 import { nodeDevice } from '../support/nodeDevice';
 import { launchDemo, planTour } from '../support/tour';
 import { expectClear, goBack, labelled, leaveFor, modals, nativeFaults, patience, settled, tap, type } from './phone';

@@ -1,6 +1,6 @@
-import { monthsAfter } from '@hvac/core/calendar/dates';
-import { blankCertificate, blankEquipment } from '@hvac/core/certificate/blank';
-import { fgasSummary } from '@hvac/core/fgas/summary';
+import { monthsAfter } from '@hvac/core/dates/dates';
+import { blankCertificate, blankEquipment } from '@hvac/core/certificates/blank';
+import { fgasSummary } from '@hvac/core/certificates/fgas/summary';
 import { newUnit } from '../../src/data/customers/newUnit';
 
 /** Units of one new customer and site. Six kilograms of R410A need a leak check every year, and thirty every six months. */

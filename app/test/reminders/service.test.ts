@@ -3,10 +3,10 @@ import { company, engineer, splitCertificate } from '../../../core/test/certific
 import { submitCertificate } from '../../src/data/certificates/commands';
 import { snooze, stopReminding } from '../../src/data/reminders/commands';
 import { nav } from '../../src/navigation/useNav';
-import { connectCalendar } from '../../src/store/calendarLink';
+import { connectCalendar } from '../../src/store/reminders/calendarLink';
 import { useOpenClient } from '../../src/store/client';
-import { useReminderHealth } from '../../src/store/dueSoon';
-import reminderService, { forgetReminders } from '../../src/store/reminderService';
+import { useReminderHealth } from '../../src/store/reminders/dueSoon';
+import reminderService, { forgetReminders } from '../../src/store/reminders/service';
 import { localClient } from '../support/localClient';
 import { device } from './fakeCalendar';
 import { phone, requestPermissionsAsync, scheduleNotificationAsync } from './fakeNotifications';

@@ -1,4 +1,4 @@
-import { daysAfter, localDate, localMoment, localTime, monthsAfter } from '@hvac/core/calendar/dates';
+import { daysAfter, localDate, localMoment, localTime, monthsAfter } from '@hvac/core/dates/dates';
 import { refill } from '@hvac/core/reminders/notifications';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';

@@ -1,5 +1,5 @@
-import { approve, reject, reopen } from '@hvac/core/certificate/transitions';
-import type { Actor, Certificate, CertificateStatus, GasLine } from '@hvac/core/certificate/types';
+import { approve, reject, reopen } from '@hvac/core/certificates/transitions';
+import type { Actor, Certificate, CertificateStatus, GasLine } from '@hvac/core/certificates/records';
 import type { Stored } from '@hvac/core/records/kinds';
 import { issued, splitCertificate } from '../../../core/test/certificates';
 import { moveGas } from '../../src/data/stock/commands';
@@ -34,7 +34,7 @@ function gasLine(world: World, client: Client): GasLine {
   return line;
 }
 
-const isMaster = (client: Client): boolean => client.standing.get().role === 'master';
+const isMaster = (client: Client): boolean => client.standing.getState().role === 'master';
 
 /** Changes one certificate of that status which this member may change, if the device has one. Null discards it. */
 function change(

@@ -1,4 +1,4 @@
-import { canonicalJson } from '@hvac/core/certificate/fingerprint';
+import { canonicalJson } from '@hvac/core/text/canonicalJson';
 import { countOf } from '@hvac/core/protocol/terms';
 import { KINDS } from '@hvac/core/protocol/wire';
 import assert from 'node:assert/strict';
@@ -67,7 +67,7 @@ async function checkOutcome(world: World): Promise<void> {
       `Device ${index} is stuck`,
     );
     assert.deepEqual(await everything(client), truth, `Device ${index} differs from the server`);
-    assert.equal(client.sync.status.get().unsent, 0);
+    assert.equal(client.sync.status.getState().unsent, 0);
     assert.equal((await listCylinders(client.records, { ids: [cylinderId] }))[0]?.grams, left, 'Gas balance');
     for (const text of wordsIn(notes)) kept.add(text);
   }

@@ -101,7 +101,7 @@ export class World {
   async sync(index: number): Promise<boolean> {
     const { sync } = this.seats[index]!.client;
     const reached = await sync.run();
-    const { phase, problem } = sync.status.get();
+    const { phase, problem } = sync.status.getState();
     if (problem) throw new Error(`Device ${index}: ${problem}`);
     if (phase !== 'unauthorised') return reached;
     await this.relaunch(index, true);

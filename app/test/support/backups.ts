@@ -1,6 +1,6 @@
-import { openBackupFile, sourceOf } from '@hvac/core/backup/file';
-import { lockOf } from '@hvac/core/backup/format';
-import { toPdf } from '@hvac/core/document/render/direct';
+import { openBackupFile, sourceOf } from '@hvac/core/account/backup/file';
+import { lockOf } from '@hvac/core/account/backup/format';
+import { toPdf } from '@hvac/core/documents/render/direct';
 import { fonts } from '../../../core/test/documents';
 import { wholePdfs } from '../../src/data/documents/pdfs';
 import { writeCopy } from '../../src/sync/backup/copy';

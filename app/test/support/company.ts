@@ -1,4 +1,4 @@
-import type { Plan, Role } from '@hvac/core/plans/plans';
+import type { Plan, Role } from '@hvac/core/team/plans';
 import { randomUUID } from 'node:crypto';
 import { startServer, type RunningServer, type ServerOptions } from '../../../server/src/start';
 import type { Device } from '../../src/data/ports';
@@ -31,7 +31,7 @@ async function seat(session: Login, login: string, membership: Seat): Promise<Se
 async function synced(seated: Seated): Promise<Seated> {
   const { sync } = seated.client;
   if (!(await sync.run()))
-    throw new Error(sync.status.get().problem ?? `The first sync ended ${sync.status.get().phase}.`);
+    throw new Error(sync.status.getState().problem ?? `The first sync ended ${sync.status.getState().phase}.`);
   return seated;
 }
 
@@ -78,7 +78,7 @@ export async function relaunch(member: Seated, { signIn = false } = {}): Promise
   const { client, device, serverUrl, token, login } = member;
   await client.close();
   const session = signIn ? await signInLocally({ device, serverUrl }, login) : { device, serverUrl, token };
-  return seat(session, login, { ...client, standing: client.standing.get() });
+  return seat(session, login, { ...client, standing: client.standing.getState() });
 }
 
 /** The real server, in memory on a free port, with no rate limit. */

@@ -30,6 +30,7 @@ export function interfereOnce(client: Client, path: RegExp, fault: Fault | (() =
 /** Rounds on each device in turn until they all have the same. */
 export async function syncAll(...clients: Client[]): Promise<void> {
   for (const { sync } of [...clients, ...clients, ...clients]) {
-    if (!(await sync.run())) throw new Error(sync.status.get().problem ?? `Sync ended ${sync.status.get().phase}.`);
+    if (!(await sync.run()))
+      throw new Error(sync.status.getState().problem ?? `Sync ended ${sync.status.getState().phase}.`);
   }
 }

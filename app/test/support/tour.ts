@@ -1,4 +1,4 @@
-import { parseRecoveryCode } from '@hvac/core/keys/codes';
+import { parseRecoveryCode } from '@hvac/core/account/keys/codes';
 import { spawn } from 'node:child_process';
 import { openAccount } from '../../src/sync/account/open';
 import { recoverKeys } from '../../src/sync/account/recover';

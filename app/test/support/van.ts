@@ -1,4 +1,4 @@
-import { blankGasLine } from '@hvac/core/certificate/blank';
+import { blankGasLine } from '@hvac/core/certificates/blank';
 import { stampGasLines } from '@hvac/core/stock/gasLines';
 import { company, engineer, signed, splitCertificate } from '../../../core/test/certificates';
 import { editDraft, startCertificate } from '../../src/data/certificates/commands';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type Plan, PLAN_IDS, type Role } from '../plans/plans';
+import { type Plan, PLAN_IDS, type Role } from '../team/plans';
 import type { Id, Instant } from '../records/common';
 import { LIMITS } from './limits';
 import { envelope, id, keyVersion, listOf, resent, type ServerRecord } from './records';
@@ -30,7 +30,10 @@ export interface Membership {
   standing: CompanyStanding;
 }
 
-const wrappedRing = z.string().max(LIMITS.ringLength).regex(/^[ -~]+$/, 'Expected printable ASCII');
+const wrappedRing = z
+  .string()
+  .max(LIMITS.ringLength)
+  .regex(/^[ -~]+$/, 'Expected printable ASCII');
 const prefix = z.string().regex(PREFIX_PATTERN, 'Use 1 to 10 capital letters or digits');
 
 /** The device picks both ids. Safe to retry. `records` holds the member record and, if wished, the company's. */

@@ -1,4 +1,4 @@
-import type { Role } from '../plans/plans';
+import type { Role } from '../team/plans';
 
 export const ROLES = ['master', 'engineer'] as const satisfies readonly Role[];
 

@@ -1,10 +1,11 @@
-import type { Certificate, CertificateEvent } from '../certificate/types';
+import type { Certificate, CertificateEvent } from '../certificates/records';
 import type { Id, Instant } from './common';
-import type { Company, Member } from './company';
-import type { Customer, Job, JobItem, Site, Unit } from './customer';
-import type { Conversation, Message, ReadMarker } from './message';
-import type { KeyRotation } from './rotation';
-import type { Cylinder, GasMovement, StockItem, StockMovement } from './stock';
+import type { Company, Member } from '../team/records';
+import type { Customer, Site, Unit } from '../customers/records';
+import type { Job, JobItem } from '../jobs/records';
+import type { Conversation, Message, ReadMarker } from '../messages/records';
+import type { KeyRotation } from '../account/records';
+import type { Cylinder, GasMovement, StockItem, StockMovement } from '../stock/records';
 
 /** What each kind of record holds once it is decrypted. */
 export interface Bodies {

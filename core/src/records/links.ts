@@ -1,4 +1,4 @@
-import type { Certificate, CertificateStatus } from '../certificate/types';
+import type { Certificate, CertificateStatus } from '../certificates/records';
 import type { Id } from './common';
 import type { Bodies, Kind } from './kinds';
 import { mediaIn } from './payload';

@@ -1,6 +1,6 @@
-import { formatDate } from '../calendar/dates';
+import { formatDate } from '../dates/dates';
 import type { IsoDate } from '../records/common';
-import type { Company } from '../records/company';
+import type { Company } from '../team/records';
 import type { DueUnit } from './dueUnit';
 import { dutiesByDay, dutiesOf, dutyNames } from './duties';
 import { counted, oneLine, unitDetail, unitName } from './wording';

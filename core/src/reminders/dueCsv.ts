@@ -1,4 +1,4 @@
-import { writeCsv, type CsvCell } from '../csv/write';
+import { writeCsv, type CsvCell } from '../text/csv';
 import type { DueUnit } from './dueUnit';
 import { oneLine } from './wording';
 

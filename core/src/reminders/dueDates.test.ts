@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { daysAfter, monthsAfter } from '../calendar/dates';
+import { daysAfter, monthsAfter } from '../dates/dates';
 import { dueDates } from './dueDates';
 import { histories } from './visits';
 

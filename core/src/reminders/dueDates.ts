@@ -1,6 +1,6 @@
-import { daysAfter, monthsAfter } from '../calendar/dates';
+import { daysAfter, monthsAfter } from '../dates/dates';
 import type { Id, IsoDate } from '../records/common';
-import type { ImportedDate, Unit } from '../records/customer';
+import type { ImportedDate, Unit } from '../customers/records';
 import type { Visit } from './visits';
 
 /** A visit this soon before an imported date is the visit that the date asked for, whenever it was certified. */

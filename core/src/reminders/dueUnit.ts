@@ -1,5 +1,5 @@
 import type { Id, IsoDate } from '../records/common';
-import type { Customer, Equipment } from '../records/customer';
+import type { Customer, Equipment } from '../customers/records';
 import type { DueDates } from './dueDates';
 import type { NamedUnit } from './wording';
 

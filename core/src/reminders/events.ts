@@ -1,6 +1,6 @@
-import { formatDate } from '../calendar/dates';
+import { formatDate } from '../dates/dates';
 import type { Id, Instant, IsoDate } from '../records/common';
-import type { Job } from '../records/customer';
+import type { Job } from '../jobs/records';
 import type { DueUnit } from './dueUnit';
 import { dutiesByDay, dutyNames } from './duties';
 import { oneLine, unitDetail, unitName } from './wording';

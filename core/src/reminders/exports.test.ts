@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
-import { readCustomerCsv } from '../csv/customers';
+import { readCustomerCsv } from '../imports/customers';
 import { customerEmail } from './customerEmail';
 import { writeDueCsv } from './dueCsv';
 import { dueEvents, jobEvents } from './events';

@@ -5,7 +5,7 @@ import {
   type ICalAlarmData,
   type ICalEventData,
 } from 'ical-generator';
-import { daysAfter } from '../calendar/dates';
+import { daysAfter } from '../dates/dates';
 import type { CalendarEvent } from './events';
 import { NOTICE_DAYS, REMINDER_HOUR } from './plan';
 

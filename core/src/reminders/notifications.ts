@@ -1,4 +1,4 @@
-import { localDate } from '../calendar/dates';
+import { localDate } from '../dates/dates';
 import type { Instant, IsoDate } from '../records/common';
 import { NOTICE_DAYS, WINDOW, planReminders, type DueItem, type Reminder } from './plan';
 import { counted } from './wording';

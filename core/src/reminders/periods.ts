@@ -1,4 +1,4 @@
-import { daysAfter } from '../calendar/dates';
+import { daysAfter } from '../dates/dates';
 import type { IsoDate } from '../records/common';
 
 export const PERIODS = ['overdue', 'week', 'month', 'later'] as const;

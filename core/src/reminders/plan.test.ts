@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { testCases } from '../../test/cases';
-import { daysAfter, localDate, localMoment } from '../calendar/dates';
+import { daysAfter, localDate, localMoment } from '../dates/dates';
 import { planNotifications, refill } from './notifications';
 import { planReminders } from './plan';
 import { workload } from './workload';

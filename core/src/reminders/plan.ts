@@ -1,4 +1,4 @@
-import { daysAfter, localDate, localMoment } from '../calendar/dates';
+import { daysAfter, localDate, localMoment } from '../dates/dates';
 import type { Id, IsoDate } from '../records/common';
 
 export const NOTICE_DAYS = 14;

@@ -1,4 +1,4 @@
-import type { Certificate, Snapshot } from '../certificate/types';
+import type { Certificate, Snapshot } from '../certificates/records';
 import type { Id, Instant, IsoDate } from '../records/common';
 
 /** What a certificate means for its unit's due dates. */

@@ -1,6 +1,6 @@
-import { daysBetween } from '../calendar/dates';
+import { daysBetween } from '../dates/dates';
 import type { IsoDate } from '../records/common';
-import type { Equipment } from '../records/customer';
+import type { Equipment } from '../customers/records';
 
 /** "1 unit", "5,000 units" */
 export function counted(count: number, noun: string): string {

@@ -1,4 +1,4 @@
-import { dateParts, monthsAfter } from '../calendar/dates';
+import { dateParts, monthsAfter } from '../dates/dates';
 import type { IsoDate } from '../records/common';
 
 /** This month and the twelve after it, so that a unit serviced today shows again at the far end. */

@@ -1,8 +1,8 @@
-import { daysAfter, localMoment } from '../calendar/dates';
-import type { Certificate, GasLine } from '../certificate/types';
+import { daysAfter, localMoment } from '../dates/dates';
+import type { Certificate, GasLine } from '../certificates/records';
 import type { Id, Instant } from '../records/common';
 import type { Stored } from '../records/kinds';
-import type { GasMovement } from '../records/stock';
+import type { GasMovement } from './records';
 
 export type EntryKind = GasMovement['kind'] | 'used' | 'adjusted';
 

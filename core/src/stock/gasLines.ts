@@ -1,8 +1,8 @@
-import type { Certificate, GasLine } from '../certificate/types';
-import { formatKg } from '../fgas/format';
-import { refrigerantName, sameGas } from '../fgas/refrigerants';
+import type { Certificate, GasLine } from '../certificates/records';
+import { formatKg } from '../certificates/fgas/format';
+import { refrigerantName, sameGas } from '../certificates/fgas/refrigerants';
 import type { Grams, Id, Instant } from '../records/common';
-import type { Cylinder } from '../records/stock';
+import type { Cylinder } from './records';
 
 /** Dates each line the first time that it moves gas, so that a weigh-in knows which lines it already includes. */
 export function stampGasLines(lines: GasLine[], now: Instant): GasLine[] {

@@ -1,4 +1,4 @@
-import type { Cylinder } from '../records/stock';
+import type { Cylinder } from './records';
 import type { EntryKind } from './entries';
 
 export const CYLINDER_USES: Record<Cylinder['use'], string> = { supply: 'Supply', recovery: 'Recovery' };

@@ -1,6 +1,6 @@
-import { fgasStatus } from '../fgas/status';
+import { fgasStatus } from '../certificates/fgas/status';
 import type { Grams } from '../records/common';
-import type { Cylinder } from '../records/stock';
+import type { Cylinder } from './records';
 
 export interface Level {
   name: string;
@@ -33,5 +33,6 @@ export function gasHeld(cylinders: readonly (Cylinder & { grams: Grams })[]): { 
 /** By the GWP used in Great Britain. Null for an unlisted gas, or with nothing in the cylinder. */
 export function tonnesHeld({ gas, grams }: { gas: string; grams: Grams }): number | null {
   if (grams <= 0) return null;
-  return fgasStatus({ refrigerant: gas, chargeGrams: grams, region: 'GB', hermetic: false, leakDetection: false }).tonnesCo2e;
+  return fgasStatus({ refrigerant: gas, chargeGrams: grams, region: 'GB', hermetic: false, leakDetection: false })
+    .tonnesCo2e;
 }

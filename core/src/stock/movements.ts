@@ -1,6 +1,6 @@
-import { localDate } from '../calendar/dates';
-import { STATE_LABELS } from '../certificate/state';
-import type { GasLine, Snapshot } from '../certificate/types';
+import { localDate } from '../dates/dates';
+import { STATE_LABELS } from '../certificates/state';
+import type { GasLine, Snapshot } from '../certificates/records';
 import type { Id, Instant, IsoDate } from '../records/common';
 import type { Stored } from '../records/kinds';
 import type { EntryKind } from './entries';

@@ -1,8 +1,8 @@
-import { formatNumber } from '../certificate/quantities';
-import { GAS_ORIGINS, GAS_REASONS } from '../certificate/sections/refrigerant';
-import type { GasLine, Snapshot } from '../certificate/types';
-import type { CsvCell } from '../csv/write';
-import type { Report } from '../document/report';
+import { formatNumber } from '../certificates/quantities';
+import { GAS_ORIGINS, GAS_REASONS } from '../certificates/sections/refrigerant';
+import type { GasLine, Snapshot } from '../certificates/records';
+import type { CsvCell } from '../text/csv';
+import type { Report } from '../documents/report';
 import { oneLine } from '../reminders/wording';
 
 /** A record that is kept five years, in both of its forms. */

@@ -1,8 +1,8 @@
-import { formatDate } from '../calendar/dates';
-import { formatKg } from '../fgas/format';
+import { formatDate } from '../dates/dates';
+import { formatKg } from '../certificates/fgas/format';
 import type { IsoDate } from '../records/common';
-import type { Company } from '../records/company';
-import type { Cylinder } from '../records/stock';
+import type { Company } from '../team/records';
+import type { Cylinder } from './records';
 import { oneLine } from '../reminders/wording';
 import type { EntryKind } from './entries';
 import { CYLINDER_USES, ENTRY_LABELS } from './labels';

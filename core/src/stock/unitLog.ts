@@ -1,11 +1,11 @@
-import { formatDate } from '../calendar/dates';
-import { LEAK_METHODS, LEAK_RESULTS } from '../certificate/sections/refrigerant';
-import { TYPE_LABELS } from '../certificate/state';
-import type { Certificate, GasLine, LeakCheck } from '../certificate/types';
-import { fgasFacts } from '../fgas/facts';
-import { formatKg, formatTonnes } from '../fgas/format';
+import { formatDate } from '../dates/dates';
+import { LEAK_METHODS, LEAK_RESULTS } from '../certificates/sections/refrigerant';
+import { TYPE_LABELS } from '../certificates/state';
+import type { Certificate, GasLine, LeakCheck } from '../certificates/records';
+import { fgasFacts } from '../certificates/fgas/facts';
+import { formatKg, formatTonnes } from '../certificates/fgas/format';
 import type { Grams, IsoDate } from '../records/common';
-import type { Equipment, Site } from '../records/customer';
+import type { Equipment, Site } from '../customers/records';
 import type { Stored } from '../records/kinds';
 import { oneLine } from '../reminders/wording';
 import { certificateReference } from './movements';

@@ -1,4 +1,4 @@
-import type { Plan } from '@hvac/core/plans/plans';
+import type { Plan } from '@hvac/core/team/plans';
 import type { Id } from '@hvac/core/records/common';
 import { OperatorError } from '../config/config';
 import { type Context, DAY_MS, instant } from '../context';
@@ -13,7 +13,9 @@ export async function listCompanies({ db }: Context): Promise<string[]> {
   for (const company of await db.selectFrom('companies').selectAll().orderBy('created_at').execute()) {
     const payment = company.trial_ends_at ? `trial to ${company.trial_ends_at.slice(0, 10)}` : 'paid';
     const waiting = company.unconfirmed ? ', waiting for a master to confirm' : '';
-    lines.push(`company ${company.id}  ${company.prefix}, next number ${company.next_number}, ${company.plan}, ${payment}${waiting}`);
+    lines.push(
+      `company ${company.id}  ${company.prefix}, next number ${company.next_number}, ${company.plan}, ${payment}${waiting}`,
+    );
     for (const { id, role, joined_at } of await activeMembers(db, company.id)) {
       lines.push(`  member ${id}  ${role}, joined ${joined_at.slice(0, 10)}`);
     }
@@ -42,7 +44,12 @@ export async function relink(context: Context, companyId: Id, memberId: Id, iden
   }
   await withCompany(context, companyId, async (work) => {
     await endSessions(work.db, member.identity_id);
-    await work.db.updateTable('members').set({ identity_id: identityId }).where('company_id', '=', companyId).where('id', '=', memberId).execute();
+    await work.db
+      .updateTable('members')
+      .set({ identity_id: identityId })
+      .where('company_id', '=', companyId)
+      .where('id', '=', memberId)
+      .execute();
     work.announce();
   });
 }
@@ -57,5 +64,7 @@ export async function listNewcomers({ db }: Context): Promise<string[]> {
     .orderBy('created_at', 'desc')
     .limit(50)
     .execute();
-  return sessions.map((row) => `identity ${row.identity_id}  ${row.provider} on ${row.device}, signed in ${row.created_at}`);
+  return sessions.map(
+    (row) => `identity ${row.identity_id}  ${row.provider} on ${row.device}, signed in ${row.created_at}`,
+  );
 }

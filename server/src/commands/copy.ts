@@ -10,8 +10,10 @@ export const TABLES = Object.keys(PRIMARY_KEYS) as Table[];
 export async function* pagesOf<Name extends Table>(db: Db, table: Name): AsyncGenerator<Tables[Name][]> {
   const key = PRIMARY_KEYS[table];
   const columns = sql.join(key.map((column) => sql.ref(column)));
-  for (let after = sql``; ; ) {
-    const { rows } = await sql<Tables[Name]>`select * from ${sql.table(table)} ${after} order by ${columns} limit 200`.execute(db);
+  for (let after = sql``; ;) {
+    const { rows } = await sql<
+      Tables[Name]
+    >`select * from ${sql.table(table)} ${after} order by ${columns} limit 200`.execute(db);
     const last = rows.at(-1);
     if (!last) return;
     yield rows;

@@ -1,15 +1,25 @@
 import { createDecipheriv } from 'node:crypto';
 import { mkdir, open, readdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { openBackupFile, readOpening, type Source } from '@hvac/core/backup/file';
-import { type Aes, type Backup, BadBackup, lockOf, type Manifest, partsBySubject, pdfName, recordPages, verify } from '@hvac/core/backup/format';
-import { type Contents, writeReadable, type Written } from '@hvac/core/backup/readable';
-import { shownIn } from '@hvac/core/backup/records';
-import { distinctNames } from '@hvac/core/document/fileName';
-import { toPdf } from '@hvac/core/document/render/direct';
+import { openBackupFile, readOpening, type Source } from '@hvac/core/account/backup/file';
+import {
+  type Aes,
+  type Backup,
+  BadBackup,
+  lockOf,
+  type Manifest,
+  partsBySubject,
+  pdfName,
+  recordPages,
+  verify,
+} from '@hvac/core/account/backup/format';
+import { type Contents, writeReadable, type Written } from '@hvac/core/account/backup/readable';
+import { shownIn } from '@hvac/core/account/backup/records';
+import { distinctNames } from '@hvac/core/documents/fileName';
+import { toPdf } from '@hvac/core/documents/render/direct';
 import bold from '@hvac/core/fonts/Inter-Bold.ttf';
 import regular from '@hvac/core/fonts/Inter-Regular.ttf';
-import { parseRecoveryCode } from '@hvac/core/keys/codes';
+import { parseRecoveryCode } from '@hvac/core/account/keys/codes';
 import { OperatorError } from '../config/config';
 
 const [NONCE, TAG] = [12, 16];
@@ -35,7 +45,7 @@ function contentsOf(backup: Backup): Contents {
       const [part] = files.get(id) ?? [];
       return part ? backup.read(part) : null;
     },
-    press: { print: (printable) => toPdf(printable, { regular, bold }) },
+    pdfMaker: { print: (printable) => toPdf(printable, { regular, bold }) },
     async *keptPdf(id, supersededBy) {
       for (const part of pdfs.get(pdfName(id, supersededBy)) ?? []) yield backup.read(part);
     },

@@ -92,7 +92,9 @@ function conflicts(env: z.infer<typeof settings>): string[] {
 export function readConfig(given: Settings): Config {
   const parsed = settings.safeParse(Object.fromEntries(Object.entries(given).filter(([, value]) => value?.trim())));
   if (!parsed.success) {
-    throw new OperatorError(parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'));
+    throw new OperatorError(
+      parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'),
+    );
   }
   const env = parsed.data;
   const problems = conflicts(env);

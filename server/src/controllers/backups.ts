@@ -17,7 +17,13 @@ function describe({ id, created_at, parts, bytes }: BackupRow): BackupInfo {
 }
 
 function newestFirst(db: Db, { companyId, memberId }: Caller): Promise<BackupRow[]> {
-  return db.selectFrom('backups').selectAll().where('company_id', '=', companyId).where('member_id', '=', memberId).orderBy('ordinal', 'desc').execute();
+  return db
+    .selectFrom('backups')
+    .selectAll()
+    .where('company_id', '=', companyId)
+    .where('member_id', '=', memberId)
+    .orderBy('ordinal', 'desc')
+    .execute();
 }
 
 export async function listBackups({ db }: Context, caller: Caller): Promise<BackupInfo[]> {
@@ -32,7 +38,9 @@ export function keepBackup(context: Context, caller: Caller, { id, parts, media 
     const repeat = kept.find((backup) => backup.id === id);
     if (repeat) return describe(repeat);
 
-    const files = (await heldFiles(db, company_id, parts)).filter((file) => file.backup_id === id && file.uploader_id === member_id);
+    const files = (await heldFiles(db, company_id, parts)).filter(
+      (file) => file.backup_id === id && file.uploader_id === member_id,
+    );
     if (parts.length === 0 || files.length !== parts.length) throw new Refusal('incomplete');
 
     const backup: BackupRow = {
@@ -44,10 +52,22 @@ export function keepBackup(context: Context, caller: Caller, { id, parts, media 
       bytes: files.reduce((sum, file) => sum + file.bytes, 0),
       created_at: work.now,
     };
-    const added = await db.insertInto('backups').values(backup).onConflict((conflict) => conflict.doNothing()).returning('id').execute();
+    const added = await db
+      .insertInto('backups')
+      .values(backup)
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .execute();
     if (added.length === 0) throw new Refusal('invalid', 'That backup id is taken.');
-    await putRows(db, 'backup_media', [...parts, ...media].map((media_id) => ({ company_id, backup_id: id, media_id })));
-    await dropBackups(work, kept.slice(LIMITS.backupsKept - 1).map((old) => old.id));
+    await putRows(
+      db,
+      'backup_media',
+      [...parts, ...media].map((media_id) => ({ company_id, backup_id: id, media_id })),
+    );
+    await dropBackups(
+      work,
+      kept.slice(LIMITS.backupsKept - 1).map((old) => old.id),
+    );
     return describe(backup);
   });
 }

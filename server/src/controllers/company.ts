@@ -1,4 +1,4 @@
-import { type Plan, planChangeProblem, seatLimit, trialEnd } from '@hvac/core/plans/plans';
+import { type Plan, planChangeProblem, seatLimit, trialEnd } from '@hvac/core/team/plans';
 import type { CompanyStanding, ConfirmRequest, CreateCompanyRequest, Membership } from '@hvac/core/protocol/company';
 import { isLocal } from '../config/config';
 import { type Context, DAY_MS, instant, MINUTE_MS } from '../context';

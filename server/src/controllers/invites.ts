@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { hasFreeSeat, isReadOnly } from '@hvac/core/plans/plans';
+import { hasFreeSeat, isReadOnly } from '@hvac/core/team/plans';
 import type {
   InviteDetails,
   InviteRequest,

@@ -1,4 +1,4 @@
-import { acceptsQueuedWork } from '@hvac/core/plans/plans';
+import { acceptsQueuedWork } from '@hvac/core/team/plans';
 import type { UploadQuery } from '@hvac/core/protocol/account';
 import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
@@ -14,13 +14,24 @@ import { mediaKey } from '../storage/stores';
 
 export function heldFiles(db: Db, companyId: Id, ids: readonly Id[]): Promise<MediaRow[]> {
   return inChunks(ids, (some) =>
-    db.selectFrom('media').selectAll().where('company_id', '=', companyId).where('id', 'in', some).where('uploader_id', 'is not', null).execute(),
+    db
+      .selectFrom('media')
+      .selectAll()
+      .where('company_id', '=', companyId)
+      .where('id', 'in', some)
+      .where('uploader_id', 'is not', null)
+      .execute(),
   );
 }
 
 /** A file takes its audience from the records that name it when it is uploaded, and keeps it. */
 async function audienceFor(db: Db, { companyId, memberId }: Caller, id: Id): Promise<Id | null> {
-  const names = await db.selectFrom('media_names').select('conversation_id').where('company_id', '=', companyId).where('media_id', '=', id).execute();
+  const names = await db
+    .selectFrom('media_names')
+    .select('conversation_id')
+    .where('company_id', '=', companyId)
+    .where('media_id', '=', id)
+    .execute();
   const conversations = names.map((name) => name.conversation_id);
   const audiences = await audiencesOf(db, companyId, conversations);
   // The narrowest wins, so that naming a chat's file in a record of one's own neither opens nor takes it.
@@ -29,7 +40,12 @@ async function audienceFor(db: Db, { companyId, memberId }: Caller, id: Id): Pro
   return narrowest;
 }
 
-export async function upload(context: Context, caller: Caller, { id, backup }: UploadQuery, { content, bytes }: Blob): Promise<void> {
+export async function upload(
+  context: Context,
+  caller: Caller,
+  { id, backup }: UploadQuery,
+  { content, bytes }: Blob,
+): Promise<void> {
   const { db, media } = context;
   const { companyId } = caller;
   if ((await heldFiles(db, companyId, [id])).length > 0) return;
@@ -38,7 +54,15 @@ export async function upload(context: Context, caller: Caller, { id, backup }: U
   if (company.unconfirmed) throw new Refusal('unconfirmed');
   if (!acceptsQueuedWork({ trialEndsAt: company.trial_ends_at }, context.clock.now())) throw new Refusal('expired');
   const conversationId = backup ? null : await audienceFor(db, caller, id);
-  if (backup && (await db.selectFrom('media_names').select('media_id').where('company_id', '=', companyId).where('media_id', '=', id).executeTakeFirst())) {
+  if (
+    backup &&
+    (await db
+      .selectFrom('media_names')
+      .select('media_id')
+      .where('company_id', '=', companyId)
+      .where('media_id', '=', id)
+      .executeTakeFirst())
+  ) {
     throw new Refusal('invalid', 'A record names that file, so it cannot be a part of a backup.');
   }
 
@@ -47,12 +71,21 @@ export async function upload(context: Context, caller: Caller, { id, backup }: U
     await asMember(context, caller, {}, async (work) => {
       if ((await heldFiles(work.db, companyId, [id])).length > 0) return;
       await putRows(work.db, 'media', [
-        { company_id: companyId, id, bytes, uploader_id: caller.memberId, conversation_id: conversationId, backup_id: backup ?? null, unnamed_since: null },
+        {
+          company_id: companyId,
+          id,
+          bytes,
+          uploader_id: caller.memberId,
+          conversation_id: conversationId,
+          backup_id: backup ?? null,
+          unnamed_since: null,
+        },
       ]);
     });
   } catch (error) {
     // The member or the company went while the file was arriving.
-    if (error instanceof Refusal && (await heldFiles(db, companyId, [id])).length === 0) await media.remove(mediaKey(companyId, id));
+    if (error instanceof Refusal && (await heldFiles(db, companyId, [id])).length === 0)
+      await media.remove(mediaKey(companyId, id));
     throw error;
   }
 }

@@ -1,4 +1,4 @@
-import { type Role, seatLimit } from '@hvac/core/plans/plans';
+import { type Role, seatLimit } from '@hvac/core/team/plans';
 import type { Reply } from '@hvac/core/protocol/api';
 import type { CompanyStanding, Roster, RotateRequest } from '@hvac/core/protocol/company';
 import type { Id } from '@hvac/core/records/common';

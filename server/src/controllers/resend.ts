@@ -76,7 +76,11 @@ function takeBack({ receipts }: Context, work: Work, record: Resent, sender: Sen
 
 export function resend(context: Context, caller: Caller, { records }: ResendRequest): Promise<ResendReply> {
   return asMember(context, caller, { echo: true }, async (work, seat) => {
-    const members = await work.db.selectFrom('members').select(['id', 'role']).where('company_id', '=', caller.companyId).execute();
+    const members = await work.db
+      .selectFrom('members')
+      .select(['id', 'role'])
+      .where('company_id', '=', caller.companyId)
+      .execute();
     const sender: Sender = {
       ...seat,
       masters: members.filter(({ role }) => role === 'master').map(({ id }) => id),

@@ -1,4 +1,4 @@
-import { acceptsQueuedWork, isTeamPlan } from '@hvac/core/plans/plans';
+import { acceptsQueuedWork, isTeamPlan } from '@hvac/core/team/plans';
 import type { DenialReason, Header, WriteResult } from '@hvac/core/protocol/records';
 import { CHAT_KINDS } from '@hvac/core/protocol/wire';
 import type { Kind } from '@hvac/core/records/kinds';
@@ -118,15 +118,15 @@ export function repeated(seq: number, row: RecordRow | undefined): WriteResult {
 }
 
 /** Each route takes its own sort of write, and no other. */
-export type Door = 'push' | 'issue' | 'rotate';
+export type WriteRoute = 'push' | 'issue' | 'rotate';
 
-function doorFor({ kind, status }: Header): Door {
+function routeFor({ kind, status }: Header): WriteRoute {
   if (kind === 'keyRotation') return 'rotate';
   return status === 'issued' ? 'issue' : 'push';
 }
 
 /** The answer to a loaded write that is a repeat or is refused, or null when it may be accepted. */
-export function judge(work: Work, record: Header, seat: Seat, door: Door): WriteResult | null {
+export function judge(work: Work, record: Header, seat: Seat, route: WriteRoute): WriteResult | null {
   const { company, ledger } = work;
   if (!isWellFormed(record, company.id) || record.author !== seat.memberId) return denied('invalid');
   if (!isWithinReach(work, record, seat)) return denied('notYours');
@@ -137,7 +137,7 @@ export function judge(work: Work, record: Header, seat: Seat, door: Door): Write
 
   const notTheirs = ownershipDenial(record, row, seat);
   if (notTheirs) return denied(notTheirs, row);
-  if (doorFor(record) !== door) return denied(record.kind === 'certificate' ? 'transition' : 'invalid', row);
+  if (routeFor(record) !== route) return denied(record.kind === 'certificate' ? 'transition' : 'invalid', row);
   // Keys must stay safe whether or not the company pays.
   const concernsKeys = record.kind === 'keyRotation' || record.kind === 'member';
   if (!concernsKeys && !acceptsQueuedWork({ trialEndsAt: company.trial_ends_at }, new Date(work.now)))

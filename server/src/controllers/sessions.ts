@@ -19,7 +19,15 @@ export async function signIn(context: Context, providers: Providers, request: Si
   const now = instant(context);
   await context.db
     .insertInto('sessions')
-    .values({ id: randomUUID(), token_hash: sha256(token), identity_id: identityId, provider, device, created_at: now, last_seen_at: now })
+    .values({
+      id: randomUUID(),
+      token_hash: sha256(token),
+      identity_id: identityId,
+      provider,
+      device,
+      created_at: now,
+      last_seen_at: now,
+    })
     .execute();
   return { token, name, ...(await account(context, { provider, identityId })) };
 }
@@ -35,7 +43,12 @@ export async function listSessions({ db }: Context, session: Session): Promise<S
 }
 
 /** Ends one of the identity's sessions, or all its others. */
-export async function signOut({ db, hub }: Context, session: Session, seat: Seat | null, which: Id | 'others'): Promise<void> {
+export async function signOut(
+  { db, hub }: Context,
+  session: Session,
+  seat: Seat | null,
+  which: Id | 'others',
+): Promise<void> {
   if (which === 'others') await endSessions(db, session.identityId, session.sessionId);
   else await db.deleteFrom('sessions').where('identity_id', '=', session.identityId).where('id', '=', which).execute();
   if (seat) hub.publish({ type: 'standing', companyId: seat.companyId });

@@ -16,7 +16,7 @@ import { getCompany, standingOf } from '../models/companies';
 import type { Caller, Seat } from '../models/sessions';
 import { asMember, type Work } from '../models/work';
 import { Refusal } from '../refusal';
-import { type Door, judge } from './rules';
+import { type WriteRoute, judge } from './rules';
 
 const londonYear = new Intl.DateTimeFormat('en-GB', { timeZone: 'Europe/London', year: 'numeric' });
 
@@ -60,9 +60,9 @@ export function issue(context: Context, caller: Caller, id: Id, { epoch, record 
 }
 
 /** For a record that is part of a larger change: if it is not accepted, none of the change is. */
-export async function acceptOrRefuse(work: Work, record: Envelope, seat: Seat, door: Door): Promise<void> {
+export async function acceptOrRefuse(work: Work, record: Envelope, seat: Seat, route: WriteRoute): Promise<void> {
   await work.ledger.load([record]);
-  const answer = judge(work, record, seat, door);
+  const answer = judge(work, record, seat, route);
   if (answer?.result === 'staleKey') throw new Refusal('staleKey');
   if (answer?.result === 'conflict') throw new Refusal('staleRoster');
   if (answer) throw new Refusal('invalid', `The ${record.kind} record was not accepted.`);

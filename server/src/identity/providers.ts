@@ -88,7 +88,14 @@ export function createProviders({ config, clock, log }: Context, keyUrls: KeyUrl
     authorizeUrl(id, state, nonce) {
       const { authorizeUrl, parameters, clientId } = find(id);
       const redirect_uri = (config.publicUrl ?? '') + RELAY_PATH;
-      const query = new URLSearchParams({ ...parameters, client_id: clientId, redirect_uri, response_mode: 'form_post', state, nonce });
+      const query = new URLSearchParams({
+        ...parameters,
+        client_id: clientId,
+        redirect_uri,
+        response_mode: 'form_post',
+        state,
+        nonce,
+      });
       // Apple does not read a plus sign as a space.
       return `${authorizeUrl}?${query.toString().replaceAll('+', '%20')}`;
     },

@@ -32,7 +32,8 @@ export function incomingFile(request: Request): Blob {
 export type RawReply = (response: Response) => void | Promise<void>;
 
 export function fileReply({ content, bytes }: Blob): RawReply {
-  return (response) => pipeline(content, response.set({ 'Content-Type': 'application/octet-stream', 'Content-Length': bytes }));
+  return (response) =>
+    pipeline(content, response.set({ 'Content-Type': 'application/octet-stream', 'Content-Length': bytes }));
 }
 
 /** Packs `fields` and a last field, `records`, whose items are packed already. */

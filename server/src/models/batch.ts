@@ -10,7 +10,10 @@ export function* chunks<Item>(items: readonly Item[], size: number): Generator<I
 }
 
 /** Runs a query with an `in` list over any number of values, within both databases' parameter limits. */
-export async function inChunks<Item, Row>(items: readonly Item[], query: (some: Item[]) => Promise<Row[]>): Promise<Row[]> {
+export async function inChunks<Item, Row>(
+  items: readonly Item[],
+  query: (some: Item[]) => Promise<Row[]>,
+): Promise<Row[]> {
   const rows: Row[] = [];
   for (const some of chunks(items, 1_000)) rows.push(...(await query(some)));
   return rows;

@@ -1,4 +1,4 @@
-import type { Role } from '@hvac/core/plans/plans';
+import type { Role } from '@hvac/core/team/plans';
 import type { CompanyStanding, Membership } from '@hvac/core/protocol/company';
 import type { Id } from '@hvac/core/records/common';
 import { Refusal } from '../refusal';

@@ -61,8 +61,10 @@ function script(statements: string): Migration {
 }
 
 /** Append only: databases in use have already run these. */
-const MIGRATIONS: Record<string, Migration> = { '001-format-1': script(FORMAT_1),
-'002-first-epoch': script('alter table companies add column first_epoch integer not null default 1') };
+const MIGRATIONS: Record<string, Migration> = {
+  '001-format-1': script(FORMAT_1),
+  '002-first-epoch': script('alter table companies add column first_epoch integer not null default 1'),
+};
 
 export async function migrate(db: Db): Promise<void> {
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();

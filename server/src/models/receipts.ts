@@ -25,7 +25,11 @@ export async function loadReceipts(db: Db): Promise<Receipts> {
     .values({ name: SETTING, value: fresh })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  const { value } = await db.selectFrom('settings').select('value').where('name', '=', SETTING).executeTakeFirstOrThrow();
+  const { value } = await db
+    .selectFrom('settings')
+    .select('value')
+    .where('name', '=', SETTING)
+    .executeTakeFirstOrThrow();
   const privateKey = createPrivateKey(value);
   const publicKey = createPublicKey(privateKey);
   return {

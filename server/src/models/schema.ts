@@ -1,4 +1,4 @@
-import type { Plan, Role } from '@hvac/core/plans/plans';
+import type { Plan, Role } from '@hvac/core/team/plans';
 import type { SignInRequest } from '@hvac/core/protocol/account';
 import type { Envelope } from '@hvac/core/protocol/records';
 import type { ProviderId } from '@hvac/core/protocol/terms';

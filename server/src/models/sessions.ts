@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Role } from '@hvac/core/plans/plans';
+import type { Role } from '@hvac/core/team/plans';
 import type { ProviderId } from '@hvac/core/protocol/terms';
 import type { Id } from '@hvac/core/records/common';
 import { offersProvider } from '../config/config';
@@ -47,7 +47,11 @@ export async function authenticate(context: Context, token: string): Promise<{ s
     throw new Refusal('unauthorised');
   }
   if (row.last_seen_at < instant(context, -HOUR_MS)) {
-    await db.updateTable('sessions').set({ last_seen_at: instant(context) }).where('id', '=', row.id).execute();
+    await db
+      .updateTable('sessions')
+      .set({ last_seen_at: instant(context) })
+      .where('id', '=', row.id)
+      .execute();
   }
   const { companyId, memberId, role } = row;
   return {
@@ -57,7 +61,11 @@ export async function authenticate(context: Context, token: string): Promise<{ s
 }
 
 /** Those of these sessions that are still signed in to the company. */
-export function seatedSessions(db: Db, companyId: Id, sessionIds: Id[]): Promise<{ sessionId: Id; memberId: Id; role: Role }[]> {
+export function seatedSessions(
+  db: Db,
+  companyId: Id,
+  sessionIds: Id[],
+): Promise<{ sessionId: Id; memberId: Id; role: Role }[]> {
   return db
     .selectFrom('sessions')
     .innerJoin('members', 'members.identity_id', 'sessions.identity_id')

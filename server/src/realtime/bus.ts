@@ -55,7 +55,12 @@ export async function openPostgresBus(connectionString: string, db: Db, log: Log
   let sending: Promise<void> = Promise.resolve();
 
   const connect = async (): Promise<void> => {
-    const next = new pg.Client({ connectionString, keepAlive: true, keepAliveInitialDelayMillis: 30_000, connectionTimeoutMillis: 15_000 });
+    const next = new pg.Client({
+      connectionString,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 30_000,
+      connectionTimeoutMillis: 15_000,
+    });
     client = next;
     next.on('error', (error) => logFailure(log, 'Listening for events', error));
     next.on('notification', ({ payload = '' }) => {

@@ -34,7 +34,10 @@ const FRAME_TYPES: [Kind, ChangeFrame['type']][] = [
 ];
 
 function changeFrame({ epoch, from, to }: ChangeEvent, records: ServerRecord[] | null): Uint8Array {
-  const isLight = records && records.length <= CARRIED_RECORDS && records.reduce((sum, { sealed }) => sum + sealed.length, 0) <= CARRIED_BYTES;
+  const isLight =
+    records &&
+    records.length <= CARRIED_RECORDS &&
+    records.reduce((sum, { sealed }) => sum + sealed.length, 0) <= CARRIED_BYTES;
   const frame: ChangeFrame = {
     type: FRAME_TYPES.find(([kind]) => records?.some((record) => record.kind === kind))?.[1] ?? 'record.changed',
     from: cursorAt(epoch, from),
@@ -66,7 +69,9 @@ export class Room {
 
   /** Tells everyone if the list has changed, and otherwise only a newcomer. */
   showPresence(newcomer?: Peer): void {
-    const online = [...new Set([...this.online, ...[...this.elsewhere.values()].flatMap((other) => other.online)])].sort();
+    const online = [
+      ...new Set([...this.online, ...[...this.elsewhere.values()].flatMap((other) => other.online)]),
+    ].sort();
     const frame = pack({ type: 'presence', online } satisfies ServerFrame);
     if (online.join() === this.lastPresence) newcomer?.send(frame);
     else for (const peer of this.peers) peer.send(frame);
@@ -76,14 +81,19 @@ export class Room {
   /** Closes the sockets of sessions that have ended, and tells the rest where they stand. */
   async review(peers: Peer[], type: 'ready' | 'standing' | null): Promise<void> {
     if (peers.length === 0) return;
-    const seats = await seatedSessions(this.db, this.companyId, peers.map(({ sessionId }) => sessionId));
+    const seats = await seatedSessions(
+      this.db,
+      this.companyId,
+      peers.map(({ sessionId }) => sessionId),
+    );
     const company = type && seats.length > 0 ? await getCompany(this.db, this.companyId) : null;
     for (const peer of peers) {
       const seat = seats.find(({ sessionId, memberId }) => sessionId === peer.sessionId && memberId === peer.memberId);
       if (!seat) peer.close(closeCodeFor(REFUSALS.unauthorised));
       else if (company && type) {
         const standing = standingOf(company, seat.role);
-        const frame: ServerFrame = type === 'ready' ? { type, standing, cursor: cursorAt(company.epoch, company.position) } : { type, standing };
+        const frame: ServerFrame =
+          type === 'ready' ? { type, standing, cursor: cursorAt(company.epoch, company.position) } : { type, standing };
         peer.send(pack(frame));
       }
     }
@@ -92,7 +102,11 @@ export class Room {
   async showChange(event: ChangeEvent, committed?: ServerRecord[]): Promise<void> {
     if (![...this.peers].some(({ sessionId }) => sessionId !== event.origin)) return;
     const records = committed ?? (await this.read(event));
-    const audiences = await audiencesOf(this.db, this.companyId, records?.map(({ conversationId }) => conversationId) ?? []);
+    const audiences = await audiencesOf(
+      this.db,
+      this.companyId,
+      records?.map(({ conversationId }) => conversationId) ?? [],
+    );
     let whole: Uint8Array | undefined;
     for (const peer of this.peers) {
       if (peer.sessionId === event.origin) continue;

@@ -19,7 +19,12 @@ export interface WebSockets {
 
 /** A page at another origin gains nothing by connecting: the token comes in a frame, never in a cookie. */
 export function serveWebSockets(context: Context, server: Server): WebSockets {
-  const sockets = new WebSocketServer({ noServer: true, path: '/ws', maxPayload: LIMITS.frameBytes, clientTracking: false });
+  const sockets = new WebSocketServer({
+    noServer: true,
+    path: '/ws',
+    maxPayload: LIMITS.frameBytes,
+    clientTracking: false,
+  });
   const open = new Map<WebSocket, { connection: Connection; isAlive: boolean }>();
 
   const adopt = (socket: WebSocket): void => {
@@ -37,8 +42,11 @@ export function serveWebSockets(context: Context, server: Server): WebSockets {
   };
 
   server.on('upgrade', (request, socket, head) => {
-    if (!isLocal(context.config) || isFromThisComputer(request.headers)) return sockets.handleUpgrade(request, socket, head, adopt);
-    socket.on('error', () => undefined).end('HTTP/1.1 403 Forbidden\r\nConnection: close\r\n\r\n', () => socket.destroy());
+    if (!isLocal(context.config) || isFromThisComputer(request.headers))
+      return sockets.handleUpgrade(request, socket, head, adopt);
+    socket
+      .on('error', () => undefined)
+      .end('HTTP/1.1 403 Forbidden\r\nConnection: close\r\n\r\n', () => socket.destroy());
   });
 
   const timer = setInterval(() => {

@@ -30,9 +30,13 @@ export function apiRoutes(context: Context, providers: Providers): Router {
       throw error;
     });
     await limitSession(request, response);
-    if ('signedIn' in handler) return handler.signedIn(session, { request, body: await readBody(request, response) }, seat);
+    if ('signedIn' in handler)
+      return handler.signedIn(session, { request, body: await readBody(request, response) }, seat);
     if (!seat) throw new Refusal('noCompany');
-    return handler.member({ ...session, ...seat }, { request, body: name === 'POST /media' ? null : await readBody(request, response) });
+    return handler.member(
+      { ...session, ...seat },
+      { request, body: name === 'POST /media' ? null : await readBody(request, response) },
+    );
   };
 
   for (const [name, handler] of Object.entries(routeTable(context, providers)) as [Route, Handler<Route>][]) {

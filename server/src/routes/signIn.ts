@@ -18,14 +18,17 @@ const providerReply = z.object({
 
 function checkReturn(config: Config, address: string): string {
   const origin = URL.parse(address)?.origin ?? '';
-  if (address === APP_RETURN_URL || (address === origin + WEB_RETURN_PATH && trustsOrigin(config, origin))) return address;
+  if (address === APP_RETURN_URL || (address === origin + WEB_RETURN_PATH && trustsOrigin(config, origin)))
+    return address;
   throw new Refusal('invalid', 'The server does not return a sign-in to that address.');
 }
 
 /** The token goes in the fragment, which a browser sends to no server. */
 function relay(config: Config, response: Response, reply: z.infer<typeof providerReply>): void {
   const [address = '', ...state] = reply.state.split('.');
-  const outcome: Record<string, string> = reply.id_token ? { id_token: reply.id_token } : { error: reply.error ?? 'server_error' };
+  const outcome: Record<string, string> = reply.id_token
+    ? { id_token: reply.id_token }
+    : { error: reply.error ?? 'server_error' };
   const fragment = new URLSearchParams({ ...outcome, state: state.join('.') });
   response.redirect(303, `${checkReturn(config, Buffer.from(address, 'base64url').toString())}#${fragment}`);
 }

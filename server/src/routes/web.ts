@@ -24,7 +24,10 @@ export function webRoutes(webDir: string): Router {
       serveStatic: {
         redirect: false,
         setHeaders: (response) =>
-          response.setHeader('Cache-Control', IMMUTABLE.test(response.req.url ?? '') ? 'public, max-age=31536000, immutable' : 'no-cache'),
+          response.setHeader(
+            'Cache-Control',
+            IMMUTABLE.test(response.req.url ?? '') ? 'public, max-age=31536000, immutable' : 'no-cache',
+          ),
       },
     }),
   );

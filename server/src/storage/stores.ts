@@ -9,7 +9,11 @@ export function mediaKey(companyId: string, id: string): string {
   return `${companyId}/${id}`;
 }
 
-export async function openStores({ s3, dataDir, journalDir }: Config): Promise<{ media: BlobStore; journal: BlobStore }> {
+export async function openStores({
+  s3,
+  dataDir,
+  journalDir,
+}: Config): Promise<{ media: BlobStore; journal: BlobStore }> {
   const open = async (name: string, folder: string | null): Promise<BlobStore> => {
     if (folder) return folderStore(folder);
     return s3 ? (await import('./s3Store')).s3Store(s3, name) : memoryStore();

@@ -5,7 +5,12 @@ import { mediaKey } from '../storage/stores';
 import { journalIssue, journalState } from './journal';
 
 async function discard({ db, media }: Context, companyId: string, id: string): Promise<void> {
-  const uploadedAgain = await db.selectFrom('media').select('id').where('company_id', '=', companyId).where('id', '=', id).executeTakeFirst();
+  const uploadedAgain = await db
+    .selectFrom('media')
+    .select('id')
+    .where('company_id', '=', companyId)
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (!uploadedAgain) await media.remove(mediaKey(companyId, id));
 }
 

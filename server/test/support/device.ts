@@ -1,5 +1,5 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
-import type { Plan, Role } from '@hvac/core/plans/plans';
+import type { Plan, Role } from '@hvac/core/team/plans';
 import type { Reply, Route } from '@hvac/core/protocol/api';
 import type { Membership, RotateRequest } from '@hvac/core/protocol/company';
 import type { RefusalBody } from '@hvac/core/protocol/errors';

@@ -1,4 +1,4 @@
-import type { Actor } from '@hvac/core/certificate/types';
+import type { Actor } from '@hvac/core/certificates/records';
 import type { Client } from '../../sync/types';
 import type { Reader } from '../types';
 

@@ -9,23 +9,23 @@ async function open() {
   const id = await putDraft(client);
   const draft = (await client.records.get('certificate', id)).body;
   const notes = new Map();
-  const journal = {
+  const unsavedText = {
     write: (key, text) => notes.set(key, text),
     remove: (key) => notes.delete(key),
     entries: () => [...notes],
   };
   const events = { replaced: vi.fn(), conflict: vi.fn(), failed: vi.fn() };
-  const autosave = new Autosave(client, journal, id, draft, events);
+  const autosave = new Autosave(client, unsavedText, id, draft, events);
   const type = (defects) => autosave.change({ ...draft, defects });
   const all = async () =>
     (await client.records.list('certificate'))
       .map(({ body }) => `${body.conflictOf ? 'copy' : body.status}: ${body.defects}`)
       .sort();
   const elsewhere = (updatedAt) => client.records.put('certificate', id, { ...draft, defects: 'theirs', updatedAt });
-  return { client, id, draft, time, notes, journal, events, autosave, type, all, elsewhere };
+  return { client, id, draft, time, notes, unsavedText, events, autosave, type, all, elsewhere };
 }
 
-test('a pause in typing saves, and empties the journal', async () => {
+test('a pause in typing saves, and empties the unsaved text', async () => {
   const { type, all, notes } = await open();
   type('a');
   type('ab');
@@ -34,16 +34,16 @@ test('a pause in typing saves, and empties the journal', async () => {
 });
 
 test('whenever the app closes, the last keystroke is there at the next launch, with no copy', async () => {
-  const { client, type, all, journal, notes, autosave } = await open();
+  const { client, type, all, unsavedText, notes, autosave } = await open();
   type('a');
   const saving = autosave.flush();
   await new Promise(queueMicrotask);
   type('ab');
   const duringTheWrite = [...notes];
   await saving;
-  await recoverUnsaved(client, { ...journal, entries: () => duringTheWrite });
+  await recoverUnsaved(client, { ...unsavedText, entries: () => duringTheWrite });
   expect(await all()).toEqual(['draft: ab']);
-  await recoverUnsaved(client, { ...journal, entries: () => [...duringTheWrite, ['torn', '{"format":1,"kn']] });
+  await recoverUnsaved(client, { ...unsavedText, entries: () => [...duringTheWrite, ['torn', '{"format":1,"kn']] });
   await autosave.flush();
   expect(await all()).toEqual(['draft: ab']);
 });

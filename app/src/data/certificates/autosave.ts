@@ -1,6 +1,6 @@
-import { digest } from '@hvac/core/certificate/fingerprint';
-import { conflictCopy } from '@hvac/core/certificate/transitions';
-import type { Certificate } from '@hvac/core/certificate/types';
+import { digest } from '@hvac/core/certificates/fingerprint';
+import { conflictCopy } from '@hvac/core/certificates/transitions';
+import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import type { Client } from '../../sync/types';
 import { createQueue } from '../queue';
@@ -8,7 +8,7 @@ import type { Writer } from '../types';
 import { actorOf } from './actor';
 
 /** One member's edits that the database does not have yet, by draft. Writing is synchronous, so a reload cannot beat it. */
-export interface Journal {
+export interface UnsavedText {
   write(id: Id, text: string): void;
   remove(id: Id): void;
   entries(): [id: Id, text: string][];
@@ -55,11 +55,11 @@ function parse(text: string): Unsaved | null {
 }
 
 /** Puts into the database what was typed just before the app last closed. */
-export async function recoverUnsaved(client: Client, journal: Journal): Promise<void> {
-  for (const [id, text] of journal.entries()) {
+export async function recoverUnsaved(client: Client, unsavedText: UnsavedText): Promise<void> {
+  for (const [id, text] of unsavedText.entries()) {
     const unsaved = parse(text);
     if (unsaved) await save(client, id, unsaved);
-    journal.remove(id);
+    unsavedText.remove(id);
   }
 }
 
@@ -84,7 +84,7 @@ const AFTER_PAINT_MS = 40;
 const LONGEST_WAIT_MS = 5000;
 
 /**
- * Keeps an open draft saved. Each change goes to the journal at once, and to the database at the next pause in typing,
+ * Keeps an open draft saved. Each change goes to the unsaved text at once, and to the database at the next pause in typing,
  * since that also seals, indexes and sends it.
  */
 export class Autosave {
@@ -97,7 +97,7 @@ export class Autosave {
 
   constructor(
     private readonly client: Client,
-    private readonly journal: Journal,
+    private readonly unsavedText: UnsavedText,
     private readonly id: Id,
     opened: Certificate,
     private readonly events: AutosaveEvents,
@@ -125,7 +125,7 @@ export class Autosave {
       const saving = this.unsaved;
       if (!saving) return;
       this.unsavedSince = this.client.clock.now().getTime();
-      // Typing goes on during the write, and the app may close between the commit and the journal's hearing of it.
+      // Typing goes on during the write, and the app may close between the commit and the unsaved text's hearing of it.
       const saved = seenAs(saving.draft);
       this.unsaved = { ...saving, known: [this.seen.digest, saved.digest] };
       try {
@@ -165,7 +165,7 @@ export class Autosave {
     const later = this.unsaved?.draft === saved.draft ? null : this.unsaved;
     this.seen = saved;
     this.unsaved = later;
-    if (!later) this.journal.remove(this.id);
+    if (!later) this.unsavedText.remove(this.id);
     if (outcome.movedTo) await this.move(outcome.movedTo);
     if (outcome.kept ?? outcome.movedTo) this.events.conflict(outcome);
   }
@@ -178,12 +178,12 @@ export class Autosave {
       await this.client.records.put('certificate', copyId, copy);
       if (this.unsaved.draft === draft) this.unsaved = null;
     }
-    this.journal.remove(this.id);
+    this.unsavedText.remove(this.id);
   }
 
   private note(unsaved: Unsaved): boolean {
     try {
-      this.journal.write(this.id, JSON.stringify(unsaved));
+      this.unsavedText.write(this.id, JSON.stringify(unsaved));
       return true;
     } catch {
       return false;

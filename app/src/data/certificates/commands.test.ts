@@ -1,4 +1,4 @@
-import { auditProblem } from '@hvac/core/certificate/audit';
+import { auditProblem } from '@hvac/core/certificates/audit';
 import { describe, expect, test } from 'vitest';
 import { signed, splitCertificate } from '../../../../core/test/certificates';
 import { enter } from '../../../../core/test/editing';

@@ -1,10 +1,10 @@
-import { blankCertificate } from '@hvac/core/certificate/blank';
-import { anotherSystem, correction, duplicateAsService } from '@hvac/core/certificate/copies';
-import { canonicalJson } from '@hvac/core/certificate/fingerprint';
-import { requireSubmittable, submit, tidy } from '@hvac/core/certificate/submit';
-import { approve, CertificateRefusal, reject, reopen, requireStatus } from '@hvac/core/certificate/transitions';
-import type { Certificate, CertificateType } from '@hvac/core/certificate/types';
-import { isTeamPlan } from '@hvac/core/plans/plans';
+import { blankCertificate } from '@hvac/core/certificates/blank';
+import { anotherSystem, correction, duplicateAsService } from '@hvac/core/certificates/copies';
+import { canonicalJson } from '@hvac/core/text/canonicalJson';
+import { requireSubmittable, submit, tidy } from '@hvac/core/certificates/submit';
+import { approve, CertificateRefusal, reject, reopen, requireStatus } from '@hvac/core/certificates/transitions';
+import type { Certificate, CertificateType } from '@hvac/core/certificates/records';
+import { isTeamPlan } from '@hvac/core/team/plans';
 import type { Id } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
 import { stampGasLines } from '@hvac/core/stock/gasLines';
@@ -104,7 +104,12 @@ export function submitCertificate(client: Client, id: Id): Promise<Certificate> 
     const draft = { ...tidy(body), gasLines: stampGasLines(body.gasLines, actor.at) };
     const locked = submit(
       { ...draft, ...(await keepSubject(client, writer, draft)) },
-      { actor, company: company.body, engineer: engineer.body, needsApproval: isTeamPlan(client.standing.get().plan) },
+      {
+        actor,
+        company: company.body,
+        engineer: engineer.body,
+        needsApproval: isTeamPlan(client.standing.getState().plan),
+      },
     );
     await writer.put('certificate', id, locked);
 
@@ -120,7 +125,8 @@ export function submitCertificate(client: Client, id: Id): Promise<Certificate> 
 /** `readOp` is the version that the master has read, where a screen showed one. */
 function decide(client: Client, id: Id, readOp: Id | undefined, decision: typeof approve): Promise<void> {
   return client.records.transaction(async (writer) => {
-    if (client.standing.get().role !== 'master') throw new CertificateRefusal('Only a master can approve or reject.');
+    if (client.standing.getState().role !== 'master')
+      throw new CertificateRefusal('Only a master can approve or reject.');
     const { body, op } = await held(writer, id);
     const next = decision(body, await actorOf(client, writer));
     if (readOp && readOp !== op)

@@ -1,4 +1,4 @@
-import type { CertificateType } from '@hvac/core/certificate/types';
+import type { CertificateType } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import type { SqlValue } from '../ports';
 import { searchTerms } from '../search';

@@ -1,5 +1,5 @@
-import { stateOf, type CertificateState } from '@hvac/core/certificate/state';
-import type { CertificateEvent, CertificateType } from '@hvac/core/certificate/types';
+import { stateOf, type CertificateState } from '@hvac/core/certificates/state';
+import type { CertificateEvent, CertificateType } from '@hvac/core/certificates/records';
 import type { Id, IsoDate } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
 import { deleteRows, insertRows } from '../rows';

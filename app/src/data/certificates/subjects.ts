@@ -1,7 +1,7 @@
-import { blankEquipment } from '@hvac/core/certificate/blank';
-import { canonicalJson } from '@hvac/core/certificate/fingerprint';
-import { withCustomer, withSite, withUnit } from '@hvac/core/certificate/subject';
-import type { Certificate, Subject } from '@hvac/core/certificate/types';
+import { blankEquipment } from '@hvac/core/certificates/blank';
+import { canonicalJson } from '@hvac/core/text/canonicalJson';
+import { withCustomer, withSite, withUnit } from '@hvac/core/certificates/subject';
+import type { Certificate, Subject } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import type { Client } from '../../sync/types';
 import { newUnit } from '../customers/newUnit';

@@ -1,8 +1,8 @@
-import { blankEquipment } from '@hvac/core/certificate/blank';
+import { blankEquipment } from '@hvac/core/certificates/blank';
 import { describe, expect, test } from 'vitest';
 import { service, soleTrader } from '../../../test/support/van';
 import { discardDraft, startCertificate, submitCertificate } from '../certificates/commands';
-import { addDocument, jobFolder } from './jobs';
+import { addDocument, jobFolder } from '../jobs/folders';
 import { newUnit } from './newUnit';
 import { modelsLike, searchCustomers, unitIdByToken, unitsBySerial } from './queries';
 import { eraseContactDetails, removeWithChildren } from './removal';
@@ -95,7 +95,7 @@ describe('deleting and erasing', () => {
         'has issued certificates',
       );
     }
-    await client.standing.set({ ...client.standing.get(), trialEndsAt: '2020-01-01T00:00:00.000Z' });
+    await client.standing.save({ ...client.standing.getState(), trialEndsAt: '2020-01-01T00:00:00.000Z' });
     await eraseContactDetails(client.records, issued.customerId, true);
     expect((await client.records.get('customer', issued.customerId)).body).toEqual({
       name: 'Erased customer',

@@ -1,5 +1,5 @@
 import type { Id } from '@hvac/core/records/common';
-import type { Customer, Site, Unit } from '@hvac/core/records/customer';
+import type { Customer, Site, Unit } from '@hvac/core/customers/records';
 import type { Reader } from '../types';
 import { sitesOf, unitsOf, type SiteRow, type UnitRow } from './queries';
 
@@ -9,7 +9,9 @@ export type CustomerDetail = Customer & { id: Id; sites: SiteWithUnits[] };
 export async function customerDetail(reader: Reader, id: Id): Promise<CustomerDetail | null> {
   const customer = await reader.get('customer', id);
   if (!customer) return null;
-  const sites = new Map((await sitesOf(reader, id)).map((site): [Id, SiteWithUnits] => [site.id, { ...site, units: [] }]));
+  const sites = new Map(
+    (await sitesOf(reader, id)).map((site): [Id, SiteWithUnits] => [site.id, { ...site, units: [] }]),
+  );
   for (const unit of await unitsOf(reader, { customerId: id })) sites.get(unit.siteId)?.units.push(unit);
   return { ...customer.body, id, sites: [...sites.values()] };
 }

@@ -1,5 +1,5 @@
 import type { Grams, Id } from '@hvac/core/records/common';
-import type { Customer, Site, Unit } from '@hvac/core/records/customer';
+import type { Customer, Site, Unit } from '@hvac/core/customers/records';
 import { searchKey, searchTerms } from '../search';
 import type { Reader } from '../types';
 

@@ -1,4 +1,4 @@
-import { markingOf } from '@hvac/core/document/certificate/source';
+import { markingOf } from '@hvac/core/documents/certificate/source';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { multiCertificate, signed, splitCertificate } from '../../../../core/test/certificates';
 import { putDraft } from '../../../test/support/certificates';

@@ -1,8 +1,8 @@
-import type { CertificateEvent } from '@hvac/core/certificate/types';
-import { certificateParts } from '@hvac/core/document/certificate/pages';
-import { intoEmails } from '@hvac/core/document/email/batches';
-import { fillTemplate, templateValues, type Enclosed } from '@hvac/core/document/email/template';
-import { expectedBytes } from '@hvac/core/document/files';
+import type { CertificateEvent } from '@hvac/core/certificates/records';
+import { certificateParts } from '@hvac/core/documents/certificate/pages';
+import { intoEmails } from '@hvac/core/documents/email/batches';
+import { fillTemplate, templateValues, type Enclosed } from '@hvac/core/documents/email/template';
+import { expectedBytes } from '@hvac/core/documents/files';
 import type { Id } from '@hvac/core/records/common';
 import type { Client } from '../../sync/types';
 import { certificateSource, companyOf } from './source';

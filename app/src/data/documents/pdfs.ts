@@ -1,5 +1,5 @@
-import { certificateParts } from '@hvac/core/document/certificate/pages';
-import { makePdf, type Press } from '@hvac/core/document/files';
+import { certificateParts } from '@hvac/core/documents/certificate/pages';
+import { makePdf, type PdfMaker } from '@hvac/core/documents/files';
 import type { Id } from '@hvac/core/records/common';
 import type { Reader } from '../types';
 import { certificateSource } from './source';
@@ -8,11 +8,11 @@ import { certificateSource } from './source';
 export async function* wholePdfs(
   account: { records: Reader; companyId: Id },
   id: Id,
-  press: Press,
+  pdfMaker: PdfMaker,
 ): AsyncGenerator<Uint8Array | null> {
   try {
     for (const part of certificateParts(await certificateSource(account, id))) {
-      const { bytes, missing } = await makePdf(part, press);
+      const { bytes, missing } = await makePdf(part, pdfMaker);
       if (missing.length > 0) return yield null;
       yield bytes;
     }

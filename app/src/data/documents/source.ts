@@ -1,8 +1,8 @@
-import { snapshotOf, tidy } from '@hvac/core/certificate/submit';
-import type { Certificate, Snapshot } from '@hvac/core/certificate/types';
-import type { CertificateSource } from '@hvac/core/document/certificate/source';
+import { snapshotOf, tidy } from '@hvac/core/certificates/submit';
+import type { Certificate, Snapshot } from '@hvac/core/certificates/records';
+import type { CertificateSource } from '@hvac/core/documents/certificate/source';
 import type { Id } from '@hvac/core/records/common';
-import { UNKNOWN_MEMBER, type Company } from '@hvac/core/records/company';
+import { UNKNOWN_MEMBER, type Company } from '@hvac/core/team/records';
 import { listCertificates } from '../certificates/list';
 import type { Reader } from '../types';
 

@@ -1,5 +1,5 @@
 import type { Id } from '@hvac/core/records/common';
-import type { Message } from '@hvac/core/records/message';
+import type { Message } from '@hvac/core/messages/records';
 import type { Client } from '../../sync/types';
 
 export const LONGEST_TEXT = 4000;

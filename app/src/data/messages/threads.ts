@@ -1,6 +1,6 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
-import type { Message } from '@hvac/core/records/message';
+import type { Message } from '@hvac/core/messages/records';
 import { mediaIn } from '@hvac/core/records/payload';
 import type { Client } from '../../sync/types';
 import { colleagueOf, listColleagues, type Colleague } from './colleagues';

@@ -1,6 +1,6 @@
-import { daysAfter } from '@hvac/core/calendar/dates';
+import { daysAfter } from '@hvac/core/dates/dates';
 import type { Id, IsoDate } from '@hvac/core/records/common';
-import type { Unit } from '@hvac/core/records/customer';
+import type { Unit } from '@hvac/core/customers/records';
 import { bookableDate } from '@hvac/core/reminders/dueDates';
 import type { DueUnit } from '@hvac/core/reminders/dueUnit';
 import type { Records } from '../types';

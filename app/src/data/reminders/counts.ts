@@ -11,7 +11,7 @@ export const IN_SCOPE = '(?1 IS NULL OR engineerId = ?1)';
 
 /** An engineer is reminded of their own units, and a master of all. */
 export function scopeOf({ standing, memberId }: Pick<Client, 'standing' | 'memberId'>): Scope {
-  return standing.get().role === 'master' ? null : memberId;
+  return standing.getState().role === 'master' ? null : memberId;
 }
 
 export async function countDue(records: Reader, scope: Scope, { from, to }: DateRange): Promise<number> {

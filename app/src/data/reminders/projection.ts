@@ -1,5 +1,5 @@
 import type { Id } from '@hvac/core/records/common';
-import type { Unit } from '@hvac/core/records/customer';
+import type { Unit } from '@hvac/core/customers/records';
 import { dueDates, nextDueOn, type UnitPlans } from '@hvac/core/reminders/dueDates';
 import type { DueUnit } from '@hvac/core/reminders/dueUnit';
 import { histories, visitOf, type Visit } from '@hvac/core/reminders/visits';

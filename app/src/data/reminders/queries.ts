@@ -1,4 +1,4 @@
-import { daysAfter } from '@hvac/core/calendar/dates';
+import { daysAfter } from '@hvac/core/dates/dates';
 import type { Id, IsoDate } from '@hvac/core/records/common';
 import type { DueUnit } from '@hvac/core/reminders/dueUnit';
 import { dueEvents, jobEvents, type CalendarEvent } from '@hvac/core/reminders/events';

@@ -1,4 +1,4 @@
-import type { Certificate, GasLine } from '@hvac/core/certificate/types';
+import type { Certificate, GasLine } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import { gasLineTime, weighedSince, withBalances, type Entry } from '@hvac/core/stock/entries';
 import { gasLineFit, type CylinderState } from '@hvac/core/stock/gasLines';

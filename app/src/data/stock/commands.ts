@@ -1,6 +1,6 @@
-import { refrigerantName } from '@hvac/core/fgas/refrigerants';
+import { refrigerantName } from '@hvac/core/certificates/fgas/refrigerants';
 import type { Grams, Id, Instant } from '@hvac/core/records/common';
-import type { Cylinder, GasMovement, StockItem } from '@hvac/core/records/stock';
+import type { Cylinder, GasMovement, StockItem } from '@hvac/core/stock/records';
 import { hasBeenUsed } from '@hvac/core/stock/entries';
 import { overdrawMessage } from '@hvac/core/stock/gasLines';
 import type { Client } from '../../sync/types';
@@ -10,7 +10,8 @@ import { ledgerOf, listCylinders, listItems, type ItemRow } from './ledger';
 
 type Keeper = Pick<Client, 'records' | 'clock' | 'newId'>;
 
-export type NewGasMovement = Pick<GasMovement, 'kind' | 'grams'> & Partial<Pick<GasMovement, 'note' | 'consignmentNote'>>;
+export type NewGasMovement = Pick<GasMovement, 'kind' | 'grams'> &
+  Partial<Pick<GasMovement, 'note' | 'consignmentNote'>>;
 
 /** After everything that this device knows of, so that a slow clock cannot hide a movement behind a weigh-in. */
 async function nextInstant(reader: Reader, client: Keeper, targetId: Id): Promise<Instant> {
@@ -38,7 +39,8 @@ export function moveGas(client: Keeper, cylinderId: Id, movement: NewGasMovement
     const [cylinder] = await listCylinders(writer, { ids: [cylinderId] });
     if (!cylinder) throw new RecordGone();
     const { kind, grams } = movement;
-    if (kind === 'added' && grams > cylinder.grams) throw new Error(overdrawMessage(cylinder.grams, cylinder.cylinderNo));
+    if (kind === 'added' && grams > cylinder.grams)
+      throw new Error(overdrawMessage(cylinder.grams, cylinder.cylinderNo));
     if (kind === 'returned' && grams !== cylinder.grams) {
       await putGas(writer, client, cylinderId, { kind: 'weighed', grams, note: 'At return' });
     }
@@ -62,7 +64,12 @@ export function addItem(client: Keeper, item: StockItem, qty: number): Promise<I
 }
 
 /** By an amount, or to a counted quantity. Resolves to the item as it then stands. */
-export function adjustItem(client: Keeper, id: Id, to: { change: number } | { qty: number }, note: string): Promise<ItemRow> {
+export function adjustItem(
+  client: Keeper,
+  id: Id,
+  to: { change: number } | { qty: number },
+  note: string,
+): Promise<ItemRow> {
   return client.records.transaction(async (writer) => {
     const [item] = await listItems(writer, { ids: [id] });
     if (!item) throw new RecordGone();

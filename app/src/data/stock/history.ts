@@ -7,7 +7,8 @@ import { ledgerOf } from './ledger';
 export async function movementsOf(reader: Reader, targetId: Id, limit: number = Infinity): Promise<Movement[]> {
   const lines = (await ledgerOf(reader, targetId)).slice(-limit);
   const ids = [...new Set(lines.map((line) => line.holderId))];
-  const byId = <T extends { id: Id }>(records: T[]): Map<Id, T> => new Map(records.map((record) => [record.id, record]));
+  const byId = <T extends { id: Id }>(records: T[]): Map<Id, T> =>
+    new Map(records.map((record) => [record.id, record]));
   const certificates = byId(await reader.getMany('certificate', ids));
   const others = ids.filter((id) => !certificates.has(id));
   const gasMovements = byId(await reader.getMany('gasMovement', others));

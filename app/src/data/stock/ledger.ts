@@ -1,5 +1,5 @@
 import type { Grams, Id, Instant } from '@hvac/core/records/common';
-import type { Cylinder, StockItem } from '@hvac/core/records/stock';
+import type { Cylinder, StockItem } from '@hvac/core/stock/records';
 import { withBalances, type Entry } from '@hvac/core/stock/entries';
 import type { SqlValue } from '../ports';
 import type { Reader } from '../types';

@@ -39,7 +39,9 @@ export const stockProjection: Projection = {
         : [],
     );
     const items = written.flatMap(({ kind, id, body }) =>
-      kind === 'stockItem' ? [{ id, memberId: body.memberId, name: body.name, sku: body.sku, minQty: body.minQty }] : [],
+      kind === 'stockItem'
+        ? [{ id, memberId: body.memberId, name: body.name, sku: body.sku, minQty: body.minQty }]
+        : [],
     );
     const cylinders = written.flatMap(({ kind, id, body }) =>
       kind === 'cylinder'

@@ -1,6 +1,6 @@
-import { writeCsv } from '@hvac/core/csv/write';
-import { makePdf, splitIntoFiles } from '@hvac/core/document/files';
-import { reportPages } from '@hvac/core/document/report';
+import { writeCsv } from '@hvac/core/text/csv';
+import { makePdf, splitIntoFiles } from '@hvac/core/documents/files';
+import { reportPages } from '@hvac/core/documents/report';
 import Papa from 'papaparse';
 import { beforeAll, expect, test } from 'vitest';
 import { company, splitCertificate } from '../../../../core/test/certificates';
@@ -13,7 +13,7 @@ import { logOf, statementOf } from './sheets';
 
 async function readBack({ report, csv }) {
   const [part] = splitIntoFiles('record', report.title, reportPages(report, company));
-  const { bytes } = await makePdf(part, mediaStore().press);
+  const { bytes } = await makePdf(part, mediaStore().pdfMaker);
   const pdf = readPdf(bytes);
   expect(pdf.complaints).toEqual([]);
   const { data, errors } = Papa.parse(new TextDecoder().decode(writeCsv(csv)), { header: true, skipEmptyLines: true });

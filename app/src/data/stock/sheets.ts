@@ -1,4 +1,4 @@
-import { localDate } from '@hvac/core/calendar/dates';
+import { localDate } from '@hvac/core/dates/dates';
 import type { Id } from '@hvac/core/records/common';
 import type { RecordSheet } from '@hvac/core/stock/recordSheet';
 import { cylinderStatement } from '@hvac/core/stock/statement';
@@ -14,7 +14,12 @@ export async function statementOf({ records, clock, companyId }: Keeper, id: Id)
   const [cylinder, company] = [await records.get('cylinder', id), await records.get('company', companyId)];
   if (!cylinder || !company) throw new Error('This cylinder is no longer on this device.');
   const movements = await movementsOf(records, id);
-  return cylinderStatement({ cylinder: cylinder.body, movements, company: company.body, today: localDate(clock.now()) });
+  return cylinderStatement({
+    cylinder: cylinder.body,
+    movements,
+    company: company.body,
+    today: localDate(clock.now()),
+  });
 }
 
 export async function logOf({ records, clock }: Keeper, unitId: Id): Promise<RecordSheet> {

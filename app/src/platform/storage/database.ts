@@ -3,7 +3,6 @@ import { DATABASE_SETTINGS, type Database } from '../../data/ports';
 
 const nameOf = (scope: string): string => `${scope}.db`;
 
-
 export async function openDatabase(scope: string): Promise<Database> {
   const database = await openDatabaseAsync(nameOf(scope), { useNewConnection: true });
   await database.execAsync(DATABASE_SETTINGS);

@@ -1,4 +1,4 @@
-import { formatInstant } from '@hvac/core/calendar/dates';
+import { formatInstant } from '@hvac/core/dates/dates';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Layout';
@@ -14,7 +14,7 @@ import {
   useBackupRun,
   useBackups,
   useLastBackup,
-} from '../../store/backup';
+} from '../../store/account/backups';
 import { SaveButton } from './SaveButton';
 import { useRestore, type Restore } from './useRestore';
 import { counted } from './wording';

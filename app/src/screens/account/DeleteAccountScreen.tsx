@@ -8,10 +8,10 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
-import { deleteAccount, deleteCompany } from '../../store/account';
+import { deleteAccount, deleteCompany } from '../../store/account/account';
 import { useStanding } from '../../store/client';
-import { useCompany } from '../../store/company';
-import { useTeam } from '../../store/team';
+import { useCompany } from '../../store/team/company';
+import { useTeam } from '../../store/team/team';
 import { Points } from './Points';
 import { SaveButton } from './SaveButton';
 

@@ -1,4 +1,4 @@
-import { formatInstant } from '@hvac/core/calendar/dates';
+import { formatInstant } from '@hvac/core/dates/dates';
 import type { SessionInfo } from '@hvac/core/protocol/account';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -9,8 +9,8 @@ import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useNav } from '../../navigation/useNav';
-import { signOutElsewhere, useSessions } from '../../store/account';
-import { signOut } from '../../store/session';
+import { signOutElsewhere, useSessions } from '../../store/account/account';
+import { signOut } from '../../store/account/session';
 
 const DEVICES: Record<SessionInfo['device'], { label: string; icon: IconName }> = {
   ios: { label: 'iPhone or iPad', icon: 'phone-iphone' },

@@ -1,9 +1,9 @@
-import type { OnProgress } from '@hvac/core/backup/format';
+import type { OnProgress } from '@hvac/core/account/backup/format';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import type { IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
-import { backupEngine } from '../../store/backup';
+import { backupEngine } from '../../store/account/backups';
 import { useJob } from '../documents/useJob';
 import { counted } from './wording';
 

@@ -1,15 +1,15 @@
-import type { Backup } from '@hvac/core/backup/format';
-import { formatInstant } from '@hvac/core/calendar/dates';
-import { parseRecoveryCode } from '@hvac/core/keys/codes';
+import type { Backup } from '@hvac/core/account/backup/format';
+import { formatInstant } from '@hvac/core/dates/dates';
+import { parseRecoveryCode } from '@hvac/core/account/keys/codes';
 import { useState, type ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { ProgressBar } from '../../components/States';
 import { Text } from '../../components/Text';
-import { backupEngine } from '../../store/backup';
-import type { Locked } from '../../store/backup/restoring';
+import { backupEngine } from '../../store/account/backups';
+import type { Locked } from '../../store/account/backup/restoring';
 import { confirm } from '../../store/feedback';
-import { CodeEntry } from '../auth/CodeEntry';
+import { CodeEntry } from './entrance/CodeEntry';
 import { useJob } from '../documents/useJob';
 import { counted } from './wording';
 

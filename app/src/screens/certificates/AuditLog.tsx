@@ -1,10 +1,10 @@
-import { formatInstant } from '@hvac/core/calendar/dates';
-import { AUDIT_LABELS } from '@hvac/core/certificate/audit';
-import type { CertificateEvent } from '@hvac/core/certificate/types';
+import { formatInstant } from '@hvac/core/dates/dates';
+import { AUDIT_LABELS } from '@hvac/core/certificates/audit';
+import type { CertificateEvent } from '@hvac/core/certificates/records';
 import type { ReactElement } from 'react';
 import { Section } from '../../components/Layout';
 import { Timeline } from '../../components/Timeline';
-import type { CertificateDetail } from '../../store/certificateLists';
+import type { CertificateDetail } from '../../store/certificates/lists';
 
 const EVENT_LABELS: Record<CertificateEvent['action'], string> = {
   openedInMail: 'Opened in mail app',

@@ -1,5 +1,5 @@
-import { formatDate } from '@hvac/core/calendar/dates';
-import { DRAFT_LABEL, STATE_LABELS, TYPE_LABELS, type CertificateState } from '@hvac/core/certificate/state';
+import { formatDate } from '@hvac/core/dates/dates';
+import { DRAFT_LABEL, STATE_LABELS, TYPE_LABELS, type CertificateState } from '@hvac/core/certificates/state';
 import type { ReactElement, ReactNode } from 'react';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Row } from '../../components/Layout';

@@ -1,5 +1,5 @@
-import { TYPE_LABELS } from '@hvac/core/certificate/state';
-import type { CertificateType } from '@hvac/core/certificate/types';
+import { TYPE_LABELS } from '@hvac/core/certificates/state';
+import type { CertificateType } from '@hvac/core/certificates/records';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { SearchField } from '../../components/TextField';
 import { colours, space } from '../../constants/theme';
 import type { CertificateQuery, StatusFilter } from '../../data/certificates/list';
-import { prepareSearch } from '../../store/certificateLists';
+import { prepareSearch } from '../../store/certificates/lists';
 
 export type Filters = Pick<CertificateQuery, 'status' | 'type' | 'search' | 'engineerId'>;
 

@@ -1,9 +1,9 @@
-import { auditProblem } from '@hvac/core/certificate/audit';
+import { auditProblem } from '@hvac/core/certificates/audit';
 import { useMemo, type ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { useNav } from '../../navigation/useNav';
-import type { CertificateDetail } from '../../store/certificateLists';
+import type { CertificateDetail } from '../../store/certificates/lists';
 import { useStanding } from '../../store/client';
 
 /** What a reader must know before trusting this certificate, and its links to others. */

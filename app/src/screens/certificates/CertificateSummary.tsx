@@ -1,5 +1,5 @@
-import { formatDate } from '@hvac/core/calendar/dates';
-import { RESULT_LABELS, TYPE_LABELS } from '@hvac/core/certificate/state';
+import { formatDate } from '@hvac/core/dates/dates';
+import { RESULT_LABELS, TYPE_LABELS } from '@hvac/core/certificates/state';
 import type { IsoDate } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
@@ -7,7 +7,7 @@ import { Facts } from '../../components/Facts';
 import { Card, Inset, Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { colours } from '../../constants/theme';
-import type { CertificateDetail } from '../../store/certificateLists';
+import type { CertificateDetail } from '../../store/certificates/lists';
 import { stateBadge } from './CertificateCard';
 
 const date = (value: IsoDate | null | undefined): string | null => (value ? formatDate(value) : null);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/States';
 import { useNav } from '../../navigation/useNav';
-import { useReadOnly } from '../../store/readOnly';
+import { useReadOnly } from '../../store/team/readOnly';
 
 export function NoCertificates(): ReactElement {
   const nav = useNav();

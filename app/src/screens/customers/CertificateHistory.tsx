@@ -1,5 +1,5 @@
-import { formatDate } from '@hvac/core/calendar/dates';
-import { TYPE_LABELS } from '@hvac/core/certificate/state';
+import { formatDate } from '@hvac/core/dates/dates';
+import { TYPE_LABELS } from '@hvac/core/certificates/state';
 import type { Id } from '@hvac/core/records/common';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -7,7 +7,7 @@ import { EmptyState, Loaded } from '../../components/States';
 import { Timeline, type TimelineEntry } from '../../components/Timeline';
 import type { CertificateRow } from '../../data/certificates/projection';
 import { useNav } from '../../navigation/useNav';
-import { useCertificateRows } from '../../store/certificateLists';
+import { useCertificateRows } from '../../store/certificates/lists';
 import { stateBadge } from '../certificates/CertificateCard';
 import { dotted } from './dotted';
 

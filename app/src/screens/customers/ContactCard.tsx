@@ -1,10 +1,10 @@
-import type { Customer } from '@hvac/core/records/customer';
+import type { Customer } from '@hvac/core/customers/records';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Text } from '../../components/Text';
-import { writeTo } from '../../store/customerRecords';
-import { callCustomer } from '../../store/due';
+import { writeTo } from '../../store/customers/records';
+import { callCustomer } from '../../store/reminders/due';
 
 /** Lets a long address wrap at its @, and not in the middle of a word. */
 const breakable = (email: string): string => email.replace('@', '\u200B@');

@@ -1,10 +1,10 @@
 import type { Id } from '@hvac/core/records/common';
-import type { Customer, Region } from '@hvac/core/records/customer';
+import type { Customer, Region } from '@hvac/core/customers/records';
 import type { ReactElement } from 'react';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
 import { optionalEmail, required } from '../../components/rules';
-import { addCustomer, editRecord } from '../../store/customerRecords';
+import { addCustomer, editRecord } from '../../store/customers/records';
 import { SiteFields } from './SiteForm';
 
 function ContactFields(): ReactElement {

@@ -6,12 +6,12 @@ import { Section } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { useParams } from '../../navigation/useNav';
-import { askToErase, removal, useCustomer } from '../../store/customerRecords';
-import { useReadOnly } from '../../store/readOnly';
+import { askToErase, removal, useCustomer } from '../../store/customers/records';
+import { useReadOnly } from '../../store/team/readOnly';
 import { CertificateHistory } from './CertificateHistory';
 import { ContactCard } from './ContactCard';
 import { EditCustomerForm } from './CustomerForm';
-import { JobList } from './JobList';
+import { JobList } from '../jobs/JobList';
 import { SiteList } from './SiteList';
 
 const VIEWS = [

@@ -10,8 +10,8 @@ import { SearchField } from '../../components/TextField';
 import type { CustomerRow } from '../../data/customers/queries';
 import { ListDetail } from '../../navigation/ListDetail';
 import { useNav } from '../../navigation/useNav';
-import { useCustomerSearch } from '../../store/customers';
-import { useReadOnly } from '../../store/readOnly';
+import { useCustomerSearch } from '../../store/customers/queries';
+import { useReadOnly } from '../../store/team/readOnly';
 import { NewCustomerForm } from './CustomerForm';
 
 const PAGE = 30;

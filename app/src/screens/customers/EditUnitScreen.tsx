@@ -1,4 +1,4 @@
-import { equipmentOf } from '@hvac/core/certificate/subject';
+import { equipmentOf } from '@hvac/core/certificates/subject';
 import type { Id } from '@hvac/core/records/common';
 import { oneLine } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
@@ -6,8 +6,8 @@ import { FormChoice } from '../../components/FormChoice';
 import { FormScreen } from '../../components/FormScreen';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { useParams } from '../../navigation/useNav';
-import { editRecord, useUnit } from '../../store/customerRecords';
-import { useSites } from '../../store/customers';
+import { editRecord, useUnit } from '../../store/customers/records';
+import { useSites } from '../../store/customers/queries';
 import { UnitFields } from './UnitFields';
 import { equipmentFrom, valuesOf, type UnitValues } from './unitValues';
 

@@ -1,8 +1,8 @@
-import { blankEquipment } from '@hvac/core/certificate/blank';
+import { blankEquipment } from '@hvac/core/certificates/blank';
 import type { ReactElement } from 'react';
 import { FormScreen } from '../../components/FormScreen';
 import { useParams } from '../../navigation/useNav';
-import { addUnit } from '../../store/customerRecords';
+import { addUnit } from '../../store/customers/records';
 import { UnitFields } from './UnitFields';
 import { equipmentFrom, valuesOf } from './unitValues';
 

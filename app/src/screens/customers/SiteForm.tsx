@@ -1,5 +1,5 @@
 import type { Id } from '@hvac/core/records/common';
-import type { Region } from '@hvac/core/records/customer';
+import type { Region } from '@hvac/core/customers/records';
 import type { ReactElement } from 'react';
 import { DeleteButton } from '../../components/DeleteButton';
 import { FormChoice } from '../../components/FormChoice';
@@ -7,7 +7,7 @@ import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
 import { required } from '../../components/rules';
 import type { SiteRow } from '../../data/customers/queries';
-import { addRecord, editRecord, removal } from '../../store/customerRecords';
+import { addRecord, editRecord, removal } from '../../store/customers/records';
 
 const REGIONS: readonly { value: Region; label: string }[] = [
   { value: 'GB', label: 'Great Britain' },

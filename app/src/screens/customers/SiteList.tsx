@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { colours, size, space } from '../../constants/theme';
 import type { CustomerDetail, SiteWithUnits } from '../../data/customers/details';
 import { useNav } from '../../navigation/useNav';
-import { useReadOnly } from '../../store/readOnly';
+import { useReadOnly } from '../../store/team/readOnly';
 import { SiteForm } from './SiteForm';
 import { dotted } from './dotted';
 

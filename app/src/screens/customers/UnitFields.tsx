@@ -1,6 +1,6 @@
-import { blankComponent } from '@hvac/core/certificate/blank';
-import { kgText } from '@hvac/core/fgas/format';
-import { findRefrigerant } from '@hvac/core/fgas/refrigerants';
+import { blankComponent } from '@hvac/core/certificates/blank';
+import { kgText } from '@hvac/core/certificates/fgas/format';
+import { findRefrigerant } from '@hvac/core/certificates/fgas/refrigerants';
 import type { Id } from '@hvac/core/records/common';
 import { unitName } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
@@ -12,8 +12,8 @@ import { required } from '../../components/rules';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { getClient } from '../../store/client';
-import { useUnitsWithSerial } from '../../store/customers';
-import { PlateScanButton } from '../scan/PlateScanButton';
+import { useUnitsWithSerial } from '../../store/customers/queries';
+import { PlateScanButton } from '../labels/PlateScanButton';
 import { optionalFigure } from '../stock/figures';
 import { RefrigerantField } from '../stock/RefrigerantField';
 

@@ -16,5 +16,5 @@ export const customerScreens: ScreenMap<CustomerParams> = {
   Unit: () => import('./UnitScreen'),
   NewUnit: () => import('./NewUnitScreen'),
   EditUnit: () => import('./EditUnitScreen'),
-  Job: () => import('./JobScreen'),
+  Job: () => import('../jobs/JobScreen'),
 };

@@ -1,6 +1,6 @@
-import { kgText } from '@hvac/core/fgas/format';
-import { findRefrigerant, refrigerantName } from '@hvac/core/fgas/refrigerants';
-import type { Component, Equipment } from '@hvac/core/records/customer';
+import { kgText } from '@hvac/core/certificates/fgas/format';
+import { findRefrigerant, refrigerantName } from '@hvac/core/certificates/fgas/refrigerants';
+import type { Component, Equipment } from '@hvac/core/customers/records';
 import { figureOf, gramsOf } from '../stock/figures';
 
 type Figure = 'typedGwp' | 'factoryChargeGrams' | 'additionalChargeGrams';

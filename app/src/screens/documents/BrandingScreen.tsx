@@ -1,5 +1,5 @@
-import { DEFAULT_ACCENT, parseColour } from '@hvac/core/document/accent';
-import type { Company } from '@hvac/core/records/company';
+import { DEFAULT_ACCENT, parseColour } from '@hvac/core/documents/accent';
+import type { Company } from '@hvac/core/team/records';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -13,8 +13,8 @@ import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colours, radius, size } from '../../constants/theme';
-import { saveCompany, useCompany } from '../../store/company';
-import { useBrandingPreview } from '../../store/documents';
+import { saveCompany, useCompany } from '../../store/team/company';
+import { useBrandingPreview } from '../../store/documents/documents';
 import { keepImage } from '../../store/images';
 import { MastersOnly } from '../team/MastersOnly';
 import { PagePicture } from './PagePicture';

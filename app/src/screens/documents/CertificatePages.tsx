@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colours, radius, space } from '../../constants/theme';
 import { useNav } from '../../navigation/useNav';
-import { usePreview } from '../../store/documents';
+import { usePreview } from '../../store/documents/documents';
 import { DocumentActions } from './DocumentActions';
 import { PagePicture } from './PagePicture';
 

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/Layout';
 import { space } from '../../constants/theme';
 import { useNav } from '../../navigation/useNav';
-import { documentEngine } from '../../store/documents';
+import { documentEngine } from '../../store/documents/documents';
 import { useJob } from './useJob';
 
 const ACTIONS = [

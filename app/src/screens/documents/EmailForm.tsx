@@ -1,4 +1,4 @@
-import { parseAddresses } from '@hvac/core/document/email/draft';
+import { parseAddresses } from '@hvac/core/documents/email/draft';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
@@ -14,7 +14,7 @@ import { colours } from '../../constants/theme';
 import type { EmailPlan, PlannedEmail } from '../../data/documents/emails';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import type { MailOutcome, MailRoute } from '../../platform/mail';
-import { documentEngine } from '../../store/documents';
+import { documentEngine } from '../../store/documents/documents';
 import { toast } from '../../store/feedback';
 import { useJob } from './useJob';
 

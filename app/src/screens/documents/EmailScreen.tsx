@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import { useNav, useParams } from '../../navigation/useNav';
-import { useEmailPlan } from '../../store/documents';
+import { useEmailPlan } from '../../store/documents/documents';
 import { EmailForm } from './EmailForm';
 
 export default function EmailScreen(): ReactElement {

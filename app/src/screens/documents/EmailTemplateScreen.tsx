@@ -5,8 +5,8 @@ import {
   MAX_SUBJECT,
   PLACEHOLDERS,
   templateProblem,
-} from '@hvac/core/document/email/wording';
-import type { Company } from '@hvac/core/records/company';
+} from '@hvac/core/documents/email/wording';
+import type { Company } from '@hvac/core/team/records';
 import type { ReactElement } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { Button } from '../../components/Button';
@@ -17,7 +17,7 @@ import { Card, Section } from '../../components/Layout';
 import { LoadedScreen } from '../../components/LoadedScreen';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
-import { saveCompany, useCompany } from '../../store/company';
+import { saveCompany, useCompany } from '../../store/team/company';
 import { confirm } from '../../store/feedback';
 import { MastersOnly } from '../team/MastersOnly';
 

@@ -1,4 +1,4 @@
-import { dateParts, localDate } from '@hvac/core/calendar/dates';
+import { dateParts, localDate } from '@hvac/core/dates/dates';
 import type { IsoDate } from '@hvac/core/records/common';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import type { Period } from '../../data/documents/period';
 import { useParams } from '../../navigation/useNav';
 import { getClient } from '../../store/client';
-import { documentEngine, issuedIds, useIssuedCount } from '../../store/documents';
+import { documentEngine, issuedIds, useIssuedCount } from '../../store/documents/documents';
 import { useJob } from './useJob';
 
 function usualPeriods(today: IsoDate): { label: string; value: Period }[] {

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { colours, space } from '../../constants/theme';
 import { useParams } from '../../navigation/useNav';
 import { PagesView } from '../../platform/PagesView';
-import { usePreview } from '../../store/documents';
+import { usePreview } from '../../store/documents/documents';
 import { DocumentActions } from './DocumentActions';
 
 const ZOOMS = [1, 1.5, 2, 3] as const;

@@ -1,4 +1,4 @@
-import type { OnProgress } from '@hvac/core/document/files';
+import type { OnProgress } from '@hvac/core/documents/files';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/Layout';

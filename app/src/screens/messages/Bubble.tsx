@@ -1,4 +1,4 @@
-import { localTime } from '@hvac/core/calendar/dates';
+import { localTime } from '@hvac/core/dates/dates';
 import type { ImageRef } from '@hvac/core/records/common';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { colours, radius, size, space } from '../../constants/theme';
 import type { Delivery, ThreadMessage } from '../../data/messages/threads';
 import { confirm } from '../../store/feedback';
-import { discardMessage, retryMessage } from '../../store/messages';
+import { discardMessage, retryMessage } from '../../store/messages/messages';
 import { VoicePlayer } from './VoicePlayer';
 
 const TICKS: Record<Delivery, { icon: IconName; word: string }> = {

@@ -8,7 +8,7 @@ import { Row, useWide } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { colours, radius, size, space } from '../../constants/theme';
 import { openSettings } from '../../platform/settings';
-import { sendPhotos, useUnsentText } from '../../store/composing';
+import { sendPhotos, useUnsentText } from '../../store/messages/composing';
 import { choose, showError } from '../../store/feedback';
 import { RecordButton } from './RecordButton';
 import { useVoiceNote, type VoiceNoteControl } from './useVoiceNote';

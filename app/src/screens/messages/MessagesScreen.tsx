@@ -5,8 +5,8 @@ import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import { ListDetail } from '../../navigation/ListDetail';
 import { useNav } from '../../navigation/useNav';
-import { useChats, useLeaverWatch, useOnlineMembers } from '../../store/messages';
-import { useReadOnly } from '../../store/readOnly';
+import { useChats, useLeaverWatch, useOnlineMembers } from '../../store/messages/messages';
+import { useReadOnly } from '../../store/team/readOnly';
 import { ChatLine } from './ChatLine';
 
 export default function MessagesScreen(): ReactElement {

@@ -5,7 +5,7 @@ import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import { useNav } from '../../navigation/useNav';
 import { useStanding } from '../../store/client';
-import { openDirectChat, useColleagues, useOnlineMembers } from '../../store/messages';
+import { openDirectChat, useColleagues, useOnlineMembers } from '../../store/messages/messages';
 
 export default function NewChatScreen(): ReactElement {
   const nav = useNav();

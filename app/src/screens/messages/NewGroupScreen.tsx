@@ -11,7 +11,7 @@ import { Loaded } from '../../components/States';
 import { Checkbox } from '../../components/Toggle';
 import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { useNav } from '../../navigation/useNav';
-import { createGroup, useColleagues } from '../../store/messages';
+import { createGroup, useColleagues } from '../../store/messages/messages';
 
 interface Values {
   title: string;

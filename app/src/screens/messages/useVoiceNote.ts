@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { startRecording, useRecorder, type Recording } from '../../platform/audio';
 import { isMicrophoneRefused } from '../../platform/recordings';
-import { sendVoiceNote } from '../../store/composing';
+import { sendVoiceNote } from '../../store/messages/composing';
 import { showError, toast } from '../../store/feedback';
 
 const LONGEST_S = 180;

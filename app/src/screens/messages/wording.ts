@@ -1,6 +1,6 @@
-import { daysBetween, formatDate, localDate, localTime } from '@hvac/core/calendar/dates';
+import { daysBetween, formatDate, localDate, localTime } from '@hvac/core/dates/dates';
 import type { Instant } from '@hvac/core/records/common';
-import type { Message } from '@hvac/core/records/message';
+import type { Message } from '@hvac/core/messages/records';
 
 /** "1:05" */
 export function clockTime(seconds: number): string {

@@ -8,9 +8,9 @@ import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { Checkbox, Toggle } from '../../components/Toggle';
 import { calendarAllowed, hasDeviceCalendars } from '../../platform/calendar';
-import { connectCalendar, useCalendarChoice } from '../../store/calendarLink';
-import { exportCalendar } from '../../store/due';
-import { useReminderHealth } from '../../store/dueSoon';
+import { connectCalendar, useCalendarChoice } from '../../store/reminders/calendarLink';
+import { exportCalendar } from '../../store/reminders/due';
+import { useReminderHealth } from '../../store/reminders/dueSoon';
 import { toast } from '../../store/feedback';
 import { onWake } from '../../store/today';
 

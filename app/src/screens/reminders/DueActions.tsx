@@ -6,8 +6,8 @@ import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useNav } from '../../navigation/useNav';
-import { callCustomer, emailCustomer } from '../../store/due';
-import { useReadOnly } from '../../store/readOnly';
+import { callCustomer, emailCustomer } from '../../store/reminders/due';
+import { useReadOnly } from '../../store/team/readOnly';
 import { BookingForm, SnoozeForm, StopForm, type DueFormProps } from './DueForms';
 
 const FORMS = { book: BookingForm, snooze: SnoozeForm, stop: StopForm };

@@ -1,4 +1,4 @@
-import { daysAfter, formatDate } from '@hvac/core/calendar/dates';
+import { daysAfter, formatDate } from '@hvac/core/dates/dates';
 import type { IsoDate } from '@hvac/core/records/common';
 import { earliest } from '@hvac/core/reminders/dueDates';
 import type { ReactElement } from 'react';
@@ -11,7 +11,7 @@ import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Notice } from '../../components/Notice';
 import { required } from '../../components/rules';
 import { Sheet } from '../../components/Sheet';
-import { bookUnits, snoozeUnits, stopUnits, type Units } from '../../store/due';
+import { bookUnits, snoozeUnits, stopUnits, type Units } from '../../store/reminders/due';
 import { confirm, toast } from '../../store/feedback';
 
 export interface DueFormProps {

@@ -1,4 +1,4 @@
-import { formatDate } from '@hvac/core/calendar/dates';
+import { formatDate } from '@hvac/core/dates/dates';
 import type { Period } from '@hvac/core/reminders/periods';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/Button';
@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { useNav, useParams } from '../../navigation/useNav';
 import { canNotify } from '../../platform/notifications';
 import { useStanding } from '../../store/client';
-import { exportDueList, ownScope, useDueList, type Units } from '../../store/due';
+import { exportDueList, ownScope, useDueList, type Units } from '../../store/reminders/due';
 import { useToday } from '../../store/today';
 import { DueActions } from './DueActions';
 import { PERIOD_LOOKS } from './periodLooks';

@@ -1,4 +1,4 @@
-import { formatDate } from '@hvac/core/calendar/dates';
+import { formatDate } from '@hvac/core/dates/dates';
 import type { IsoDate } from '@hvac/core/records/common';
 import type { DueDates } from '@hvac/core/reminders/dueDates';
 import { dutiesByDay, dutyNames } from '@hvac/core/reminders/duties';

@@ -1,5 +1,5 @@
-import { formatDate, monthsAfter } from '@hvac/core/calendar/dates';
-import type { Certificate } from '@hvac/core/certificate/types';
+import { formatDate, monthsAfter } from '@hvac/core/dates/dates';
+import type { Certificate } from '@hvac/core/certificates/records';
 import type { IsoDate } from '@hvac/core/records/common';
 import { useState, type ReactElement } from 'react';
 import { Chips, type Option } from '../../components/Choice';
@@ -8,7 +8,7 @@ import { Facts } from '../../components/Facts';
 import { FieldMessage } from '../../components/Field';
 import { Inset, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { useOutlook, type Outlook } from '../../store/unitDue';
+import { useOutlook, type Outlook } from '../../store/reminders/unitDue';
 
 export type NextService = Pick<Certificate, 'nextServiceDate' | 'serviceMonths'>;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { nav } from '../../navigation/useNav';
-import { useReminderHealth } from '../../store/dueSoon';
+import { useReminderHealth } from '../../store/reminders/dueSoon';
 
 /** Says when reminders would not arrive, and is empty otherwise. */
 export function ReminderNotice(): ReactElement {

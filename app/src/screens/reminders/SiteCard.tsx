@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { space, type Tone } from '../../constants/theme';
 import type { DueGroup } from '../../data/reminders/queries';
-import { callCustomer, emailCustomer, type Units } from '../../store/due';
+import { callCustomer, emailCustomer, type Units } from '../../store/reminders/due';
 import { DutyLines, dutyLines } from './DutyLines';
 import { PERIOD_LOOKS } from './periodLooks';
 

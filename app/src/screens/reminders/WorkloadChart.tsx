@@ -1,4 +1,4 @@
-import { formatDate } from '@hvac/core/calendar/dates';
+import { formatDate } from '@hvac/core/dates/dates';
 import { counted } from '@hvac/core/reminders/wording';
 import type { MonthLoad } from '@hvac/core/reminders/workload';
 import type { ReactElement } from 'react';

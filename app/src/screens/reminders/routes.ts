@@ -9,5 +9,5 @@ export type ReminderParams = {
 export const reminderScreens: ScreenMap<ReminderParams> = {
   Due: () => import('./DueScreen'),
   CalendarConnection: () => import('./CalendarScreen'),
-  ImportCustomers: () => import('./ImportScreen'),
+  ImportCustomers: () => import('../imports/ImportScreen'),
 };

@@ -1,6 +1,6 @@
-import { refrigerantName } from '@hvac/core/fgas/refrigerants';
+import { refrigerantName } from '@hvac/core/certificates/fgas/refrigerants';
 import type { Id } from '@hvac/core/records/common';
-import type { Cylinder } from '@hvac/core/records/stock';
+import type { Cylinder } from '@hvac/core/stock/records';
 import { CYLINDER_USES } from '@hvac/core/stock/labels';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -8,7 +8,7 @@ import { FormChoice } from '../../components/FormChoice';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
 import { required } from '../../components/rules';
-import { addCylinder, editCylinder, isCylinderNumberTaken } from '../../store/stock';
+import { addCylinder, editCylinder, isCylinderNumberTaken } from '../../store/stock/stock';
 import { figure, gramsOf, optionalFigure } from './figures';
 import { RefrigerantField } from './RefrigerantField';
 import { VanField } from './VanField';

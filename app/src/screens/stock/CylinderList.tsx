@@ -1,4 +1,4 @@
-import { formatKg } from '@hvac/core/fgas/format';
+import { formatKg } from '@hvac/core/certificates/fgas/format';
 import type { Id } from '@hvac/core/records/common';
 import { CYLINDER_USES } from '@hvac/core/stock/labels';
 import { gasHeld } from '@hvac/core/stock/levels';
@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { CylinderRow } from '../../data/stock/ledger';
 import { useNav } from '../../navigation/useNav';
-import { useCylinders } from '../../store/stock';
+import { useCylinders } from '../../store/stock/stock';
 import { cylinderBadge } from './badges';
 import { FigureCard } from './FigureCard';
 

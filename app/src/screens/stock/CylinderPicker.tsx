@@ -1,7 +1,7 @@
-import { formatInstant } from '@hvac/core/calendar/dates';
-import type { Certificate, GasLine } from '@hvac/core/certificate/types';
-import { formatKg } from '@hvac/core/fgas/format';
-import { refrigerantName, sameGas } from '@hvac/core/fgas/refrigerants';
+import { formatInstant } from '@hvac/core/dates/dates';
+import type { Certificate, GasLine } from '@hvac/core/certificates/records';
+import { formatKg } from '@hvac/core/certificates/fgas/format';
+import { refrigerantName, sameGas } from '@hvac/core/certificates/fgas/refrigerants';
 import { weighedSince } from '@hvac/core/stock/entries';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -9,7 +9,7 @@ import { Chips } from '../../components/Choice';
 import { Stack } from '../../components/Layout';
 import type { CylinderRow } from '../../data/stock/ledger';
 import { getClient } from '../../store/client';
-import { useCylinders } from '../../store/stock';
+import { useCylinders } from '../../store/stock/stock';
 import { NewCylinderForm } from './CylinderForm';
 
 const NO_CYLINDER = 'none';

@@ -1,12 +1,12 @@
-import { kgText } from '@hvac/core/fgas/format';
-import type { GasMovement } from '@hvac/core/records/stock';
+import { kgText } from '@hvac/core/certificates/fgas/format';
+import type { GasMovement } from '@hvac/core/stock/records';
 import { overdrawMessage } from '@hvac/core/stock/gasLines';
 import type { ReactElement } from 'react';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
 import { Text } from '../../components/Text';
 import type { CylinderRow } from '../../data/stock/ledger';
-import { moveGas } from '../../store/stock';
+import { moveGas } from '../../store/stock/stock';
 import { figure, gramsOf, toGrams } from './figures';
 
 type Kind = GasMovement['kind'];

@@ -4,7 +4,7 @@ import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
 import { required } from '../../components/rules';
 import type { ItemRow } from '../../data/stock/ledger';
-import { addItem, adjustItem, editItem } from '../../store/stock';
+import { addItem, adjustItem, editItem } from '../../store/stock/stock';
 import { figure, figureOf, optionalFigure } from './figures';
 import { VanField } from './VanField';
 

@@ -12,7 +12,7 @@ import { Touchable } from '../../components/Touchable';
 import { colours, space } from '../../constants/theme';
 import type { ItemRow } from '../../data/stock/ledger';
 import { useNav } from '../../navigation/useNav';
-import { adjustItem, useStockItems } from '../../store/stock';
+import { adjustItem, useStockItems } from '../../store/stock/stock';
 import { itemBadge } from './badges';
 import type { VanListProps } from './CylinderList';
 

@@ -1,4 +1,4 @@
-import { formatDate } from '@hvac/core/calendar/dates';
+import { formatDate } from '@hvac/core/dates/dates';
 import type { EntryKind } from '@hvac/core/stock/entries';
 import { ENTRY_LABELS } from '@hvac/core/stock/labels';
 import { certificateReference, movementDate, signed, type Movement } from '@hvac/core/stock/movements';

@@ -13,7 +13,7 @@ const RECORDS = {
 export function RecordExport({ record, id }: { record: keyof typeof RECORDS; id: Id }): ReactElement {
   const { title, about } = RECORDS[record];
   const save = async (format: 'pdf' | 'csv'): Promise<void> =>
-    (await import('../../store/fgasExport')).saveFgasRecord(record, id, format);
+    (await import('../../store/stock/fgasExport')).saveFgasRecord(record, id, format);
   return (
     <Section title={title}>
       <Card>

@@ -1,4 +1,4 @@
-import { COMMON_GASES, findRefrigerant, refrigerantName } from '@hvac/core/fgas/refrigerants';
+import { COMMON_GASES, findRefrigerant, refrigerantName } from '@hvac/core/certificates/fgas/refrigerants';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Chips } from '../../components/Choice';

@@ -1,10 +1,10 @@
-import type { PartLine } from '@hvac/core/certificate/types';
+import type { PartLine } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
 import { Select } from '../../components/Select';
 import type { ItemRow } from '../../data/stock/ledger';
 import { getClient } from '../../store/client';
-import { useStockItems } from '../../store/stock';
+import { useStockItems } from '../../store/stock/stock';
 
 interface Props {
   line: Pick<PartLine, 'stockItemId' | 'description'>;

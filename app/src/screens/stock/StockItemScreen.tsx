@@ -1,4 +1,4 @@
-import { formatNumber } from '@hvac/core/certificate/quantities';
+import { formatNumber } from '@hvac/core/certificates/quantities';
 import { levelOf, levelWarning } from '@hvac/core/stock/levels';
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton } from '../../components/Button';
@@ -7,8 +7,8 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { useParams } from '../../navigation/useNav';
-import { useReadOnly } from '../../store/readOnly';
-import { deleteItem, useStockItem } from '../../store/stock';
+import { useReadOnly } from '../../store/team/readOnly';
+import { deleteItem, useStockItem } from '../../store/stock/stock';
 import { FigureCard } from './FigureCard';
 import { AdjustItemForm, EditItemForm } from './ItemForm';
 import { MovementTimeline } from './MovementTimeline';

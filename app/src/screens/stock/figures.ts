@@ -1,5 +1,5 @@
-import type { Quantity } from '@hvac/core/certificate/quantities';
-import { parseReading } from '@hvac/core/certificate/reading';
+import type { Quantity } from '@hvac/core/certificates/quantities';
+import { parseReading } from '@hvac/core/certificates/reading';
 import type { Grams } from '@hvac/core/records/common';
 
 interface Rule {

@@ -1,4 +1,4 @@
-import { readCounter } from '@hvac/core/company/numbering';
+import { readCounter } from '@hvac/core/team/numbering';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { Checkbox } from '../../components/Toggle';
 import { useNav } from '../../navigation/useNav';
 import { getClient, useStanding } from '../../store/client';
-import { confirmRestored, useRestoredCompany, type RestoredCompany } from '../../store/confirmCompany';
+import { confirmRestored, useRestoredCompany, type RestoredCompany } from '../../store/team/confirmCompany';
 import { toast } from '../../store/feedback';
 import { MastersOnly } from './MastersOnly';
 import { ROLE_LABELS, nameOf } from './names';

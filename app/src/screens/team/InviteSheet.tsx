@@ -1,5 +1,5 @@
-import { formatInstant } from '@hvac/core/calendar/dates';
-import { formatInvite, inviteLink } from '@hvac/core/keys/invite';
+import { formatInstant } from '@hvac/core/dates/dates';
+import { formatInvite, inviteLink } from '@hvac/core/account/keys/invite';
 import type { ReactElement } from 'react';
 import { Platform, Share } from 'react-native';
 import { Button } from '../../components/Button';
@@ -7,7 +7,7 @@ import { Row } from '../../components/Layout';
 import { QrCode } from '../../components/QrCode';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { getAccount } from '../../store/session';
+import { getAccount } from '../../store/account/session';
 import type { NewInvite } from '../../sync/account/invites';
 import { CodeText, CopyButton } from './CodeCard';
 

@@ -1,5 +1,5 @@
-import { formatInstant } from '@hvac/core/calendar/dates';
-import type { Role } from '@hvac/core/plans/plans';
+import { formatInstant } from '@hvac/core/dates/dates';
+import type { Role } from '@hvac/core/team/plans';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Choice';
@@ -7,7 +7,7 @@ import { Facts } from '../../components/Facts';
 import { Sheet } from '../../components/Sheet';
 import { getClient } from '../../store/client';
 import { confirm, toast } from '../../store/feedback';
-import { remove, setRole } from '../../store/team';
+import { remove, setRole } from '../../store/team/team';
 import type { Colleague } from '../../sync/account/roster';
 import { ROLE_LABELS, nameOf } from './names';
 

@@ -1,4 +1,4 @@
-import { PREFIX_RULE, readPrefix } from '@hvac/core/company/numbering';
+import { PREFIX_RULE, readPrefix } from '@hvac/core/team/numbering';
 import { certificateNumber } from '@hvac/core/protocol/terms';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -6,7 +6,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { FormText } from '../../components/FormText';
 import { Text } from '../../components/Text';
 import { useStanding } from '../../store/client';
-import { setPrefix, useNextNumber } from '../../store/team';
+import { setPrefix, useNextNumber } from '../../store/team/team';
 import { MastersOnly } from './MastersOnly';
 
 const TITLE = 'Certificate numbers';

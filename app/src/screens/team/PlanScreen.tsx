@@ -1,5 +1,5 @@
-import { formatInstant } from '@hvac/core/calendar/dates';
-import { GRACE_DAYS, PLANS, PLAN_IDS, isTeamPlan, type Plan } from '@hvac/core/plans/plans';
+import { formatInstant } from '@hvac/core/dates/dates';
+import { GRACE_DAYS, PLANS, PLAN_IDS, isTeamPlan, type Plan } from '@hvac/core/team/plans';
 import type { ServerInfo } from '@hvac/core/protocol/account';
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
@@ -10,9 +10,9 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { colours } from '../../constants/theme';
-import { choosePlan, restorePlan } from '../../store/billing';
+import { choosePlan, restorePlan } from '../../store/team/billing';
 import { getClient, useStanding } from '../../store/client';
-import { useTrialDaysLeft } from '../../store/readOnly';
+import { useTrialDaysLeft } from '../../store/team/readOnly';
 import { useServerInfo } from '../../store/request';
 import { trialLine } from './TrialNotice';
 

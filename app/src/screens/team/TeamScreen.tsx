@@ -1,9 +1,10 @@
-import { formatInstant } from '@hvac/core/calendar/dates';
-import { inGroups } from '@hvac/core/keys/codes';
-import { PLANS, hasFreeSeat, type Role } from '@hvac/core/plans/plans';
+import { formatInstant } from '@hvac/core/dates/dates';
+import { inGroups } from '@hvac/core/account/keys/codes';
+import { PLANS, hasFreeSeat, type Role } from '@hvac/core/team/plans';
 import type { OpenInvite } from '@hvac/core/protocol/company';
 import type { Id } from '@hvac/core/records/common';
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Card, Section } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
@@ -11,10 +12,10 @@ import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
 import { Loaded, ProgressBar } from '../../components/States';
 import { Text } from '../../components/Text';
-import { getClient, useObservable, useStanding } from '../../store/client';
+import { getClient, useStanding } from '../../store/client';
 import { choose, confirm } from '../../store/feedback';
-import { useReadOnly } from '../../store/readOnly';
-import { cancelInvite, invite, useTeam } from '../../store/team';
+import { useReadOnly } from '../../store/team/readOnly';
+import { cancelInvite, invite, useTeam } from '../../store/team/team';
 import type { NewInvite } from '../../sync/account/invites';
 import type { Team } from '../../sync/account/roster';
 import { InviteSheet } from './InviteSheet';
@@ -27,7 +28,7 @@ const TITLE = 'Team and invites';
 
 function Members({ team, onOpen }: { team: Team; onOpen: (id: Id) => void }): ReactElement {
   const { memberId, sync } = getClient();
-  const online = useObservable(sync.presence);
+  const online = useStore(sync.presence);
   return (
     <Section title="Members">
       <MenuGroup>

@@ -3,7 +3,7 @@ import { Notice } from '../../components/Notice';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { useNav } from '../../navigation/useNav';
 import { useStanding } from '../../store/client';
-import { useTrialDaysLeft } from '../../store/readOnly';
+import { useTrialDaysLeft } from '../../store/team/readOnly';
 
 const WARN_DAYS = 2;
 

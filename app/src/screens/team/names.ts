@@ -1,4 +1,4 @@
-import type { Role } from '@hvac/core/plans/plans';
+import type { Role } from '@hvac/core/team/plans';
 import type { Colleague } from '../../sync/account/roster';
 
 export const ROLE_LABELS: Record<Role, string> = { master: 'Master', engineer: 'Engineer' };

@@ -11,9 +11,9 @@ export type TeamParams = {
 
 export const teamScreens: ScreenMap<TeamParams> = {
   Team: () => import('./TeamScreen'),
-  Approvals: () => import('./ApprovalsScreen'),
+  Approvals: () => import('../certificates/ApprovalsScreen'),
   Plan: () => import('./PlanScreen'),
   Numbering: () => import('./NumberingScreen'),
-  RecoveryCode: () => import('./RecoveryCodeScreen'),
+  RecoveryCode: () => import('../account/RecoveryCodeScreen'),
   ConfirmCompany: () => import('./ConfirmCompanyScreen'),
 };

@@ -1,4 +1,4 @@
-import { PLANS, planForSeats, type Plan } from '@hvac/core/plans/plans';
+import { PLANS, planForSeats, type Plan } from '@hvac/core/team/plans';
 import { nav } from '../../navigation/useNav';
 import { confirm } from '../../store/feedback';
 

@@ -1,8 +1,8 @@
-import type { CertificateEvent } from '@hvac/core/certificate/types';
-import { certificateParts } from '@hvac/core/document/certificate/pages';
-import { safeDraft, type MailDraft } from '@hvac/core/document/email/draft';
-import { makePdf, type OnProgress, type Pdf } from '@hvac/core/document/files';
-import { isReadOnly } from '@hvac/core/plans/plans';
+import type { CertificateEvent } from '@hvac/core/certificates/records';
+import { certificateParts } from '@hvac/core/documents/certificate/pages';
+import { safeDraft, type MailDraft } from '@hvac/core/documents/email/draft';
+import { makePdf, type OnProgress, type Pdf } from '@hvac/core/documents/files';
+import { isReadOnly } from '@hvac/core/team/plans';
 import type { Id } from '@hvac/core/records/common';
 import { recordEvents, type PlannedEmail } from '../../data/documents/emails';
 import { certificateSource } from '../../data/documents/source';
@@ -10,12 +10,12 @@ import { composeMail, type MailOutcome } from '../../platform/mail';
 import { saveFile } from '../../platform/share';
 import { getClient } from '../client';
 import { confirm } from '../feedback';
-import { press } from './press';
+import { pdfMaker } from './pdfMaker';
 
 /** After the trial, certificates can still be sent, but nothing can be written. */
 function writable(): boolean {
   const { standing, clock } = getClient();
-  return !isReadOnly(standing.get(), clock.now());
+  return !isReadOnly(standing.getState(), clock.now());
 }
 
 export async function noteEvent(ids: readonly Id[], action: CertificateEvent['action'], detail: string): Promise<void> {
@@ -28,7 +28,7 @@ async function attachmentsFor({ files }: PlannedEmail, onProgress: OnProgress): 
   for (const [done, { certificateId, part }] of files.entries()) {
     const parts = certificateParts(await certificateSource(getClient(), certificateId));
     pdfs.push(
-      await makePdf(parts[part] ?? parts[0], press, (fraction) => onProgress((done + fraction) / files.length)),
+      await makePdf(parts[part] ?? parts[0], pdfMaker, (fraction) => onProgress((done + fraction) / files.length)),
     );
   }
   const missing = pdfs.flatMap((pdf) => pdf.missing);

@@ -1,10 +1,10 @@
 /** Everything that needs layout, fonts or the PDF library, behind the one `import()` in `store/documents.ts`. */
-export { writeReadable } from '@hvac/core/backup/readable';
-export { zipWriter } from '@hvac/core/document/zip';
+export { writeReadable } from '@hvac/core/account/backup/readable';
+export { zipWriter } from '@hvac/core/documents/zip';
 export { wholePdfs } from '../../data/documents/pdfs';
 export { planEmails } from '../../data/documents/emails';
 export { mailRoute } from '../../platform/mail';
 export { sendEmail } from './emailing';
 export { exportCertificates, printPdf, savePdf, saveReport, sharePdf } from './outputs';
-export { press } from './press';
+export { pdfMaker } from './pdfMaker';
 export { brandingPreview, previewOf } from './previews';

@@ -1,10 +1,10 @@
-import { writeArchive } from '@hvac/core/document/certificate/archive';
-import { certificateParts } from '@hvac/core/document/certificate/pages';
-import { stemOf } from '@hvac/core/document/certificate/source';
-import { fileStem } from '@hvac/core/document/fileName';
-import { makePdf, splitIntoFiles, withPictures, type OnProgress, type PdfPart } from '@hvac/core/document/files';
-import { reportPages, type Report } from '@hvac/core/document/report';
-import { MAX_ZIP_FILES } from '@hvac/core/document/zip';
+import { writeArchive } from '@hvac/core/documents/certificate/archive';
+import { certificateParts } from '@hvac/core/documents/certificate/pages';
+import { stemOf } from '@hvac/core/documents/certificate/source';
+import { fileStem } from '@hvac/core/documents/fileName';
+import { makePdf, splitIntoFiles, withPictures, type OnProgress, type PdfPart } from '@hvac/core/documents/files';
+import { reportPages, type Report } from '@hvac/core/documents/report';
+import { MAX_ZIP_FILES } from '@hvac/core/documents/zip';
 import type { Id } from '@hvac/core/records/common';
 import { Platform } from 'react-native';
 import { certificateSource, companyOf } from '../../data/documents/source';
@@ -14,7 +14,7 @@ import { saveFile, saveStream, shareFile } from '../../platform/share';
 import { getClient } from '../client';
 import { choose, toast } from '../feedback';
 import { noteEvent } from './emailing';
-import { press } from './press';
+import { pdfMaker } from './pdfMaker';
 
 function warnOfMissing(count: number): void {
   if (count === 0) return;
@@ -27,7 +27,7 @@ function warnOfMissing(count: number): void {
 
 export async function saveReport(report: Report, name: string): Promise<void> {
   const [part] = splitIntoFiles(fileStem(name), report.title, reportPages(report, await companyOf(getClient())));
-  await saveFile(await makePdf(part, press));
+  await saveFile(await makePdf(part, pdfMaker));
 }
 
 /** `name` has no extension. */
@@ -36,7 +36,7 @@ export async function exportCertificates(ids: readonly Id[], name: string, onPro
   const client = getClient();
   let missing = 0;
   await saveStream({ name: `${name}.zip`, mime: 'application/zip' }, async (write) => {
-    missing = await writeArchive(ids, (id) => certificateSource(client, id), press, write, onProgress);
+    missing = await writeArchive(ids, (id) => certificateSource(client, id), pdfMaker, write, onProgress);
   });
   warnOfMissing(missing);
 }
@@ -46,7 +46,7 @@ export async function savePdf(id: Id, onProgress: OnProgress): Promise<void> {
   const source = await certificateSource(getClient(), id);
   const [part, ...annexes] = certificateParts(source);
   if (annexes.length > 0) return exportCertificates([id], stemOf(source), onProgress);
-  const pdf = await makePdf(part, press, onProgress);
+  const pdf = await makePdf(part, pdfMaker, onProgress);
   await saveFile(pdf);
   warnOfMissing(pdf.missing.length);
 }
@@ -65,7 +65,7 @@ export async function sharePdf(id: Id, onProgress: OnProgress): Promise<void> {
   const parts = certificateParts(source);
   const part = await whichPart(parts);
   if (!part) return;
-  const pdf = await makePdf(part, press, onProgress);
+  const pdf = await makePdf(part, pdfMaker, onProgress);
   await shareFile(pdf);
   warnOfMissing(pdf.missing.length);
   // A browser may only have downloaded it.
@@ -75,7 +75,7 @@ export async function sharePdf(id: Id, onProgress: OnProgress): Promise<void> {
 export async function printPdf(id: Id, onProgress: OnProgress): Promise<void> {
   const part = await whichPart(certificateParts(await certificateSource(getClient(), id)));
   if (!part) return;
-  const printable = await withPictures(part, press, onProgress);
+  const printable = await withPictures(part, pdfMaker, onProgress);
   warnOfMissing(printable.missing.length);
   await printPages(printable, await loadFonts());
 }

@@ -1,16 +1,16 @@
-import { blankCertificate } from '@hvac/core/certificate/blank';
-import { certificatePages } from '@hvac/core/document/certificate/pages';
-import { numberOf } from '@hvac/core/document/certificate/source';
-import { runsOfPages, withPictures } from '@hvac/core/document/files';
-import type { Page } from '@hvac/core/document/layout/marks';
-import type { Brand } from '@hvac/core/document/layout/sheets';
-import { toHtml } from '@hvac/core/document/render/html';
+import { blankCertificate } from '@hvac/core/certificates/blank';
+import { certificatePages } from '@hvac/core/documents/certificate/pages';
+import { numberOf } from '@hvac/core/documents/certificate/source';
+import { runsOfPages, withPictures } from '@hvac/core/documents/files';
+import type { Page } from '@hvac/core/documents/layout/marks';
+import type { Brand } from '@hvac/core/documents/layout/sheets';
+import { toHtml } from '@hvac/core/documents/render/html';
 import type { Id } from '@hvac/core/records/common';
 import { listCertificates } from '../../data/certificates/list';
 import { certificateSource, snapshotNow } from '../../data/documents/source';
 import { loadFonts } from '../../platform/fonts';
 import { getClient } from '../client';
-import { press } from './press';
+import { pdfMaker } from './pdfMaker';
 
 const PHOTOS_SHOWN = 12;
 
@@ -25,7 +25,7 @@ export interface Preview {
 }
 
 async function shown(pages: Page[]): Promise<Pick<Preview, 'html' | 'missing'>> {
-  const [printable, fonts] = await Promise.all([withPictures({ title: 'Preview', pages }, press), loadFonts()]);
+  const [printable, fonts] = await Promise.all([withPictures({ title: 'Preview', pages }, pdfMaker), loadFonts()]);
   return { html: toHtml(printable, fonts), missing: printable.missing };
 }
 

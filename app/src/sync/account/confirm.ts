@@ -33,5 +33,5 @@ async function lostRotations(account: OpenAccount, keyVersion: number): Promise<
 export async function confirmCompany(account: OpenAccount, memberIds: Id[], lastNumber: number): Promise<void> {
   const { api, standing } = account.client;
   const rotations = await lostRotations(account, (await readTeam(account)).keyVersion);
-  await standing.set(await call(api, 'POST /company/confirm', { body: { memberIds, lastNumber, rotations } }));
+  await standing.save(await call(api, 'POST /company/confirm', { body: { memberIds, lastNumber, rotations } }));
 }

@@ -1,11 +1,11 @@
-import { SECRET_BYTES } from '@hvac/core/keys/codes';
-import { KEY_BYTES } from '@hvac/core/keys/derive';
-import { inviteProof, type Invite } from '@hvac/core/keys/invite';
-import type { Plan } from '@hvac/core/plans/plans';
+import { SECRET_BYTES } from '@hvac/core/account/keys/codes';
+import { KEY_BYTES } from '@hvac/core/account/keys/derive';
+import { inviteProof, type Invite } from '@hvac/core/account/keys/invite';
+import type { Plan } from '@hvac/core/team/plans';
 import type { InviteDetails, Membership } from '@hvac/core/protocol/company';
 import type { Envelope } from '@hvac/core/protocol/records';
 import type { Id } from '@hvac/core/records/common';
-import type { Company, Member } from '@hvac/core/records/company';
+import type { Company, Member } from '@hvac/core/team/records';
 import { call, createApi, type Api } from '../../api/client';
 import { Refused } from '../../api/failures';
 import { writeVault } from '../keys/vault';

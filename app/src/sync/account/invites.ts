@@ -1,6 +1,6 @@
-import { SECRET_BYTES } from '@hvac/core/keys/codes';
-import { inviteProof, type Invite } from '@hvac/core/keys/invite';
-import type { Role } from '@hvac/core/plans/plans';
+import { SECRET_BYTES } from '@hvac/core/account/keys/codes';
+import { inviteProof, type Invite } from '@hvac/core/account/keys/invite';
+import type { Role } from '@hvac/core/team/plans';
 import type { OpenInvite } from '@hvac/core/protocol/company';
 import type { Id } from '@hvac/core/records/common';
 import { call } from '../../api/client';

@@ -1,5 +1,5 @@
 import type { Roster, RosterMember } from '@hvac/core/protocol/company';
-import type { Member } from '@hvac/core/records/company';
+import type { Member } from '@hvac/core/team/records';
 import { call } from '../../api/client';
 import type { OpenAccount } from './open';
 import { openDirect, type Sealer } from './sealing';

@@ -1,5 +1,5 @@
-import { SECRET_BYTES } from '@hvac/core/keys/codes';
-import { KEY_BYTES } from '@hvac/core/keys/derive';
+import { SECRET_BYTES } from '@hvac/core/account/keys/codes';
+import { KEY_BYTES } from '@hvac/core/account/keys/derive';
 import type { RotateRequest } from '@hvac/core/protocol/company';
 import type { Id } from '@hvac/core/records/common';
 import { call } from '../../api/client';
@@ -74,7 +74,7 @@ async function rotate(account: OpenAccount, remove: Id | null, code: Uint8Array 
   };
   const standing = await call(client.api, 'POST /keys/rotate', { body });
   await keys.catchUp();
-  await client.standing.set(standing);
+  await client.standing.save(standing);
 }
 
 /** Ends their sessions and adds a key that they never get. */

@@ -10,7 +10,7 @@ export function keepKeysFresh(account: OpenAccount): () => void {
   let codeChecked = false;
 
   async function settle(): Promise<void> {
-    const { keyVersion, rotationOwed, role, unconfirmed, epoch } = account.client.standing.get();
+    const { keyVersion, rotationOwed, role, unconfirmed, epoch } = account.client.standing.getState();
     if (unconfirmed) return;
     if (keyVersion > account.keys.currentVersion()) await account.keys.catchUp();
     if (rotationOwed && role === 'master') await makeOwedRotation(account);

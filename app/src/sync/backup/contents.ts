@@ -1,4 +1,4 @@
-import { lockOf, pdfName, type Lock, type Manifest, type Part } from '@hvac/core/backup/format';
+import { lockOf, pdfName, type Lock, type Manifest, type Part } from '@hvac/core/account/backup/format';
 import type { Id } from '@hvac/core/records/common';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
@@ -80,7 +80,7 @@ export async function wantedPdfs({ records }: Client): Promise<{ id: Id; of: str
 
 export async function manifestOf(client: Client, parts: Part[]): Promise<Manifest> {
   const { records, companyId, memberId, clock } = client;
-  const { role, plan, prefix, nextNumber, epoch } = client.standing.get();
+  const { role, plan, prefix, nextNumber, epoch } = client.standing.getState();
   return {
     createdAt: clock.now().toISOString(),
     companyId,

@@ -1,6 +1,6 @@
-import { closing, opening } from '@hvac/core/backup/file';
-import { partsBySubject, toJson, type OnProgress, type Part } from '@hvac/core/backup/format';
-import { filesIn } from '@hvac/core/backup/records';
+import { closing, opening } from '@hvac/core/account/backup/file';
+import { partsBySubject, toJson, type OnProgress, type Part } from '@hvac/core/account/backup/format';
+import { filesIn } from '@hvac/core/account/backup/records';
 import type { Id } from '@hvac/core/records/common';
 import type { OpenAccount } from '../account/open';
 import { currentLock, manifestOf, PDFS_A_RUN, recordGroups, wantedPdfs, type PrintPdfs } from './contents';

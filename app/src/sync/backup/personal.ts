@@ -1,7 +1,7 @@
-import type { Certificate } from '@hvac/core/certificate/types';
+import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
-import type { StockItem } from '@hvac/core/records/stock';
+import type { StockItem } from '@hvac/core/stock/records';
 
 /** Whether a record is about this member, or gives the context of one that is. Customers are the company's. */
 export function concerns(memberId: Id, { kind, id, author, body }: Stored): boolean {

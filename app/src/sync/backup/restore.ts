@@ -1,4 +1,11 @@
-import { inTurn, recordPages, verify, type Backup, type Manifest, type OnProgress } from '@hvac/core/backup/format';
+import {
+  inTurn,
+  recordPages,
+  verify,
+  type Backup,
+  type Manifest,
+  type OnProgress,
+} from '@hvac/core/account/backup/format';
 import type { Client } from '../types';
 
 export interface Restored {

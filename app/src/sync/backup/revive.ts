@@ -1,9 +1,9 @@
-import { recordPages, verify, type Backup, type OnProgress } from '@hvac/core/backup/format';
-import { shownIn } from '@hvac/core/backup/records';
-import { KEY_BYTES } from '@hvac/core/keys/derive';
+import { recordPages, verify, type Backup, type OnProgress } from '@hvac/core/account/backup/format';
+import { shownIn } from '@hvac/core/account/backup/records';
+import { KEY_BYTES } from '@hvac/core/account/keys/derive';
 import type { Membership } from '@hvac/core/protocol/company';
 import { countOf } from '@hvac/core/protocol/terms';
-import type { Company, Member } from '@hvac/core/records/company';
+import type { Company, Member } from '@hvac/core/team/records';
 import { call, createApi } from '../../api/client';
 import type { Login } from '../account/open';
 import { recoverKeys } from '../account/recover';

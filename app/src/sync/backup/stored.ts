@@ -1,5 +1,5 @@
-import { readManifest, sourceOf } from '@hvac/core/backup/file';
-import { BadBackup, type Backup, type Lock } from '@hvac/core/backup/format';
+import { readManifest, sourceOf } from '@hvac/core/account/backup/file';
+import { BadBackup, type Backup, type Lock } from '@hvac/core/account/backup/format';
 import type { BackupInfo } from '@hvac/core/protocol/account';
 import type { Id } from '@hvac/core/records/common';
 import { call } from '../../api/client';
@@ -25,7 +25,8 @@ export async function readPart(client: Client, lock: Lock, id: Id): Promise<Uint
   try {
     return await lock.open(id, await download(client, id));
   } catch (error) {
-    if (error instanceof BadBackup) await client.records.setSetting(DAMAGED, [...new Set(await damagedParts(client)).add(id)]);
+    if (error instanceof BadBackup)
+      await client.records.setSetting(DAMAGED, [...new Set(await damagedParts(client)).add(id)]);
     throw error;
   }
 }

@@ -1,6 +1,6 @@
-import { closing, opening } from '@hvac/core/backup/file';
-import { partsBySubject, toJson, type Lock, type OnProgress, type Part } from '@hvac/core/backup/format';
-import { filesIn } from '@hvac/core/backup/records';
+import { closing, opening } from '@hvac/core/account/backup/file';
+import { partsBySubject, toJson, type Lock, type OnProgress, type Part } from '@hvac/core/account/backup/format';
+import { filesIn } from '@hvac/core/account/backup/records';
 import type { Id, Instant } from '@hvac/core/records/common';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { call } from '../../api/client';
@@ -83,7 +83,7 @@ export async function backUp(account: OpenAccount, options: BackupOptions): Prom
   const { print, mayPrint = (tried: number) => tried < PDFS_A_RUN, onProgress } = options;
   const { client } = account;
   // A device that is half way through its first sync must not push a whole backup out with a partial one.
-  if (!(await client.sync.run()) && !client.sync.status.get().problem) throw new NoSignal();
+  if (!(await client.sync.run()) && !client.sync.status.getState().problem) throw new NoSignal();
   const lock = currentLock(account);
   const check = bytesToHex(lock.check);
   const remembered = await client.records.setting<Memory>(MEMORY);

@@ -1,4 +1,4 @@
-import { KEY_BYTES, deriveKey } from '@hvac/core/keys/derive';
+import { KEY_BYTES, deriveKey } from '@hvac/core/account/keys/derive';
 import type { Id } from '@hvac/core/records/common';
 import { x25519 } from '@noble/curves/ed25519.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';

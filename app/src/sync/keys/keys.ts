@@ -1,4 +1,4 @@
-import { deriveKey } from '@hvac/core/keys/derive';
+import { deriveKey } from '@hvac/core/account/keys/derive';
 import type { ServerRecord } from '@hvac/core/protocol/records';
 import type { Id } from '@hvac/core/records/common';
 import { v4 } from 'uuid';

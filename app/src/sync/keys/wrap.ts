@@ -1,4 +1,4 @@
-import { KEY_BYTES, deriveKey } from '@hvac/core/keys/derive';
+import { KEY_BYTES, deriveKey } from '@hvac/core/account/keys/derive';
 import type { Id } from '@hvac/core/records/common';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';

@@ -1,0 +1,181 @@
+import { localDate, monthsAfter } from '@hvac/core/dates/dates';
+import { DEFAULT_SERVICE_MONTHS, blankEquipment } from '@hvac/core/certificates/blank';
+import type { CsvProblem, CustomerRow } from '@hvac/core/imports/customers';
+import type { Id, IsoDate } from '@hvac/core/records/common';
+import type { Customer, Site, Unit } from '@hvac/core/customers/records';
+import type { Visit } from '@hvac/core/reminders/visits';
+import type { Client } from '../../sync/types';
+import { newUnit } from '../customers/newUnit';
+import type { Reader } from '../types';
+import { Directory, FITS, UnitPool, linkedRows, type Known } from './matching';
+
+type Importer = Pick<Client, 'newId' | 'randomBytes' | 'clock'>;
+
+export interface ImportPlan {
+  customers: Known<Customer>[];
+  sites: Known<Site>[];
+  units: Known<Unit>[];
+  added: { customers: number; sites: number; units: number };
+  /** Records already in the app that gain a detail or a date. */
+  updated: number;
+  problems: CsvProblem[];
+}
+
+interface UnitRow {
+  row: CustomerRow;
+  customerId: Id;
+  unit?: Known<Unit>;
+}
+
+const NORTHERN_IRELAND = /\bBT\d{1,2} ?\d[A-Z]{2}\b|northern ireland/i;
+
+/** A firm that keeps only the last service is reminded one interval on. */
+export function serviceDateOf({ nextServiceOn, lastServiceOn, serviceMonths }: CustomerRow): IsoDate | null {
+  return nextServiceOn ?? (lastServiceOn && monthsAfter(lastServiceOn, serviceMonths ?? DEFAULT_SERVICE_MONTHS));
+}
+
+const describesUnit = (row: CustomerRow): boolean =>
+  Boolean(row.serial || row.model || row.manufacturer || row.refrigerant || row.chargeGrams);
+
+/** The units that have a certificate, whose dates a file never overrides. */
+async function certified(records: Reader): Promise<Map<Id, Pick<Visit, 'leakChecked'>>> {
+  const rows = await records.query<{ unitId: Id; leakChecked: number }>(
+    `SELECT unitId, max(visit ->> 'leakChecked') AS leakChecked FROM due_visits GROUP BY unitId`,
+  );
+  return new Map(rows.map(({ unitId, leakChecked }) => [unitId, { leakChecked: leakChecked === 1 }]));
+}
+
+async function loadDirectory(records: Reader): Promise<[Directory, UnitPool]> {
+  const [directory, pool] = [new Directory(), new UnitPool()];
+  const customers = new Map((await records.list('customer')).map(({ id, body }) => [id, { id, body: { ...body } }]));
+  const sites = new Map((await records.list('site')).map(({ id, body }) => [id, { id, body }]));
+  for (const customer of customers.values()) directory.addCustomer(customer);
+  for (const site of sites.values()) {
+    const customer = customers.get(site.body.customerId);
+    if (customer) directory.addCustomer(customer, site.body.address);
+    directory.addSite(site);
+  }
+  for (const { id, body } of await records.list('unit')) {
+    const unit = { id, body: { ...body } };
+    const customer = customers.get(sites.get(body.siteId)?.body.customerId ?? '');
+    if (!customer) continue;
+    directory.addCustomer(customer, '', body.serial);
+    directory.addSerial(customer.id, unit);
+    pool.add(unit);
+  }
+  return [directory, pool];
+}
+
+/** Works out what importing those rows would write. It fills blanks, and changes nothing that was entered in the app. */
+export async function planImport(records: Reader, client: Importer, rows: readonly CustomerRow[]): Promise<ImportPlan> {
+  const [directory, pool] = await loadDirectory(records);
+  const visited = await certified(records);
+  const importedOn = localDate(client.clock.now());
+  const [customers, sites, units] = [new Set<Known<Customer>>(), new Set<Known<Site>>(), new Set<Known<Unit>>()];
+  const created = new Set<Known<unknown>>();
+  const problems: CsvProblem[] = [];
+
+  function create<Body>(written: Set<Known<Body>>, body: Body): Known<Body> {
+    const record = { id: client.newId(), body };
+    written.add(record);
+    created.add(record);
+    return record;
+  }
+
+  function fill<Body extends object>(written: Set<Known<Body>>, record: Known<Body>, fields: Partial<Body>): void {
+    const blanks = Object.entries(fields).filter(([field, value]) => value && !record.body[field as keyof Body]);
+    if (blanks.length > 0) written.add(record);
+    Object.assign(record.body, Object.fromEntries(blanks));
+  }
+
+  function siteOf(customerId: Id, address: string): Known<Site> {
+    const region = NORTHERN_IRELAND.test(address) ? 'NI' : 'GB';
+    const site = directory.site(customerId, address) ?? create(sites, { customerId, address, region });
+    directory.addSite(site);
+    return site;
+  }
+
+  const unitRows: UnitRow[] = [];
+  for (const linked of linkedRows(rows)) {
+    const known = linked.map((row) => directory.customer(row));
+    const shared =
+      known.find(Boolean) ??
+      directory.namesake(linked) ??
+      create(customers, { name: linked[0].name, email: '', phone: '', notes: '' });
+    for (const [index, row] of linked.entries()) {
+      const customer = known[index] ?? shared;
+      fill(customers, customer, { email: row.email, phone: row.phone, notes: row.notes });
+      const unit = directory.unitWithSerial(customer.id, row.serial);
+      if (unit) pool.reserve(unit);
+      else if (row.address) siteOf(customer.id, row.address);
+      if (describesUnit(row) || serviceDateOf(row) || row.nextLeakCheckOn) {
+        unitRows.push({ row, customerId: customer.id, unit });
+      }
+    }
+    directory.addCustomer(shared);
+  }
+
+  for (const fit of FITS) {
+    for (const entry of unitRows.filter(({ unit }) => !unit)) {
+      const site = directory.site(entry.customerId, entry.row.address);
+      entry.unit = site && pool.claim(site.id, entry.row, serviceDateOf(entry.row), fit);
+    }
+  }
+
+  const firstLines = new Map<Known<Unit> | string, number>();
+  for (const { row, customerId, unit: matched } of unitRows) {
+    const known = matched ?? directory.unitWithSerial(customerId, row.serial);
+    // Rows that give a date and no equipment are one unit for as long as the site and the dates are the same.
+    const dates = [serviceDateOf(row), row.nextLeakCheckOn];
+    const bare = describesUnit(row) ? '' : [siteOf(customerId, row.address).id, row.location, ...dates].join();
+    const first = firstLines.get(known ?? bare);
+    if (first) {
+      problems.push({
+        line: row.line,
+        message: `It is the same unit as row ${first}, so only that row's dates count.`,
+      });
+      continue;
+    }
+    const unit = known ?? create(units, newUnit(client, siteOf(customerId, row.address).id, blankEquipment()));
+    const { manufacturer, model, serial, location, refrigerant, serviceMonths, chargeGrams } = row;
+    fill(units, unit, { manufacturer, model, serial, location, refrigerant, serviceMonths });
+    if (!visited.has(unit.id)) fill(units, unit, { factoryChargeGrams: chargeGrams });
+    directory.addSerial(customerId, unit);
+    firstLines.set(unit, row.line);
+    if (bare) firstLines.set(bare, row.line);
+
+    const offers = [
+      ['importedDue', visited.has(unit.id) ? null : serviceDateOf(row)],
+      ['importedLeakCheck', visited.get(unit.id)?.leakChecked ? null : row.nextLeakCheckOn],
+    ] as const;
+    for (const [field, dueOn] of offers) {
+      if (!dueOn || unit.body[field]?.dueOn === dueOn) continue;
+      unit.body[field] = { dueOn, importedOn };
+      units.add(unit);
+    }
+  }
+
+  const newIn = (written: Set<Known<unknown>>): number => [...written].filter((record) => created.has(record)).length;
+  return {
+    customers: [...customers],
+    sites: [...sites],
+    units: [...units],
+    added: { customers: newIn(customers), sites: newIn(sites), units: newIn(units) },
+    updated: customers.size + sites.size + units.size - created.size,
+    problems,
+  };
+}
+
+/** All or nothing. It plans again as it commits, because a sync may have come in since the preview. */
+export function importCustomers(
+  client: Importer & Pick<Client, 'records'>,
+  rows: readonly CustomerRow[],
+): Promise<ImportPlan> {
+  return client.records.transaction(async (writer) => {
+    const plan = await planImport(writer, client, rows);
+    await writer.putMany('customer', plan.customers);
+    await writer.putMany('site', plan.sites);
+    await writer.putMany('unit', plan.units);
+    return plan;
+  });
+}

@@ -1,0 +1,68 @@
+import type { Id } from '@hvac/core/records/common';
+import { useState, type ReactElement } from 'react';
+import { ReadOnlyNotice } from '../../../components/ReadOnlyNotice';
+import { Screen } from '../../../components/Screen';
+import { EmptyState, Loaded } from '../../../components/States';
+import { useNav, useParams } from '../../../navigation/useNav';
+import { mayEdit } from '../../../store/certificates/commands';
+import { useDraftForm, useOpenedCertificate, type Opened } from '../../../store/certificates/draft';
+import { toast } from '../../../store/feedback';
+import { useReadOnly } from '../../../store/team/readOnly';
+import { EditorContext } from './context';
+import { DraftEditor } from './DraftEditor';
+import { Focus } from './focus';
+
+interface Props {
+  id: Id;
+  opened: Opened;
+  /** Another device has submitted or discarded it. */
+  onClosed(): void;
+}
+
+function OpenDraft({ id, opened, onClosed }: Props): ReactElement {
+  const nav = useNav();
+  const { editing, ...draft } = useDraftForm(id, opened.certificate, {
+    replaced(certificate) {
+      if (certificate?.status === 'draft')
+        toast('This draft was changed on another device, and now shows those changes.', 'info');
+      else onClosed();
+    },
+    conflict({ movedTo }) {
+      const kept = movedTo ? 'Your changes are in this copy.' : 'That version is kept as a copy under Certificates.';
+      toast(`This certificate was changed on another device too. ${kept}`, 'warning');
+      if (movedTo) nav.replace('Editor', { id: movedTo });
+    },
+  });
+  const [editor] = useState(() => ({ ...editing, focus: new Focus(), engineerName: opened.engineerName }));
+  return (
+    <EditorContext value={editor}>
+      <DraftEditor {...draft} />
+    </EditorContext>
+  );
+}
+
+export default function EditorScreen(): ReactElement {
+  const nav = useNav();
+  const { id } = useParams('Editor');
+  const live = useOpenedCertificate(id);
+  const readOnly = useReadOnly();
+  if (live.data?.certificate.status === 'draft' && mayEdit(live.data.certificate) && !readOnly) {
+    return <OpenDraft key={id} id={id} opened={live.data} onClosed={live.reload} />;
+  }
+  const action = { label: 'Open the certificate', onPress: () => nav.backTo('CertificateDetail', { id }) };
+  return (
+    <Screen title="Certificate">
+      <ReadOnlyNotice />
+      <Loaded live={live} what="draft">
+        {({ certificate: { status } }) => (
+          <EmptyState
+            icon="lock"
+            title="This can't be edited here"
+            message={status === 'draft' ? 'You can still read it.' : 'It has been submitted, so it is locked.'}
+            action={action}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { PlacedSection } from '@hvac/core/certificates/form';
+import type { Photo } from '@hvac/core/records/common';
+import type { ReactElement } from 'react';
+import { Badge } from '../../../components/Badge';
+import { Section } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
+import { PhotoGrid } from '../../../components/PhotoGrid';
+import { Checklist } from './Checklist';
+import { useDraft, useEditor, type Editor } from './context';
+import { entriesOf, type StepState } from './entries';
+import { IssuedBy, NextService } from './FinishHelpers';
+import { GroupView } from './GroupView';
+import { ScanPlate, UnitChoice } from './UnitHelpers';
+
+function Photos(): ReactElement {
+  const { id, change, type } = useEditor();
+  const edit = (update: (photos: Photo[]) => Photo[], by: Editor['change'] = change): unknown =>
+    by((draft) => ({ ...draft, photos: update(draft.photos) }));
+  return (
+    <PhotoGrid
+      ownerId={id}
+      photos={useDraft().photos}
+      onAdd={(photo) => edit((photos) => [...photos, photo])}
+      onCaption={(imageId, caption) =>
+        edit((photos) => photos.map((photo) => (photo.image.id === imageId ? { ...photo, caption } : photo)), type)
+      }
+      onRemove={(imageId) => edit((photos) => photos.filter((photo) => photo.image.id !== imageId))}
+    />
+  );
+}
+
+export function SectionView({ section, state }: { section: PlacedSection; state: StepState }): ReactElement {
+  const { key, title, failed, warnings = [] } = section;
+  const groups = section.groups.map((group) => ({
+    group: { ...group, fields: undefined },
+    entries: entriesOf(group, state),
+  }));
+  return (
+    <>
+      <Section title={title} aside={failed && key !== 'checklist' && <Badge tone="danger" label="Failed" />}>
+        {key === 'outdoor' && <UnitChoice />}
+        {key === 'outdoor' && <ScanPlate />}
+        {key === 'photos' && <Photos />}
+        {key === 'nextService' && state.draft.decommissioned && <NextService />}
+        {key === 'checklist' ? (
+          <Checklist tasks={groups} />
+        ) : (
+          groups.map((each) => <GroupView key={each.group.key} {...each} />)
+        )}
+        {warnings.map((warning) => (
+          <Notice key={warning} tone="warning">
+            {warning}
+          </Notice>
+        ))}
+      </Section>
+      {key === 'nextService' && <IssuedBy />}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { TextField as Declared } from '@hvac/core/certificates/fields';
+import { valueAt, withValue } from '@hvac/core/certificates/paths';
+import type { ReactElement } from 'react';
+import { Stack } from '../../../components/Layout';
+import { TextField } from '../../../components/TextField';
+import { useEditor, useLatest } from './context';
+import { labelOf, type Entry } from './entries';
+import { Question, useSettled } from './EntryMessage';
+
+export function TextRow(props: Entry<Declared> & { autoFocus?: boolean }): ReactElement {
+  const value = useLatest((draft) => (valueAt(draft, props.field.path) as string | null) ?? '');
+  const { field, name, error, question, autoFocus } = useSettled({ ...props, value });
+  const { type, focus } = useEditor();
+  const { path, entry } = field;
+  return (
+    <Stack gap="xs">
+      <TextField
+        ref={(input) => focus.register(path, input)}
+        label={labelOf(field)}
+        aria-label={name}
+        hint={field.hint || undefined}
+        error={error}
+        value={value}
+        autoFocus={autoFocus}
+        autoComplete="off"
+        onChangeText={(text) => type((draft) => withValue(draft, path, text))}
+        {...(entry === 'long'
+          ? { multiline: true }
+          : {
+              entry,
+              enterKeyHint: 'next',
+              submitBehavior: 'submit',
+              blurOnSubmit: false,
+              onSubmitEditing: () => focus.next(path),
+            })}
+      />
+      {question ? <Question>{question}</Question> : null}
+    </Stack>
+  );
+}

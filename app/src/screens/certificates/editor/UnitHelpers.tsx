@@ -1,0 +1,114 @@
+import { withoutTyped, withValue } from '@hvac/core/certificates/paths';
+import { withUnit } from '@hvac/core/certificates/subject';
+import type { Certificate } from '@hvac/core/certificates/records';
+import { formatKg } from '@hvac/core/certificates/fgas/format';
+import { COMMON_GASES, refrigerantName } from '@hvac/core/certificates/fgas/refrigerants';
+import type { Equipment } from '@hvac/core/customers/records';
+import type { ReactElement } from 'react';
+import { Chips } from '../../../components/Choice';
+import { Select } from '../../../components/Select';
+import type { UnitRow } from '../../../data/customers/queries';
+import { useKnownModels, useUnits, useUnitsWithSerial } from '../../../store/customers/queries';
+import { PlateScanButton } from '../../labels/PlateScanButton';
+import { useDraft, useEditor } from './context';
+import { Suggestion } from './Suggestion';
+
+const NEW = 'new';
+const MOST_CHIPS = 4;
+
+const listed = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(', ');
+
+const describe = ({ location, model, serial }: UnitRow): string => listed(location, model, serial);
+
+/** Takes the details that are known, and leaves the rest as they were typed. */
+function withDetails(draft: Certificate, details: { [K in keyof Equipment]?: Equipment[K] | null }): Certificate {
+  return Object.entries(details).reduce((next, [key, value]) => {
+    const path = `equipment.${key}`;
+    return value === null || value === '' ? next : withoutTyped(withValue(next, path, value), path);
+  }, draft);
+}
+
+export function UnitChoice(): ReactElement | null {
+  const { siteId, unitId } = useDraft();
+  const { change, link } = useEditor();
+  const units = (useUnits(siteId).data ?? []).filter(({ id, retired }) => id === unitId || !retired);
+  if (units.length === 0) return null;
+  const options = units.map((unit) => ({ value: unit.id, label: describe(unit) }));
+  function choose(id: string | null): unknown {
+    if (id && id !== NEW) return link({ unitId: id });
+    return unitId && change((draft) => withUnit(draft, null));
+  }
+  const choice = { label: 'Unit at this site', onChange: choose };
+  if (units.length > MOST_CHIPS) return <Select {...choice} placeholder="New unit" options={options} value={unitId} />;
+  return <Chips {...choice} options={[...options, { value: NEW, label: 'New unit' }]} value={unitId ?? NEW} />;
+}
+
+export function ScanPlate(): ReactElement {
+  const { change } = useEditor();
+  return (
+    <PlateScanButton
+      onScanned={({ fields, photo }) =>
+        change((draft) => ({ ...withDetails(draft, fields), photos: photo ? [...draft.photos, photo] : draft.photos }))
+      }
+    />
+  );
+}
+
+export function KnownModels(): ReactElement {
+  const { equipment, unitId } = useDraft();
+  const { change } = useEditor();
+  const wanted = !unitId && (equipment.refrigerant === '' || equipment.factoryChargeGrams === null);
+  const adds = (known: Partial<Equipment>): boolean =>
+    Object.entries(known).some(([key, value]) => value && value !== equipment[key as keyof Equipment]);
+  const models = useKnownModels(wanted ? equipment.model : '').filter(adds);
+  return (
+    <>
+      {models.map((known) => (
+        <Suggestion
+          key={known.model}
+          icon="history"
+          title={`Use ${known.model}`}
+          detail={listed(
+            known.manufacturer,
+            known.refrigerant,
+            known.factoryChargeGrams !== null && formatKg(known.factoryChargeGrams),
+          )}
+          onPress={() => change((draft) => withDetails(draft, known))}
+        />
+      ))}
+    </>
+  );
+}
+
+export function SerialMatches(): ReactElement {
+  const { equipment, unitId } = useDraft();
+  const { link } = useEditor();
+  const units = useUnitsWithSerial(unitId ? '' : equipment.serial).slice(0, MOST_CHIPS);
+  return (
+    <>
+      {units.map((unit) => (
+        <Suggestion
+          key={unit.id}
+          icon="history"
+          title="On record. Use this unit, with its site and customer"
+          detail={describe(unit)}
+          onPress={() => link({ unitId: unit.id })}
+        />
+      ))}
+    </>
+  );
+}
+
+export function CommonGases(): ReactElement {
+  const { refrigerant } = useDraft().equipment;
+  const { change } = useEditor();
+  return (
+    <Chips
+      bare
+      label="Common gases"
+      options={COMMON_GASES.map((gas) => ({ value: gas, label: gas }))}
+      value={refrigerantName(refrigerant)}
+      onChange={(gas) => change((draft) => withDetails(draft, { refrigerant: gas }))}
+    />
+  );
+}

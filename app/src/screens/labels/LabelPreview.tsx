@@ -1,0 +1,31 @@
+import { LABEL_SIZES, type LabelLayout } from '@hvac/core/labels/layout';
+import { labelSvg } from '@hvac/core/labels/page';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { deferred } from '../../components/deferred';
+import { cardShadow, colours, radius, size } from '../../constants/theme';
+
+const Picture = deferred(async () => ({ default: (await import('../../platform/qrDrawing')).SvgXml }));
+
+export function LabelPreview({ layout }: { layout: LabelLayout }): ReactElement {
+  const { width, height } = LABEL_SIZES[layout.size];
+  const label = `Label: ${layout.runs.map(({ text }) => text).join(', ')}`;
+  return (
+    <View role="img" accessible aria-label={label} style={[styles.paper, { aspectRatio: width / height }]}>
+      <Picture xml={labelSvg(layout)} width="100%" height="100%" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: {
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    borderWidth: size.outline,
+    borderColor: colours.border,
+    borderRadius: radius.md,
+    backgroundColor: colours.paper,
+    boxShadow: cardShadow,
+  },
+});

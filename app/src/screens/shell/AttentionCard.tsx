@@ -1,0 +1,107 @@
+import { formatInstant } from '@hvac/core/dates/dates';
+import { fieldLabel, KIND_LABELS, valueText } from '@hvac/core/records/describe';
+import type { ReactElement } from 'react';
+import { Badge, type BadgeProps } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Facts } from '../../components/Facts';
+import { Card, Inset, Row, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useNav } from '../../navigation/useNav';
+import { discardItem, dismissItem, retryItem, takeOtherValue, type NamedItem } from '../../store/attention';
+
+const REASONS: Record<NamedItem['reason'], BadgeProps & { explanation: string }> = {
+  refused: { label: 'Not sent', tone: 'danger', explanation: 'Your change is still on this device.' },
+  copied: {
+    label: 'Copy kept',
+    tone: 'warning',
+    explanation:
+      'There were two versions of this certificate, so one was kept as a separate draft. Check it, then submit or discard it.',
+  },
+  overtaken: {
+    label: 'Changed first',
+    tone: 'warning',
+    explanation: 'Someone changed this certificate before your submission or decision arrived, so theirs stands.',
+  },
+  clash: { label: 'Changed twice', tone: 'warning', explanation: 'This was also changed on another device.' },
+  unreadable: {
+    label: 'Unreadable',
+    tone: 'danger',
+    explanation: 'This device could not open it, so it has been set aside. It is tried again each time the app starts.',
+  },
+  newerSchema: {
+    label: 'Update needed',
+    tone: 'info',
+    explanation: 'It was changed in a newer version of the app. Update the app to combine that change with yours.',
+  },
+  issuedChanged: {
+    label: 'Change refused',
+    tone: 'danger',
+    explanation:
+      'The server sent a different version of this issued certificate. This device has kept the original. Tell whoever runs your server.',
+  },
+};
+
+function Actions({ item }: { item: NamedItem }): ReactElement | null {
+  const nav = useNav();
+  const dismiss = (label: string): ReactElement => (
+    <Button grow variant="outline" label={label} onPress={() => dismissItem(item)} />
+  );
+  if (item.reason === 'refused') {
+    return (
+      <Row>
+        <Button grow variant="danger" label="Undo change" onPress={() => discardItem(item)} />
+        <Button grow label="Try again" onPress={() => retryItem(item)} />
+      </Row>
+    );
+  }
+  if ('record' in item) return null;
+  if (item.name === null) return <Row>{dismiss('Dismiss')}</Row>;
+  if (item.reason === 'clash') {
+    return (
+      <Row>
+        {dismiss('Keep mine')}
+        <Button grow variant="outline" label="Use theirs" onPress={() => takeOtherValue(item)} />
+      </Row>
+    );
+  }
+  return (
+    <Row>
+      {dismiss('Dismiss')}
+      <Button grow label="Open" onPress={() => nav.go('CertificateDetail', { id: item.recordId })} />
+    </Row>
+  );
+}
+
+export function AttentionCard({ item }: { item: NamedItem }): ReactElement {
+  const { explanation, ...badge } = REASONS[item.reason];
+  const kind = KIND_LABELS[item.kind] ?? 'Record';
+  return (
+    <Card gap="sm">
+      <Row spread>
+        <Text variant="caps">{kind}</Text>
+        <Badge {...badge} />
+      </Row>
+      {item.name ? (
+        <Text variant="heading" numberOfLines={2}>
+          {item.name}
+        </Text>
+      ) : null}
+      <Stack gap="xs">
+        <Text>{item.reason === 'refused' ? `${item.message} ${explanation}` : explanation}</Text>
+        {item.at ? <Text variant="small">{formatInstant(item.at)}</Text> : null}
+      </Stack>
+      {item.reason === 'clash' && (
+        <Inset>
+          <Text variant="label">{fieldLabel(item.field)}</Text>
+          <Facts
+            facts={[
+              ['Mine, now in use', valueText(item.kept) || 'Blank'],
+              ['Theirs', valueText(item.other) || 'Blank'],
+            ]}
+          />
+        </Inset>
+      )}
+      <Actions item={item} />
+    </Card>
+  );
+}

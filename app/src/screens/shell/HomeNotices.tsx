@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { MenuGroup, MenuRow } from '../../components/Menu';
+import type { CertificateCounts } from '../../data/certificates/list';
+import { useNav } from '../../navigation/useNav';
+import { getClient } from '../../store/client';
+import { RestoredNotice } from '../team/RestoredNotice';
+import { ReminderNotice } from '../reminders/ReminderNotice';
+import { TrialNotice } from '../team/TrialNotice';
+
+/** Whatever waits on this member, beyond the three counts. */
+export function HomeNotices({ counts }: { counts: CertificateCounts | undefined }): ReactElement {
+  const nav = useNav();
+  const { needsAttention } = useStore(getClient().sync.status);
+  const waiting = [
+    {
+      icon: 'sync-problem',
+      label: 'Needs attention',
+      count: needsAttention,
+      tone: 'danger',
+      onPress: () => nav.go('NeedsAttention'),
+    },
+    {
+      icon: 'undo',
+      label: 'Rejected',
+      count: counts?.rejected,
+      tone: 'danger',
+      onPress: () => nav.go('Certificates', { filter: 'rejected' }),
+    },
+    {
+      icon: 'mail',
+      label: 'Still to email',
+      count: counts?.toEmail,
+      tone: 'warning',
+      onPress: () => nav.go('Certificates', { filter: 'toEmail' }),
+    },
+  ] as const;
+  const rows = waiting.flatMap(({ count, tone, ...row }) =>
+    count ? <MenuRow key={row.label} {...row} badge={{ label: String(count), tone }} /> : [],
+  );
+  return (
+    <>
+      <RestoredNotice />
+      {rows.length > 0 && <MenuGroup>{rows}</MenuGroup>}
+      <ReminderNotice />
+      <TrialNotice />
+    </>
+  );
+}

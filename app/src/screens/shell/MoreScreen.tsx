@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Section } from '../../components/Layout';
+import { MenuGroup, MenuRow } from '../../components/Menu';
+import { Screen } from '../../components/Screen';
+import { useNav } from '../../navigation/useNav';
+import { useStanding } from '../../store/client';
+import { useCompany, useProfile } from '../../store/team/company';
+import { signOut } from '../../store/account/session';
+import { menu, type MenuItem } from './menu';
+
+export default function MoreScreen(): ReactElement {
+  const nav = useNav();
+  const { role, plan } = useStanding();
+  const company = useCompany().data;
+  const profile = useProfile().data;
+  const offered = ({ masterOnly, teamOnly }: MenuItem): boolean =>
+    (!masterOnly || role === 'master') && (!teamOnly || plan !== 'solo');
+
+  return (
+    <Screen title="More">
+      <MenuGroup>
+        <MenuRow
+          icon="person"
+          label={profile?.displayName ?? 'Your profile'}
+          detail={company?.name}
+          badge={{ label: role, tone: 'neutral' }}
+          onPress={() => nav.go('Profile')}
+        />
+      </MenuGroup>
+      {menu.map(({ title, items }) => (
+        <Section key={title} title={title}>
+          <MenuGroup>
+            {items.filter(offered).map(({ route, icon, label }) => (
+              <MenuRow
+                key={route}
+                icon={icon}
+                label={label}
+                danger={route === 'DeleteAccount'}
+                onPress={() => nav.go(route)}
+              />
+            ))}
+          </MenuGroup>
+        </Section>
+      ))}
+      <Button variant="outline" icon="logout" label="Sign out" onPress={signOut} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { toJson, type OnProgress } from '@hvac/core/account/backup/format';
+import type { Contents } from '@hvac/core/account/backup/readable';
+import { shownIn } from '@hvac/core/account/backup/records';
+import type { Stored } from '@hvac/core/records/kinds';
+import { call } from '../../../api/client';
+import { saveStream } from '../../../platform/share';
+import { concerns } from '../../../sync/backup/personal';
+import { reachOf } from '../../../sync/backup/reach';
+import { getClient } from '../../client';
+import { documentEngine } from '../../documents/documents';
+import { today } from '../../today';
+
+const IF_FULL = 'Save a copy instead, and open it on a computer with "hvac-cert open-backup".';
+
+interface Export extends Pick<Contents, 'pdfMaker'> {
+  name: string;
+  includes(record: Stored): boolean;
+  /** Written as Account.json. */
+  account?: object;
+}
+
+/** A plain ZIP. Resolves to the number of files that it lacks. */
+async function saveZip({ name, includes, pdfMaker, account }: Export, onProgress: OnProgress): Promise<number> {
+  const client = getClient();
+  const { writeReadable, zipWriter } = await documentEngine();
+  await client.sync.run();
+  async function* pages(): AsyncGenerator<Stored[]> {
+    for await (const page of client.archive.read()) yield shownIn(page).filter(includes);
+  }
+  let missing = 0;
+  await saveStream({ name: `${name} ${today()}.zip`, mime: 'application/zip' }, async (write) => {
+    const zip = zipWriter(write, IF_FULL);
+    if (account) await zip.add('Account.json', toJson(account));
+    missing = (await writeReadable({ pages, pdfMaker, readFile: reachOf(client).file }, zip.add, onProgress))
+      .missingFiles;
+    await zip.end();
+  });
+  return missing;
+}
+
+export async function exportCompany(onProgress: OnProgress): Promise<number> {
+  const { pdfMaker } = await documentEngine();
+  return saveZip({ name: 'Company records', pdfMaker, includes: ({ kind }) => kind !== 'keyRotation' }, onProgress);
+}
+
+export async function exportMyData(onProgress: OnProgress): Promise<number> {
+  const client = getClient();
+  const { api, companyId, memberId, standing } = client;
+  const { ask } = reachOf(client);
+  const signIn = await ask(() => call(api, 'GET /account'));
+  const account = {
+    companyId,
+    memberId,
+    role: standing.getState().role,
+    // Each of these is null when the server cannot be reached.
+    signIn: signIn && { provider: signIn.provider, identityId: signIn.identityId },
+    devices: (await ask(() => call(api, 'GET /auth/sessions')))?.sessions ?? null,
+    backups: (await ask(() => call(api, 'GET /backups')))?.backups.map(({ createdAt }) => createdAt) ?? null,
+  };
+  return saveZip({ name: 'My data', account, includes: (record) => concerns(memberId, record) }, onProgress);
+}

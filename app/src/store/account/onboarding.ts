@@ -1,0 +1,79 @@
+import type { Invite } from '@hvac/core/account/keys/invite';
+import type { ProviderId } from '@hvac/core/protocol/terms';
+import { Platform } from 'react-native';
+import { call, createApi } from '../../api/client';
+import { Unauthorised } from '../../api/failures';
+import { resetAddress, serverUrl } from '../../platform/address';
+import { device } from '../../platform/device';
+import { requestIdToken } from '../../platform/identity';
+import type { ImageBytes } from '../../platform/images';
+import {
+  createCompany,
+  joinCompany,
+  lookUpInvite,
+  type Invitation,
+  type NewCompany,
+  type Profile,
+} from '../../sync/account/enrol';
+import type { Login } from '../../sync/account/open';
+import { recoverKeys } from '../../sync/account/recover';
+import { newNonce } from '../../sync/account/signIn';
+import { getClient } from '../client';
+import { toast } from '../feedback';
+import { addFirstLogo } from '../team/firstLogo';
+import { keepImage } from '../images';
+import { enter, guarded, sessionEnded, takeSeat, useSession } from './session';
+
+export async function signIn(provider: ProviderId): Promise<void> {
+  const { raw, hashed } = newNonce(device.cipher);
+  const idToken = await requestIdToken(serverUrl, provider, hashed);
+  if (!idToken) return;
+  const body = { provider, idToken, nonce: raw, device: Platform.OS as 'ios' | 'android' | 'web' };
+  const reply = await call(createApi(serverUrl), 'POST /auth/session', { body });
+  await guarded(() => enter({ device, serverUrl, token: reply.token }, reply));
+}
+
+/** Other failures go back to the form, which keeps what was typed. */
+async function signedIn<T>(request: Promise<T>): Promise<T> {
+  try {
+    return await request;
+  } catch (error) {
+    if (error instanceof Unauthorised) await sessionEnded();
+    throw error;
+  }
+}
+
+export function dropInviteLink(): void {
+  useSession.setState({ inviteLink: null });
+  resetAddress();
+}
+
+async function addLogo(logo: ImageBytes): Promise<void> {
+  await addFirstLogo(getClient(), await keepImage(logo));
+}
+
+export async function setUpCompany(login: Login, details: NewCompany, logo: ImageBytes | null): Promise<void> {
+  const membership = await signedIn(createCompany(login, details));
+  await guarded(() => takeSeat(login, membership));
+  if (logo) await addLogo(logo).catch(() => toast("The logo wasn't saved. Add it under More, Branding.", 'warning'));
+}
+
+export function findInvite(login: Login, invite: Invite): Promise<Invitation> {
+  return signedIn(lookUpInvite(login, invite));
+}
+
+export async function join(login: Login, invitation: Invitation, profile: Profile): Promise<void> {
+  const membership = await signedIn(joinCompany(login, invitation, profile));
+  dropInviteLink();
+  await guarded(() => takeSeat(login, membership));
+}
+
+export async function recover(login: Login, code: Uint8Array): Promise<void> {
+  const membership = await signedIn(recoverKeys(login, code));
+  await guarded(() => takeSeat(login, membership));
+}
+
+export async function switchAccount({ token }: Login): Promise<void> {
+  await sessionEnded();
+  call(createApi(serverUrl, token), 'DELETE /auth/session').catch(() => {});
+}

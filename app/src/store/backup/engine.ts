@@ -1,5 +1,0 @@
-/** Everything behind the one `import()` in `store/backup.ts`. */
-export { listBackups } from '../../sync/backup/stored';
-export { exportCompany, exportMyData } from './exporting';
-export { backUp, saveCopy } from './making';
-export { bringBack, checkOwnBackup, mergeBackup, pickCopy, readRevival, storedBackup, unlock } from './restoring';

@@ -1,0 +1,56 @@
+import type { Id } from '@hvac/core/records/common';
+import type { Stored } from '@hvac/core/records/kinds';
+import {
+  countCertificates,
+  listCertificates,
+  type CertificateCounts,
+  type CertificateQuery,
+} from '../../data/certificates/list';
+import type { CertificateRow } from '../../data/certificates/projection';
+import { getClient, useStanding } from '../client';
+import { useLive, type Live } from '../live';
+
+const KINDS = ['certificate', 'certificateEvent'] as const;
+
+export function useCertificateRows(query: CertificateQuery): Live<CertificateRow[]> {
+  return useLive(KINDS, ({ records }) => listCertificates(records, query), [query]);
+}
+
+/** An engineer's workload is their own certificates. A master's is everyone's, and then this is undefined. */
+export function useWorkloadOwner(): Id | undefined {
+  return useStanding().role === 'engineer' ? getClient().memberId : undefined;
+}
+
+/** The first search after a launch reads its index from disk. A search for nothing does that before the first key. */
+export function prepareSearch(): void {
+  listCertificates(getClient().records, { search: 'zzzz', limit: 1 }).catch(() => undefined);
+}
+
+export function useCertificateCounts(): Live<CertificateCounts> {
+  const owner = useWorkloadOwner();
+  return useLive(KINDS, ({ records }) => countCertificates(records, owner), [owner]);
+}
+
+export interface CertificateDetail {
+  certificate: Stored<'certificate'>;
+  row: CertificateRow;
+  /** Drafts included. */
+  corrections: CertificateRow[];
+  events: Stored<'certificateEvent'>[];
+}
+
+export function useCertificateDetail(id: Id): Live<CertificateDetail | null> {
+  return useLive(
+    KINDS,
+    async ({ records }) => {
+      const [certificate, [row], corrections, events] = await Promise.all([
+        records.get('certificate', id),
+        listCertificates(records, { ids: [id] }),
+        listCertificates(records, { correctsId: id }),
+        records.list('certificateEvent', { parentId: id }),
+      ]);
+      return certificate && row ? { certificate, row, corrections, events } : null;
+    },
+    [id],
+  );
+}

@@ -1,0 +1,21 @@
+import { recoverUnsaved } from '../../data/certificates/autosave';
+import { unsavedTextOf } from '../../platform/unsavedText';
+import type { Client } from '../../sync/types';
+import { showError } from '../feedback';
+import type { Service } from '../services';
+
+const recoveries = new WeakMap<Client, Promise<void>>();
+
+/** Runs once a launch. Editors wait for it, so that none opens a draft that is about to change. */
+export function recovered(client: Client): Promise<void> {
+  const recovery = recoveries.get(client) ?? recoverUnsaved(client, unsavedTextOf(client.memberId)).catch(showError);
+  recoveries.set(client, recovery);
+  return recovery;
+}
+
+const recoverAtLaunch: Service = (client) => {
+  void recovered(client);
+  return () => undefined;
+};
+
+export default recoverAtLaunch;

@@ -1,0 +1,77 @@
+import { monthsAfter } from '../dates/dates';
+import type { Id } from '../records/common';
+import type { Component } from '../customers/records';
+import { withAuditEntry } from './audit';
+import { blankCertificate, blankElectrical, DEFAULT_SERVICE_MONTHS } from './blank';
+import { asDraft, requireStatus } from './transitions';
+import type { Actor, Certificate, CertificateType } from './records';
+
+/** A new draft that will supersede an issued certificate. Lines keep their ids, so gas and parts count once. */
+export function correction(issued: Certificate, corrects: { id: Id; number: string }, actor: Actor): Certificate {
+  requireStatus(issued, 'issued', 'corrected');
+  const draft: Certificate = {
+    ...asDraft(issued),
+    engineerId: actor.memberId,
+    corrects,
+    engineerSignature: null,
+    customerSignature: null,
+    audit: [],
+  };
+  return withAuditEntry(draft, 'created', actor, `To correct ${corrects.number}`);
+}
+
+function atSameSite(source: Certificate, type: CertificateType, actor: Actor, origin: string): Certificate {
+  const { customerId, siteId, customer, site, equipment } = source;
+  const draft = blankCertificate(type, actor, origin);
+  const serviceMonths = source.serviceMonths ?? DEFAULT_SERVICE_MONTHS;
+  return {
+    ...draft,
+    customerId,
+    siteId,
+    customer,
+    site,
+    copiedIn: source.copiedIn ?? { customer, site, equipment },
+    serviceMonths,
+    nextServiceDate: draft.visitDate && monthsAfter(draft.visitDate, serviceMonths),
+    electrical: blankElectrical(source.electrical.phases),
+  };
+}
+
+/** Today's service of the same unit. It carries no readings, gas, parts, answers, photos or signatures. */
+export function duplicateAsService(
+  source: Certificate,
+  type: Exclude<CertificateType, 'commissioning'>,
+  actor: Actor,
+): Certificate {
+  const draft = atSameSite(source, type, actor, 'From an earlier certificate for this unit');
+  return { ...draft, unitId: source.unitId, equipment: source.equipment };
+}
+
+/** The next system of the same installation: its make-up and settings, but nothing that was read, checked or signed. */
+export function anotherSystem(source: Certificate, actor: Actor, newId: () => Id): Certificate {
+  const draft = atSameSite(source, source.type, actor, 'From another system on this site');
+  const { equipment, pipework, vacuum, visitDate, nextServiceDate, serviceMonths, instruments } = source;
+  const unnumbered = (component: Component): Component => ({ ...component, id: newId(), serial: '' });
+  return {
+    ...draft,
+    ...(source.decommissioned ? {} : { nextServiceDate, serviceMonths }),
+    visitDate,
+    instruments,
+    equipment: {
+      ...equipment,
+      serial: '',
+      additionalChargeGrams: null,
+      modules: equipment.modules.map(unnumbered),
+      indoorUnits: equipment.indoorUnits.map(unnumbered),
+    },
+    pipework: {
+      ...draft.pipework,
+      method: pipework.method,
+      prechargedM: pipework.prechargedM,
+      allowanceGrams: pipework.allowanceGrams,
+      mounting: pipework.mounting,
+      runs: pipework.runs.map((run) => ({ ...run, id: newId(), lengthM: null })),
+    },
+    vacuum: { ...draft.vacuum, unit: vacuum.unit, targetMicrons: vacuum.targetMicrons },
+  };
+}

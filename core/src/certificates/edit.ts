@@ -1,0 +1,134 @@
+import { monthsAfter } from '../dates/dates';
+import type { Id } from '../records/common';
+import { withAuditEntry } from './audit';
+import { blankComponent, blankElectrical, blankGasLine, blankPipeRun } from './blank';
+import { withTypedFigure } from './figures';
+import { canonicalJson } from '../text/canonicalJson';
+import { fieldsOf } from './form';
+import { valueAt, withoutTyped, withValue } from './paths';
+import { dropOf, minutesOf, vacuumSection } from './sections/tests';
+import { checklistFor } from './tasks';
+import type { Actor, Certificate, GasLine } from './records';
+
+/** Gives each question somewhere to be answered. Whatever is still empty at submit is taken out again. */
+export function readyToEdit(draft: Certificate, newId: () => Id): Certificate {
+  let next = draft;
+  if (next.equipment.indoorUnits.length === 0)
+    next = withValue(next, 'equipment.indoorUnits', [blankComponent(newId())]);
+  if (next.type === 'commissioning' && next.pipework.runs.length === 0) {
+    next = withValue(next, 'pipework.runs', [blankPipeRun(newId())]);
+  }
+  const { phases, supply } = next.electrical;
+  if (supply.length < phases) {
+    next = withValue(next, 'electrical.supply', Object.assign(blankElectrical(phases).supply, supply));
+  }
+  for (const [index, { air }] of draft.running.entries()) {
+    const unlisted = next.equipment.indoorUnits.filter(({ id }) => !air[id]);
+    const blanks = Object.fromEntries(unlisted.map(({ id }) => [id, { onC: null, offC: null }]));
+    if (unlisted.length > 0) next = withValue(next, `running.${index}.air`, { ...air, ...blanks });
+  }
+  return next;
+}
+
+type FollowOn = (before: Certificate, after: Certificate, newId: () => Id) => Certificate;
+
+const derive = (draft: Certificate, path: string, value: unknown): Certificate =>
+  withoutTyped(withValue(draft, path, value), path);
+
+/** Tests are expected at commissioning and not at a service, unless their figures have been started. */
+const followType: FollowOn = (before, after) => {
+  const { type, pressure, vacuum, decommissioned } = after;
+  if (before.type === type) return after;
+  const installing = type === 'commissioning';
+  return {
+    ...after,
+    checklist: checklistFor(type, after.checklist),
+    decommissioned: installing ? null : decommissioned,
+    pressure: pressure.tightness.testBar === null ? { ...pressure, performed: installing } : pressure,
+    vacuum: vacuum.micronsReached === null ? { ...vacuum, performed: installing } : vacuum,
+  };
+};
+
+const followVisitDate: FollowOn = (before, after) => {
+  const { visitDate, serviceMonths } = after;
+  if (before.visitDate === visitDate || !visitDate || serviceMonths === null) return after;
+  return { ...after, nextServiceDate: monthsAfter(visitDate, serviceMonths) };
+};
+
+/** The end pressure gives the drop, and the times give the duration. */
+const followPressure: FollowOn = (before, after) => {
+  let next = after;
+  for (const key of ['tightness', 'strength'] as const) {
+    const [was, run] = [before.pressure[key], after.pressure[key]];
+    if (!was || !run) continue;
+    const [drop, minutes] = [dropOf(run), minutesOf(run)];
+    // Deleting the end pressure a digit at a time must not leave behind the drop that its first digit gave.
+    const stale = run.dropBar === dropOf(was);
+    if (drop !== dropOf(was) && (drop !== null || stale)) next = derive(next, `pressure.${key}.dropBar`, drop);
+    if (minutes !== null && minutes >= 0 && minutes !== minutesOf(was)) {
+      next = derive(next, `pressure.${key}.durationMin`, minutes);
+    }
+  }
+  return next;
+};
+
+/** Figures already read are shown in the new unit. Text that made no sense in the old one is read again. */
+const followGaugeUnit: FollowOn = (before, after) => {
+  if (before.vacuum.unit === after.vacuum.unit) return after;
+  return fieldsOf([vacuumSection(after)]).reduce((next, field) => {
+    const text = after.typed[field.path];
+    if (field.kind !== 'figure' || !field.typedIn || text === undefined) return next;
+    const unread = valueAt(after, field.path) === null;
+    return unread ? withTypedFigure(next, field, text) : withoutTyped(next, field.path);
+  }, after);
+};
+
+const installationLines = ({ gasLines }: Certificate): GasLine[] =>
+  gasLines.filter(({ direction, reason }) => direction === 'added' && reason === 'installation');
+
+const gramsOf = (lines: readonly GasLine[]): number => lines.reduce((sum, { grams }) => sum + (grams ?? 0), 0);
+
+/** At commissioning the additional charge is the gas added at installation, so it is typed in either place, once. */
+const followCharge: FollowOn = (before, after, newId) => {
+  if (after.type !== 'commissioning' || before.unitId !== after.unitId) return after;
+  const grams = after.equipment.additionalChargeGrams;
+  const lines = installationLines(after);
+  if (grams === before.equipment.additionalChargeGrams) {
+    const changed = gramsOf(lines) !== gramsOf(installationLines(before));
+    return changed ? derive(after, 'equipment.additionalChargeGrams', gramsOf(lines) || null) : after;
+  }
+  const [line, ...others] = lines;
+  if (others.length > 0) return after;
+  if (!line) {
+    const added: GasLine = { ...blankGasLine(newId(), 'added'), reason: 'installation', grams };
+    return grams ? { ...after, gasLines: [added, ...after.gasLines] } : after;
+  }
+  const untouched = line.origin === null && line.cylinderId === null && line.cylinderNo === '';
+  if (!grams && untouched) return { ...after, gasLines: after.gasLines.filter((other) => other !== line) };
+  return derive(after, `gasLines.${line.id}.grams`, grams);
+};
+
+/** Completes an edit with the changes that follow from it. */
+export function followThrough(before: Certificate, after: Certificate, newId: () => Id): Certificate {
+  const steps = [followType, followVisitDate, followPressure, followGaugeUnit, followCharge];
+  return readyToEdit(
+    steps.reduce((next, follow) => follow(before, next, newId), after),
+    newId,
+  );
+}
+
+/** Everything that the signatures vouch for. The next service and contact details are settled afterwards. */
+function signedContent(certificate: Certificate): string {
+  const unsigned = { nextServiceDate: null, serviceMonths: null, updatedAt: null, copiedIn: null, typed: null };
+  const signatures = { engineerSignature: null, customerSignature: null };
+  return canonicalJson({ ...certificate, ...unsigned, ...signatures, customer: certificate.customer.name });
+}
+
+export function altersSignedContent(before: Certificate, after: Certificate): boolean {
+  const signed = before.engineerSignature !== null || before.customerSignature !== null;
+  return signed && signedContent(before) !== signedContent(after);
+}
+
+export function withoutSignatures(draft: Certificate, actor: Actor): Certificate {
+  return withAuditEntry({ ...draft, engineerSignature: null, customerSignature: null }, 'signaturesCleared', actor);
+}

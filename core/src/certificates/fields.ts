@@ -1,0 +1,148 @@
+import type { Id } from '../records/common';
+import { valueAt, withoutTyped, withValue, type Path } from './paths';
+import type { Quantity } from './quantities';
+import type { Certificate, VacuumTest } from './records';
+
+/** Text that applies only sometimes, written as `condition && 'text'`. */
+type Sometimes = string | false | null;
+
+interface Common {
+  path: Path;
+  label: string;
+  hint?: Sometimes;
+  required?: boolean;
+  /** Folded away until it is asked for or holds a value. */
+  more?: boolean;
+  /** Blocks submit. Range and presence are checked without it. */
+  problem?: Sometimes;
+  /** Odd but possible, so it only asks. */
+  ask?: Sometimes;
+  /** Printed in place of the value; blank leaves the field off the certificate. */
+  printed?: string;
+}
+
+export interface FigureField extends Common {
+  kind: 'figure';
+  /** Kilograms are stored as whole grams. */
+  quantity: Quantity;
+  /** A figure outside this only asks. */
+  usual?: readonly [low: number, high: number];
+  /** The gauge's unit, when figures are typed in another than the quantity's own. */
+  typedIn?: VacuumTest['unit'];
+  /** The flag that a leading ">" sets. */
+  overRangePath?: Path;
+  /** A worked-out figure, as it would be stored, that one tap enters. */
+  suggested?: number;
+}
+
+export interface TextField extends Common {
+  kind: 'text';
+  entry: 'text' | 'name' | 'code' | 'email' | 'phone' | 'long';
+}
+
+export type ChoiceValue = string | number | boolean;
+
+export interface ChoiceField extends Common {
+  kind: 'choice';
+  options: readonly { value: ChoiceValue; label: string }[];
+  /** It may be left, or put back to, blank. */
+  clearable: boolean;
+}
+
+export interface PlainField extends Common {
+  kind: 'flag' | 'date' | 'instant' | 'signature';
+}
+
+export type Field = FigureField | TextField | ChoiceField | PlainField;
+
+/** Answers that a reader must not miss. */
+export const isFailure = (label: string): boolean => ['Fail', 'Failed', 'Leak found'].includes(label);
+
+/** A figure that the app works out, with its arithmetic. */
+export interface Worked {
+  label: string;
+  value: string;
+  working?: string[];
+  /** Something that a reader must not miss. */
+  alert?: boolean;
+}
+
+export interface Change {
+  label: string;
+  apply(certificate: Certificate, newId: () => Id): Certificate;
+}
+
+export interface Group {
+  key: string;
+  title?: string;
+  fields: Field[];
+  /** What the button that unfolds the `more` fields says. */
+  moreLabel?: string;
+  worked?: Worked[];
+  /** Neighbouring groups with the same heading print as the rows of one table, whose first column it heads. */
+  row?: { heading: string; name: string };
+  remove?: Change;
+  /** Offered after the group. */
+  adds?: Change[];
+}
+
+export interface Section {
+  title: string;
+  groups: Group[];
+  /** Shown to the engineer, never printed, and never blocking. */
+  warnings?: string[];
+  notPerformed?: { reason: string };
+  failed?: boolean;
+}
+
+type Extras<F extends Field> = Partial<Omit<F, 'kind' | 'path' | 'label'>>;
+
+export function figure(path: Path, label: string, quantity: Quantity, extras?: Extras<FigureField>): FigureField {
+  return { kind: 'figure', path, label, quantity, ...extras };
+}
+
+export function text(path: Path, label: string, entry: TextField['entry'], extras?: Extras<TextField>): TextField {
+  return { kind: 'text', path, label, entry, ...extras };
+}
+
+export function choice(
+  path: Path,
+  label: string,
+  options: ChoiceField['options'] | Record<string, string>,
+  extras?: Extras<ChoiceField>,
+): ChoiceField {
+  const list = Array.isArray(options)
+    ? options
+    : Object.entries(options).map(([value, name]) => ({ value, label: name }));
+  return { kind: 'choice', path, label, options: list, clearable: true, ...extras };
+}
+
+export function plain(kind: PlainField['kind'], path: Path, label: string, extras?: Extras<PlainField>): PlainField {
+  return { kind, path, label, ...extras };
+}
+
+/** The items, only when the condition holds. */
+export const when = <T>(condition: unknown, ...items: T[]): T[] => (condition ? items : []);
+
+export function setting(label: string, path: Path, value: unknown): Change {
+  return { label, apply: (certificate) => withoutTyped(withValue(certificate, path, value), path) };
+}
+
+export function adding(label: string, list: Path, item: (id: Id, certificate: Certificate) => unknown): Change {
+  return {
+    label,
+    apply: (certificate, newId) =>
+      withValue(certificate, list, [...(valueAt(certificate, list) as unknown[]), item(newId(), certificate)]),
+  };
+}
+
+/** `item` is an id, or an index in a list whose items have none. */
+export function removing(label: string, list: Path, item: Id | number): Change {
+  return {
+    label,
+    apply(certificate) {
+      const kept = (valueAt(certificate, list) as { id?: Id }[]).filter(({ id }, index) => (id ?? index) !== item);
+      return withoutTyped(withValue(certificate, list, kept), `${list}.${item}`);
+    },
+  };
+}

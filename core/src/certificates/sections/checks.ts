@@ -1,0 +1,62 @@
+import { blankPartLine } from '../blank';
+import { adding, choice, figure, removing, text, type Group, type Section } from '../fields';
+import { RESULT_LABELS } from '../state';
+import type { Certificate, ChecklistItem } from '../records';
+import { failedTests } from './tests';
+
+export const ANSWERS: Record<NonNullable<ChecklistItem['answer']>, string> = {
+  done: 'Done',
+  failed: 'Failed',
+  notApplicable: 'N/A',
+};
+
+export function checklistSection({ checklist, type }: Certificate): Section {
+  const started = checklist.some(({ answer }) => answer !== null);
+  return {
+    title: type === 'commissioning' ? 'Installation checks' : 'Service tasks',
+    groups: checklist.map(({ key, label, answer }, index) => ({
+      key,
+      title: label,
+      row: { heading: 'Task', name: label },
+      fields: [
+        choice(`checklist.${index}.answer`, 'Result', ANSWERS, started && !answer ? { printed: 'Not recorded' } : {}),
+        text(`checklist.${index}.note`, 'Note', 'text'),
+      ],
+    })),
+    failed: checklist.some(({ answer }) => answer === 'failed'),
+  };
+}
+
+export function partsSection({ parts }: Certificate): Section {
+  const groups = parts.map(({ id }, index): Group => ({
+    key: id,
+    title: `Part ${index + 1}`,
+    row: { heading: 'Part', name: String(index + 1) },
+    fields: [
+      text(`parts.${id}.description`, 'Description', 'text', { required: true }),
+      figure(`parts.${id}.qty`, 'Quantity', 'count', { required: true, usual: [1, 100] }),
+    ],
+    remove: removing(`Remove part ${index + 1}`, 'parts', id),
+  }));
+  const adds = [adding('Add a part', 'parts', blankPartLine)];
+  return { title: 'Parts replaced', groups: [...groups, { key: 'add', fields: [], adds }] };
+}
+
+function resultQuestion(certificate: Certificate): string | false {
+  const { result, checklist, leakCheck, defects } = certificate;
+  if (result === null) return 'None is given, so the certificate will say that it was not recorded';
+  if (result === 'passWithDefects') return defects.trim() === '' && 'No defects are described';
+  if (result !== 'pass') return false;
+  if (failedTests(certificate).length > 0) return 'Marked as a pass, but a test failed';
+  if (leakCheck.result === 'leakFound' && !leakCheck.repaired) return 'Marked as a pass, but a leak is not repaired';
+  return checklist.some(({ answer }) => answer === 'failed') && 'Marked as a pass, but a check failed';
+}
+
+export function findingsSection(certificate: Certificate): Section {
+  const fields = [
+    choice('result', 'Overall result', RESULT_LABELS, { ask: resultQuestion(certificate) }),
+    text('defects', 'Defects', 'long'),
+    text('recommendations', 'Recommendations', 'long'),
+  ];
+  return { title: 'Findings', groups: [{ key: 'findings', fields }], failed: certificate.result === 'fail' };
+}

@@ -1,0 +1,88 @@
+import { findRefrigerant } from '../fgas/refrigerants';
+import type { Component } from '../../customers/records';
+import { blankComponent } from '../blank';
+import { adding, figure, plain, removing, text, when, type Group, type Section } from '../fields';
+import type { Certificate } from '../records';
+
+const serialKey = (serial: string): string => serial.trim().toUpperCase();
+
+function componentGroups(
+  { equipment }: Certificate,
+  list: 'modules' | 'indoorUnits',
+  heading: string,
+  firstNumber: number,
+): Group[] {
+  const serials = [equipment, ...equipment.modules, ...equipment.indoorUnits].map(({ serial }) => serialKey(serial));
+  const repeated = ({ serial }: Component): boolean =>
+    serial.trim() !== '' && serials.indexOf(serialKey(serial)) !== serials.lastIndexOf(serialKey(serial));
+  return equipment[list].map((component, index, all) => {
+    const at = `equipment.${list}.${component.id}`;
+    const title = `${heading} ${index + firstNumber}`;
+    const removable = list === 'modules' || all.length > 1;
+    return {
+      key: component.id,
+      title,
+      row: { heading, name: String(index + firstNumber) },
+      fields: [
+        text(`${at}.model`, 'Model', 'code'),
+        text(`${at}.serial`, 'Serial number', 'code', {
+          ask: repeated(component) && 'Another unit here has the same serial number',
+        }),
+        text(`${at}.location`, 'Location', 'text'),
+      ],
+      remove: removable ? removing(`Remove ${title.toLowerCase()}`, `equipment.${list}`, component.id) : undefined,
+    };
+  });
+}
+
+export function outdoorSection(certificate: Certificate): Section {
+  const { equipment, type } = certificate;
+  const unlisted = equipment.refrigerant.trim() !== '' && !findRefrigerant(equipment.refrigerant);
+  const fields = [
+    text('equipment.manufacturer', 'Manufacturer', 'name'),
+    text('equipment.model', 'Model', 'code'),
+    text('equipment.serial', 'Serial number', 'code', { required: true }),
+    text('equipment.location', 'Location', 'text'),
+    text('equipment.refrigerant', 'Refrigerant', 'code', { required: true }),
+    ...when(
+      unlisted,
+      figure('equipment.typedGwp', 'GWP', 'gwp', {
+        ask: equipment.typedGwp === null && 'This gas is not listed. Without its GWP, no leak checks can be worked out',
+        printed: '',
+      }),
+    ),
+    figure('equipment.factoryChargeGrams', 'Factory charge', 'kg', {
+      usual: [0.1, 150],
+      hint: equipment.modules.length > 0 && 'All outdoor modules together',
+    }),
+    ...when(
+      type !== 'commissioning',
+      figure('equipment.additionalChargeGrams', 'Added at installation', 'kg', { usual: [0, 150] }),
+    ),
+    plain('flag', 'equipment.hermetic', 'Hermetically sealed', {
+      more: true,
+      hint: 'Only if its label says so. A flared split is not.',
+    }),
+    plain('flag', 'equipment.leakDetection', 'Fixed leak detection', { more: true }),
+  ];
+  return {
+    title: 'Outdoor unit',
+    groups: [
+      { key: 'outdoor', fields, moreLabel: 'Sealed system or leak detection' },
+      ...componentGroups(certificate, 'modules', 'Outdoor module', 2),
+      { key: 'add', fields: [], adds: [adding('Add an outdoor module', 'equipment.modules', blankComponent)] },
+    ],
+  };
+}
+
+export function indoorSection(certificate: Certificate): Section {
+  // The heads of a multi or a VRF are usually one model, so each new one starts with that of the last.
+  const add = adding('Add an indoor unit', 'equipment.indoorUnits', (id, { equipment }) => ({
+    ...blankComponent(id),
+    model: equipment.indoorUnits.at(-1)?.model ?? '',
+  }));
+  return {
+    title: 'Indoor units',
+    groups: [...componentGroups(certificate, 'indoorUnits', 'Indoor unit', 1), { key: 'add', fields: [], adds: [add] }],
+  };
+}

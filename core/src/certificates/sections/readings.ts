@@ -1,0 +1,146 @@
+import { monthsAfter } from '../../dates/dates';
+import { saturationC, subcoolK, superheatK } from '../fgas/saturation';
+import { blankRunning } from '../blank';
+import { adding, choice, figure, plain, removing, text, when } from '../fields';
+import type { FigureField, Group, Section, Worked } from '../fields';
+import { formatFigure, formatNumber } from '../quantities';
+import type { Certificate, RunningData } from '../records';
+
+const MODES = { cooling: 'Cooling', heating: 'Heating' };
+
+const tenths = (celsius: number): string => `${formatNumber(celsius, 1, 1)} °C`;
+
+/** Only what was not typed: a typed figure is printed by its own field. */
+function workedOut(gas: string, data: RunningData): Worked[] {
+  const figures: Worked[] = [];
+  const add = (label: string, kelvin: number | null, working: string): void => {
+    if (kelvin === null) return;
+    figures.push({ label, value: `${formatNumber(kelvin, 1, 1)} K`, working: [working], alert: kelvin < 0 });
+  };
+  const low = data.suctionBar !== null && saturationC(gas, data.suctionBar);
+  const high = data.dischargeBar !== null && saturationC(gas, data.dischargeBar);
+  if (low && data.superheatK === null && data.suctionPipeC !== null) {
+    add('Superheat', superheatK(gas, data), `${tenths(data.suctionPipeC)} pipe − ${tenths(low.dew)} dew point`);
+  }
+  if (high && data.subcoolK === null && data.liquidPipeC !== null) {
+    add('Subcooling', subcoolK(gas, data), `${tenths(high.bubble)} bubble point − ${tenths(data.liquidPipeC)} pipe`);
+  }
+  return figures;
+}
+
+function airFields(data: RunningData, at: string, unitId: string): FigureField[] {
+  const { onC = null, offC = null } = data.air[unitId] ?? {};
+  const warmed = onC === null || offC === null ? 0 : offC - onC;
+  const wrongWay = data.mode === 'cooling' ? warmed > 0 : data.mode === 'heating' && warmed < 0;
+  return [
+    figure(`${at}.air.${unitId}.onC`, 'Air on', 'celsius', { usual: [0, 40] }),
+    figure(`${at}.air.${unitId}.offC`, 'Air off', 'celsius', {
+      usual: [0, 65],
+      ask: wrongWay && `In ${data.mode}, air off should be ${warmed > 0 ? 'colder' : 'warmer'} than air on`,
+    }),
+  ];
+}
+
+function runningGroups({ equipment, running, type }: Certificate, data: RunningData, index: number): Group[] {
+  const at = `running.${index}`;
+  const quick = type === 'serviceQuick';
+  const [only, second] = equipment.indoorUnits;
+  const run = running.length > 1 ? `Run ${index + 1}` : undefined;
+  const inverted = (data.suctionBar ?? 0) > (data.dischargeBar ?? Infinity);
+  const main: Group = {
+    key: at,
+    title: run,
+    moreLabel: quick ? 'Pressures and pipe temperatures' : 'Type superheat or subcooling',
+    fields: [
+      choice(`${at}.mode`, 'Mode', MODES),
+      figure(`${at}.ambientC`, 'Ambient', 'celsius', { usual: [-20, 45] }),
+      ...(only && !second ? airFields(data, at, only.id) : []),
+      figure(`${at}.suctionBar`, 'Suction pressure', 'bar', { more: quick }),
+      figure(`${at}.suctionPipeC`, 'Suction pipe', 'celsius', { more: quick }),
+      figure(`${at}.dischargeBar`, 'Discharge pressure', 'bar', {
+        more: quick,
+        ask: inverted && 'This is below the suction pressure',
+      }),
+      figure(`${at}.liquidPipeC`, 'Liquid pipe', 'celsius', { more: quick }),
+      figure(`${at}.superheatK`, 'Superheat', 'kelvin', { more: true, usual: [0, 30] }),
+      figure(`${at}.subcoolK`, 'Subcooling', 'kelvin', { more: true, usual: [0, 25] }),
+    ],
+    worked: workedOut(equipment.refrigerant, data),
+    remove: index > 0 ? removing('Remove run 2', 'running', index) : undefined,
+  };
+  const heads = equipment.indoorUnits.map(({ id, location }, number): Group => {
+    const name = [number + 1, location.trim()].filter(Boolean).join(', ');
+    return {
+      key: `${at}.${id}`,
+      title: run ? `${run}, indoor unit ${name}` : `Indoor unit ${name}`,
+      row: { heading: 'Indoor unit', name },
+      fields: airFields(data, at, id),
+    };
+  });
+  return [main, ...(second ? heads : [])];
+}
+
+export function runningSection(certificate: Certificate): Section {
+  const { running } = certificate;
+  const adds = [
+    adding('Add a run in the other mode', 'running', (_, { running: [first] }) =>
+      blankRunning(first?.mode && (first.mode === 'cooling' ? 'heating' : 'cooling')),
+    ),
+  ];
+  return {
+    title: 'Running data',
+    groups: [
+      ...running.flatMap((data, index) => runningGroups(certificate, data, index)),
+      ...when(running.length < 2, { key: 'add', fields: [], adds }),
+    ],
+  };
+}
+
+export function electricalSection({ electrical }: Certificate): Section {
+  const { phases, insulationMOhm, insulationAbove } = electrical;
+  const supplies = [
+    { value: 1, label: 'Single-phase' },
+    { value: 3, label: 'Three-phase' },
+  ];
+  const supply = electrical.supply.slice(0, phases).flatMap(({ volts }, index) => {
+    // Three-phase volts are read either to neutral or between phases.
+    const usual = phases === 3 && (volts ?? 0) > 300 ? ([376, 440] as const) : ([216, 253] as const);
+    const [voltage, current] =
+      phases === 3 ? [`L${index + 1} voltage`, `L${index + 1} current`] : ['Supply voltage', 'Running current'];
+    return [
+      figure(`electrical.supply.${index}.volts`, voltage, 'volts', { usual }),
+      figure(`electrical.supply.${index}.amps`, current, 'amps', { usual: [0.1, 150] }),
+    ];
+  });
+  const fields = [
+    choice('electrical.phases', 'Supply', supplies, { clearable: false }),
+    ...supply,
+    figure('electrical.insulationMOhm', 'Insulation', 'megohms', {
+      overRangePath: 'electrical.insulationAbove',
+      ask: !insulationAbove && (insulationMOhm ?? 1) < 1 && `At least ${formatFigure(1, 'megohms')} is expected`,
+    }),
+    figure('electrical.earthContinuityOhm', 'Earth continuity', 'ohms', { usual: [0, 2] }),
+  ];
+  return { title: 'Electrical tests', groups: [{ key: 'electrical', fields }] };
+}
+
+export function instrumentsSection({ instruments, visitDate }: Certificate): Section {
+  const groups = instruments.map(({ calibratedOn }, index): Group => {
+    const stale = calibratedOn !== null && visitDate !== null && monthsAfter(calibratedOn, 12) < visitDate;
+    return {
+      key: String(index),
+      title: `Instrument ${index + 1}`,
+      row: { heading: 'Instrument', name: String(index + 1) },
+      fields: [
+        text(`instruments.${index}.name`, 'Name', 'text'),
+        text(`instruments.${index}.serial`, 'Serial number', 'code'),
+        plain('date', `instruments.${index}.calibratedOn`, 'Calibrated', {
+          ask: stale && 'More than a year before this visit',
+        }),
+      ],
+      remove: removing(`Remove instrument ${index + 1}`, 'instruments', index),
+    };
+  });
+  const adds = [adding('Add an instrument', 'instruments', () => ({ name: '', serial: '', calibratedOn: null }))];
+  return { title: 'Instruments', groups: [...groups, { key: 'add', fields: [], adds }] };
+}

@@ -1,0 +1,124 @@
+import { refrigerantName } from './fgas/refrigerants';
+import { fgasSummary } from './fgas/summary';
+import type { Company, Member } from '../team/records';
+import { withAuditEntry } from './audit';
+import { blankElectrical, blankPipework, blankPressureTest, blankVacuumTest } from './blank';
+import { fieldsOf, hasSection, sectionsOf } from './form';
+import { valueAt, withValue } from './paths';
+import { blocks, isBlank, problemsOf } from './problems';
+import { CertificateRefusal, requireStatus } from './transitions';
+import type { Actor, Certificate, GasLine, LeakCheck, RunningData, Snapshot } from './records';
+
+/** Raised when a change to the document would alter how certificates already issued read. */
+export const TEMPLATE_VERSION = 1;
+
+export interface Submission {
+  actor: Actor;
+  company: Company;
+  /** The member who did the work. */
+  engineer: Member;
+  /** On a team plan it waits for a master. */
+  needsApproval: boolean;
+}
+
+const holdsSomething = (item: object): boolean =>
+  Object.entries(item).some(([key, value]) => key !== 'id' && !isBlank(value));
+
+function trimmed(certificate: Certificate): Certificate {
+  return fieldsOf(sectionsOf(certificate)).reduce(
+    (next, { kind, path }) => (kind === 'text' ? withValue(next, path, (valueAt(next, path) as string).trim()) : next),
+    certificate,
+  );
+}
+
+function tidyLeakCheck(check: LeakCheck): LeakCheck {
+  if (check.result === 'leakFound') return check.repaired ? check : { ...check, repair: '' };
+  return { result: check.result, method: check.result && check.method, location: '', repaired: false, repair: '' };
+}
+
+function tidyGasLine(line: GasLine): GasLine {
+  const handled = line.origin === 'recycled' || line.origin === 'reclaimed';
+  return handled ? line : { ...line, facility: { name: '', address: '', certNo: '' } };
+}
+
+/**
+ * A draft keeps what is switched off, such as the figures of a test since marked Not Performed, in case it is switched
+ * back. A submitted certificate holds only what its engineer and customer could see.
+ */
+export function tidy(draft: Certificate): Certificate {
+  const certificate = trimmed(draft);
+  const { type, equipment, pipework, pressure, vacuum, electrical } = certificate;
+  const decommissioned = hasSection(type, 'decommissioning') ? certificate.decommissioned : null;
+  const tested = hasSection(type, 'pressure');
+  const measured = (id: string): boolean => certificate.running.some(({ air }) => holdsSomething(air[id] ?? {}));
+  const indoorUnits = equipment.indoorUnits.filter((unit) => holdsSomething(unit) || measured(unit.id));
+  const ofIndoorUnits = (air: RunningData['air']): RunningData['air'] =>
+    Object.fromEntries(Object.entries(air).filter(([id]) => indoorUnits.some((unit) => unit.id === id)));
+  return {
+    ...certificate,
+    ...(decommissioned && { nextServiceDate: null, serviceMonths: null }),
+    decommissioned,
+    equipment: {
+      ...equipment,
+      refrigerant: refrigerantName(equipment.refrigerant),
+      modules: equipment.modules.filter(holdsSomething),
+      indoorUnits,
+    },
+    pipework: hasSection(type, 'pipework')
+      ? {
+          ...pipework,
+          ...(pipework.method === 'split' ? { allowanceGrams: null } : { prechargedM: null }),
+          runs: pipework.runs.filter(holdsSomething),
+        }
+      : blankPipework(),
+    pressure:
+      tested && pressure.performed
+        ? { ...pressure, notPerformedReason: '' }
+        : { ...blankPressureTest(false), notPerformedReason: tested ? pressure.notPerformedReason : '' },
+    vacuum:
+      tested && vacuum.performed
+        ? { ...vacuum, notPerformedReason: '' }
+        : { ...blankVacuumTest(false), notPerformedReason: tested ? vacuum.notPerformedReason : '' },
+    gasLines: certificate.gasLines.map(tidyGasLine),
+    leakCheck: tidyLeakCheck(certificate.leakCheck),
+    running: certificate.running.map((data) => ({ ...data, air: ofIndoorUnits(data.air) })),
+    electrical: hasSection(type, 'electrical')
+      ? { ...electrical, supply: electrical.supply.slice(0, electrical.phases) }
+      : blankElectrical(electrical.phases),
+    instruments: hasSection(type, 'instruments') ? certificate.instruments.filter(holdsSomething) : [],
+    typed: {},
+  };
+}
+
+/** A draft has none, so its preview takes one from today's records. */
+export function snapshotOf(certificate: Certificate, company: Company, engineer: Member): Snapshot {
+  const { name, address, phone, email, fgasCertNo, accentColour, footerText, logo } = company;
+  const { displayName, fgasOperativeNo, category } = engineer;
+  return {
+    templateVersion: TEMPLATE_VERSION,
+    company: { name, address, phone, email, fgasCertNo, accentColour, footerText, logo },
+    engineer: { displayName, fgasOperativeNo, category },
+    fgas: fgasSummary(certificate),
+  };
+}
+
+export function requireSubmittable(draft: Certificate): void {
+  requireStatus(draft, 'draft', 'submitted');
+  const problem = problemsOf(draft).find(blocks);
+  if (problem) throw new CertificateRefusal(`${problem.name}: ${problem.message}.`);
+}
+
+/** Locks the draft and freezes into it everything that its document needs. */
+export function submit(draft: Certificate, { actor, company, engineer, needsApproval }: Submission): Certificate {
+  requireSubmittable(draft);
+  const content = tidy(draft);
+  const locked: Certificate = {
+    ...content,
+    status: needsApproval ? 'pending' : 'issued',
+    rejectReason: '',
+    conflictOf: null,
+    copiedIn: null,
+    snapshot: snapshotOf(content, company, engineer),
+  };
+  return withAuditEntry(locked, needsApproval ? 'submitted' : 'issued', actor);
+}

@@ -1,0 +1,73 @@
+import { formatDate } from '../../dates/dates';
+import { TYPE_LABELS } from '../../certificates/state';
+import type { Certificate } from '../../certificates/records';
+import type { Company } from '../../team/records';
+import { oneLine } from './draft';
+import { DEFAULT_BODY, DEFAULT_SUBJECT, PLACEHOLDER, keyOf, type PLACEHOLDERS } from './wording';
+
+export type TemplateValues = Record<keyof typeof PLACEHOLDERS, string>;
+
+export interface Enclosed {
+  certificate: Pick<Certificate, 'type' | 'customer' | 'site' | 'visitDate' | 'nextServiceDate'> & {
+    equipment: Pick<Certificate['equipment'], 'manufacturer' | 'model'>;
+  };
+  number: string;
+  supersededBy?: string | null;
+}
+
+export function templateValues(
+  enclosed: readonly Enclosed[],
+  company: Pick<Company, 'name' | 'phone'>,
+  sender: string,
+): TemplateValues {
+  const items = enclosed.map(
+    ({ certificate: { type, customer, site, equipment, visitDate }, number, supersededBy }) => ({
+      title: `${TYPE_LABELS[type]} certificate ${number}${supersededBy ? ` (superseded by ${supersededBy})` : ''}`,
+      number,
+      customer: customer.name,
+      site: oneLine(site.address.trim().replace(/,?\s*\n/g, ', ')),
+      unit: `${equipment.manufacturer} ${equipment.model}`.trim(),
+      visit: visitDate ? formatDate(visitDate) : '',
+    }),
+  );
+  const all = (key: keyof (typeof items)[number], separator: string = ', '): string =>
+    [...new Set(items.map((item) => item[key]))].filter(Boolean).join(separator);
+  const [soonest] = enclosed.flatMap(({ certificate }) => certificate.nextServiceDate ?? []).sort();
+  return {
+    customer: all('customer'),
+    title: items.length === 1 ? all('title') : `${items.length} certificates`,
+    number: all('number'),
+    certificates: items
+      .map(({ title, unit, visit }) => `- ${[title, unit, visit].filter(Boolean).join(', ')}`)
+      .join('\n'),
+    site: all('site', '; '),
+    unit: all('unit'),
+    'visit date': all('visit'),
+    'next service': soonest ? formatDate(soonest) : '',
+    sender,
+    company: company.name,
+    phone: company.phone,
+  };
+}
+
+/** In one pass, so that braces in a customer's name stay as they are. */
+function filled(line: string, values: TemplateValues): string {
+  return line.replace(PLACEHOLDER, (whole, name: string) =>
+    Object.hasOwn(values, keyOf(name)) ? values[keyOf(name) as keyof TemplateValues] : whole,
+  );
+}
+
+/** A line of the body whose fields are all blank is left out, so no email says "Next service due:" and stops. */
+export function fillTemplate(
+  { emailSubject, emailBody }: Pick<Company, 'emailSubject' | 'emailBody'>,
+  values: TemplateValues,
+): { subject: string; body: string } {
+  const lines = (emailBody.trim() || DEFAULT_BODY).split(/\r?\n/).flatMap((line) => {
+    const text = filled(line, values);
+    return text !== line && text === line.replace(PLACEHOLDER, '') ? [] : [text];
+  });
+  return {
+    subject: oneLine(filled(emailSubject.trim() || DEFAULT_SUBJECT, values)),
+    body: lines.join('\n').replace(/\n{3,}/g, '\n\n'),
+  };
+}

@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import { writeCsv } from './csv';
+
+const written = (rows) => Buffer.from(writeCsv(rows)).toString('utf8');
+
+test('writes what Excel expects', () => {
+  expect(
+    written([
+      ['Café, "Rouge"', null, -1.5],
+      ['two\nlines', '007', 0],
+    ]),
+  ).toBe('\uFEFF"Café, ""Rouge""",,-1.5\r\n"two\nlines",007,0\r\n');
+});
+
+test.each(['=1+1', '+44 20', '-2+3', '@SUM(A1)', ' =1', '\t1', '=1\n+2', '＝1'])('keeps %j as text', (cell) => {
+  expect(written([[cell]])).toBe(`\uFEFF"'${cell}"\r\n`);
+});
