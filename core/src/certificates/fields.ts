@@ -42,9 +42,16 @@ export interface TextField extends Common {
 
 export type ChoiceValue = string | number | boolean;
 
+export interface Option<Value extends ChoiceValue = ChoiceValue> {
+  value: Value;
+  label: string;
+  /** An answer that a reader must not miss. */
+  failure?: boolean;
+}
+
 export interface ChoiceField extends Common {
   kind: 'choice';
-  options: readonly { value: ChoiceValue; label: string }[];
+  options: readonly Option[];
   /** It may be left, or put back to, blank. */
   clearable: boolean;
 }
@@ -105,15 +112,25 @@ export function text(path: Path, label: string, entry: TextField['entry'], extra
   return { kind: 'text', path, label, entry, ...extras };
 }
 
+/** An option for each label. `failure` names the one that is a failure. */
+export function optionsOf<Value extends string>(
+  labels: Record<Value, string>,
+  failure?: NoInfer<Value>,
+): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({
+    value,
+    label: labels[value],
+    ...(value === failure && { failure: true }),
+  }));
+}
+
 export function choice(
   path: Path,
   label: string,
   options: ChoiceField['options'] | Record<string, string>,
   extras?: Extras<ChoiceField>,
 ): ChoiceField {
-  const list = Array.isArray(options)
-    ? options
-    : Object.entries(options).map(([value, name]) => ({ value, label: name }));
+  const list = Array.isArray(options) ? options : optionsOf(options as Record<string, string>);
   return { kind: 'choice', path, label, options: list, clearable: true, ...extras };
 }
 

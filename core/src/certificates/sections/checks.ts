@@ -1,5 +1,5 @@
 import { blankPartLine } from '../blank';
-import { adding, choice, figure, removing, text, type Group, type Section } from '../fields';
+import { adding, choice, figure, optionsOf, removing, text, type Group, type Section } from '../fields';
 import { RESULT_LABELS } from '../state';
 import type { Certificate, ChecklistItem } from '../records';
 import { failedTests } from './tests';
@@ -19,7 +19,12 @@ export function checklistSection({ checklist, type }: Certificate): Section {
       title: label,
       row: { heading: 'Task', name: label },
       fields: [
-        choice(`checklist.${index}.answer`, 'Result', ANSWERS, started && !answer ? { printed: 'Not recorded' } : {}),
+        choice(
+          `checklist.${index}.answer`,
+          'Result',
+          optionsOf(ANSWERS, 'failed'),
+          started && !answer ? { printed: 'Not recorded' } : {},
+        ),
         text(`checklist.${index}.note`, 'Note', 'text'),
       ],
     })),
@@ -54,7 +59,7 @@ function resultQuestion(certificate: Certificate): string | false {
 
 export function findingsSection(certificate: Certificate): Section {
   const fields = [
-    choice('result', 'Overall result', RESULT_LABELS, { ask: resultQuestion(certificate) }),
+    choice('result', 'Overall result', optionsOf(RESULT_LABELS, 'fail'), { ask: resultQuestion(certificate) }),
     text('defects', 'Defects', 'long'),
     text('recommendations', 'Recommendations', 'long'),
   ];

@@ -5,7 +5,8 @@ import { equipmentStatus } from '../fgas/status';
 import { fgasSummary } from '../fgas/summary';
 import { fgasWarnings } from '../fgas/warnings';
 import { blankGasLine } from '../blank';
-import { adding, choice, figure, plain, removing, text, when, type Group, type Section, type Worked } from '../fields';
+import { adding, choice, figure, optionsOf, plain, removing, text, when } from '../fields';
+import type { Group, Section, Worked } from '../fields';
 import type { Certificate, GasLine, LeakCheck } from '../records';
 
 export const GAS_REASONS: Record<NonNullable<GasLine['reason']>, string> = {
@@ -97,7 +98,7 @@ export function leakCheckSection({ leakCheck, type, equipment, site, checklist }
     (ticked && 'The tasks say that one was made. It counts only once it has a result');
   const hint = type === 'commissioning' ? 'New equipment is checked at start-up' : 'Leave blank if no check was made';
   const fields = [
-    choice('leakCheck.result', 'Leak check result', LEAK_RESULTS, {
+    choice('leakCheck.result', 'Leak check result', optionsOf(LEAK_RESULTS, 'leakFound'), {
       hint: !result && hint,
       ask: !result && unrecorded,
     }),

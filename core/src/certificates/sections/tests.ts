@@ -10,7 +10,7 @@ const GAUGE_BAR = 0.1;
 
 const VERDICTS = [
   { value: true, label: 'Pass' },
-  { value: false, label: 'Fail' },
+  { value: false, label: 'Fail', failure: true },
 ];
 
 const PERFORMED = [

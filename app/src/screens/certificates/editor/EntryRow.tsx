@@ -1,4 +1,4 @@
-import { isFailure, type ChoiceField, type ChoiceValue, type Field } from '@hvac/core/certificates/fields';
+import type { ChoiceField, ChoiceValue, Field } from '@hvac/core/certificates/fields';
 import { valueAt, withValue } from '@hvac/core/certificates/paths';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -40,7 +40,7 @@ export function ChoiceRow({ field, name, value, error, bare }: Entry<ChoiceField
     <Chips
       bare
       label={name}
-      options={field.options.map((option) => ({ ...option, danger: isFailure(option.label) }))}
+      options={field.options.map((option) => ({ ...option, danger: option.failure }))}
       value={value as ChoiceValue | null}
       onChange={(chosen) => set(field.clearable && chosen === valueAt(get(), field.path) ? null : chosen)}
     />
