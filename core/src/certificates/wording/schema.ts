@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+// Stored wordings are read with this for good, so whatever is added to it must be optional. Nothing has a default, so
+// that reading one never changes it. Keys and kinds are open strings: a new section or notice needs no change here.
+
+const text = z.string();
+const lines = z.array(text);
+
+const fact = z.object({
+  label: text,
+  value: text,
+  /** How the value was worked out. */
+  working: lines.optional(),
+  /** Something that a reader must not miss. */
+  alert: z.boolean().optional(),
+  /** Free text that may run to many lines. */
+  long: z.boolean().optional(),
+});
+
+/** A fact whose look depends on its kind, such as `pass` or `failed`. The kind is null when no answer was given. */
+const verdict = z.object({ kind: text.nullable(), label: text, value: text, note: text.optional() });
+
+const block = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('rows'), title: text.optional(), rows: z.array(fact) }),
+  /** A blank cell is ''. The title is for when the table has to stand apart from its section. */
+  z.object({ type: z.literal('table'), title: text.optional(), columns: lines, rows: z.array(lines) }),
+  z.object({ type: z.literal('checks'), checks: z.array(verdict) }),
+]);
+
+const section = z.object({
+  key: text,
+  title: text,
+  /** A failed test, check or result, or a leak left unrepaired. */
+  failed: z.boolean().optional(),
+  blocks: z.array(block),
+});
+
+const signatory = z.object({
+  /** Which signature stands here. */
+  key: text,
+  role: text,
+  statement: text,
+  /** Printed in place of a signature. */
+  unsigned: text.optional(),
+  name: text,
+  lines,
+});
+
+export const wordingSchema = z.object({
+  title: text,
+  subtitle: text,
+  /** What the app shows above the pages. */
+  summary: z.object({ type: text, facts: z.array(fact) }),
+  result: verdict,
+  /** Beside the result. */
+  glance: z.array(fact),
+  /** What nobody should have to turn the page for. */
+  notices: z.array(z.object({ key: text, text })),
+  /** Each one's first line is its name. */
+  parties: z.array(z.object({ label: text, lines })),
+  sections: z.array(section),
+  signOff: z.object({ title: text, signatories: z.array(signatory), notes: lines }),
+  /** In the order of the certificate's photos. */
+  photos: z.array(z.object({ name: text, added: text, caption: text })),
+  /** Each is followed by what it names, or has it put between its braces. Most of that is known only after signing. */
+  labels: z.object({
+    number: text,
+    fingerprint: text,
+    registration: text,
+    approved: text,
+    issued: text,
+    superseded: text,
+  }),
+});
+
+/** Every word and figure that a certificate prints, with nothing about where on the page it goes. */
+export type Wording = z.infer<typeof wordingSchema>;
+export type Fact = z.infer<typeof fact>;
+export type Verdict = z.infer<typeof verdict>;
+export type WordedBlock = z.infer<typeof block>;
+export type WordedSection = z.infer<typeof section>;
+export type Signatory = z.infer<typeof signatory>;
