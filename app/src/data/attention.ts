@@ -1,3 +1,4 @@
+import type { Offer } from '@hvac/core/certificates/offers';
 import type { Id, Instant } from '@hvac/core/records/common';
 import type { Clash } from '@hvac/core/records/merging';
 import type { Kind } from '@hvac/core/records/kinds';
@@ -11,6 +12,10 @@ export type Note =
   /** The record is the marked draft. */
   | { reason: 'copied' }
   | { reason: 'overtaken' }
+  /** Edits to a draft that had been submitted meanwhile. */
+  | { reason: 'missed'; offers: Offer[] }
+  /** A deleted record is back, since something new needs it. */
+  | { reason: 'revived' }
   | ({ reason: 'clash' } & Clash)
   /** Set aside: `record` is as the server sent it, packed and in base64. */
   | { reason: 'unreadable' | 'newerSchema' | 'issuedChanged'; record: string };
@@ -26,6 +31,8 @@ export interface Attention {
   retry(recordId: Id): Promise<void>;
   /** Gives up a refused change and returns to the server's version. A certificate's content is kept as a draft. */
   discard(recordId: Id): Promise<void>;
+  /** Puts the other value of a clash in use. Rejects if the field has changed since the clash. */
+  takeOther(item: AttentionItem & Clash): Promise<void>;
   /** Refused and set-aside records cannot be dismissed. */
   dismiss(id: string): Promise<void>;
 }
@@ -34,7 +41,7 @@ export const SET_ASIDE = "('unreadable', 'newerSchema', 'issuedChanged')";
 
 /** A record has one set-aside version and one note a reason, except that every overwritten value is kept. */
 export async function addNote(tx: Transaction, { kind, id }: { kind: Kind; id: Id }, note: Note): Promise<void> {
-  const topic = 'record' in note ? 'aside' : 'field' in note ? tx.options.newId() : note.reason;
+  const topic = 'record' in note ? 'aside' : 'field' in note || 'offers' in note ? tx.options.newId() : note.reason;
   const at = tx.options.clock.now().toISOString();
   await insertRows(tx.sql, 'attention', [
     { id: `${id}.${topic}`, reason: note.reason, kind, record_id: id, at, detail: JSON.stringify(note) },

@@ -1,4 +1,7 @@
+import { KINDS } from '@hvac/core/protocol/wire';
+import type { Id } from '@hvac/core/records/common';
 import { nameOfRecord } from '@hvac/core/records/describe';
+import type { Bodies, Kind } from '@hvac/core/records/kinds';
 import type { AttentionItem } from '../data/attention';
 import { getClient } from './client';
 import { confirm, toast } from './feedback';
@@ -7,17 +10,23 @@ import { useLive, type Live } from './live';
 export type NamedItem = AttentionItem & {
   /** Null when the device shows no such record. */
   name: string | null;
+  /** For a clash, what its field holds now. */
+  now?: unknown;
 };
 
 export function useAttention(): Live<NamedItem[]> {
-  return useLive(['attention'], async ({ attention, records }) => {
+  return useLive(['attention', ...KINDS], async ({ attention, records }) => {
     const items = await attention.list();
-    const names = new Map<string, string>();
+    const bodies = new Map<Id, Bodies[Kind]>();
     for (const kind of new Set(items.map((item) => item.kind))) {
       const ids = items.filter((item) => item.kind === kind).map(({ recordId }) => recordId);
-      for (const { id, body } of await records.getMany(kind, ids)) names.set(id, nameOfRecord(kind, body));
+      for (const { id, body } of await records.getMany(kind, ids)) bodies.set(id, body);
     }
-    return items.map((item) => ({ ...item, name: names.get(item.recordId) ?? null }));
+    return items.map((item) => {
+      const body = bodies.get(item.recordId);
+      const now = body && item.reason === 'clash' ? body[item.field as keyof typeof body] : undefined;
+      return { ...item, name: body ? nameOfRecord(item.kind, body) : null, now };
+    });
   });
 }
 
@@ -43,9 +52,8 @@ export async function discardItem({ kind, recordId }: AttentionItem): Promise<vo
   }
 }
 
-export async function takeOtherValue(item: AttentionItem & { reason: 'clash' }): Promise<void> {
-  await getClient().records.patch(item.kind, item.recordId, { [item.field]: item.other });
-  await dismissItem(item);
+export function takeOtherValue(item: AttentionItem & { reason: 'clash' }): Promise<void> {
+  return getClient().attention.takeOther(item);
 }
 
 export async function syncNow(): Promise<void> {

@@ -2,11 +2,13 @@ import type { Certificate } from '@hvac/core/certificates/records';
 import { sameContent } from '@hvac/core/certificates/merge';
 import { statusOf } from '@hvac/core/records/links';
 import type { Id } from '@hvac/core/records/common';
+import { same } from '@hvac/core/records/merging';
 import { listAttention, removeNote, setRefusal, type Attention } from '../data/attention';
 import { chainsOf, dropChains } from '../data/outbox';
 import type { Queue } from '../data/queue';
 import { deleteRows } from '../data/rows';
 import type { Transaction } from '../data/transaction';
+import type { Records } from '../data/types';
 import { heldById, type Held } from '../data/versions';
 import { heldOf } from './accept';
 import type { Context } from './context';
@@ -14,7 +16,7 @@ import { retrySetAside } from './receive';
 import { acceptedVersion } from './resend';
 import { keepAsDraft } from './resolve';
 
-export function createAttention(context: Context, rounds: Queue): Attention {
+export function createAttention(context: Context, records: Records, rounds: Queue): Attention {
   const { store } = context;
 
   const withRefused = (id: Id, work: (tx: Transaction, held: Held) => Promise<void>): Promise<void> =>
@@ -23,6 +25,8 @@ export function createAttention(context: Context, rounds: Queue): Attention {
       const chain = (await chainsOf(tx.sql, [id])).get(id);
       if (held && chain?.some(({ refusal }) => refusal !== null)) await work(tx, held);
     });
+
+  const dismiss = (id: string): Promise<void> => store.write('local', (tx) => removeNote(tx, id));
 
   return {
     list: () => store.read(listAttention),
@@ -41,7 +45,18 @@ export function createAttention(context: Context, rounds: Queue): Attention {
       rounds(() => retrySetAside(context)).catch(() => undefined);
     },
 
-    dismiss: (id) => store.write('local', (tx) => removeNote(tx, id)),
+    async takeOther({ id, kind, recordId, field, kept, other }) {
+      await records.transaction(async (writer) => {
+        const body = (await writer.get(kind, recordId))?.body;
+        if (body && !same(body[field as keyof typeof body], kept)) {
+          throw new Error('This has been changed again since, so it was left as it is.');
+        }
+        await writer.patch(kind, recordId, { [field]: other });
+      });
+      await dismiss(id);
+    },
+
+    dismiss,
   };
 }
 

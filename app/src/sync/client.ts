@@ -62,7 +62,7 @@ export async function openClient(options: ClientOptions): Promise<Client> {
     records,
     media,
     sync: engine,
-    attention: createAttention(context, engine.rounds),
+    attention: createAttention(context, records, engine.rounds),
     archive: createArchive(context, engine.rounds),
     api,
     keys,

@@ -1,4 +1,6 @@
+import type { Offer } from '../certificates/offers';
 import { canonicalJson } from '../text/canonicalJson';
+import { mergeLines } from '../text/mergeLines';
 
 type Fields = Record<string, unknown>;
 
@@ -25,6 +27,8 @@ export interface Resolution {
   /** The side to keep as a new, marked draft. */
   copy?: 'mine' | 'theirs';
   clashes?: Clash[];
+  /** A draft's edits that a submission overtook. */
+  missed?: Offer[];
   /** Nothing typed is lost, but a submission or decision did not take effect. */
   overtaken?: boolean;
 }
@@ -36,22 +40,22 @@ export const same = (a: unknown, b: unknown): boolean => canonicalJson(a) === ca
 /** For records that are written once. */
 export const firstStands: MergeRule<unknown> = () => ({});
 
-/** `notes` are the fields that hold lines of free text. */
-export function byField<Body extends object>(..._notes: (keyof Body & string)[]): MergeRule<Body> {
-  return ({ mine, theirs, ancestor }) =>
-    theirs === null
-      ? { write: { body: mine } }
-      : mergeFields(mine as Fields, theirs as Fields, ancestor as Fields | null);
-}
-
-function mergeFields(mine: Fields, theirs: Fields, ancestor: Fields | null): Resolution {
-  const body = { ...theirs };
-  const clashes: Clash[] = [];
-  const changed = (side: Fields, field: string): boolean => !ancestor || !same(side[field], ancestor[field]);
-  for (const [field, value] of Object.entries(mine)) {
-    if (same(value, theirs[field]) || !changed(mine, field)) continue;
-    body[field] = value;
-    if (field in theirs && changed(theirs, field)) clashes.push({ field, kept: value, other: theirs[field] });
-  }
-  return same(body, theirs) ? {} : { write: { body }, clashes };
+/** `notes` are the fields that hold lines of free text, which merge by line. On any other, the later arrival wins. */
+export function byField<Body extends object>(...notes: (keyof Body & string)[]): MergeRule<Body> {
+  return (sides) => {
+    const { mine, theirs, ancestor } = sides as Sides<Fields>;
+    if (theirs === null) return { write: { body: mine } };
+    const body = { ...theirs };
+    const clashes: Clash[] = [];
+    const changed = (side: Fields, field: string): boolean => !ancestor || !same(side[field], ancestor[field]);
+    for (const [field, value] of Object.entries(mine)) {
+      if (same(value, theirs[field]) || !changed(mine, field)) continue;
+      body[field] = value;
+      if (!(field in theirs && changed(theirs, field))) continue;
+      if (notes.some((name) => name === field)) {
+        body[field] = mergeLines(String(theirs[field]), String(ancestor?.[field] ?? ''), String(value));
+      } else clashes.push({ field, kept: value, other: theirs[field] });
+    }
+    return same(body, theirs) ? {} : { write: { body }, clashes };
+  };
 }

@@ -1,5 +1,6 @@
 import { formatInstant } from '@hvac/core/dates/dates';
 import { fieldLabel, KIND_LABELS, valueText } from '@hvac/core/records/describe';
+import { same } from '@hvac/core/records/merging';
 import type { ReactElement } from 'react';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -22,6 +23,17 @@ const REASONS: Record<NamedItem['reason'], BadgeProps & { explanation: string }>
     tone: 'warning',
     explanation: 'Someone changed this certificate before your submission or decision arrived, so theirs stands.',
   },
+  missed: {
+    label: 'Not included',
+    tone: 'warning',
+    explanation: 'This certificate was submitted before your changes arrived, so they are not on it.',
+  },
+  revived: {
+    label: 'Brought back',
+    tone: 'info',
+    explanation:
+      'This was deleted while someone else was adding to it, so it has been brought back with what they added.',
+  },
   clash: { label: 'Changed twice', tone: 'warning', explanation: 'This was also changed on another device.' },
   unreadable: {
     label: 'Unreadable',
@@ -41,6 +53,8 @@ const REASONS: Record<NamedItem['reason'], BadgeProps & { explanation: string }>
   },
 };
 
+const isStale = (item: NamedItem): boolean => item.reason === 'clash' && !same(item.now, item.kept);
+
 function Actions({ item }: { item: NamedItem }): ReactElement | null {
   const nav = useNav();
   const dismiss = (label: string): ReactElement => (
@@ -55,7 +69,7 @@ function Actions({ item }: { item: NamedItem }): ReactElement | null {
     );
   }
   if ('record' in item) return null;
-  if (item.name === null) return <Row>{dismiss('Dismiss')}</Row>;
+  if (item.name === null || item.reason === 'revived' || isStale(item)) return <Row>{dismiss('Dismiss')}</Row>;
   if (item.reason === 'clash') {
     return (
       <Row>
@@ -95,8 +109,9 @@ export function AttentionCard({ item }: { item: NamedItem }): ReactElement {
           <Text variant="label">{fieldLabel(item.field)}</Text>
           <Facts
             facts={[
-              ['Mine, now in use', valueText(item.kept) || 'Blank'],
+              [isStale(item) ? 'Mine' : 'Mine, now in use', valueText(item.kept) || 'Blank'],
               ['Theirs', valueText(item.other) || 'Blank'],
+              ['Changed since to', isStale(item) ? valueText(item.now) || 'Blank' : null],
             ]}
           />
         </Inset>

@@ -1,0 +1,126 @@
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { blankEquipment } from '../../core/src/certificates/blank';
+import { newUnit } from '../src/data/customers/newUnit';
+import { removeWithChildren } from '../src/data/customers/removal';
+import { addCylinder, deleteCylinder, moveGas } from '../src/data/stock/commands';
+import { listCylinders } from '../src/data/stock/ledger';
+import { addMember, setUpCompany, testServer } from './support/company';
+import { interfereOnce, syncAll } from './support/network';
+
+let server;
+beforeAll(async () => void (server = await testServer()));
+afterAll(() => server.close());
+
+const put = async (client, kind, body, id = client.newId()) => client.records.put(kind, id, body).then(() => id);
+const bodyOf = async (client, kind, id) => (await client.records.get(kind, id))?.body;
+const notesOf = async (client) => (await client.attention.list()).map(({ reason, kind }) => `${reason} ${kind}`);
+const addSite = (client, customerId, address) => put(client, 'site', { customerId, address, region: 'GB' });
+const addUnit = (client, siteId, serial) =>
+  put(client, 'unit', newUnit(client, siteId, { ...blankEquipment(), serial }));
+
+async function team() {
+  const master = await setUpCompany(server.url, { plan: 'small' });
+  const [office, van] = [master.client, (await addMember(master)).client];
+  onTestFinished(async () => void (await Promise.all([office.close(), van.close()])));
+  return { office, van };
+}
+
+async function harbourDental(office, van) {
+  const customer = await put(office, 'customer', { name: 'Harbour Dental', email: '', phone: '', notes: 'Ring first' });
+  const site = await addSite(office, customer, '12 Wharf Street');
+  const unit = await addUnit(office, site, 'J012345');
+  await syncAll(office, van);
+  return { customer, site, unit };
+}
+
+describe('two edits of one record', () => {
+  it("keeps both people's lines in a customer's notes", async () => {
+    const { office, van } = await team();
+    const { customer } = await harbourDental(office, van);
+    await office.records.patch('customer', customer, { notes: 'Ring first\nInvoices to head office' });
+    await van.records.patch('customer', customer, { notes: 'Ring first\nRoof key at reception' });
+    await syncAll(office, van);
+    for (const client of [office, van]) {
+      const { notes } = await bodyOf(client, 'customer', customer);
+      expect([notes, await notesOf(client)]).toEqual([
+        'Ring first\nInvoices to head office\nRoof key at reception',
+        [],
+      ]);
+    }
+  });
+
+  it('takes the other value of a clash only while the field is as the clash left it', async () => {
+    const { office, van } = await team();
+    const { customer } = await harbourDental(office, van);
+    await office.records.patch('customer', customer, { phone: '0113 496 0111', email: 'a@example.com' });
+    await van.records.patch('customer', customer, { phone: '0113 496 0222', email: 'b@example.com' });
+    await syncAll(office, van);
+    await office.records.patch('customer', customer, { phone: '0113 496 0333' });
+    await syncAll(office, van);
+    const clash = async (name) => (await van.attention.list()).find(({ field }) => field === name);
+    await expect(van.attention.takeOther(await clash('phone'))).rejects.toThrow('changed again since');
+    await van.attention.takeOther(await clash('email'));
+    expect(await bodyOf(van, 'customer', customer)).toMatchObject({ phone: '0113 496 0333', email: 'a@example.com' });
+    expect(await van.attention.list()).toMatchObject([{ field: 'phone' }]);
+  });
+});
+
+describe('work beneath a record that someone deleted meanwhile', () => {
+  const WORK = {
+    site: async (van, { customer }) => ['site', await addSite(van, customer, '3 Canal Road')],
+    unit: async (van, { site }) => ['unit', await addUnit(van, site, 'J099999')],
+    editedUnit: (van, { unit }) => van.records.patch('unit', unit, { location: 'Roof' }).then(() => ['unit', unit]),
+    job: async (van, { customer }) => [
+      'job',
+      await put(van, 'job', { customerId: customer, title: 'Survey', notes: '', scheduledAt: null }),
+    ],
+  };
+  const ORDERS = {
+    deleterFirst: (office, van) => syncAll(office, van),
+    deleterSecond: (office, van) => syncAll(van, office),
+    async deleterPushesUnaware(office, van) {
+      interfereOnce(office, /push/, () => van.sync.run());
+      await syncAll(office, van);
+    },
+  };
+
+  it.each(Object.keys(WORK).flatMap((work) => Object.keys(ORDERS).map((order) => [work, order])))(
+    'brings back its parents and nothing else (%s, %s)',
+    async (work, order) => {
+      const { office, van } = await team();
+      const made = await harbourDental(office, van);
+      await removeWithChildren(office.records, 'customer', made.customer);
+      const [kind, id] = await WORK[work](van, made);
+      await ORDERS[order](office, van);
+      for (const client of [office, van]) {
+        expect(await bodyOf(client, kind, id)).toBeDefined();
+        expect(await bodyOf(client, 'customer', made.customer)).toMatchObject({ notes: 'Ring first' });
+        expect(Boolean(await bodyOf(client, 'site', made.site))).toBe(kind === 'unit');
+        expect(Boolean(await bodyOf(client, 'unit', made.unit))).toBe(work === 'editedUnit');
+      }
+    },
+  );
+
+  it('says once that the customer is back', async () => {
+    const { office, van } = await team();
+    const made = await harbourDental(office, van);
+    await removeWithChildren(office.records, 'customer', made.customer);
+    await WORK.unit(van, made);
+    await syncAll(office, van);
+    expect(await notesOf(van)).toEqual(['revived customer']);
+  });
+
+  it.each(['deleterFirst', 'deleterSecond'])(
+    'brings back a cylinder that was used, and no other (%s)',
+    async (order) => {
+      const { office, van } = await team();
+      const cylinder = (cylinderNo) => ({ memberId: van.memberId, gas: 'R32', cylinderNo, use: 'supply' });
+      const [used, unused] = [await addCylinder(van, cylinder('A'), 9000), await addCylinder(van, cylinder('B'), 9000)];
+      await syncAll(van, office);
+      for (const id of [used, unused]) await deleteCylinder(office, id);
+      await moveGas(van, used, { kind: 'added', grams: 500 });
+      await ORDERS[order](office, van);
+      expect(await listCylinders(office.records, { ids: [used, unused] })).toMatchObject([{ id: used, grams: 8500 }]);
+    },
+  );
+});
