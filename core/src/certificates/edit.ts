@@ -5,7 +5,7 @@ import { blankComponent, blankElectrical, blankGasLine, blankPipeRun } from './b
 import { withTypedFigure } from './figures';
 import { canonicalJson } from '../text/canonicalJson';
 import { fieldsOf } from './form';
-import { valueAt, withoutTyped, withValue } from './paths';
+import { valueAt, withoutTyped, withStored, withValue } from './paths';
 import { dropOf, minutesOf, vacuumSection } from './sections/tests';
 import { checklistFor } from './tasks';
 import type { Actor, Certificate, GasLine } from './records';
@@ -31,9 +31,6 @@ export function readyToEdit(draft: Certificate, newId: () => Id): Certificate {
 }
 
 type FollowOn = (before: Certificate, after: Certificate, newId: () => Id) => Certificate;
-
-const derive = (draft: Certificate, path: string, value: unknown): Certificate =>
-  withoutTyped(withValue(draft, path, value), path);
 
 /** Tests are expected at commissioning and not at a service, unless their figures have been started. */
 const followType: FollowOn = (before, after) => {
@@ -64,9 +61,9 @@ const followPressure: FollowOn = (before, after) => {
     const [drop, minutes] = [dropOf(run), minutesOf(run)];
     // Deleting the end pressure a digit at a time must not leave behind the drop that its first digit gave.
     const stale = run.dropBar === dropOf(was);
-    if (drop !== dropOf(was) && (drop !== null || stale)) next = derive(next, `pressure.${key}.dropBar`, drop);
+    if (drop !== dropOf(was) && (drop !== null || stale)) next = withStored(next, `pressure.${key}.dropBar`, drop);
     if (minutes !== null && minutes >= 0 && minutes !== minutesOf(was)) {
-      next = derive(next, `pressure.${key}.durationMin`, minutes);
+      next = withStored(next, `pressure.${key}.durationMin`, minutes);
     }
   }
   return next;
@@ -95,7 +92,7 @@ const followCharge: FollowOn = (before, after, newId) => {
   const lines = installationLines(after);
   if (grams === before.equipment.additionalChargeGrams) {
     const changed = gramsOf(lines) !== gramsOf(installationLines(before));
-    return changed ? derive(after, 'equipment.additionalChargeGrams', gramsOf(lines) || null) : after;
+    return changed ? withStored(after, 'equipment.additionalChargeGrams', gramsOf(lines) || null) : after;
   }
   const [line, ...others] = lines;
   if (others.length > 0) return after;
@@ -105,7 +102,7 @@ const followCharge: FollowOn = (before, after, newId) => {
   }
   const untouched = line.origin === null && line.cylinderId === null && line.cylinderNo === '';
   if (!grams && untouched) return { ...after, gasLines: after.gasLines.filter((other) => other !== line) };
-  return derive(after, `gasLines.${line.id}.grams`, grams);
+  return withStored(after, `gasLines.${line.id}.grams`, grams);
 };
 
 /** Completes an edit with the changes that follow from it. */

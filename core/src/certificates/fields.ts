@@ -1,13 +1,13 @@
-import type { Id } from '../records/common';
-import { valueAt, withoutTyped, withValue, type Path } from './paths';
+import type { Id, Instant, IsoDate } from '../records/common';
+import { valueAt, withoutTyped, withStored, withValue, type Path, type PathTo, type ValueAt } from './paths';
 import type { Quantity } from './quantities';
-import type { Certificate, VacuumTest } from './records';
+import type { Certificate, Signature, VacuumTest } from './records';
 
 /** Text that applies only sometimes, written as `condition && 'text'`. */
 type Sometimes = string | false | null;
 
-interface Common {
-  path: Path;
+interface Common<Value> {
+  path: PathTo<Value>;
   label: string;
   hint?: Sometimes;
   required?: boolean;
@@ -21,7 +21,7 @@ interface Common {
   printed?: string;
 }
 
-export interface FigureField extends Common {
+export interface FigureField extends Common<number> {
   kind: 'figure';
   /** Kilograms are stored as whole grams. */
   quantity: Quantity;
@@ -30,12 +30,12 @@ export interface FigureField extends Common {
   /** The gauge's unit, when figures are typed in another than the quantity's own. */
   typedIn?: VacuumTest['unit'];
   /** The flag that a leading ">" sets. */
-  overRangePath?: Path;
+  overRangePath?: PathTo<boolean>;
   /** A worked-out figure, as it would be stored, that one tap enters. */
   suggested?: number;
 }
 
-export interface TextField extends Common {
+export interface TextField extends Common<string> {
   kind: 'text';
   entry: 'text' | 'name' | 'code' | 'email' | 'phone' | 'long';
 }
@@ -49,16 +49,28 @@ export interface Option<Value extends ChoiceValue = ChoiceValue> {
   failure?: boolean;
 }
 
-export interface ChoiceField extends Common {
+export interface ChoiceField extends Common<ChoiceValue> {
   kind: 'choice';
   options: readonly Option[];
   /** It may be left, or put back to, blank. */
   clearable: boolean;
+  /** Its section's title is label enough. */
+  bare?: boolean;
 }
 
-export interface PlainField extends Common {
-  kind: 'flag' | 'date' | 'instant' | 'signature';
+/** What each of the fields that need no settings holds. */
+interface PlainValues {
+  flag: boolean;
+  date: IsoDate;
+  instant: Instant;
+  signature: Signature;
 }
+
+type PlainKind = keyof PlainValues;
+
+export type PlainField<Kind extends PlainKind = PlainKind> = {
+  [K in Kind]: Common<PlainValues[K]> & { kind: K };
+}[Kind];
 
 export type Field = FigureField | TextField | ChoiceField | PlainField;
 
@@ -104,11 +116,21 @@ export interface Section {
 
 type Extras<F extends Field> = Partial<Omit<F, 'kind' | 'path' | 'label'>>;
 
-export function figure(path: Path, label: string, quantity: Quantity, extras?: Extras<FigureField>): FigureField {
+export function figure(
+  path: PathTo<number>,
+  label: string,
+  quantity: Quantity,
+  extras?: Extras<FigureField>,
+): FigureField {
   return { kind: 'figure', path, label, quantity, ...extras };
 }
 
-export function text(path: Path, label: string, entry: TextField['entry'], extras?: Extras<TextField>): TextField {
+export function text(
+  path: PathTo<string>,
+  label: string,
+  entry: TextField['entry'],
+  extras?: Extras<TextField>,
+): TextField {
   return { kind: 'text', path, label, entry, ...extras };
 }
 
@@ -124,42 +146,57 @@ export function optionsOf<Value extends string>(
   }));
 }
 
-export function choice(
-  path: Path,
+export function choice<At extends PathTo<ChoiceValue>>(
+  path: At,
   label: string,
-  options: ChoiceField['options'] | Record<string, string>,
+  options: readonly Option<ValueAt<At> & ChoiceValue>[] | Partial<Record<ValueAt<At> & string, string>>,
   extras?: Extras<ChoiceField>,
 ): ChoiceField {
   const list = Array.isArray(options) ? options : optionsOf(options as Record<string, string>);
   return { kind: 'choice', path, label, options: list, clearable: true, ...extras };
 }
 
-export function plain(kind: PlainField['kind'], path: Path, label: string, extras?: Extras<PlainField>): PlainField {
+export function plain<Kind extends PlainKind>(
+  kind: Kind,
+  path: PathTo<PlainValues[Kind]>,
+  label: string,
+  extras?: Extras<PlainField>,
+): PlainField<Kind> {
   return { kind, path, label, ...extras };
 }
 
 /** The items, only when the condition holds. */
 export const when = <T>(condition: unknown, ...items: T[]): T[] => (condition ? items : []);
 
-export function setting(label: string, path: Path, value: unknown): Change {
-  return { label, apply: (certificate) => withoutTyped(withValue(certificate, path, value), path) };
+export function setting<At extends Path>(label: string, path: At, value: ValueAt<At>): Change {
+  return { label, apply: (certificate) => withStored(certificate, path, value) };
 }
 
-export function adding(label: string, list: Path, item: (id: Id, certificate: Certificate) => unknown): Change {
+type ListPath = PathTo<readonly unknown[]>;
+type ItemOf<List> = List extends readonly (infer Item)[] ? Item : never;
+
+export function adding<At extends ListPath>(
+  label: string,
+  list: At,
+  item: (id: Id, certificate: Certificate) => ItemOf<ValueAt<At>>,
+): Change {
   return {
     label,
     apply: (certificate, newId) =>
-      withValue(certificate, list, [...(valueAt(certificate, list) as unknown[]), item(newId(), certificate)]),
+      withValue(certificate, list, [
+        ...(valueAt(certificate, list) as unknown[]),
+        item(newId(), certificate),
+      ] as ValueAt<At>),
   };
 }
 
 /** `item` is an id, or an index in a list whose items have none. */
-export function removing(label: string, list: Path, item: Id | number): Change {
+export function removing<At extends ListPath>(label: string, list: At, item: Id | number): Change {
   return {
     label,
     apply(certificate) {
       const kept = (valueAt(certificate, list) as { id?: Id }[]).filter(({ id }, index) => (id ?? index) !== item);
-      return withoutTyped(withValue(certificate, list, kept), `${list}.${item}`);
+      return withoutTyped(withValue(certificate, list, kept as ValueAt<At>), list, item);
     },
   };
 }

@@ -18,7 +18,7 @@ export function unitOf({ quantity, typedIn }: FigureField): string {
 
 /** The stored figure, in its quantity's own unit. */
 export function figureOf(certificate: Certificate, field: FigureField): Reading {
-  const stored = valueAt(certificate, field.path) as Reading;
+  const stored = valueAt(certificate, field.path);
   return stored === null ? null : stored / storedPerUnit(field);
 }
 
@@ -31,7 +31,7 @@ export function typeable(field: FigureField, stored: number): string {
 
 /** What the field's box shows. */
 export function typedText(certificate: Certificate, field: FigureField): string {
-  const stored = valueAt(certificate, field.path) as Reading;
+  const stored = valueAt(certificate, field.path);
   const fromStored = stored === null ? '' : overRangeMark(certificate, field) + typeable(field, stored);
   return certificate.typed[field.path] ?? fromStored;
 }

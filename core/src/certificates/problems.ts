@@ -17,6 +17,9 @@ export interface Problem {
   kind: 'missing' | 'invalid' | 'odd';
 }
 
+/** Messages that the certificate alone cannot show. */
+export type KnownProblems = Readonly<Partial<Record<Path, string>>>;
+
 type Finding = Pick<Problem, 'kind' | 'message'>;
 
 const MISSING: Partial<Record<Field['kind'], string>> = {
@@ -36,7 +39,7 @@ export function isBlank(value: unknown): boolean {
 function invalidity(certificate: Certificate, field: Field): string | null {
   if (field.kind === 'text') {
     const longest = longestText(field);
-    const { length } = valueAt(certificate, field.path) as string;
+    const { length } = valueAt(certificate, field.path) ?? '';
     return length > longest ? `Must be ${formatNumber(longest)} characters or fewer` : null;
   }
   if (field.kind !== 'figure') return null;
@@ -65,14 +68,16 @@ function check(certificate: Certificate, field: Field, known: string | undefined
 }
 
 /** What the cylinders say of each gas line, by line id, placed at that line's quantity. */
-export function stockProblems(byLine: Readonly<Record<Id, string>>): Record<Path, string> {
-  return Object.fromEntries(Object.entries(byLine).map(([id, message]) => [`gasLines.${id}.grams`, message]));
+export function stockProblems(byLine: Readonly<Record<Id, string>>): KnownProblems {
+  return Object.fromEntries(
+    Object.entries(byLine).map(([id, message]): [Path, string] => [`gasLines.${id}.grams`, message]),
+  );
 }
 
-/** At most one a field, in the order of the steps. `known` holds any that the certificate alone cannot show. */
+/** At most one a field, in the order of the steps. */
 export function problemsOf(
   certificate: Certificate,
-  known: Readonly<Record<Path, string>> = {},
+  known: KnownProblems = {},
   sections: readonly PlacedSection[] = sectionsOf(certificate),
 ): Problem[] {
   return sections.flatMap(({ groups, step }) =>

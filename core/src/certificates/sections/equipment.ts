@@ -16,7 +16,7 @@ function componentGroups(
   const repeated = ({ serial }: Component): boolean =>
     serial.trim() !== '' && serials.indexOf(serialKey(serial)) !== serials.lastIndexOf(serialKey(serial));
   return equipment[list].map((component, index, all) => {
-    const at = `equipment.${list}.${component.id}`;
+    const at = `equipment.${list}.${component.id}` as const;
     const title = `${heading} ${index + firstNumber}`;
     const removable = list === 'modules' || all.length > 1;
     return {

@@ -12,7 +12,7 @@ const SIZES = PIPE_SIZES.map(({ mm }) => ({ value: mm, label: pipeSizeLabel(mm) 
 const CHARGE_TOLERANCE_GRAMS = 50;
 
 function runGroup(run: PipeRun, index: number, runs: readonly PipeRun[]): Group {
-  const at = `pipework.runs.${run.id}`;
+  const at = `pipework.runs.${run.id}` as const;
   const swapped = run.liquidMm !== null && run.gasMm !== null && run.liquidMm >= run.gasMm;
   return {
     key: run.id,

@@ -28,7 +28,7 @@ function workedOut(gas: string, data: RunningData): Worked[] {
   return figures;
 }
 
-function airFields(data: RunningData, at: string, unitId: string): FigureField[] {
+function airFields(data: RunningData, at: `running.${number}`, unitId: string): FigureField[] {
   const { onC = null, offC = null } = data.air[unitId] ?? {};
   const warmed = onC === null || offC === null ? 0 : offC - onC;
   const wrongWay = data.mode === 'cooling' ? warmed > 0 : data.mode === 'heating' && warmed < 0;
@@ -42,7 +42,7 @@ function airFields(data: RunningData, at: string, unitId: string): FigureField[]
 }
 
 function runningGroups({ equipment, running, type }: Certificate, data: RunningData, index: number): Group[] {
-  const at = `running.${index}`;
+  const at = `running.${index}` as const;
   const quick = type === 'serviceQuick';
   const [only, second] = equipment.indoorUnits;
   const run = running.length > 1 ? `Run ${index + 1}` : undefined;

@@ -37,7 +37,7 @@ export const LEAK_METHODS: Record<NonNullable<LeakCheck['method']>, string> = {
 };
 
 function lineGroup(line: GasLine, lines: readonly GasLine[]): Group {
-  const at = `gasLines.${line.id}`;
+  const at = `gasLines.${line.id}` as const;
   const added = line.direction === 'added';
   const alike = lines.filter(({ direction }) => direction === line.direction);
   const title = `Gas ${line.direction}${alike.length > 1 ? ` ${alike.indexOf(line) + 1}` : ''}`;

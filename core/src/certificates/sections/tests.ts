@@ -2,6 +2,7 @@ import { correctedChange } from '../fgas/pressure';
 import { blankPressureRun } from '../blank';
 import { choice, figure, plain, setting, text, when } from '../fields';
 import type { ChoiceField, FigureField, Group, Section, Worked } from '../fields';
+import type { PathTo } from '../paths';
 import { formatFigure, formatNumber } from '../quantities';
 import type { Certificate, PressureRun } from '../records';
 
@@ -18,14 +19,14 @@ const PERFORMED = [
   { value: false, label: 'Not Performed' },
 ];
 
-function verdict(path: string, label: string, passed: boolean | null, ask?: string | false): ChoiceField {
+function verdict(path: PathTo<boolean>, label: string, passed: boolean | null, ask?: string | false): ChoiceField {
   return choice(path, label, VERDICTS, { ask: passed === null ? 'Not marked as a pass or a fail' : passed && ask });
 }
 
 /** The switch between a test's figures and the reason for having none. */
 function testSection(certificate: Certificate, at: 'pressure' | 'vacuum', title: string, body: Section): Section {
   const { performed, notPerformedReason } = certificate[at];
-  const toggle = choice(`${at}.performed`, title, PERFORMED, { clearable: false, printed: '' });
+  const toggle = choice(`${at}.performed`, title, PERFORMED, { clearable: false, bare: true, printed: '' });
   if (performed) return { ...body, groups: [{ key: 'performed', fields: [toggle] }, ...body.groups] };
   const reason = text(`${at}.notPerformedReason`, `Reason for no ${at} test`, 'text', {
     hint: 'Optional',
@@ -76,7 +77,7 @@ function correction(run: PressureRun): Worked[] {
 }
 
 function runGroup(run: PressureRun, key: 'tightness' | 'strength'): Group {
-  const at = `pressure.${key}`;
+  const at = `pressure.${key}` as const;
   const quantity = key === 'strength' ? 'strengthBar' : 'bar';
   const [minutes, drop] = [minutesOf(run), dropOf(run)];
   const lostBar = -(correctedChange(run)?.changeBar ?? -(run.dropBar ?? 0));
@@ -130,16 +131,16 @@ export function pressureSection(certificate: Certificate): Section {
 export function vacuumSection(certificate: Certificate): Section {
   const { unit, targetMicrons, micronsReached, passed } = certificate.vacuum;
   const title = 'Vacuum test';
-  const depth = (name: string, label: string, extras: Partial<FigureField>): FigureField =>
-    figure(`vacuum.${name}`, label, 'microns', { typedIn: unit, ...extras });
+  const depth = (path: PathTo<number>, label: string, extras: Partial<FigureField>): FigureField =>
+    figure(path, label, 'microns', { typedIn: unit, ...extras });
   const missed = targetMicrons !== null && micronsReached !== null && micronsReached > targetMicrons;
   const units = { microns: 'Microns', torr: 'Torr', mbar: 'mbar' };
   const fields = [
     choice('vacuum.unit', 'Gauge reads in', units, { clearable: false, printed: '' }),
-    depth('micronsReached', 'Vacuum reached', { required: true, usual: [20, 5000] }),
+    depth('vacuum.micronsReached', 'Vacuum reached', { required: true, usual: [20, 5000] }),
     figure('vacuum.holdMin', 'Held for', 'minutes', { required: true, usual: [1, 4320] }),
-    depth('riseMicrons', 'Rise while held', { required: true, usual: [0, 2000] }),
-    depth('targetMicrons', "Maker's target", { more: true, usual: [100, 5000] }),
+    depth('vacuum.riseMicrons', 'Rise while held', { required: true, usual: [0, 2000] }),
+    depth('vacuum.targetMicrons', "Maker's target", { more: true, usual: [100, 5000] }),
     plain('flag', 'vacuum.tripleEvacuation', 'Triple evacuation', { more: true }),
     verdict('vacuum.passed', 'Vacuum result', passed, missed && "Marked as a pass, but short of the maker's target"),
   ];

@@ -19,7 +19,13 @@ import { TextRow } from './TextRow';
 const MOST_CHIPS = 6;
 
 /** Tapping the chosen chip again leaves the question unanswered. */
-export function ChoiceRow({ field, name, value, error, bare }: Entry<ChoiceField> & { bare?: boolean }): ReactElement {
+export function ChoiceRow({
+  field,
+  name,
+  value,
+  error,
+  bare = field.bare,
+}: Entry<ChoiceField> & { bare?: boolean }): ReactElement {
   const { change, get } = useEditor();
   const set = (chosen: ChoiceValue | null): unknown => change((draft) => withValue(draft, field.path, chosen));
   const message = { hint: field.hint || undefined, error };
@@ -56,7 +62,7 @@ export function ChoiceRow({ field, name, value, error, bare }: Entry<ChoiceField
 function Control(entry: Entry): ReactElement {
   const { field, value, error } = entry;
   const { change } = useEditor();
-  const set = (next: unknown): unknown => change((draft) => withValue(draft, field.path, next));
+  const set = (next: string | boolean | null): unknown => change((draft) => withValue(draft, field.path, next));
   const labelled = { label: field.label, hint: field.hint || undefined, error, onChange: set };
   switch (field.kind) {
     case 'figure':
@@ -64,7 +70,7 @@ function Control(entry: Entry): ReactElement {
     case 'text':
       return <TextRow {...entry} field={field} />;
     case 'choice':
-      return <ChoiceRow {...entry} field={field} bare={field.path.endsWith('.performed')} />;
+      return <ChoiceRow {...entry} field={field} />;
     case 'flag':
       return <Checkbox {...labelled} value={value === true} />;
     case 'date':

@@ -1,5 +1,4 @@
-import { valueAt, withValue, type Path } from '@hvac/core/certificates/paths';
-import type { GasLine, PartLine } from '@hvac/core/certificates/records';
+import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
 import { usePartWarnings } from '../../../store/stock/stock';
@@ -14,17 +13,27 @@ interface Props {
   children: ReactElement;
 }
 
-function useLine<Line extends object>(path: Path): [line: Line | null, merge: (fields: Partial<Line>) => unknown] {
+type List = 'gasLines' | 'parts';
+type Line<L extends List> = Certificate[L][number];
+
+function useLine<L extends List>(
+  list: L,
+  id: Id,
+): [line: Line<L> | null, merge: (fields: Partial<Line<L>>) => unknown] {
   const { change } = useEditor();
   return [
-    valueAt(useDraft(), path) as Line | null,
-    (fields) => change((draft) => withValue(draft, path, { ...(valueAt(draft, path) as Line), ...fields })),
+    useDraft()[list].find((line) => line.id === id) ?? null,
+    (fields) =>
+      change((draft) => ({
+        ...draft,
+        [list]: draft[list].map((line) => (line.id === id ? { ...line, ...fields } : line)),
+      })),
   ];
 }
 
 export function CylinderChoice({ lineId, children }: Props): ReactElement | null {
   const draft = useDraft();
-  const [line, merge] = useLine<GasLine>(`gasLines.${lineId}`);
+  const [line, merge] = useLine('gasLines', lineId);
   return (
     line && (
       <>
@@ -37,7 +46,7 @@ export function CylinderChoice({ lineId, children }: Props): ReactElement | null
 
 export function PartFromStock({ lineId, children }: Props): ReactElement | null {
   const warning = usePartWarnings(useEditor().id, useDraft())[lineId];
-  const [line, merge] = useLine<PartLine>(`parts.${lineId}`);
+  const [line, merge] = useLine('parts', lineId);
   return (
     line && (
       <>

@@ -1,4 +1,4 @@
-import { withoutTyped, withValue } from '@hvac/core/certificates/paths';
+import { withStored } from '@hvac/core/certificates/paths';
 import { withUnit } from '@hvac/core/certificates/subject';
 import type { Certificate } from '@hvac/core/certificates/records';
 import { formatKg } from '@hvac/core/certificates/fgas/format';
@@ -23,8 +23,7 @@ const describe = ({ location, model, serial }: UnitRow): string => listed(locati
 /** Takes the details that are known, and leaves the rest as they were typed. */
 function withDetails(draft: Certificate, details: { [K in keyof Equipment]?: Equipment[K] | null }): Certificate {
   return Object.entries(details).reduce((next, [key, value]) => {
-    const path = `equipment.${key}`;
-    return value === null || value === '' ? next : withoutTyped(withValue(next, path, value), path);
+    return value === null || value === '' ? next : withStored(next, `equipment.${key as keyof Equipment}`, value);
   }, draft);
 }
 

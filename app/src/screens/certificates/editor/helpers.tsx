@@ -1,3 +1,4 @@
+import type { Path } from '@hvac/core/certificates/paths';
 import type { ReactElement } from 'react';
 import { CustomerMatches, SiteChoice } from './CustomerHelpers';
 import type { Entry } from './entries';
@@ -8,21 +9,22 @@ import { CommonGases, KnownModels, SerialMatches } from './UnitHelpers';
 
 /** A field's control, together with whatever fills it from the company's own records. */
 export function helperFor({ field, error }: Entry, control: ReactElement): ReactElement {
-  const [root, lineId = '', leaf] = field.path.split('.');
-  if (root === 'gasLines' && leaf === 'cylinderNo') return <CylinderChoice lineId={lineId}>{control}</CylinderChoice>;
-  if (root === 'parts' && leaf === 'description') return <PartFromStock lineId={lineId}>{control}</PartFromStock>;
-  if (root === 'nextServiceDate') return <NextService error={error} />;
+  const [, lineId = ''] = field.path.split('.');
+  const is = (path: Path): boolean => field.path === path;
+  if (is(`gasLines.${lineId}.cylinderNo`)) return <CylinderChoice lineId={lineId}>{control}</CylinderChoice>;
+  if (is(`parts.${lineId}.description`)) return <PartFromStock lineId={lineId}>{control}</PartFromStock>;
+  if (is('nextServiceDate')) return <NextService error={error} />;
   const Beneath = BENEATH[field.path];
   return (
     <>
-      {field.path === 'site.address' && <SiteChoice />}
+      {is('site.address') && <SiteChoice />}
       {control}
       {Beneath && <Beneath />}
     </>
   );
 }
 
-const BENEATH: Record<string, () => ReactElement | null> = {
+const BENEATH: Partial<Record<Path, () => ReactElement | null>> = {
   'customer.name': CustomerMatches,
   'equipment.model': KnownModels,
   'equipment.serial': SerialMatches,

@@ -1,4 +1,5 @@
 import { stepsOf, type Step } from '@hvac/core/certificates/form';
+import type { Path } from '@hvac/core/certificates/paths';
 import type { Problem } from '@hvac/core/certificates/problems';
 import type { Certificate, CertificateType } from '@hvac/core/certificates/records';
 import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
@@ -37,7 +38,7 @@ export function useSteps(type: CertificateType, submitTried: boolean): Steps {
   const current = all.includes(state.current) ? state.current : 'customer';
 
   const show = useCallback(
-    (step: Step, path?: string): void => {
+    (step: Step, path?: Path): void => {
       Keyboard.dismiss();
       focus.toTop();
       // A failure shows in the editor's own notice.
