@@ -2,14 +2,14 @@ import { atomically } from './atomically';
 import type { Sql } from './ports';
 import { insertRows } from './rows';
 import type { Projection } from './types';
-import { AMONG, heldPage, pagesOf, storedOf, type Held } from './versions';
+import { AMONG, heldPage, isShown, pagesOf, storedOf, type Held } from './versions';
 
 export async function project(sql: Sql, projections: readonly Projection[], records: readonly Held[]): Promise<void> {
   for (const projection of projections) {
     const own = records.filter(({ kind }) => projection.kinds.includes(kind));
     if (own.length === 0) continue;
-    const written = own.filter(({ payload }) => payload.body !== null).map(storedOf);
-    const removed = own.filter(({ payload }) => payload.body === null).map(({ kind, id }) => ({ kind, id }));
+    const written = own.filter(isShown).map(storedOf);
+    const removed = own.filter((record) => !isShown(record)).map(({ kind, id }) => ({ kind, id }));
     await projection.apply(sql, written, removed);
   }
 }

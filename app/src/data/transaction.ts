@@ -1,13 +1,14 @@
 import type { CertificateStatus } from '@hvac/core/certificates/records';
+import { toStore } from '@hvac/core/records/bodies';
 import type { Id } from '@hvac/core/records/common';
-import type { Kind } from '@hvac/core/records/kinds';
+import { hasTrait, type Kind } from '@hvac/core/records/kinds';
 import { linksOf, parentOf } from '@hvac/core/records/links';
-import { nextEdits, SCHEMA, type Edits } from '@hvac/core/records/payload';
+import { nextEdits, type Edits, type Payload } from '@hvac/core/records/payload';
 import type { Clock, Sql } from './ports';
 import { project } from './projector';
 import { insertRows } from './rows';
 import type { ChangeKind, Projection } from './types';
-import type { Held, Version } from './versions';
+import { versionOf, type Held, type Version } from './versions';
 
 export interface StoreOptions {
   memberId: Id;
@@ -31,11 +32,21 @@ export class Transaction {
 
   /** A new version by this member, made from those given. */
   compose(kind: Kind, id: Id, body: unknown, ...sources: Edits[]): Version {
-    // A read marker changes at every launch, and the further of two always wins, so it needs no history.
-    const edits = kind === 'readMarker' ? {} : nextEdits(this.writer, ...sources);
-    const payload = { schema: SCHEMA, edits, body };
+    const version = this.write(kind, id, toStore(kind, body as object | null), sources);
+    // Every device would pass it over, so it would be lost without a word.
+    if (!version.readable) throw new Error(`Not saved: part of this ${kind} record is missing or of the wrong type.`);
+    return version;
+  }
+
+  /** The same, holding exactly what an earlier version did, which may be a later release's. */
+  repeat({ kind, id, text }: Version, ...sources: Edits[]): Version {
+    return this.write(kind, id, JSON.parse(text) as Payload, sources);
+  }
+
+  private write(kind: Kind, id: Id, { schema, body }: Omit<Payload, 'edits'>, sources: Edits[]): Version {
+    const edits = hasTrait(kind, 'noHistory') ? {} : nextEdits(this.writer, ...sources);
     const { memberId, newId } = this.options;
-    return { kind, id, op: newId(), author: memberId, payload, text: JSON.stringify(payload) };
+    return versionOf({ kind, id, op: newId(), author: memberId, payload: JSON.stringify({ schema, edits, body }) });
   }
 
   /** Makes these the versions that the device shows. */

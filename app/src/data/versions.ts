@@ -1,3 +1,4 @@
+import { isNewer, readPayload } from '@hvac/core/records/bodies';
 import type { Id } from '@hvac/core/records/common';
 import type { Issue, Kind } from '@hvac/core/records/kinds';
 import type { Payload } from '@hvac/core/records/payload';
@@ -10,10 +11,18 @@ export interface Version {
   id: Id;
   op: Id;
   author: Id;
+  /** Its body is upgraded, so only `text` may be stored or sent. */
   payload: Payload;
-  /** The payload as JSON, which is what is stored and sealed. */
+  /** The payload as it was written, in JSON. */
   text: string;
+  /** When false, the body is as it was stored and may have any shape. Readers and projections pass it over. */
+  readable: boolean;
 }
+
+/** Written by a later release, so this one keeps it and passes it on, but makes nothing from it. */
+export const needsUpdate = ({ kind, payload }: Version): boolean => isNewer(kind, payload.schema);
+
+export const isShown = ({ payload, readable }: Version): boolean => readable && payload.body !== null;
 
 /** The version that this device shows, with what the server has said of the record. */
 export interface Held extends Version {
@@ -35,8 +44,9 @@ interface HeldRow extends VersionRow {
   unsent: number;
 }
 
-export function versionOf({ kind, id, op, author, payload }: VersionRow): Version {
-  return { kind, id, op, author, text: payload, payload: JSON.parse(payload) as Payload };
+/** The one way from stored text to a body. */
+export function versionOf({ kind, id, op, author, payload: text }: VersionRow): Version {
+  return { kind, id, op, author, text, ...readPayload(kind, JSON.parse(text) as Payload) };
 }
 
 /** `where` is the rest of a query over `records r` and `accepted a`. */

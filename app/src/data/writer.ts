@@ -1,25 +1,20 @@
 import type { Certificate } from '@hvac/core/certificates/records';
-import { CHAT_KINDS } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
-import type { Kind } from '@hvac/core/records/kinds';
+import { hasTrait, type Kind } from '@hvac/core/records/kinds';
 import { statusOf } from '@hvac/core/records/links';
-import { SCHEMA } from '@hvac/core/records/payload';
 import { removeNote, setRefusal } from './attention';
 import { CertificateIssued, RecordGone, TrialEnded, UpdateNeeded } from './errors';
 import { chainsOf, enqueue, keepAncestors, type Entry, type NewEntry } from './outbox';
 import { createReader } from './reader';
 import type { Transaction } from './transaction';
 import type { Writer } from './types';
-import { heldById, type Held, type Version } from './versions';
+import { heldById, needsUpdate, type Held, type Version } from './versions';
 
 export interface WriteRules {
   isReadOnly(): boolean;
   /** Outbox entries up to this position may have reached the server, so they are never rewritten. */
   sentThrough(): number;
 }
-
-/** Exporting, reading a chat and replacing a recovery code all go on after a trial. */
-const WRITABLE_AFTER_TRIAL: readonly Kind[] = ['certificateEvent', 'readMarker', 'member'];
 
 export function createWriter(tx: Transaction, rules: WriteRules): Writer {
   const reader = createReader(tx.sql);
@@ -32,7 +27,7 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
   }
 
   async function write(kind: Kind, bodies: ReadonlyMap<Id, object | null>): Promise<void> {
-    if (rules.isReadOnly() && !WRITABLE_AFTER_TRIAL.includes(kind)) throw new TrialEnded();
+    if (rules.isReadOnly() && !hasTrait(kind, 'afterTrial')) throw new TrialEnded();
     const before = await heldById(tx.sql, [...bodies.keys()]);
     const unsent = [...before.values()].filter((held) => held.unsent).map(({ id }) => id);
     const chains = await chainsOf(tx.sql, unsent);
@@ -68,7 +63,7 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
     putMany: (kind, records) => write(kind, new Map(records.map(({ id, body }) => [id, body]))),
 
     async remove(kind, id) {
-      if (CHAT_KINDS.includes(kind)) throw new Error('Messages cannot be deleted.');
+      if (hasTrait(kind, 'chat')) throw new Error('Messages cannot be deleted.');
       await write(kind, new Map([[id, null]]));
     },
 
@@ -91,6 +86,6 @@ function isCopy(held: Held | undefined): boolean {
 
 function assertEditable(kind: Kind, held: Held): void {
   if (held.kind !== kind) throw new Error(`The id ${held.id} already belongs to a ${held.kind}.`);
-  if (held.payload.schema > SCHEMA) throw new UpdateNeeded();
+  if (needsUpdate(held)) throw new UpdateNeeded();
   if (statusOf(kind, held.payload.body) === 'issued') throw new CertificateIssued();
 }

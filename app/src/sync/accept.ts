@@ -1,6 +1,5 @@
-import { CHAT_KINDS } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
-import type { Issue } from '@hvac/core/records/kinds';
+import { hasTrait, type Issue } from '@hvac/core/records/kinds';
 import { mediaIn } from '@hvac/core/records/payload';
 import { moveFiles } from '../data/files';
 import { keepAncestors, type Entry } from '../data/outbox';
@@ -64,7 +63,7 @@ export async function acknowledge(tx: Transaction, entries: readonly (Entry & Ac
   const edited = editedSince.size > 0 ? (await heldById(sql, [...editedSince])).values() : [];
   // No body changed, so projections hear only of a number or of a chat's order.
   const projected = ({ kind, issue }: Pick<Held, 'kind' | 'issue'>): boolean =>
-    issue !== null || CHAT_KINDS.includes(kind);
+    issue !== null || hasTrait(kind, 'chat');
   await tx.announce([...settled.filter(projected).map(heldOf), ...[...edited].filter(projected)]);
   for (const version of versions) tx.touch(version);
 }

@@ -1,11 +1,12 @@
 import type { ArchivedRecord, ArchivedVersion } from '@hvac/core/account/backup/records';
 import type { Id } from '@hvac/core/records/common';
-import { SCHEMA } from '@hvac/core/records/payload';
+import type { Payload } from '@hvac/core/records/payload';
+import { UpdateNeeded } from '../data/errors';
 import { chainsOf } from '../data/outbox';
 import type { Sql } from '../data/ports';
 import type { Queue } from '../data/queue';
 import type { Transaction } from '../data/transaction';
-import { heldById, heldPage, pagesOf, type Held, type Version } from '../data/versions';
+import { heldById, heldPage, needsUpdate, pagesOf, versionOf, type Held, type Version } from '../data/versions';
 import { SETTINGS, type Context } from './context';
 import { follows, reconcile, resolutionOf } from './reconcile';
 import { acceptedVersion } from './resend';
@@ -49,7 +50,11 @@ async function archived(sql: Sql, page: readonly Held[]): Promise<ArchivedRecord
     sql,
     page.filter(({ unsent }) => unsent).map(({ id }) => id),
   );
-  const plain = ({ op, author, payload }: Version): ArchivedVersion => ({ op, author, payload });
+  const plain = ({ op, author, text }: Version): ArchivedVersion => ({
+    op,
+    author,
+    payload: JSON.parse(text) as Payload,
+  });
   const records: ArchivedRecord[] = [];
   for (const held of page) {
     const version = await acceptedVersion(sql, held);
@@ -60,7 +65,7 @@ async function archived(sql: Sql, page: readonly Held[]): Promise<ArchivedRecord
 }
 
 function revive<V extends ArchivedVersion>({ kind, id }: ArchivedRecord, version: V): V & Version {
-  return { ...version, kind, id, text: JSON.stringify(version.payload) };
+  return { ...version, ...versionOf({ ...version, kind, id, payload: JSON.stringify(version.payload) }) };
 }
 
 async function merge(tx: Transaction, records: readonly ArchivedRecord[]): Promise<number> {
@@ -86,7 +91,9 @@ async function mergeUnsent(tx: Transaction, record: ArchivedRecord): Promise<voi
     // Each step keeps its op, so one that did reach the server is not applied twice.
     const rest = theirs ? history.slice(history.findIndex(({ op }) => op === theirs.op) + 1) : chain;
     for (const version of rest) await writeOver(tx, await shown(), version);
-  } else if (!follows(theirs, mine) && theirs.payload.schema <= SCHEMA && record.kind !== 'member') {
+  } else if (!follows(theirs, mine) && record.kind !== 'member') {
+    // The backup still holds it, and restoring again after an update finishes the job.
+    if (needsUpdate(mine) || needsUpdate(theirs)) throw new UpdateNeeded();
     const ancestor = history.findLast((version) => follows(theirs, version));
     await applyResolution(tx, mine, theirs, resolutionOf(mine, theirs, ancestor));
   }

@@ -1,6 +1,5 @@
-import { KINDS } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
-import type { Kind } from '@hvac/core/records/kinds';
+import { hasTrait, KINDS } from '@hvac/core/records/kinds';
 import { linksOf, parentOf, statusOf } from '@hvac/core/records/links';
 import { addNote } from '../data/attention';
 import type { Transaction } from '../data/transaction';
@@ -15,11 +14,7 @@ export interface Deletion {
   before: Version;
 }
 
-/** Those that are deleted with everything beneath them, so that a child which still stands was not seen. */
-const TAKE_CHILDREN: readonly Kind[] = ['customer', 'site', 'job'];
-const REFERABLE: readonly Kind[] = [...TAKE_CHILDREN, 'unit', 'cylinder', 'stockItem'];
-
-export const isReferable = ({ kind }: Version): boolean => REFERABLE.includes(kind);
+export const isReferable = ({ kind }: Version): boolean => hasTrait(kind, 'referable');
 
 export function referencesOf({ kind, payload: { body } }: Version): Id[] {
   const parent = parentOf(kind, body);
@@ -37,7 +32,8 @@ function referrersTo({ sql }: Transaction, id: Id): Promise<Held[]> {
 
 function outlives(referrer: Held, deletion: Held, arrived: ReadonlySet<Id>): boolean {
   const status = statusOf(referrer.kind, referrer.payload.body);
-  if (status ? status !== 'draft' : TAKE_CHILDREN.includes(deletion.kind)) return true;
+  // Where children are deleted with their parent, one that still stands was not seen.
+  if (status ? status !== 'draft' : hasTrait(deletion.kind, 'takesChildren')) return true;
   return deletion.unsent ? arrived.has(referrer.id) : referrer.unsent || (referrer.seq ?? 0) > (deletion.seq ?? 0);
 }
 
@@ -55,7 +51,7 @@ export async function reviveNeeded(
     const parent = gone.get(parentOf(kind, payload.body) ?? '');
     if (parent) await revive(parent, tell);
     else if (tell) await addNote(tx, before, { reason: 'revived' });
-    await writeOver(tx, deletion, tx.compose(kind, id, payload.body, deletion.payload.edits));
+    await writeOver(tx, deletion, tx.repeat(before, deletion.payload.edits));
   }
 
   for (const each of gone.values()) {

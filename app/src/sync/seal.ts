@@ -1,12 +1,14 @@
 import type { Envelope, Header } from '@hvac/core/protocol/records';
-import { associatedData, CHAT_KINDS, isErasure, RECORD_FORMAT } from '@hvac/core/protocol/wire';
+import { associatedData, isErasure, RECORD_FORMAT } from '@hvac/core/protocol/wire';
+import { readPayload, toStore } from '@hvac/core/records/bodies';
 import type { Id } from '@hvac/core/records/common';
-import type { Bodies, Kind } from '@hvac/core/records/kinds';
+import { hasTrait, type Bodies, type Kind } from '@hvac/core/records/kinds';
 import { parentOf, statusOf } from '@hvac/core/records/links';
 import type { Conversation } from '@hvac/core/messages/records';
-import { isPayload, mediaIn, SCHEMA } from '@hvac/core/records/payload';
+import { isPayload, mediaIn } from '@hvac/core/records/payload';
+import { UpdateNeeded } from '../data/errors';
 import type { Cipher } from '../data/ports';
-import type { Version } from '../data/versions';
+import { needsUpdate, type Version } from '../data/versions';
 
 export interface Keys {
   currentVersion(): number;
@@ -34,7 +36,7 @@ type Claims = Pick<Header, 'status' | 'conversationId' | 'members' | 'deleted'>;
 function claimsOf(kind: Kind, id: Id, body: unknown): Claims {
   return {
     status: statusOf(kind, body),
-    conversationId: CHAT_KINDS.includes(kind) ? (parentOf(kind, body) ?? id) : null,
+    conversationId: hasTrait(kind, 'chat') ? (parentOf(kind, body) ?? id) : null,
     members: kind === 'conversation' ? (body as Conversation).memberIds : null,
     deleted: body === null,
   };
@@ -54,7 +56,7 @@ export async function sealVersion(
   cipher: Cipher,
   keys: Keys,
   companyId: Id,
-  { kind, id, op, base, author, text, payload: { body } }: Version & { base: Id | null },
+  { kind, id, op, base, author, text, payload: { body } }: Omit<Version, 'readable'> & { base: Id | null },
 ): Promise<Envelope> {
   const header: Header = {
     format: RECORD_FORMAT,
@@ -72,15 +74,18 @@ export async function sealVersion(
   return { ...header, sealed };
 }
 
-/** Throws `Unreadable` unless the record is exactly as a holder of the key sealed it. */
+/** Throws `Unreadable` unless the record is exactly as a holder of the key sealed it, and is whole or newer. */
 export async function openVersion(cipher: Cipher, keys: Keys, envelope: Envelope): Promise<Version> {
   const { kind, id, op, author, keyVersion, sealed } = envelope;
   try {
     const text = isErasure(envelope)
-      ? JSON.stringify({ schema: SCHEMA, edits: {}, body: null })
+      ? JSON.stringify({ ...toStore(kind, null), edits: {} })
       : decoder.decode(await cipher.open(keyOf(keys, keyVersion), sealed, associatedData(envelope)));
     const payload: unknown = JSON.parse(text);
-    if (isPayload(payload) && keepsClaims(envelope, payload.body)) return { kind, id, op, author, text, payload };
+    if (isPayload(payload) && keepsClaims(envelope, payload.body)) {
+      const version = { kind, id, op, author, text, ...readPayload(kind, payload) };
+      if (version.readable || needsUpdate(version)) return version;
+    }
   } catch {
     // Each cipher has its own error for a bad tag.
   }
@@ -94,7 +99,7 @@ export function sealRecord<K extends Kind>(
   header: Pick<Header, 'companyId' | 'id' | 'op' | 'base' | 'author'> & { kind: K },
   body: Bodies[K],
 ): Promise<Envelope> {
-  const payload = { schema: SCHEMA, edits: { [header.op.slice(-12)]: 1 }, body };
+  const payload = { ...toStore(header.kind, body), edits: { [header.op.slice(-12)]: 1 } };
   return sealVersion(cipher, keys, header.companyId, { ...header, payload, text: JSON.stringify(payload) });
 }
 
@@ -105,9 +110,10 @@ export async function openRecord<K extends Kind>(
   kind: K,
   envelope: Envelope,
 ): Promise<Bodies[K]> {
-  const { body } = (await openVersion(cipher, keys, envelope)).payload;
-  if (envelope.kind !== kind || !body) throw new Unreadable();
-  return body as Bodies[K];
+  const { payload, readable } = await openVersion(cipher, keys, envelope);
+  if (envelope.kind !== kind || !payload.body) throw new Unreadable();
+  if (!readable) throw new UpdateNeeded();
+  return payload.body as Bodies[K];
 }
 
 const FILE_FORMAT = 1;

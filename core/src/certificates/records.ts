@@ -1,224 +1,259 @@
-import type { Grams, Id, ImageRef, Instant, IsoDate, Photo } from '../records/common';
-import type { Company, Instrument, Member } from '../team/records';
-import type { Equipment, Region } from '../customers/records';
+import * as z from 'zod/mini';
+import { equipment, region } from '../customers/records';
+import { photo, type Id, type Instant } from '../records/common';
+import {
+  answer,
+  byKey,
+  date,
+  figure,
+  flag,
+  group,
+  id,
+  instant,
+  list,
+  listOfOne,
+  maybe,
+  number,
+  oneOf,
+  section,
+  text,
+  withDefault,
+} from '../records/fields';
+import { company, instrument, member } from '../team/records';
+import { offerSchema } from './offers';
+import { wordingSchema } from './wording/schema';
 
-export type CertificateType = 'commissioning' | 'serviceQuick' | 'serviceFull';
-export type CertificateStatus = 'draft' | 'pending' | 'rejected' | 'issued';
+export type CertificateType = Certificate['type'];
+export type CertificateStatus = Certificate['status'];
 
 /** A figure that was not taken is null, never zero. */
 export type Reading = number | null;
 
-export interface PressureRun {
-  testBar: Reading;
-  durationMin: Reading;
-  dropBar: Reading;
-  passed: boolean | null;
-  endBar: Reading;
-  startC: Reading;
-  endC: Reading;
-  startedAt: Instant | null;
-  endedAt: Instant | null;
-}
+export const pressureRun = group({
+  testBar: figure,
+  durationMin: figure,
+  dropBar: figure,
+  passed: answer,
+  endBar: figure,
+  startC: figure,
+  endC: figure,
+  startedAt: maybe(instant),
+  endedAt: maybe(instant),
+});
+export type PressureRun = z.infer<typeof pressureRun>;
 
-export interface PressureTest {
-  performed: boolean;
-  notPerformedReason: string;
-  tightness: PressureRun;
-  strength: PressureRun | null;
-}
+export const pressureTest = group({
+  performed: flag,
+  notPerformedReason: text,
+  tightness: section(pressureRun),
+  strength: maybe(pressureRun),
+});
+export type PressureTest = z.infer<typeof pressureTest>;
 
-export interface VacuumTest {
-  performed: boolean;
-  notPerformedReason: string;
+export const vacuumTest = group({
+  performed: flag,
+  notPerformedReason: text,
   /** The gauge's unit. Figures are stored in microns. */
-  unit: 'microns' | 'torr' | 'mbar';
-  targetMicrons: Reading;
-  micronsReached: Reading;
-  holdMin: Reading;
-  riseMicrons: Reading;
-  tripleEvacuation: boolean;
-  passed: boolean | null;
-}
+  unit: withDefault(oneOf('microns', 'torr', 'mbar'), 'microns'),
+  targetMicrons: figure,
+  micronsReached: figure,
+  holdMin: figure,
+  riseMicrons: figure,
+  tripleEvacuation: flag,
+  passed: answer,
+});
+export type VacuumTest = z.infer<typeof vacuumTest>;
 
-export interface PipeRun {
-  id: Id;
-  liquidMm: Reading;
-  gasMm: Reading;
-  lengthM: Reading;
-  gramsPerMetre: Reading;
-}
+export const pipeRun = group({ id, liquidMm: figure, gasMm: figure, lengthM: figure, gramsPerMetre: figure });
+export type PipeRun = z.infer<typeof pipeRun>;
 
-export interface Pipework {
-  method: 'split' | 'vrf';
-  runs: PipeRun[];
-  heightDifferenceM: Reading;
-  prechargedM: Reading;
-  allowanceGrams: Reading;
-  smallestRoomM2: Reading;
-  roomHeightM: Reading;
-  mounting: 'floor' | 'wall' | 'ceiling' | null;
-}
+export const pipework = group({
+  method: withDefault(oneOf('split', 'vrf'), 'split'),
+  runs: list(pipeRun),
+  heightDifferenceM: figure,
+  prechargedM: figure,
+  allowanceGrams: figure,
+  smallestRoomM2: figure,
+  roomHeightM: figure,
+  mounting: maybe(oneOf('floor', 'wall', 'ceiling')),
+});
+export type Pipework = z.infer<typeof pipework>;
 
-export interface RunningData {
-  mode: 'cooling' | 'heating' | null;
-  ambientC: Reading;
-  suctionBar: Reading;
-  dischargeBar: Reading;
-  suctionPipeC: Reading;
-  liquidPipeC: Reading;
+export const runningData = group({
+  mode: maybe(oneOf('cooling', 'heating')),
+  ambientC: figure,
+  suctionBar: figure,
+  dischargeBar: figure,
+  suctionPipeC: figure,
+  liquidPipeC: figure,
   /** Typed values. When null they are worked out from pressure and pipe temperature. */
-  superheatK: Reading;
-  subcoolK: Reading;
+  superheatK: figure,
+  subcoolK: figure,
   /** By indoor unit id. */
-  air: Record<Id, { onC: Reading; offC: Reading }>;
-}
+  air: byKey(group({ onC: figure, offC: figure })),
+});
+export type RunningData = z.infer<typeof runningData>;
 
-export interface ElectricalTest {
-  phases: 1 | 3;
+export const electricalTest = group({
+  phases: withDefault(oneOf(1, 3), 1),
   /** One entry a phase. */
-  supply: { volts: Reading; amps: Reading }[];
-  insulationMOhm: Reading;
+  supply: listOfOne(group({ volts: figure, amps: figure })),
+  insulationMOhm: figure,
   /** The meter read over its range, as in ">999". */
-  insulationAbove: boolean;
-  earthContinuityOhm: Reading;
-}
+  insulationAbove: flag,
+  earthContinuityOhm: figure,
+});
+export type ElectricalTest = z.infer<typeof electricalTest>;
 
-export interface Facility {
-  name: string;
-  address: string;
-  certNo: string;
-}
+const facility = group({ name: text, address: text, certNo: text });
+export type Facility = z.infer<typeof facility>;
 
 /** Copies and corrections keep a line's id, and each id counts once in a balance. */
-export interface GasLine {
-  id: Id;
-  direction: 'added' | 'recovered';
-  grams: Grams | null;
-  reason: 'installation' | 'leakRepair' | 'topUp' | 'service' | 'decommissioning' | null;
-  origin: 'virgin' | 'recycled' | 'reclaimed' | null;
-  facility: Facility;
-  cylinderId: Id | null;
-  cylinderNo: string;
-  consignmentNote: string;
+export const gasLine = group({
+  id,
+  direction: oneOf('added', 'recovered'),
+  grams: figure,
+  reason: maybe(oneOf('installation', 'leakRepair', 'topUp', 'service', 'decommissioning')),
+  origin: maybe(oneOf('virgin', 'recycled', 'reclaimed')),
+  facility: section(facility),
+  cylinderId: maybe(id),
+  cylinderNo: text,
+  consignmentNote: text,
   /** When it first named a cylinder and a weight. A later weigh-in already includes it. */
-  at: Instant | null;
-}
+  at: maybe(instant),
+});
+export type GasLine = z.infer<typeof gasLine>;
 
-export interface PartLine {
-  id: Id;
-  stockItemId: Id | null;
-  description: string;
-  qty: number | null;
-}
+export const partLine = group({ id, stockItemId: maybe(id), description: text, qty: figure });
+export type PartLine = z.infer<typeof partLine>;
 
-export interface LeakCheck {
+const leakCheck = group({
   /** Null when no check was made. */
-  result: 'noLeak' | 'leakFound' | null;
-  method: 'electronic' | 'bubble' | 'dye' | 'pressure' | 'indirect' | null;
-  location: string;
-  repaired: boolean;
-  repair: string;
-}
+  result: maybe(oneOf('noLeak', 'leakFound')),
+  method: maybe(oneOf('electronic', 'bubble', 'dye', 'pressure', 'indirect')),
+  location: text,
+  repaired: flag,
+  repair: text,
+});
+export type LeakCheck = z.infer<typeof leakCheck>;
 
-export interface ChecklistItem {
-  key: string;
+const checklistItem = group({
+  key: z.string(),
   /** Kept with the answer, so that an issued certificate outlives changes to the task list. */
-  label: string;
-  answer: 'done' | 'failed' | 'notApplicable' | null;
-  note: string;
-}
+  label: text,
+  answer: maybe(oneOf('done', 'failed', 'notApplicable')),
+  note: text,
+});
+export type ChecklistItem = z.infer<typeof checklistItem>;
 
-export interface Signature {
+const signature = group({
   /** Base64 PNG, inside the record so that it is covered by the fingerprint. */
-  png: string;
-  width: number;
-  height: number;
-  printedName: string;
-  signedAt: Instant;
-}
+  png: z.string(),
+  width: number,
+  height: number,
+  printedName: text,
+  signedAt: instant,
+});
+export type Signature = z.infer<typeof signature>;
 
-export interface AuditEntry {
-  action: 'created' | 'submitted' | 'approved' | 'rejected' | 'reopened' | 'issued' | 'signaturesCleared' | 'copied';
-  memberId: Id;
-  memberName: string;
-  at: Instant;
-  detail: string;
+const auditEntry = group({
+  action: oneOf('created', 'submitted', 'approved', 'rejected', 'reopened', 'issued', 'signaturesCleared', 'copied'),
+  memberId: id,
+  memberName: text,
+  at: instant,
+  detail: text,
   /** The content's fingerprint at that moment, or blank while it could still be edited. */
-  fingerprint: string;
+  fingerprint: text,
   /** Covers this entry and the hash of the one before. */
-  hash: string;
-}
+  hash: z.string(),
+});
+export type AuditEntry = z.infer<typeof auditEntry>;
 
 /** Frozen at submit. With it the certificate renders from itself alone. */
-export interface Snapshot {
-  templateVersion: number;
-  company: Pick<Company, 'name' | 'address' | 'phone' | 'email' | 'fgasCertNo' | 'accentColour' | 'footerText'> & {
-    logo: ImageRef | null;
-  };
-  engineer: Pick<Member, 'displayName' | 'fgasOperativeNo' | 'category'>;
-  fgas: {
-    gwp: number | null;
-    totalChargeGrams: Grams | null;
-    tonnesCo2e: number | null;
-    leakCheckMonths: number | null;
-    nextLeakCheckOn: IsoDate | null;
-    recheckOn: IsoDate | null;
-  };
-}
-
-export interface Certificate extends Subject {
-  type: CertificateType;
-  /** `issued` without the server's number means that it is awaiting one. */
-  status: CertificateStatus;
-  engineerId: Id;
-  approvedBy: Id | null;
-  rejectReason: string;
-  corrects: { id: Id; number: string } | null;
-  /** Set on a draft that was kept from the losing side of a conflict. */
-  conflictOf: Id | null;
-  updatedAt: Instant;
-
-  customerId: Id | null;
-  siteId: Id | null;
-  unitId: Id | null;
-
-  visitDate: IsoDate | null;
-  nextServiceDate: IsoDate | null;
-  /** The interval that `nextServiceDate` follows, or null when it is a chosen date or none. */
-  serviceMonths: number | null;
-  decommissioned: { disposal: string } | null;
-
-  pipework: Pipework;
-  pressure: PressureTest;
-  vacuum: VacuumTest;
-  gasLines: GasLine[];
-  leakCheck: LeakCheck;
-  running: RunningData[];
-  electrical: ElectricalTest;
-  instruments: Instrument[];
-  checklist: ChecklistItem[];
-  parts: PartLine[];
-  defects: string;
-  recommendations: string;
-  result: 'pass' | 'passWithDefects' | 'fail' | null;
-  photos: Photo[];
-  engineerSignature: Signature | null;
-  customerSignature: Signature | null;
-
-  /** Figures exactly as typed, by field path, so that a half-typed one survives. Emptied at submit. */
-  typed: Record<string, string>;
-  /** The records' details as they were copied in, so that submit writes back only what the engineer changed. */
-  copiedIn: Subject | null;
-  snapshot: Snapshot | null;
-  audit: AuditEntry[];
-}
+const snapshot = group({
+  templateVersion: number,
+  company: z.pick(company, {
+    name: true,
+    address: true,
+    phone: true,
+    email: true,
+    fgasCertNo: true,
+    accentColour: true,
+    footerText: true,
+    logo: true,
+  }),
+  engineer: z.pick(member, { displayName: true, fgasOperativeNo: true, category: true }),
+  fgas: group({
+    gwp: figure,
+    totalChargeGrams: figure,
+    tonnesCo2e: figure,
+    leakCheckMonths: figure,
+    nextLeakCheckOn: maybe(date),
+    recheckOn: maybe(date),
+  }),
+  /** Null on a certificate that was submitted with format 1. */
+  wording: maybe(wordingSchema),
+});
+export type Snapshot = z.infer<typeof snapshot>;
 
 /** Who and what a certificate is about. */
-export interface Subject {
-  customer: { name: string; email: string; phone: string };
-  site: { address: string; region: Region };
-  equipment: Equipment;
-}
+const subject = group({
+  customer: section(group({ name: text, email: text, phone: text })),
+  site: section(group({ address: text, region })),
+  equipment: section(equipment),
+});
+export type Subject = z.infer<typeof subject>;
+
+export const certificate = group({
+  type: oneOf('commissioning', 'serviceQuick', 'serviceFull'),
+  /** `issued` without the server's number means that it is awaiting one. */
+  status: oneOf('draft', 'pending', 'rejected', 'issued'),
+  engineerId: id,
+  approvedBy: maybe(id),
+  rejectReason: text,
+  corrects: maybe(group({ id, number: z.string() })),
+  /** Set on a draft that was kept from the losing side of a conflict. */
+  conflictOf: maybe(id),
+  updatedAt: instant,
+
+  customerId: maybe(id),
+  siteId: maybe(id),
+  unitId: maybe(id),
+  ...subject.shape,
+
+  visitDate: maybe(date),
+  nextServiceDate: maybe(date),
+  /** The interval that `nextServiceDate` follows, or null when it is a chosen date or none. */
+  serviceMonths: figure,
+  decommissioned: maybe(group({ disposal: text })),
+
+  pipework: section(pipework),
+  pressure: section(pressureTest),
+  vacuum: section(vacuumTest),
+  gasLines: list(gasLine),
+  leakCheck: section(leakCheck),
+  running: listOfOne(runningData),
+  electrical: section(electricalTest),
+  instruments: list(instrument),
+  checklist: list(checklistItem),
+  parts: list(partLine),
+  defects: text,
+  recommendations: text,
+  result: maybe(oneOf('pass', 'passWithDefects', 'fail')),
+  photos: list(photo),
+  engineerSignature: maybe(signature),
+  customerSignature: maybe(signature),
+
+  /** Figures exactly as typed, by field path, so that a half-typed one survives. Emptied at submit. */
+  typed: byKey(z.string()),
+  /** The records' details as they were copied in, so that submit writes back only what the engineer changed. */
+  copiedIn: maybe(subject),
+  /** Values that lost a merge. */
+  offers: list(offerSchema),
+  snapshot: maybe(snapshot),
+  audit: list(auditEntry),
+});
+export type Certificate = z.infer<typeof certificate>;
 
 /** Who is doing something to a certificate, and when. */
 export interface Actor {
@@ -227,11 +262,12 @@ export interface Actor {
   at: Instant;
 }
 
-/** Something that happened to a certificate after it was locked. Append-only. */
-export interface CertificateEvent {
-  certificateId: Id;
-  action: 'openedInMail' | 'mailSent' | 'draftDownloaded' | 'downloadedToAttach' | 'shared' | 'labelPrinted';
-  memberName: string;
-  at: Instant;
-  detail: string;
-}
+/** Something that happened to a certificate after it was locked. */
+export const certificateEvent = group({
+  certificateId: id,
+  action: oneOf('openedInMail', 'mailSent', 'draftDownloaded', 'downloadedToAttach', 'shared', 'labelPrinted'),
+  memberName: text,
+  at: instant,
+  detail: text,
+});
+export type CertificateEvent = z.infer<typeof certificateEvent>;

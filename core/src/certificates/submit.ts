@@ -99,6 +99,7 @@ export function snapshotOf(certificate: Certificate, company: Company, engineer:
     company: { name, address, phone, email, fgasCertNo, accentColour, footerText, logo },
     engineer: { displayName, fgasOperativeNo, category },
     fgas: fgasSummary(certificate),
+    wording: null,
   };
 }
 

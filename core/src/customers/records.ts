@@ -1,64 +1,56 @@
-import type { Grams, Id, IsoDate } from '../records/common';
+import * as z from 'zod/mini';
+import { date, figure, flag, group, id, list, maybe, oneOf, text, withDefault } from '../records/fields';
 
-export interface Customer {
-  name: string;
-  email: string;
-  phone: string;
-  notes: string;
-}
+export const customer = group({ name: text, email: text, phone: text, notes: text });
+export type Customer = z.infer<typeof customer>;
 
-export type Region = 'GB' | 'NI';
+export const region = withDefault(oneOf('GB', 'NI'), 'GB');
+export type Region = z.infer<typeof region>;
 
-export interface Site {
-  customerId: Id;
-  address: string;
-  region: Region;
-}
+export const site = group({ customerId: id, address: text, region });
+export type Site = z.infer<typeof site>;
 
 /** An indoor unit, or a further outdoor module on the same circuit. */
-export interface Component {
-  id: Id;
-  model: string;
-  serial: string;
-  location: string;
-}
+export const component = group({ id, model: text, serial: text, location: text });
+export type Component = z.infer<typeof component>;
 
 /** One refrigerant circuit. `model`, `serial` and `location` are those of its first outdoor unit. */
-export interface Equipment {
-  manufacturer: string;
-  model: string;
-  serial: string;
-  location: string;
-  modules: Component[];
-  indoorUnits: Component[];
-  refrigerant: string;
+export const equipment = group({
+  manufacturer: text,
+  model: text,
+  serial: text,
+  location: text,
+  modules: list(component),
+  indoorUnits: list(component),
+  refrigerant: text,
   /** Only for a gas that the refrigerant table does not list. */
-  typedGwp: number | null;
+  typedGwp: figure,
   /** All outdoor modules together. */
-  factoryChargeGrams: Grams | null;
+  factoryChargeGrams: figure,
   /** Added at installation. Factory plus additional is the total charge. */
-  additionalChargeGrams: Grams | null;
-  hermetic: boolean;
-  leakDetection: boolean;
-}
+  additionalChargeGrams: figure,
+  hermetic: flag,
+  leakDetection: flag,
+});
+export type Equipment = z.infer<typeof equipment>;
 
-export interface ImportedDate {
-  dueOn: IsoDate;
-  importedOn: IsoDate;
-}
+const importedDate = group({ dueOn: date, importedOn: date });
+export type ImportedDate = z.infer<typeof importedDate>;
 
-export interface Unit extends Equipment {
-  siteId: Id;
+export const unit = group({
+  ...equipment.shape,
+  siteId: id,
   /** The 16 characters that its label carries. Never changes. */
-  qrToken: string;
+  qrToken: z.string(),
   /** The service interval last chosen for it. */
-  serviceMonths: number | null;
+  serviceMonths: figure,
   /** A due date brought from elsewhere, which stands until a later visit is certified. */
-  importedDue: ImportedDate | null;
+  importedDue: maybe(importedDate),
   /** The same for the statutory leak check, which stands until a later one is certified. */
-  importedLeakCheck?: ImportedDate | null;
+  importedLeakCheck: z.nullish(importedDate),
   /** Each applies only while `dueOn` is still the unit's due date. */
-  booking: { dueOn: IsoDate; bookedFor: IsoDate } | null;
-  snooze: { dueOn: IsoDate; until: IsoDate } | null;
-  retired: { on: IsoDate; reason: string } | null;
-}
+  booking: maybe(group({ dueOn: date, bookedFor: date })),
+  snooze: maybe(group({ dueOn: date, until: date })),
+  retired: maybe(group({ on: date, reason: text })),
+});
+export type Unit = z.infer<typeof unit>;

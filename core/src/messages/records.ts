@@ -1,19 +1,19 @@
-import type { Id, ImageRef, Instant, MediaRef } from '../records/common';
+import * as z from 'zod/mini';
+import { imageRef, mediaRef } from '../records/common';
+import { flag, group, id, instant, number, text, withDefault } from '../records/fields';
 
-export interface Conversation {
-  memberIds: Id[];
-  title: string;
-  isGroup: boolean;
-}
+export const conversation = group({ memberIds: z.array(id), title: text, isGroup: flag });
+export type Conversation = z.infer<typeof conversation>;
 
-export type Message = { conversationId: Id; sentAt: Instant } & (
-  | { type: 'text'; text: string }
-  | { type: 'photo'; image: ImageRef }
-  | { type: 'voice'; audio: MediaRef; durationS: number }
-);
+const sent = { conversationId: id, sentAt: instant };
+
+export const message = z.discriminatedUnion('type', [
+  group({ ...sent, type: z.literal('text'), text }),
+  group({ ...sent, type: z.literal('photo'), image: imageRef }),
+  group({ ...sent, type: z.literal('voice'), audio: mediaRef, durationS: withDefault(number, 0) }),
+]);
+export type Message = z.infer<typeof message>;
 
 /** How far one member has read one conversation. */
-export interface ReadMarker {
-  conversationId: Id;
-  readToSeq: number;
-}
+export const readMarker = group({ conversationId: id, readToSeq: number });
+export type ReadMarker = z.infer<typeof readMarker>;

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { Instant } from '../records/common';
-import type { Issue } from '../records/kinds';
+import { KINDS, type Issue } from '../records/kinds';
 import type { CompanyStanding } from './company';
 import { LIMITS } from './limits';
-import { type Cursor, KINDS, RECORD_FORMAT } from './wire';
+import { type Cursor, RECORD_FORMAT } from './wire';
 
 export const id = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'Expected a lower-case UUID');
 export const keyVersion = z.int32().min(1);

@@ -1,5 +1,5 @@
 import { Decoder, Encoder } from '@msgpack/msgpack';
-import type { Kind } from '../records/kinds';
+import { hasTrait, kindsWith, type Kind } from '../records/kinds';
 import type { Header } from './records';
 
 /** Bodies and socket frames are MessagePack, so that ciphertext travels as bytes. */
@@ -19,35 +19,13 @@ export function unpack(bytes: Uint8Array | ArrayBuffer): unknown {
   return decoder.decode(bytes);
 }
 
-export const KINDS = [
-  'company',
-  'member',
-  'keyRotation',
-  'customer',
-  'site',
-  'unit',
-  'job',
-  'jobItem',
-  'certificate',
-  'certificateEvent',
-  'stockItem',
-  'stockMovement',
-  'cylinder',
-  'gasMovement',
-  'conversation',
-  'message',
-  'readMarker',
-] as const satisfies readonly Kind[];
-
-/** Kinds that carry a `conversationId` and reach only that conversation's members. */
-export const CHAT_KINDS: readonly Kind[] = ['conversation', 'message', 'readMarker'];
-
-/** Kinds that the server itself deletes when their author deletes their account. */
-export const ERASABLE_KINDS: readonly Kind[] = ['member', 'message', 'readMarker'];
+export { KINDS } from '../records/kinds';
+export const CHAT_KINDS = kindsWith('chat');
+export const ERASABLE_KINDS = kindsWith('erasable');
 
 /** A tombstone made by the server, which holds no key: it has nothing to decrypt. */
 export function isErasure(record: { kind: Kind; deleted: boolean; sealed: Uint8Array }): boolean {
-  return record.deleted && record.sealed.length === 0 && ERASABLE_KINDS.includes(record.kind);
+  return record.deleted && record.sealed.length === 0 && hasTrait(record.kind, 'erasable');
 }
 
 /** Binds a record's plain fields to its ciphertext. Stored records depend on these exact bytes. */

@@ -1,3 +1,6 @@
+import * as z from 'zod/mini';
+import { group, id, instant, number, text } from './fields';
+
 /** A random UUID. */
 export type Id = string;
 
@@ -11,22 +14,18 @@ export type Instant = string;
 export type Grams = number;
 
 /** An encrypted file. Its id is chosen on the device and its bytes never change. */
-export interface MediaRef {
-  id: Id;
-  mime: string;
-  bytes: number;
-}
+export const mediaRef = group({ id, mime: z.string(), bytes: number });
+export type MediaRef = z.infer<typeof mediaRef>;
 
-export interface ImageRef extends MediaRef {
-  width: number;
-  height: number;
-}
+export const imageRef = group({ ...mediaRef.shape, width: number, height: number });
+export type ImageRef = z.infer<typeof imageRef>;
 
-export interface Photo {
-  image: ImageRef;
+export const photo = group({
+  image: imageRef,
   /** A lighter copy of the same type, made once, so that no PDF has to scale it. A small photo has none. */
-  printCopy?: ImageRef;
-  caption: string;
+  printCopy: z.optional(imageRef),
+  caption: text,
   /** When it was added, which for a photo from the library is later than when it was taken. */
-  takenAt: Instant;
-}
+  takenAt: instant,
+});
+export type Photo = z.infer<typeof photo>;

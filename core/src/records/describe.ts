@@ -1,43 +1,12 @@
-import type { Bodies, Kind } from './kinds';
+import { definitionOf, KINDS, type Bodies, type Kind } from './kinds';
 
-export const KIND_LABELS: Record<Kind, string> = {
-  company: 'Company',
-  member: 'Profile',
-  keyRotation: 'Company key',
-  customer: 'Customer',
-  site: 'Site',
-  unit: 'Unit',
-  job: 'Job',
-  jobItem: 'Job folder item',
-  certificate: 'Certificate',
-  certificateEvent: 'Audit entry',
-  stockItem: 'Part',
-  stockMovement: 'Stock movement',
-  cylinder: 'Cylinder',
-  gasMovement: 'Gas movement',
-  conversation: 'Conversation',
-  message: 'Message',
-  readMarker: 'Read receipt',
-};
-
-const NAMES: { [K in Kind]?: (body: Bodies[K]) => string[] } = {
-  company: ({ name }) => [name],
-  member: ({ displayName }) => [displayName],
-  customer: ({ name }) => [name],
-  site: ({ address }) => [address],
-  unit: ({ model, serial }) => [model, serial],
-  job: ({ title }) => [title],
-  jobItem: (item) => (item.type === 'document' ? [item.name] : []),
-  certificate: ({ customer, equipment }) => [customer.name, equipment.serial],
-  stockItem: ({ name }) => [name],
-  cylinder: ({ gas, cylinderNo }) => [gas, cylinderNo],
-  conversation: ({ title }) => [title],
-  message: (message) => (message.type === 'text' ? [message.text] : []),
-};
+export const KIND_LABELS: Record<string, string | undefined> = Object.fromEntries(
+  KINDS.map((kind) => [kind, definitionOf(kind)?.label]),
+);
 
 /** What someone would know the record by. Blank when it has nothing of the sort. */
 export function nameOfRecord<K extends Kind>(kind: K, body: Bodies[K]): string {
-  return (NAMES[kind]?.(body) ?? []).filter(Boolean).join(' · ');
+  return (definitionOf(kind)?.name(body) ?? []).filter(Boolean).join(' · ');
 }
 
 const FIELD_LABELS: Record<string, string> = {

@@ -1,34 +1,40 @@
-import type { Certificate, CertificateEvent } from '../certificates/records';
+import { accountKinds } from '../account/kinds';
+import { certificateKinds } from '../certificates/kinds';
+import { customerKinds } from '../customers/kinds';
+import { jobKinds } from '../jobs/kinds';
+import { messageKinds } from '../messages/kinds';
+import { stockKinds } from '../stock/kinds';
+import { teamKinds } from '../team/kinds';
 import type { Id, Instant } from './common';
-import type { Company, Member } from '../team/records';
-import type { Customer, Site, Unit } from '../customers/records';
-import type { Job, JobItem } from '../jobs/records';
-import type { Conversation, Message, ReadMarker } from '../messages/records';
-import type { KeyRotation } from '../account/records';
-import type { Cylinder, GasMovement, StockItem, StockMovement } from '../stock/records';
+import type { Definition, Trait } from './definition';
 
-/** What each kind of record holds once it is decrypted. */
-export interface Bodies {
-  company: Company;
-  member: Member;
-  keyRotation: KeyRotation;
-  customer: Customer;
-  site: Site;
-  unit: Unit;
-  job: Job;
-  jobItem: JobItem;
-  certificate: Certificate;
-  certificateEvent: CertificateEvent;
-  stockItem: StockItem;
-  stockMovement: StockMovement;
-  cylinder: Cylinder;
-  gasMovement: GasMovement;
-  conversation: Conversation;
-  message: Message;
-  readMarker: ReadMarker;
-}
+const DEFINITIONS = [
+  ...teamKinds,
+  ...accountKinds,
+  ...customerKinds,
+  ...jobKinds,
+  ...certificateKinds,
+  ...stockKinds,
+  ...messageKinds,
+];
+
+/** What each kind of record holds once it is decrypted and read. */
+export type Bodies = { [Each in (typeof DEFINITIONS)[number] as Each['kind']]: ReturnType<Each['schema']['parse']> };
 
 export type Kind = keyof Bodies;
+
+export const KINDS: readonly Kind[] = DEFINITIONS.map(({ kind }) => kind);
+
+const BY_KIND = new Map<string, unknown>(DEFINITIONS.map((each) => [each.kind, each]));
+
+/** Undefined for a kind from a later release, which the server and backups can hand to this one. */
+export function definitionOf<K extends Kind>(kind: K): Definition<Bodies[K], K> | undefined {
+  return BY_KIND.get(kind) as Definition<Bodies[K], K> | undefined;
+}
+
+export const hasTrait = (kind: Kind, trait: Trait): boolean => definitionOf(kind)?.traits.includes(trait) ?? false;
+
+export const kindsWith = (trait: Trait): Kind[] => KINDS.filter((kind) => hasTrait(kind, trait));
 
 /** What the server adds when it issues a certificate. */
 export interface Issue {

@@ -1,27 +1,21 @@
 import type { Certificate, CertificateStatus } from '../certificates/records';
 import type { Id } from './common';
-import type { Bodies, Kind } from './kinds';
-import { mediaIn } from './payload';
+import { definitionOf, hasTrait, KINDS, type Kind } from './kinds';
+import { isObject, mediaIn } from './payload';
 
-const PARENT_FIELD: { [K in Kind]?: keyof Bodies[K] } = {
-  site: 'customerId',
-  unit: 'siteId',
-  job: 'customerId',
-  jobItem: 'jobId',
-  certificate: 'unitId',
-  certificateEvent: 'certificateId',
-  stockItem: 'memberId',
-  stockMovement: 'stockItemId',
-  cylinder: 'memberId',
-  gasMovement: 'cylinderId',
-  message: 'conversationId',
-  readMarker: 'conversationId',
-};
+function idIn(body: unknown, field: string | undefined): Id | null {
+  const value = field && isObject(body) ? body[field] : null;
+  return typeof value === 'string' ? value : null;
+}
 
 /** A site's customer, a unit's site, a certificate's unit, and so on. */
 export function parentOf(kind: Kind, body: unknown): Id | null {
-  const field = PARENT_FIELD[kind];
-  return (field && (body as Record<string, Id | null> | null)?.[field]) ?? null;
+  return idIn(body, definitionOf(kind)?.parent?.field);
+}
+
+/** The kinds of record that are deleted along with one of this kind. */
+export function kindsDeletedWith(kind: Kind): Kind[] {
+  return hasTrait(kind, 'takesChildren') ? KINDS.filter((child) => definitionOf(child)?.parent?.of.kind === kind) : [];
 }
 
 export function statusOf(kind: Kind, body: unknown): CertificateStatus | null {
@@ -30,7 +24,5 @@ export function statusOf(kind: Kind, body: unknown): CertificateStatus | null {
 
 /** The files and records that must last as long as this one does. */
 export function linksOf(kind: Kind, body: unknown): Id[] {
-  if (kind !== 'certificate' || !body) return mediaIn(body);
-  const { customerId, siteId, unitId } = body as Certificate;
-  return [...mediaIn(body), ...[customerId, siteId, unitId].filter((id) => id !== null)];
+  return [...mediaIn(body), ...(definitionOf(kind)?.refersTo ?? []).flatMap((field) => idIn(body, field) ?? [])];
 }

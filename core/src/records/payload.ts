@@ -1,13 +1,14 @@
 import type { Id } from './common';
 
-/** The version of the bodies in `kinds.ts`. A release reads every earlier one and does not edit a later one. */
-export const SCHEMA = 1;
+/** The highest version of any kind. */
+export const SCHEMA = 2;
 
 /** A version vector: how many edits each writer has made to a record. A writer is one launch of one device. */
 export type Edits = Readonly<Record<string, number>>;
 
 /** What is sealed. A deleted record's body is null. */
 export interface Payload<Body = unknown> {
+  /** The version of its kind that it was stored with. */
   schema: number;
   edits: Edits;
   body: Body | null;

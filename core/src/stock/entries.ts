@@ -2,9 +2,9 @@ import { daysAfter, localMoment } from '../dates/dates';
 import type { Certificate, GasLine } from '../certificates/records';
 import type { Id, Instant } from '../records/common';
 import type { Stored } from '../records/kinds';
-import type { GasMovement } from './records';
+import type { EntryKind } from './labels';
 
-export type EntryKind = GasMovement['kind'] | 'used' | 'adjusted';
+export type { EntryKind };
 
 /** One version of one change to a cylinder or a stock item. Of the versions that share a `lineId`, one counts. */
 export interface Entry {

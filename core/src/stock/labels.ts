@@ -1,5 +1,6 @@
-import type { Cylinder } from './records';
-import type { EntryKind } from './entries';
+import type { Cylinder, GasMovement } from './records';
+
+export type EntryKind = GasMovement['kind'] | 'used' | 'adjusted';
 
 export const CYLINDER_USES: Record<Cylinder['use'], string> = { supply: 'Supply', recovery: 'Recovery' };
 

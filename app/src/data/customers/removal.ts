@@ -1,10 +1,9 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
+import { kindsDeletedWith } from '@hvac/core/records/links';
 import type { Reader, Records, Writer } from '../types';
 
 export type Removable = 'customer' | 'site' | 'unit' | 'job';
-
-const CHILDREN: { [K in Kind]?: readonly Kind[] } = { customer: ['site', 'job'], site: ['unit'], job: ['jobItem'] };
 
 const ERASED_NAME = 'Erased customer';
 
@@ -46,7 +45,7 @@ export async function requireRemovable(reader: Reader, kind: Removable, id: Id):
 }
 
 async function removeTree(writer: Writer, kind: Kind, id: Id): Promise<void> {
-  for (const childKind of CHILDREN[kind] ?? []) {
+  for (const childKind of kindsDeletedWith(kind)) {
     for (const child of await writer.list(childKind, { parentId: id })) await removeTree(writer, childKind, child.id);
   }
   await writer.remove(kind, id);

@@ -1,10 +1,11 @@
+import type { Shown } from '@hvac/core/account/backup/records';
 import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
-import type { Stored } from '@hvac/core/records/kinds';
 import type { StockItem } from '@hvac/core/stock/records';
 
 /** Whether a record is about this member, or gives the context of one that is. Customers are the company's. */
-export function concerns(memberId: Id, { kind, id, author, body }: Stored): boolean {
+export function concerns(memberId: Id, { kind, id, author, body, unreadable }: Shown): boolean {
+  if (unreadable) return author === memberId;
   switch (kind) {
     case 'company':
     case 'conversation':

@@ -9,13 +9,19 @@ import { fileStem } from '../../documents/fileName';
 import { makePdf, type OnProgress, type PdfMaker } from '../../documents/files';
 import type { Id, MediaRef } from '../../records/common';
 import { UNKNOWN_MEMBER } from '../../team/records';
-import type { Bodies, Kind, Stored } from '../../records/kinds';
+import { customerKind } from '../../customers/kinds';
+import { jobKind } from '../../jobs/kinds';
+import { conversationName } from '../../messages/kinds';
+import { toStore } from '../../records/bodies';
+import type { Lookup, Row, Shape } from '../../records/definition';
+import { definitionOf, type Bodies, type Kind, type Stored } from '../../records/kinds';
+import { memberKind } from '../../team/kinds';
 import { gasLineText } from '../../stock/recordSheet';
-import { conversationName, TABLES, type Lookup, type Row } from './tables';
+import type { Shown } from './records';
 
 export interface Contents {
   /** Gone through twice, so that certificates are never in memory together. */
-  pages(): AsyncIterable<Stored[]>;
+  pages(): AsyncIterable<Shown[]>;
   /** Null when it cannot be had. */
   readFile(id: Id): Promise<Uint8Array | null>;
   /** Without it, certificates are only listed, with no PDFs or photos. */
@@ -49,6 +55,10 @@ function nameOr(fallback: string, ...parts: string[]): string {
 
 const isKind = <K extends Kind>(record: Stored, kind: K): record is Stored<K> => record.kind === kind;
 
+/** A locked certificate is given as it was stored, so that its fingerprint can be checked. */
+const asData = (record: Shown): object =>
+  record.unreadable ? record : { ...record, body: toStore(record.kind, record.body).body };
+
 class Output implements Lookup {
   readonly written: Written = { certificates: 0, missingFiles: 0, unreadable: 0 };
   readonly others = new Map<Id, Stored>();
@@ -63,15 +73,16 @@ class Output implements Lookup {
     private readonly put: Put,
   ) {}
 
-  body<K extends Kind>(kind: K, id: Id | null | undefined): Bodies[K] | undefined {
+  body<Body>({ kind }: Shape<Body>, id: Id | null | undefined): Body | undefined {
     const record = this.others.get(id ?? '');
-    return record && isKind(record, kind) ? record.body : undefined;
+    return record?.kind === kind ? (record.body as Body) : undefined;
   }
 
   numberOf = (id: Id): string => this.numbers.get(id) ?? DRAFT_LABEL;
   pathOf = (id: Id): string | undefined => this.paths.get(id);
 
-  note(record: Stored): void {
+  note(record: Shown): void {
+    if (record.unreadable) return void (this.written.unreadable += 1);
     if (isKind(record, 'company')) this.company = record.body;
     if (!isKind(record, 'certificate')) return void this.others.set(record.id, record);
     this.written.certificates += 1;
@@ -116,8 +127,8 @@ class Output implements Lookup {
     }
     if (!isKind(record, 'jobItem') || record.body.type === 'certificate') return undefined;
     const { body } = record;
-    const job = this.body('job', body.jobId);
-    const folder = nameOr('Job', this.body('customer', job?.customerId)?.name ?? '', job?.title ?? '');
+    const job = this.body(jobKind, body.jobId);
+    const folder = nameOr('Job', this.body(customerKind, job?.customerId)?.name ?? '', job?.title ?? '');
     if (body.type === 'photo')
       return named(body.photo.image, `Jobs/${folder}/${fileStem('Photo', body.photo.caption)}`);
     const [, name = body.name, extension] = /^(.*)\.([a-z0-9]{1,8})$/is.exec(body.name) ?? [];
@@ -128,12 +139,12 @@ class Output implements Lookup {
     const attachment = this.orSkip(() => this.attachmentOf(record));
     const path = attachment && (await this.copy(...attachment));
     if (path) this.paths.set(record.id, path);
-    const table = TABLES[record.kind];
+    const table = definitionOf(record.kind)?.table;
     if (table) this.orSkip(() => this.addRows(table.name, [table.row(record, this)]));
   }
 
   private sourceOf({ id, body, issue }: Stored<'certificate'>): CertificateSource {
-    const engineer = this.body('member', body.engineerId) ?? UNKNOWN_MEMBER;
+    const engineer = this.body(memberKind, body.engineerId) ?? UNKNOWN_MEMBER;
     const snapshot = body.snapshot ?? (this.company && snapshotOf(body, this.company, engineer));
     if (!snapshot) throw new Error('A draft cannot be laid out without its company.');
     return { certificate: { ...body, snapshot }, issue, supersededBy: this.corrections.get(id) ?? null };
@@ -207,13 +218,14 @@ export async function writeReadable(contents: Contents, put: Put, onProgress?: O
     onProgress?.(0);
     page.forEach((record) => output.note(record));
     if (page.length > 0)
-      await put(`Data/records-${++pages}.json`, new TextEncoder().encode(JSON.stringify(page, null, 1)));
+      await put(`Data/records-${++pages}.json`, new TextEncoder().encode(JSON.stringify(page.map(asData), null, 1)));
   }
 
   let done = 0;
   const step = (): void => onProgress?.(++done / (output.written.certificates + output.others.size));
   for await (const page of contents.pages()) {
-    for (const record of page.filter((each) => isKind(each, 'certificate'))) {
+    for (const record of page) {
+      if (record.unreadable || !isKind(record, 'certificate')) continue;
       await output.writeCertificate(record);
       step();
     }

@@ -1,4 +1,4 @@
-import { KINDS } from '../../protocol/wire';
+import { readPayload } from '../../records/bodies';
 import type { Id } from '../../records/common';
 import type { Issue, Kind, Stored } from '../../records/kinds';
 import { isObject, isPayload, mediaIn, type Payload } from '../../records/payload';
@@ -27,7 +27,7 @@ export function isArchivedRecord(value: unknown): value is ArchivedRecord {
   if (!isObject(value)) return false;
   const { kind, id, accepted, unsent } = value;
   return (
-    KINDS.includes(kind as Kind) &&
+    typeof kind === 'string' &&
     typeof id === 'string' &&
     (accepted === null || (isVersion(accepted) && Number.isSafeInteger(accepted.seq))) &&
     Array.isArray(unsent) &&
@@ -35,14 +35,26 @@ export function isArchivedRecord(value: unknown): value is ArchivedRecord {
   );
 }
 
+/** When `unreadable`, its body is as it was stored, and may have any shape. */
+export type Shown = Stored & { unreadable?: true };
+
 /** The records as their device showed them, without the deleted ones. */
-export function shownIn(records: readonly ArchivedRecord[]): Stored[] {
+export function shownIn(records: readonly ArchivedRecord[]): Shown[] {
   return records.flatMap(({ kind, id, accepted, unsent }) => {
     const shown = unsent.at(-1) ?? accepted;
     if (!shown?.payload.body) return [];
-    const { op, author, payload } = shown;
+    const { op, author } = shown;
+    const { payload, readable } = readPayload(kind, shown.payload);
     const known = { seq: accepted?.seq ?? null, issue: accepted?.issue ?? null, unsent: unsent.length > 0 };
-    return { kind, id, op, author, body: payload.body as Stored['body'], ...known };
+    return {
+      kind,
+      id,
+      op,
+      author,
+      body: payload.body as Stored['body'],
+      ...known,
+      ...(!readable && { unreadable: true }),
+    };
   });
 }
 

@@ -1,0 +1,76 @@
+import { kgCell } from '../records/cells';
+import { defineKind } from '../records/definition';
+import { byField } from '../records/merging';
+import { oneLine } from '../reminders/wording';
+import { customer, site, unit } from './records';
+
+/* These spreadsheets use the headings that the customer import reads. */
+
+export const customerKind = defineKind({
+  kind: 'customer',
+  schema: customer,
+  version: 1,
+  upgrades: {},
+  parent: null,
+  label: 'Customer',
+  name: ({ name }) => [name],
+  merge: byField('notes'),
+  traits: ['referable', 'takesChildren'],
+  table: {
+    name: 'Customers',
+    row: ({ body }) => ({ Customer: body.name, Email: body.email, Phone: body.phone, Notes: body.notes }),
+  },
+});
+
+export const siteKind = defineKind({
+  kind: 'site',
+  schema: site,
+  version: 1,
+  upgrades: {},
+  parent: { field: 'customerId', of: customerKind },
+  label: 'Site',
+  name: ({ address }) => [address],
+  merge: byField(),
+  traits: ['referable', 'takesChildren'],
+  table: {
+    name: 'Sites',
+    row: ({ body }, lookup) => ({
+      Customer: lookup.body(customerKind, body.customerId)?.name,
+      'Site address': oneLine(body.address),
+      Region: body.region,
+    }),
+  },
+});
+
+export const unitKind = defineKind({
+  kind: 'unit',
+  schema: unit,
+  version: 1,
+  upgrades: {},
+  parent: { field: 'siteId', of: siteKind },
+  label: 'Unit',
+  name: ({ model, serial }) => [model, serial],
+  merge: byField(),
+  traits: ['referable'],
+  table: {
+    name: 'Units',
+    row({ body }, lookup) {
+      const site = lookup.body(siteKind, body.siteId);
+      return {
+        Customer: lookup.body(customerKind, site?.customerId)?.name,
+        'Site address': site && oneLine(site.address),
+        Manufacturer: body.manufacturer,
+        Model: body.model,
+        'Serial number': body.serial,
+        'Unit location': body.location,
+        Refrigerant: body.refrigerant,
+        'Factory charge (kg)': kgCell(body.factoryChargeGrams),
+        'Additional charge (kg)': kgCell(body.additionalChargeGrams),
+        'Other serial numbers': [...body.modules, ...body.indoorUnits].flatMap(({ serial }) => serial || []).join('; '),
+        Retired: body.retired?.on,
+      };
+    },
+  },
+});
+
+export const customerKinds = [customerKind, siteKind, unitKind];

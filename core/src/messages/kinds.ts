@@ -1,0 +1,63 @@
+import { timeCell } from '../records/cells';
+import type { Id } from '../records/common';
+import { defineKind, type Lookup } from '../records/definition';
+import { firstStands } from '../records/merging';
+import { memberName } from '../team/kinds';
+import { conversation, message, readMarker } from './records';
+
+export const conversationKind = defineKind({
+  kind: 'conversation',
+  schema: conversation,
+  version: 1,
+  upgrades: {},
+  parent: null,
+  label: 'Conversation',
+  name: ({ title }) => [title],
+  merge: firstStands,
+  traits: ['chat', 'neverDeleted'],
+  table: null,
+});
+
+export function conversationName(lookup: Lookup, id: Id): string {
+  const chat = lookup.body(conversationKind, id);
+  const names = chat?.memberIds.flatMap((member) => memberName(lookup, member) ?? []);
+  return chat?.title || names?.join(', ') || 'Chat';
+}
+
+export const messageKind = defineKind({
+  kind: 'message',
+  schema: message,
+  version: 1,
+  upgrades: {},
+  parent: { field: 'conversationId', of: conversationKind },
+  label: 'Message',
+  name: (body) => (body.type === 'text' ? [body.text] : []),
+  merge: firstStands,
+  traits: ['chat', 'erasable', 'appendOnly', 'authorOnly'],
+  table: {
+    name: 'Messages',
+    row: ({ id, body, author }, lookup) => ({
+      Conversation: conversationName(lookup, body.conversationId),
+      Time: timeCell(body.sentAt),
+      From: memberName(lookup, author),
+      Text: body.type === 'text' ? body.text : null,
+      File: lookup.pathOf(id),
+    }),
+  },
+});
+
+/** It changes at every launch, and the further of two always wins. */
+export const readMarkerKind = defineKind({
+  kind: 'readMarker',
+  schema: readMarker,
+  version: 1,
+  upgrades: {},
+  parent: { field: 'conversationId', of: conversationKind },
+  label: 'Read receipt',
+  name: () => [],
+  merge: ({ mine, theirs }) => (!theirs || mine.readToSeq > theirs.readToSeq ? { write: { body: mine } } : {}),
+  traits: ['chat', 'erasable', 'authorOnly', 'afterTrial', 'untracked', 'noHistory'],
+  table: null,
+});
+
+export const messageKinds = [conversationKind, messageKind, readMarkerKind];

@@ -1,0 +1,96 @@
+import { kgCell, timeCell } from '../records/cells';
+import { defineKind } from '../records/definition';
+import { byField } from '../records/merging';
+import { memberKind, memberName } from '../team/kinds';
+import { CYLINDER_USES, ENTRY_LABELS } from './labels';
+import { cylinder, gasMovement, stockItem, stockMovement } from './records';
+
+export const stockItemKind = defineKind({
+  kind: 'stockItem',
+  schema: stockItem,
+  version: 1,
+  upgrades: {},
+  parent: { field: 'memberId', of: memberKind },
+  label: 'Part',
+  name: ({ name }) => [name],
+  merge: byField(),
+  traits: ['referable'],
+  table: {
+    name: 'Parts',
+    row: ({ body }, lookup) => ({
+      Part: body.name,
+      SKU: body.sku,
+      Minimum: body.minQty,
+      Van: memberName(lookup, body.memberId),
+    }),
+  },
+});
+
+export const stockMovementKind = defineKind({
+  kind: 'stockMovement',
+  schema: stockMovement,
+  version: 1,
+  upgrades: {},
+  parent: { field: 'stockItemId', of: stockItemKind },
+  label: 'Stock movement',
+  name: () => [],
+  merge: byField(),
+  traits: ['wholeOrNothing'],
+  table: {
+    name: 'Part movements',
+    row: ({ body, author }, lookup) => ({
+      Part: lookup.body(stockItemKind, body.stockItemId)?.name,
+      Time: timeCell(body.at),
+      Change: body.change,
+      Note: body.note,
+      By: memberName(lookup, author),
+    }),
+  },
+});
+
+export const cylinderKind = defineKind({
+  kind: 'cylinder',
+  schema: cylinder,
+  version: 1,
+  upgrades: {},
+  parent: { field: 'memberId', of: memberKind },
+  label: 'Cylinder',
+  name: ({ gas, cylinderNo }) => [gas, cylinderNo],
+  merge: byField(),
+  traits: ['referable'],
+  table: {
+    name: 'Cylinders',
+    row: ({ body }, lookup) => ({
+      Cylinder: body.cylinderNo,
+      Gas: body.gas,
+      Use: CYLINDER_USES[body.use],
+      Van: memberName(lookup, body.memberId),
+    }),
+  },
+});
+
+export const gasMovementKind = defineKind({
+  kind: 'gasMovement',
+  schema: gasMovement,
+  version: 1,
+  upgrades: {},
+  parent: { field: 'cylinderId', of: cylinderKind },
+  label: 'Gas movement',
+  name: () => [],
+  merge: byField(),
+  traits: ['wholeOrNothing'],
+  table: {
+    name: 'Cylinder movements',
+    row: ({ body, author }, lookup) => ({
+      Cylinder: lookup.body(cylinderKind, body.cylinderId)?.cylinderNo,
+      Time: timeCell(body.at),
+      Movement: ENTRY_LABELS[body.kind],
+      'Amount (kg)': kgCell(body.grams),
+      'Consignment note': body.consignmentNote,
+      Note: body.note,
+      By: memberName(lookup, author),
+    }),
+  },
+});
+
+export const stockKinds = [stockItemKind, stockMovementKind, cylinderKind, gasMovementKind];
