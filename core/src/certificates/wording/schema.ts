@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 // Stored wordings are read with this for good, so whatever is added to it must be optional. Nothing has a default, so
 // that reading one never changes it. Keys and kinds are open strings: a new section or notice needs no change here.
@@ -10,20 +10,20 @@ const fact = z.object({
   label: text,
   value: text,
   /** How the value was worked out. */
-  working: lines.optional(),
+  working: z.optional(lines),
   /** Something that a reader must not miss. */
-  alert: z.boolean().optional(),
+  alert: z.optional(z.boolean()),
   /** Free text that may run to many lines. */
-  long: z.boolean().optional(),
+  long: z.optional(z.boolean()),
 });
 
 /** A fact whose look depends on its kind, such as `pass` or `failed`. The kind is null when no answer was given. */
-const verdict = z.object({ kind: text.nullable(), label: text, value: text, note: text.optional() });
+const verdict = z.object({ kind: z.nullable(text), label: text, value: text, note: z.optional(text) });
 
 const block = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('rows'), title: text.optional(), rows: z.array(fact) }),
+  z.object({ type: z.literal('rows'), title: z.optional(text), rows: z.array(fact) }),
   /** A blank cell is ''. The title is for when the table has to stand apart from its section. */
-  z.object({ type: z.literal('table'), title: text.optional(), columns: lines, rows: z.array(lines) }),
+  z.object({ type: z.literal('table'), title: z.optional(text), columns: lines, rows: z.array(lines) }),
   z.object({ type: z.literal('checks'), checks: z.array(verdict) }),
 ]);
 
@@ -31,7 +31,7 @@ const section = z.object({
   key: text,
   title: text,
   /** A failed test, check or result, or a leak left unrepaired. */
-  failed: z.boolean().optional(),
+  failed: z.optional(z.boolean()),
   blocks: z.array(block),
 });
 
@@ -41,7 +41,7 @@ const signatory = z.object({
   role: text,
   statement: text,
   /** Printed in place of a signature. */
-  unsigned: text.optional(),
+  unsigned: z.optional(text),
   name: text,
   lines,
 });
