@@ -15,3 +15,10 @@ test('writes what Excel expects', () => {
 test.each(['=1+1', '+44 20', '-2+3', '@SUM(A1)', ' =1', '\t1', '=1\n+2', '＝1'])('keeps %j as text', (cell) => {
   expect(written([[cell]])).toBe(`\uFEFF"'${cell}"\r\n`);
 });
+
+test('ends every row, and quotes only what needs it', () => {
+  expect(written([])).toBe('\uFEFF');
+  expect(written([[], [''], [' a', 'b ', 'c d', "e'f", 'g;h\ti', 'j\rk'], ['="x"']])).toBe(
+    `\uFEFF\r\n\r\n" a","b ",c d,e'f,g;h\ti,"j\rk"\r\n"'=""x"""\r\n`,
+  );
+});
