@@ -2,7 +2,7 @@ import { localDate, localMoment, localTime } from '@hvac/core/dates/dates';
 import type { Instant, IsoDate } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import { DateInput } from '../platform/DateInput';
+import { DateInput } from './DateInput';
 import { IconButton } from './Button';
 import { Field, type FieldProps } from './Field';
 import { Row, Stack } from './Layout';

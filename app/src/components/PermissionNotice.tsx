@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { openSettings } from '../platform/settings';
+import { openSettings } from '../store/permissions';
 import { Notice } from './Notice';
 
 interface Props {

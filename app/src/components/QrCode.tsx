@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours, radius, space } from '../constants/theme';
+import { loadQrDrawing } from '../platform/qr';
 import { deferred } from './deferred';
 
-const Drawing = deferred(() => import('../platform/qrDrawing'));
+const Drawing = deferred(loadQrDrawing, (code) => code.QrSvg);
 
 interface Props {
   text: string;

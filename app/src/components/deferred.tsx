@@ -1,26 +1,25 @@
-import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { createElement, useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import type { OnDemand } from '../onDemand';
 import { Loading } from './States';
 
 /**
- * A component whose code loads when it is first drawn. `React.lazy` would hold its fallback for 300 ms however soon
- * the code arrived, and would never try again after one failure.
+ * Draws a component from code that loads on demand. `React.lazy` would hold its fallback for 300 ms however soon the
+ * code arrived, and would never try again after one failure.
  */
-export function deferred<Props extends object>(
-  load: () => Promise<{ default: ComponentType<Props> }>,
+export function deferred<Code, Props extends object>(
+  load: OnDemand<Code>,
+  pick: (code: Code) => ComponentType<Props>,
 ): ComponentType<Props> {
-  let cached: ComponentType<Props> | undefined;
   return function Deferred(props: Props): ReactElement {
-    const [{ Loaded, error }, settle] = useState<{ Loaded?: ComponentType<Props>; error?: unknown }>({
-      Loaded: cached,
-    });
+    const [{ code, error }, settle] = useState<{ code?: Code; error?: unknown }>({ code: load.loaded });
     useEffect(() => {
-      if (Loaded) return;
+      if (code) return;
       load().then(
-        (module) => settle({ Loaded: (cached = module.default) }),
+        (loaded) => settle({ code: loaded }),
         (failure: unknown) => settle({ error: failure }),
       );
-    }, [Loaded]);
+    }, [code]);
     if (error) throw error;
-    return Loaded ? <Loaded {...props} /> : <Loading />;
+    return code ? createElement(pick(code), props) : <Loading />;
   };
 }

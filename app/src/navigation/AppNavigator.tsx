@@ -4,15 +4,16 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWide } from '../components/Layout';
+import { ScreensContext } from '../components/ListDetail';
 import { colours, isDark } from '../constants/theme';
 import { useServices } from '../store/services';
-import { components, routeNames } from './lazyScreens';
 import { linking } from './linking';
-import { ScreensContext } from './ListDetail';
 import { PlacementContext, type Placement } from './placement';
+import { components } from './routeComponents';
+import { routeNames } from './routes';
 import { Sidebar, TabBar } from './TabBar';
 import { isTab } from './tabs';
-import { navigationRef } from './useNav';
+import { nav, navigationRef } from './useNav';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -44,10 +45,19 @@ function currentTab(state: NavigationState | undefined): string {
   return tabs?.routes[tabs.index ?? 0]?.name ?? 'Home';
 }
 
+/** A tapped reminder may be what launched the app, before there is anything to navigate. */
+function openDue(date: string): void {
+  if (navigationRef.isReady()) return nav.go('Due', { date });
+  const stop = navigationRef.addListener('ready', () => {
+    stop();
+    nav.go('Due', { date });
+  });
+}
+
 export function AppNavigator(): ReactElement {
   const wide = useWide();
   const [tab, setTab] = useState('Home');
-  useServices();
+  useServices(openDue);
   return (
     <View style={styles.frame}>
       {wide && <Sidebar current={tab} />}

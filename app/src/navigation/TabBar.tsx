@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/Icon';
+import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { colours, radius, size, space } from '../constants/theme';
-import { tabIcons, type TabName } from './tabs';
+import type { TabName } from './tabs';
 import { nav } from './useNav';
 import { useTabs } from './useTabs';
+
+const ICONS: Record<TabName, IconName> = {
+  Home: 'home',
+  Certificates: 'assignment',
+  Customers: 'groups',
+  Messages: 'chat',
+  Stock: 'inventory',
+  More: 'more-horiz',
+};
 
 interface TabProps {
   name: TabName;
@@ -28,7 +37,7 @@ function Tab({ name, count, active, side }: TabProps): ReactElement {
       style={side ? [styles.sideTab, active && styles.sideActive] : [styles.tab, active && styles.active]}
     >
       <View>
-        <Icon name={tabIcons[name]} size={24} colour={active && side ? colours.accent : colour} />
+        <Icon name={ICONS[name]} size={24} colour={active && side ? colours.accent : colour} />
         {count > 0 && (
           <View style={[styles.count, side && styles.sideCount]}>
             <Text variant="small" colour={colours.onAccent} allowFontScaling={false} style={styles.bold}>

@@ -1,7 +1,7 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { routeNames } from './lazyScreens';
 import { pathOf } from './paths';
+import { routeNames } from './routes';
 import { isTab } from './tabs';
 
 const config = (name: string): [string, object] => [

@@ -1,45 +1,66 @@
-import { accountScreens, type AccountParams } from '../screens/account/routes';
-import { attentionScreens, type AttentionParams } from '../screens/shell/attentionRoutes';
-import { certificateScreens, type CertificateParams } from '../screens/certificates/routes';
-import { customerScreens, type CustomerParams } from '../screens/customers/routes';
-import { documentScreens, type DocumentParams } from '../screens/documents/routes';
-import { editorScreens, type EditorParams } from '../screens/certificates/editor/routes';
-import { messageScreens, type MessageParams } from '../screens/messages/routes';
-import { moreScreens, type MoreParams } from '../screens/shell/routes';
-import { reminderScreens, type ReminderParams } from '../screens/reminders/routes';
-import { scanScreens, type ScanParams } from '../screens/labels/routes';
-import { stockScreens, type StockParams } from '../screens/stock/routes';
-import { teamScreens, type TeamParams } from '../screens/team/routes';
-import type { ScreenMap } from './screenMap';
+import type { Id } from '@hvac/core/records/common';
+import type { StatusFilter } from '../data/certificates/list';
 
-type LoadedParams = AccountParams &
-  AttentionParams &
-  CertificateParams &
-  CustomerParams &
-  DocumentParams &
-  EditorParams &
-  MessageParams &
-  MoreParams &
-  ReminderParams &
-  ScanParams &
-  StockParams &
-  TeamParams;
+/** Carries a type and no value, so that one list gives both the names and their params. */
+const takes = <P = undefined>(): P => undefined as P;
 
 /** Params travel in the browser's address, so each is a string, or `ids`, a list of them. */
-export type Params = LoadedParams & { Home: undefined };
+const routes = {
+  Home: takes(),
+  More: takes(),
+  NeedsAttention: takes(),
+
+  Certificates: takes<{ filter?: StatusFilter } | undefined>(),
+  CertificateDetail: takes<{ id: Id }>(),
+  NewCertificate: takes<{ unitId?: Id; jobId?: Id } | undefined>(),
+  Editor: takes<{ id: Id; step?: string }>(),
+  Approvals: takes(),
+
+  Customers: takes(),
+  Customer: takes<{ id: Id }>(),
+  Unit: takes<{ id: Id }>(),
+  NewUnit: takes<{ siteId: Id }>(),
+  EditUnit: takes<{ id: Id }>(),
+  Job: takes<{ id: Id }>(),
+  ImportCustomers: takes(),
+
+  Due: takes<{ date?: string } | undefined>(),
+  CalendarConnection: takes(),
+
+  Preview: takes<{ id: Id }>(),
+  EmailCertificates: takes<{ ids: Id[] }>(),
+  ExportCertificates: takes<{ ids?: Id[] } | undefined>(),
+  Branding: takes(),
+  EmailTemplate: takes(),
+
+  Messages: takes(),
+  Thread: takes<{ id: Id }>(),
+  NewChat: takes(),
+  NewGroup: takes(),
+
+  Stock: takes(),
+  StockItem: takes<{ id: Id }>(),
+  Cylinder: takes<{ id: Id }>(),
+
+  ScanQr: takes(),
+  PrintLabel: takes<{ unitId: Id; certificateId?: Id }>(),
+  LabelPrinter: takes(),
+
+  Team: takes(),
+  Plan: takes(),
+  Numbering: takes(),
+  CompanyDetails: takes(),
+  Profile: takes(),
+  ConfirmCompany: takes(),
+
+  Backup: takes(),
+  Privacy: takes(),
+  Devices: takes(),
+  RecoveryCode: takes(),
+  DeleteAccount: takes(),
+};
+
+export type Params = typeof routes;
 export type RouteName = keyof Params;
 
-export const screens: ScreenMap<LoadedParams> = {
-  ...accountScreens,
-  ...attentionScreens,
-  ...certificateScreens,
-  ...customerScreens,
-  ...documentScreens,
-  ...editorScreens,
-  ...messageScreens,
-  ...moreScreens,
-  ...reminderScreens,
-  ...scanScreens,
-  ...stockScreens,
-  ...teamScreens,
-};
+export const routeNames = Object.keys(routes) as RouteName[];

@@ -1,19 +1,9 @@
-import type { IconName } from '../components/Icon';
 import type { RouteName } from './routes';
 
-export const tabIcons = {
-  Home: 'home',
-  Certificates: 'assignment',
-  Customers: 'groups',
-  Messages: 'chat',
-  Stock: 'inventory',
-  More: 'more-horiz',
-} satisfies Partial<Record<RouteName, IconName>>;
+export const tabNames = ['Home', 'Certificates', 'Customers', 'Messages', 'Stock', 'More'] satisfies RouteName[];
 
-export type TabName = keyof typeof tabIcons;
-
-export const tabNames = Object.keys(tabIcons) as TabName[];
+export type TabName = (typeof tabNames)[number];
 
 export function isTab(name: string): name is TabName {
-  return name in tabIcons;
+  return tabNames.some((tab) => tab === name);
 }

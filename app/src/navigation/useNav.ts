@@ -32,7 +32,7 @@ function move(action: typeof StackActions.push | typeof StackActions.replace | t
     );
 }
 
-/** For code outside a screen, such as a tapped notification. */
+/** For code outside a screen, such as the tab bar. */
 export const nav: Nav = {
   go: move(StackActions.push),
   replace: move(StackActions.replace),

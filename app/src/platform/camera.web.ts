@@ -1,4 +1,5 @@
 import { Camera, CameraView } from 'expo-camera';
+import { onDemand } from '../onDemand';
 import type * as Phone from './camera';
 
 export const openCamera: typeof Phone.openCamera = async () => {
@@ -9,9 +10,11 @@ export const openCamera: typeof Phone.openCamera = async () => {
 export const isCameraAllowed: typeof Phone.isCameraAllowed = async () =>
   (await Camera.getCameraPermissionsAsync()).granted;
 
+const loadDecoder = onDemand(() => import('barcode-detector'));
+
 /** expo-camera would fetch the decoder from a CDN, and hides a failure to load it. */
 export const loadQrReader: typeof Phone.loadQrReader = async () => {
-  const { prepareZXingModule, purgeZXingModule } = await import('barcode-detector');
+  const { prepareZXingModule, purgeZXingModule } = await loadDecoder();
   try {
     await prepareZXingModule({ overrides, fireImmediately: true });
   } catch (error) {

@@ -1,3 +1,5 @@
+import { onDemand } from '../onDemand';
+
 type Report = (error: unknown) => void;
 
 let report: Report | undefined;
@@ -6,7 +8,10 @@ let report: Report | undefined;
 export function startCrashReports(): void {
   if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
     const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-    import('./sentry').then(({ startSentry }) => (report = startSentry(dsn))).catch(() => undefined);
+    const loadSentry = onDemand(() => import('./sentry'));
+    loadSentry()
+      .then(({ startSentry }) => (report = startSentry(dsn)))
+      .catch(() => undefined);
   }
 }
 

@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 
-/** Where a refused permission can be given after all. `needs` reads as in a sentence: "the camera". */
-export function openSettings(_needs: string): Promise<void> {
-  return Linking.openSettings();
+/** Opens this app's page in the system's settings. False where that cannot be done. */
+export async function openSystemSettings(): Promise<boolean> {
+  await Linking.openSettings();
+  return true;
 }

@@ -9,9 +9,9 @@ import {
   printCopyOf,
   takePicture,
 } from '../platform/photos';
-import { openSettings } from '../platform/settings';
 import { getClient } from './client';
 import { confirm } from './feedback';
+import { openSettings } from './permissions';
 
 const PICKER_OWNER = 'photoPickerOwner';
 

@@ -1,31 +1,21 @@
 import type { ServerInfo } from '@hvac/core/protocol/account';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useId } from 'react';
 import { call, createApi } from '../api/client';
 import { serverUrl } from '../platform/address';
-import type { Live } from './live';
+import { watchChancesToSync } from '../platform/connectivity';
+import { useOpenClient } from './client';
+import { useAnswer, type Answer, type Live } from './queries';
 
-/** Asks the server when the screen opens and whenever `inputs` change. The last answer stays while the next loads. */
-export function useRequest<T>(load: () => Promise<T>, inputs: readonly unknown[] = []): Live<T> {
-  const [state, setState] = useState<Omit<Live<T>, 'reload'>>({ data: undefined, error: null });
-  const [attempt, setAttempt] = useState(0);
-  const ask = useEffectEvent(load);
-  const key = JSON.stringify(inputs);
+/** Asks the server when the screen opens and when `inputs` change, and after a failure when the signal or the server returns. */
+export function useRequest<T extends Answer>(load: () => Promise<T>, inputs: readonly unknown[] = []): Live<T> {
+  const live = useAnswer([useId(), inputs], load);
+  const retry = useEffectEvent(() => live.error && live.reload());
+  useEffect(() => watchChancesToSync(() => retry()), []);
   useEffect(() => {
-    let wanted = true;
-    ask().then(
-      (data) => wanted && setState({ data, error: null }),
-      (error: Error) => wanted && setState({ data: undefined, error }),
-    );
-    return () => {
-      wanted = false;
-    };
-  }, [key, attempt]);
-
-  function reload(): void {
-    setState(({ data }) => ({ data, error: null }));
-    setAttempt((count) => count + 1);
-  }
-  return { ...state, reload };
+    const status = useOpenClient.getState().client?.sync.status;
+    return status?.subscribe(({ phase }, before) => phase === 'synced' && before.phase !== 'synced' && retry());
+  }, []);
+  return live;
 }
 
 export function useServerInfo(): Live<ServerInfo> {

@@ -1,37 +1,34 @@
 import { useEffect } from 'react';
-import type { Client } from '../sync/types';
+import { onDemand } from '../onDemand';
+import { watchChancesToSync } from '../platform/connectivity';
 import { getClient } from './client';
 import { showError } from './feedback';
-import { syncOnReturn } from './syncing';
 
-/** Work that goes on while an account is open. Returns the function that stops it. */
-export type Service = (client: Client) => () => void;
-
-const services: readonly (() => Promise<{ default: Service }>)[] = [
-  () => import('./team/firstLogo'),
-  () => import('./account/keyService'),
-  () => import('./reminders/service'),
-  () => import('./certificates/unsavedDrafts'),
-];
+export const loadBackgroundWork = onDemand(() => import('./backgroundWork'));
 
 const AFTER_FIRST_SCREEN_MS = 250;
 
-export function useServices(): void {
+/** Runs the work that goes on while an account is open. `openDue` answers a tapped reminder. */
+export function useServices(openDue: (date: string) => void): void {
   useEffect(() => {
     const client = getClient();
-    const stops = [syncOnReturn(client)];
     let open = true;
-    const timer = setTimeout(() => {
-      for (const load of services) {
-        load()
-          .then(({ default: start }) => open && stops.push(start(client)))
-          .catch(showError);
-      }
-    }, AFTER_FIRST_SCREEN_MS);
+    let stopWork: (() => void) | undefined;
+    async function start(): Promise<void> {
+      const { startBackgroundWork } = await loadBackgroundWork();
+      if (open) stopWork ??= startBackgroundWork(client, openDue);
+    }
+    const timer = setTimeout(() => start().catch(showError), AFTER_FIRST_SCREEN_MS);
+    const stopWatching = watchChancesToSync(() => {
+      void client.sync.run();
+      // In case its code could not be fetched before, which has been reported.
+      start().catch(() => undefined);
+    });
     return () => {
       open = false;
       clearTimeout(timer);
-      for (const stop of stops) stop();
+      stopWatching();
+      stopWork?.();
     };
-  }, []);
+  }, [openDue]);
 }

@@ -7,12 +7,12 @@ import { join } from 'node:path';
 import { Platform } from 'react-native';
 import { call, createApi } from '../../src/api/client';
 import { App } from '../../src/App';
-import { screens } from '../../src/navigation/routes';
+import { routeNames } from '../../src/navigation/routes';
 import { nav, navigationRef } from '../../src/navigation/useNav';
 import { startCertificate } from '../../src/store/certificates/commands';
 import { getClient } from '../../src/store/client';
 import { useFeedback } from '../../src/store/feedback';
-import { forgetAccount } from '../../src/store/account/session';
+import { forgetAccount } from '../../src/store/account/signOut';
 import { nodeDevice } from '../support/nodeDevice';
 import { launchDemo, planTour } from '../support/tour';
 import { expectClear, goBack, labelled, leaveFor, modals, nativeFaults, patience, settled, tap, type } from './phone';
@@ -98,7 +98,7 @@ test('a member recovers their records with the code', async () => {
 });
 
 test('every screen mounts over the sample company', async () => {
-  for (const name of Object.keys(screens)) {
+  for (const name of routeNames.filter((name) => name !== 'Home')) {
     await open(name);
     await act(async () => nav.back());
   }

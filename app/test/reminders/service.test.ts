@@ -2,11 +2,10 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { company, engineer, splitCertificate } from '../../../core/test/certificates';
 import { submitCertificate } from '../../src/data/certificates/commands';
 import { snooze, stopReminding } from '../../src/data/reminders/commands';
-import { nav } from '../../src/navigation/useNav';
 import { connectCalendar } from '../../src/store/reminders/calendarLink';
 import { useOpenClient } from '../../src/store/client';
 import { useReminderHealth } from '../../src/store/reminders/dueSoon';
-import reminderService, { forgetReminders } from '../../src/store/reminders/service';
+import { forgetReminders, keepRemindersTrue } from '../../src/store/reminders/service';
 import { localClient } from '../support/localClient';
 import { device } from './fakeCalendar';
 import { phone, requestPermissionsAsync, scheduleNotificationAsync } from './fakeNotifications';
@@ -16,8 +15,6 @@ const app = vi.hoisted(() => ({ changed: null }));
 
 vi.mock('expo-notifications', () => import('./fakeNotifications'));
 vi.mock('expo-calendar', () => import('./fakeCalendar'));
-vi.mock('@react-navigation/native', () => ({}));
-vi.mock('../../src/navigation/useNav', () => ({ nav: { go: vi.fn() }, navigationRef: { isReady: () => true } }));
 vi.mock('react-native', () => ({
   Platform: { OS: 'ios' },
   AppState: { addEventListener: (_, listener) => ((app.changed = listener), { remove: () => undefined }) },
@@ -27,12 +24,13 @@ const clock = { now: () => new Date('2027-01-06T15:30:00Z') };
 const days = () => [...phone.pending.keys()].map((identifier) => identifier.slice(4)).sort();
 const titles = (calendar) => [...device.calendars[calendar].events].map(({ title }) => title).sort();
 const settle = () => vi.advanceTimersByTimeAsync(5000);
+const openDue = vi.fn();
 let client, stop;
 
 async function launch(standing?) {
   client = await localClient({ clock, standing });
   useOpenClient.setState({ client });
-  stop = reminderService(client);
+  stop = keepRemindersTrue(client, openDue);
   await settle();
 }
 
@@ -127,10 +125,7 @@ test('a tap opens the units of that day, also when it launched the app', async (
   phone.launchedBy = tap('due-2027-01-05');
   await launch();
   phone.tap(tap('due-2027-01-06'));
-  expect(nav.go.mock.calls).toEqual([
-    ['Due', { date: '2027-01-05' }],
-    ['Due', { date: '2027-01-06' }],
-  ]);
+  expect(openDue.mock.calls).toEqual([['2027-01-05'], ['2027-01-06']]);
 });
 
 test('dates and jobs go to the connected calendar, follow it to another, and leave on disconnecting', async () => {

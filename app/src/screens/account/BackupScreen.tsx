@@ -93,7 +93,7 @@ function Restoring({ start, busy, sheet }: Restore): ReactElement {
   );
 }
 
-export function BackupScreen(): ReactElement {
+export default function BackupScreen(): ReactElement {
   const restore = useRestore();
   return (
     <Screen title="Backup and restore" footer={restore.status}>

@@ -83,7 +83,7 @@ function ForMaster(): ReactElement {
   );
 }
 
-export function DeleteAccountScreen(): ReactElement {
+export default function DeleteAccountScreen(): ReactElement {
   const { role } = useStanding();
   return <Screen title="Delete account">{role === 'master' ? <ForMaster /> : <Leave title="What happens" />}</Screen>;
 }

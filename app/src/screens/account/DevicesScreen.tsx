@@ -10,7 +10,7 @@ import { Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useNav } from '../../navigation/useNav';
 import { signOutElsewhere, useSessions } from '../../store/account/account';
-import { signOut } from '../../store/account/session';
+import { signOut } from '../../store/account/signOut';
 
 const DEVICES: Record<SessionInfo['device'], { label: string; icon: IconName }> = {
   ios: { label: 'iPhone or iPad', icon: 'phone-iphone' },
@@ -18,7 +18,7 @@ const DEVICES: Record<SessionInfo['device'], { label: string; icon: IconName }> 
   web: { label: 'Browser', icon: 'computer' },
 };
 
-export function DevicesScreen(): ReactElement {
+export default function DevicesScreen(): ReactElement {
   const nav = useNav();
   const sessions = useSessions();
   const end = async (id?: string): Promise<unknown> => (await signOutElsewhere(id)) && sessions.reload();

@@ -33,7 +33,7 @@ const LIMITS = [
   'If this build reports crashes, Sentry gets the type of fault, the place in the code, and the app and system versions, with no record or personal data.',
 ];
 
-export function PrivacyScreen(): ReactElement {
+export default function PrivacyScreen(): ReactElement {
   const { role } = useStanding();
   return (
     <Screen title="Privacy">

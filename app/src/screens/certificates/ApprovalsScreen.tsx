@@ -4,7 +4,7 @@ import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
-import { ListDetail } from '../../navigation/ListDetail';
+import { ListDetail } from '../../components/ListDetail';
 import { useApprovalQueue } from '../../store/certificates/approvals';
 import { CertificateCard } from './CertificateCard';
 import { MastersOnly } from '../team/MastersOnly';

@@ -6,7 +6,7 @@ import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import type { CertificateRow } from '../../data/certificates/projection';
-import { ListDetail } from '../../navigation/ListDetail';
+import { ListDetail } from '../../components/ListDetail';
 import { useNav, useParams } from '../../navigation/useNav';
 import { useCertificateRows, useWorkloadOwner } from '../../store/certificates/lists';
 import { toast } from '../../store/feedback';

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
 import { SearchField } from '../../components/TextField';
 import type { CustomerRow } from '../../data/customers/queries';
-import { ListDetail } from '../../navigation/ListDetail';
+import { ListDetail } from '../../components/ListDetail';
 import { useNav } from '../../navigation/useNav';
 import { useCustomerSearch } from '../../store/customers/queries';
 import { useReadOnly } from '../../store/team/readOnly';

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deferred } from '../../components/deferred';
 import { cardShadow, colours, radius, size } from '../../constants/theme';
+import { loadQrDrawing } from '../../platform/qr';
 
-const Picture = deferred(async () => ({ default: (await import('../../platform/qrDrawing')).SvgXml }));
+const Picture = deferred(loadQrDrawing, (code) => code.SvgXml);
 
 export function LabelPreview({ layout }: { layout: LabelLayout }): ReactElement {
   const { width, height } = LABEL_SIZES[layout.size];

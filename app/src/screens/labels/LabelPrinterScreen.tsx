@@ -73,7 +73,7 @@ function PrinterChoice({ printer }: { printer: FoundPrinter | null }): ReactElem
   );
 }
 
-export function LabelPrinterScreen(): ReactElement {
+export default function LabelPrinterScreen(): ReactElement {
   const live = useLabelSettings();
   const job = usePrinterJob();
   const settings = live.data;

@@ -32,7 +32,7 @@ const PLACES = EVERY_PLACE.map((place) => ({
   label: `Row ${Math.floor(place / 2) + 1}, ${place % 2 ? 'right' : 'left'}`,
 }));
 
-export function PrintLabelScreen(): ReactElement {
+export default function PrintLabelScreen(): ReactElement {
   const nav = useNav();
   const { unitId, certificateId } = useParams('PrintLabel');
   const live = useUnitLabel(unitId);

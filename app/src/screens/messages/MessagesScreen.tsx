@@ -3,7 +3,7 @@ import { IconButton } from '../../components/Button';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Loaded } from '../../components/States';
-import { ListDetail } from '../../navigation/ListDetail';
+import { ListDetail } from '../../components/ListDetail';
 import { useNav } from '../../navigation/useNav';
 import { useChats, useLeaverWatch, useOnlineMembers } from '../../store/messages/messages';
 import { useReadOnly } from '../../store/team/readOnly';

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { Checkbox, Toggle } from '../../components/Toggle';
 import { calendarAllowed, hasDeviceCalendars } from '../../platform/calendar';
 import { connectCalendar, useCalendarChoice } from '../../store/reminders/calendarLink';
-import { exportCalendar } from '../../store/reminders/due';
+import { saveCalendar } from '../../store/reminders/dueFiles';
 import { useReminderHealth } from '../../store/reminders/dueSoon';
 import { toast } from '../../store/feedback';
 import { onWake } from '../../store/today';
@@ -92,7 +92,7 @@ function CalendarFile(): ReactElement {
           Open this file in Outlook, Google Calendar or Apple Calendar. It has an all-day event for each due date, with
           alarms 14 days before and on the day, and your scheduled jobs.
         </Text>
-        <Button variant="accent" icon="download" label="Download calendar file" onPress={exportCalendar} />
+        <Button variant="accent" icon="download" label="Download calendar file" onPress={saveCalendar} />
         <Text variant="muted">
           Import a new file after your visits, and the events move. A file cannot remove an event, so delete those of
           units that you no longer service.

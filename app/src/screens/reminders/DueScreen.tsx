@@ -12,7 +12,8 @@ import { Text } from '../../components/Text';
 import { useNav, useParams } from '../../navigation/useNav';
 import { canNotify } from '../../platform/notifications';
 import { useStanding } from '../../store/client';
-import { exportDueList, ownScope, useDueList, type Units } from '../../store/reminders/due';
+import { ownScope, useDueList, type Units } from '../../store/reminders/due';
+import { saveDueList } from '../../store/reminders/dueFiles';
 import { useToday } from '../../store/today';
 import { DueActions } from './DueActions';
 import { PERIOD_LOOKS } from './periodLooks';
@@ -58,7 +59,7 @@ export default function DueScreen(): ReactElement {
         action={{ label: 'Import from a spreadsheet', onPress: () => nav.go('ImportCustomers') }}
       />
     );
-  const exportButton = <IconButton icon="download" label="Export as CSV" onPress={() => exportDueList(filter)} />;
+  const exportButton = <IconButton icon="download" label="Export as CSV" onPress={() => saveDueList(filter)} />;
 
   return (
     <Screen title="Due" scroll={false} actions={live.data?.groups.length ? exportButton : null}>

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { useNav } from '../../navigation/useNav';
 import { useStanding } from '../../store/client';
 import { useCompany, useProfile } from '../../store/team/company';
-import { signOut } from '../../store/account/session';
+import { signOut } from '../../store/account/signOut';
 import { menu, type MenuItem } from './menu';
 
 export default function MoreScreen(): ReactElement {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card, Row, Section } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { saveFgasRecord } from '../../store/stock/fgasExport';
 
 const RECORDS = {
   log: { title: 'F-Gas log', about: 'Every charge, recovery and leak check on this unit’s issued certificates.' },
@@ -12,8 +13,7 @@ const RECORDS = {
 /** A unit's log or a cylinder's statement. Both stay available after the trial. */
 export function RecordExport({ record, id }: { record: keyof typeof RECORDS; id: Id }): ReactElement {
   const { title, about } = RECORDS[record];
-  const save = async (format: 'pdf' | 'csv'): Promise<void> =>
-    (await import('../../store/stock/fgasExport')).saveFgasRecord(record, id, format);
+  const save = (format: 'pdf' | 'csv'): Promise<void> => saveFgasRecord(record, id, format);
   return (
     <Section title={title}>
       <Card>

@@ -5,7 +5,7 @@ import { getClient } from '../client';
 import { confirm, toast } from '../feedback';
 import type { Live } from '../live';
 import { useRequest } from '../request';
-import { endAccount, unsentWarning, workAtRisk } from './session';
+import { endAccount, unsentWarning, workAtRisk } from './signOut';
 
 export function useSessions(): Live<SessionInfo[]> {
   return useRequest(async () => (await call(getClient().api, 'GET /auth/sessions')).sessions);

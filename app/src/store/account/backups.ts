@@ -1,15 +1,15 @@
 import type { BackupInfo } from '@hvac/core/protocol/account';
 import { create } from 'zustand';
+import { onDemand } from '../../onDemand';
 import type { BackupResult } from '../../sync/backup/upload';
 import type { Client } from '../../sync/types';
-import type * as Engine from './backup/engine';
 import { getClient, useOpenClient } from '../client';
 import { toast } from '../feedback';
 import { useLive, type Live } from '../live';
 import { useRequest } from '../request';
 
 /** The one way into the backup code, which keeps it out of start-up. */
-export const backupEngine = (): Promise<typeof Engine> => import('./backup/engine');
+export const backupEngine = onDemand(() => import('./backup/engine'));
 
 export const BACKUP_FAILED = 'Backup failed – check cloud sign-in';
 const LAST = 'backup.last';

@@ -22,7 +22,9 @@ import { getClient } from '../client';
 import { toast } from '../feedback';
 import { addFirstLogo } from '../team/firstLogo';
 import { keepImage } from '../images';
-import { enter, guarded, sessionEnded, takeSeat, useSession } from './session';
+import { explainingFailure, sessionEnded } from './closing';
+import { enter, takeSeat } from './opening';
+import { useSession } from './session';
 
 export async function signIn(provider: ProviderId): Promise<void> {
   const { raw, hashed } = newNonce(device.cipher);
@@ -30,7 +32,7 @@ export async function signIn(provider: ProviderId): Promise<void> {
   if (!idToken) return;
   const body = { provider, idToken, nonce: raw, device: Platform.OS as 'ios' | 'android' | 'web' };
   const reply = await call(createApi(serverUrl), 'POST /auth/session', { body });
-  await guarded(() => enter({ device, serverUrl, token: reply.token }, reply));
+  await explainingFailure(() => enter({ device, serverUrl, token: reply.token }, reply));
 }
 
 /** Other failures go back to the form, which keeps what was typed. */
@@ -54,7 +56,7 @@ async function addLogo(logo: ImageBytes): Promise<void> {
 
 export async function setUpCompany(login: Login, details: NewCompany, logo: ImageBytes | null): Promise<void> {
   const membership = await signedIn(createCompany(login, details));
-  await guarded(() => takeSeat(login, membership));
+  await explainingFailure(() => takeSeat(login, membership));
   if (logo) await addLogo(logo).catch(() => toast("The logo wasn't saved. Add it under More, Branding.", 'warning'));
 }
 
@@ -65,12 +67,12 @@ export function findInvite(login: Login, invite: Invite): Promise<Invitation> {
 export async function join(login: Login, invitation: Invitation, profile: Profile): Promise<void> {
   const membership = await signedIn(joinCompany(login, invitation, profile));
   dropInviteLink();
-  await guarded(() => takeSeat(login, membership));
+  await explainingFailure(() => takeSeat(login, membership));
 }
 
 export async function recover(login: Login, code: Uint8Array): Promise<void> {
   const membership = await signedIn(recoverKeys(login, code));
-  await guarded(() => takeSeat(login, membership));
+  await explainingFailure(() => takeSeat(login, membership));
 }
 
 export async function switchAccount({ token }: Login): Promise<void> {

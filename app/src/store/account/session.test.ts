@@ -22,9 +22,10 @@ async function launch(serverUrl = server.url) {
   vi.doMock('../../platform/device', () => ({ device: phone.device }));
   vi.doMock('../../platform/unsavedText', () => ({ unsavedTextOf: () => unsavedText }));
   vi.doMock('../../platform/unlock', () => ({ unlock }));
-  vi.doMock('../reminders/service', () => ({ forgetReminders }));
+  vi.doMock('../services', () => ({ loadBackgroundWork: async () => ({ forgetReminders }) }));
   vi.doMock('../../platform/scratch', () => ({ clearScratch }));
-  const app = { ...(await import('./session')), ...(await import('../feedback')) };
+  const parts = [import('./session'), import('./opening'), import('./closing'), import('./signOut')];
+  const app = Object.assign({}, ...(await Promise.all([...parts, import('../feedback')])));
   await app.startSession();
   return { ...app, stage: () => app.useSession.getState().stage.name };
 }

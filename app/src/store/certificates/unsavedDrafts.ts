@@ -2,7 +2,6 @@ import { recoverUnsaved } from '../../data/certificates/autosave';
 import { unsavedTextOf } from '../../platform/unsavedText';
 import type { Client } from '../../sync/types';
 import { showError } from '../feedback';
-import type { Service } from '../services';
 
 const recoveries = new WeakMap<Client, Promise<void>>();
 
@@ -12,10 +11,3 @@ export function recovered(client: Client): Promise<void> {
   recoveries.set(client, recovery);
   return recovery;
 }
-
-const recoverAtLaunch: Service = (client) => {
-  void recovered(client);
-  return () => undefined;
-};
-
-export default recoverAtLaunch;

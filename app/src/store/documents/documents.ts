@@ -3,14 +3,14 @@ import type { Report } from '@hvac/core/documents/report';
 import type { Id } from '@hvac/core/records/common';
 import type { EmailPlan } from '../../data/documents/emails';
 import { countIssuedIn, issuedIn, type Period } from '../../data/documents/period';
+import { onDemand } from '../../onDemand';
 import type { MailRoute } from '../../platform/mail';
-import type * as Engine from './engine';
 import type { Preview } from './previews';
 import { getClient } from '../client';
 import { useLive, type Live } from '../live';
 
 /** The one way into layout, fonts and the PDF library, which keeps them out of start-up. */
-export const documentEngine = (): Promise<typeof Engine> => import('./engine');
+export const documentEngine = onDemand(() => import('./engine'));
 
 /** Makes the report a branded PDF and saves or shares it. `name` has no extension. */
 export async function saveReport(report: Report, name: string): Promise<void> {

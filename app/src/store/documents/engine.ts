@@ -1,4 +1,4 @@
-/** Everything that needs layout, fonts or the PDF library, behind the one `import()` in `store/documents.ts`. */
+/** Everything that needs layout, fonts or the PDF library, which `documentEngine` loads on demand. */
 export { writeReadable } from '@hvac/core/account/backup/readable';
 export { zipWriter } from '@hvac/core/documents/zip';
 export { wholePdfs } from '../../data/documents/pdfs';

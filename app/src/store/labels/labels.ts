@@ -6,8 +6,10 @@ import type { LabelPage } from '@hvac/core/labels/page';
 import { qrText } from '@hvac/core/labels/token';
 import type { Id } from '@hvac/core/records/common';
 import { actorOf } from '../../data/certificates/actor';
+import { onDemand } from '../../onDemand';
 import type { FoundPrinter } from '../../platform/bluetooth';
 import { printHtml } from '../../platform/print';
+import { loadQrDrawing } from '../../platform/qr';
 import { getClient } from '../client';
 import { useLive, type Live } from '../live';
 
@@ -27,10 +29,10 @@ const SETTING = 'labelPrinter';
 const DEFAULTS: LabelSettings = { printer: null, language: 'zpl', size: 'medium' };
 
 // A build without the native Bluetooth module can still print through the system.
-const bluetooth = (): Promise<typeof import('../../platform/bluetooth')> => import('../../platform/bluetooth');
+const loadBluetooth = onDemand(() => import('../../platform/bluetooth'));
 
 async function encodeQr(text: string): Promise<QrModules> {
-  return (await import('../../platform/qrDrawing')).qrModules(text);
+  return (await loadQrDrawing()).qrModules(text);
 }
 
 export function useLabelSettings(): Live<LabelSettings> {
@@ -63,7 +65,7 @@ export function useUnitLabel(unitId: Id): Live<UnitLabel | null> {
 }
 
 export async function findPrinters(): Promise<FoundPrinter[]> {
-  return (await bluetooth()).findPrinters();
+  return (await loadBluetooth()).findPrinters();
 }
 
 export async function printOverBluetooth(
@@ -73,7 +75,7 @@ export async function printOverBluetooth(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const job = printerBytes(layout, language);
-  await sendJob(await (await bluetooth()).connectPrinter(printer), job, onProgress);
+  await sendJob(await (await loadBluetooth()).connectPrinter(printer), job, onProgress);
 }
 
 export async function testLabel(size: LabelSize): Promise<LabelLayout> {

@@ -57,9 +57,3 @@ export async function emailCustomer(units: Units): Promise<void> {
   const outcome = await composeMail({ to: [units[0].customer.email], ...customerEmail(units, company, today()) });
   if (outcome === 'draftDownloaded') toast('Draft downloaded. Open it to send it from your mail program.');
 }
-
-const files = (): Promise<typeof import('./dueFiles')> => import('./dueFiles');
-
-export const exportDueList = async (filter: DueFilter): Promise<void> => (await files()).saveDueList(filter);
-
-export const exportCalendar = async (): Promise<void> => (await files()).saveCalendar();

@@ -2,7 +2,6 @@ import { localDate } from '@hvac/core/dates/dates';
 import { refill } from '@hvac/core/reminders/notifications';
 import { scopeOf } from '../../data/reminders/counts';
 import { dueItems, dueRevision } from '../../data/reminders/queries';
-import { nav, navigationRef } from '../../navigation/useNav';
 import { canNotify, notificationsAllowed, onReminderTapped, scheduler } from '../../platform/notifications';
 import type { Client } from '../../sync/types';
 import { calendarLink, removeCalendarEvents, updateCalendar } from './calendarLink';
@@ -93,14 +92,6 @@ function calendarChore(client: Client): Chore {
   });
 }
 
-function openDue(date: string): void {
-  if (navigationRef.isReady()) return nav.go('Due', { date });
-  const stop = navigationRef.addListener('ready', () => {
-    stop();
-    nav.go('Due', { date });
-  });
-}
-
 let running: readonly Chore[] = [];
 
 /** Before an account is wiped from this phone: its reminders go with it, and its calendar events if it is open. */
@@ -111,7 +102,7 @@ export async function forgetReminders(client: Client | null): Promise<void> {
 }
 
 /** Keeps the phone's notifications and the connected calendar true: on launch, on return, on sync and on any change. */
-export default function reminderService(client: Client): () => void {
+export function keepRemindersTrue(client: Client, openDue: (date: string) => void): () => void {
   if (!canNotify) return () => undefined;
   const [notifications, calendar] = [notificationChore(client), calendarChore(client)];
   const chores = (running = [notifications, calendar]);

@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { anotherDevice, relaunch, signedIn } from '../../../test/support/company';
-import firstLogoService, { addFirstLogo } from './firstLogo';
+import { addFirstLogo, watchForFirstLogo } from './firstLogo';
 
 it("keeps a logo, through a relaunch, until the company's record arrives", async () => {
   const master = await signedIn();
@@ -10,7 +10,7 @@ it("keeps a logo, through a relaunch, until the company's record arrives", async
   await addFirstLogo(unsynced.client, logo);
 
   const { client } = await relaunch(unsynced);
-  onTestFinished(firstLogoService(client));
+  onTestFinished(watchForFirstLogo(client));
   await client.sync.run();
   const shown = async () => (await client.records.get('company', client.companyId)).body.logo;
   expect(await vi.waitUntil(shown, { timeout: 30_000 })).toEqual(logo);

@@ -1,7 +1,6 @@
 import type { ImageRef } from '@hvac/core/records/common';
 import type { Client } from '../../sync/types';
 import { showError } from '../feedback';
-import type { Service } from '../services';
 
 const WAITING = 'company.firstLogo';
 
@@ -16,10 +15,8 @@ export async function addFirstLogo({ records, companyId }: Client, chosen?: Imag
   });
 }
 
-const firstLogoService: Service = (client) => {
+export function watchForFirstLogo(client: Client): () => void {
   const add = (): Promise<void> => addFirstLogo(client).catch(showError);
   void add();
   return client.records.subscribe(({ kinds }) => kinds.has('company') && void add());
-};
-
-export default firstLogoService;
+}

@@ -3,6 +3,7 @@ import type { Id } from '@hvac/core/records/common';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64 } from '@scure/base';
 import type { Cipher } from '../../data/ports';
+import { onDemand } from '../../onDemand';
 
 /** The company's keys, oldest first: version 1 is at index 0. */
 export type Ring = readonly Uint8Array[];
@@ -35,6 +36,4 @@ export async function unwrapRing(cipher: Cipher, lock: Lock, wrapped: string): P
 }
 
 /** The curve is needed only to set up, join and rotate, so it is not part of start-up. */
-export function loadIdentity(): Promise<typeof import('./identity')> {
-  return import('./identity');
-}
+export const loadIdentity = onDemand(() => import('./identity'));

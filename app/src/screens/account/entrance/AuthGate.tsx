@@ -2,11 +2,15 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deferred } from '../../../components/deferred';
 import { Loading } from '../../../components/States';
+import { onDemand } from '../../../onDemand';
 import { finishSignInWindow } from '../../../platform/address';
 import { lockAfterAbsence } from '../../../store/account/lock';
-import { startSession, useSession, watchInviteLinks } from '../../../store/account/session';
+import { watchInviteLinks } from '../../../store/account/inviteLinks';
+import { startSession } from '../../../store/account/opening';
+import { useSession } from '../../../store/account/session';
 
-const Entrance = deferred(() => import('./Entrance'));
+const loadEntrance = onDemand(() => import('./Entrance'));
+const Entrance = deferred(loadEntrance, (code) => code.default);
 
 /** Shows its children once an account is open. Everything that leads there loads only when it is needed. */
 export function AuthGate({ children }: { children: ReactNode }): ReactNode {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../../../components/Notice';
-import { eraseDormant, useSession } from '../../../store/account/session';
+import { useSession } from '../../../store/account/session';
+import { eraseDormant } from '../../../store/account/signOut';
 
 /** Shown while the device holds the records of an account that is no longer signed in. */
 export function DormantNotice({ title, children }: { title: string; children: string }): ReactElement | null {

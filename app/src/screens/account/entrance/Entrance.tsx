@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { dropInviteLink } from '../../../store/account/onboarding';
-import { sessionEnded, startSession, useSession, type Stage } from '../../../store/account/session';
+import { sessionEnded } from '../../../store/account/closing';
+import { startSession } from '../../../store/account/opening';
+import { useSession, type SignedIn, type Stage } from '../../../store/account/session';
 import { FromCopyScreen } from './FromCopyScreen';
 import { JoinScreen } from './JoinScreen';
 import { RecoverScreen } from './RecoverScreen';
@@ -9,8 +11,6 @@ import { SaveCodeScreen } from './SaveCodeScreen';
 import { SetupScreen } from './SetupScreen';
 import { SignInScreen } from './SignInScreen';
 import { Welcome } from './Welcome';
-
-export type SignedIn = Extract<Stage, { name: 'newcomer' | 'needsKeys' }>;
 
 function WithoutKeys({ stage }: { stage: SignedIn }): ReactElement {
   const link = useSession((session) => session.inviteLink);

@@ -12,9 +12,9 @@ import { ProgressBar } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { backupEngine } from '../../../store/account/backups';
 import type { Locked } from '../../../store/account/backup/restoring';
+import type { SignedIn } from '../../../store/account/session';
 import type { Revival } from '../../../sync/backup/revive';
 import { CodeEntry } from './CodeEntry';
-import type { SignedIn } from './Entrance';
 import { useWayBack } from './useWayBack';
 
 function Confirm({ stage, revival }: { stage: SignedIn; revival: Revival }): ReactElement {

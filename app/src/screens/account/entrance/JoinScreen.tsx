@@ -6,10 +6,10 @@ import { Card } from '../../../components/Layout';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { findInvite, join } from '../../../store/account/onboarding';
+import type { SignedIn } from '../../../store/account/session';
 import type { Invitation } from '../../../sync/account/enrol';
 import { ProfileFields, type ProfileValues } from '../../team/ProfileFields';
 import { CodeEntry } from './CodeEntry';
-import type { SignedIn } from './Entrance';
 import { trimmed } from '../../../components/formValues';
 import { useWayBack } from './useWayBack';
 

@@ -4,8 +4,8 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { recover, switchAccount } from '../../../store/account/onboarding';
+import type { SignedIn } from '../../../store/account/session';
 import { CodeEntry } from './CodeEntry';
-import type { SignedIn } from './Entrance';
 import { useWayBack } from './useWayBack';
 
 export function RecoverScreen({ stage, onJoin }: { stage: SignedIn; onJoin: () => void }): ReactElement {

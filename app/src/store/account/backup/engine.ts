@@ -1,4 +1,4 @@
-/** Everything behind the one `import()` in `store/backup.ts`. */
+/** What `backupEngine` loads on demand. */
 export { listBackups } from '../../../sync/backup/stored';
 export { exportCompany, exportMyData } from './exporting';
 export { backUp, saveCopy } from './making';

@@ -10,7 +10,9 @@ import { prepareRevival, reviveCompany, type Revival } from '../../../sync/backu
 import { openStored } from '../../../sync/backup/stored';
 import { getClient, useOpenClient } from '../../client';
 import { toast } from '../../feedback';
-import { getAccount, guarded, sessionEnded, takeSeat } from '../session';
+import { explainingFailure, sessionEnded } from '../closing';
+import { takeSeat } from '../opening';
+import { getAccount } from '../session';
 
 /** A backup that has yet to be opened with a recovery code. */
 export interface Locked {
@@ -55,7 +57,7 @@ export async function bringBack(login: Login, revival: Revival, lastNumber: numb
     if (error instanceof Unauthorised) await sessionEnded();
     throw error;
   });
-  await guarded(() => takeSeat(login, membership));
+  await explainingFailure(() => takeSeat(login, membership));
   const { client } = useOpenClient.getState();
   if (!client) return;
   try {

@@ -2,12 +2,12 @@ import { formatDate, localDate, localMoment, localTime } from '@hvac/core/dates/
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { Button } from '../components/Button';
-import { inputStyles } from '../components/Field';
-import { Icon } from '../components/Icon';
-import { Sheet } from '../components/Sheet';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
+import { Button } from './Button';
+import { inputStyles } from './Field';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { colours, isDark } from '../constants/theme';
 
 export interface DateInputProps {

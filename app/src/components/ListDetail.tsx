@@ -9,12 +9,12 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWide } from '../components/Layout';
-import { EmptyState } from '../components/States';
+import { useWide } from './Layout';
+import { EmptyState } from './States';
 import { colours } from '../constants/theme';
-import { PlacementContext, type Placement } from './placement';
-import type { RouteName } from './routes';
-import { nav } from './useNav';
+import { PlacementContext, type Placement } from '../navigation/placement';
+import type { RouteName } from '../navigation/routes';
+import { nav } from '../navigation/useNav';
 
 export const ScreensContext = createContext<Partial<Record<RouteName, ComponentType>>>({});
 
