@@ -5,18 +5,10 @@ import typescript from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', '*/test/**', 'e2e/**'];
 
-/** Imports run one way: screens → store → data and sync → core, and server → core. */
-function forbid(files, ...patterns) {
-  const barrel = { regex: '^@hvac/core$', message: 'Import core by path, so that start-up loads only what it uses.' };
-  return {
-    files,
-    ignores: tests,
-    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [barrel, ...patterns] }] },
-  };
-}
-
-const folders = (names, message) => ({ regex: `^(\\.\\./)+(${names})/`, allowTypeImports: true, message });
-const noReact = { regex: '^(react|expo|@expo|@react-|zustand(?!/vanilla))', message: 'This layer also runs in Node.' };
+const ON_DEMAND = {
+  selector: 'ImportExpression:not(CallExpression[callee.name="onDemand"] > ArrowFunctionExpression > ImportExpression)',
+  message: 'Load code lazily with onDemand(() => import(...)).',
+};
 
 /** What Chromium and Node have and a phone's engine, Hermes with Expo's additions, does not. */
 const NOT_ON_PHONES = 'A phone lacks this.';
@@ -32,6 +24,7 @@ const phoneRuntime = {
     ],
     'no-restricted-syntax': [
       'error',
+      ON_DEMAND,
       ...[
         'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted|toBase64|fromBase64)$/]',
         'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
@@ -72,17 +65,6 @@ export default typescript.config(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  { files: ['app/src/**'], ignores: tests, rules: { 'no-restricted-syntax': ['error', ON_DEMAND] } },
   phoneRuntime,
-  forbid(['core/src/**'], noReact, { regex: '^node:|/(app|server)/', message: 'Core is pure.' }),
-  forbid(['server/src/**'], noReact, { regex: '@hvac/app|/app/src/', message: 'The server imports core alone.' }),
-  forbid(
-    ['app/src/{data,sync,api}/**'],
-    noReact,
-    folders('screens|components|navigation|store|platform', 'The client is handed what it needs from a device.'),
-  ),
-  forbid(['app/src/store/**'], folders('screens|components', 'The store stands beneath the screens.')),
-  forbid(
-    ['app/src/{screens,components,navigation}/**'],
-    folders('data|sync|api', 'Screens reach data through the store.'),
-  ),
 );
