@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
-import { launchOptions, phone } from './e2e/support/browser';
+import { lightLaunchOptions, phone } from './e2e/support/browser';
 
 process.env.TZ = 'Europe/London';
 
@@ -11,5 +11,5 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: { ...phone, launchOptions, actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  use: { ...phone, launchOptions: lightLaunchOptions, actionTimeout: 30_000, screenshot: 'only-on-failure' },
 });

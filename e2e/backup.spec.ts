@@ -4,9 +4,8 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { readPdf } from '../core/test/readPdf';
 import { root } from '../scripts/run';
-import { atHome, joinTeam, keepRecoveryCode, recover, signIn, signUp } from './support/account';
+import { atHome, keepRecoveryCode, signIn } from './support/account';
 import { button, download, expectAccessible, field, openMore, readyForOffline, tap, text } from './support/actions';
-import { issueCertificate } from './support/editor';
 import { launchServer } from './support/server';
 import { expect, test } from './support/test';
 
@@ -20,13 +19,14 @@ async function chooseCopy(page, name, buffer) {
 
 test('backup, its failure, deleting accounts and the company, and coming back on another server', async ({
   page,
+  newCompany,
   newDevice,
   server,
 }) => {
   test.slow();
-  const me = await signUp(page);
-  await issueCertificate(page);
-  await page.goto('/');
+  const me = await newCompany();
+  await me.certificate();
+  await me.open(page);
 
   await test.step('Backup Now, and its failure with no server', async () => {
     await tile(page, 'No backup yet').click();
@@ -59,8 +59,7 @@ test('backup, its failure, deleting accounts and the company, and coming back on
   });
 
   await test.step('another device is signed out, after a warning', async () => {
-    const office = await newDevice();
-    await recover(office, me);
+    const office = await me.open(await newDevice());
     await openMore(page, 'Signed-in devices');
     await expect(button(page, 'Sign out other devices')).toBeVisible();
     await tap(page, 'Sign out other devices');
@@ -107,7 +106,7 @@ test('backup, its failure, deleting accounts and the company, and coming back on
 
   const next = await launchServer();
   try {
-    const [phone, van] = [await newDevice({ baseURL: next.url }), await newDevice({ baseURL: next.url })];
+    const phone = await newDevice({ baseURL: next.url });
     await test.step('the saved copy brings it back on another server', async () => {
       await phone.goto('/');
       await signIn(phone, me.login);
@@ -128,7 +127,8 @@ test('backup, its failure, deleting accounts and the company, and coming back on
       await tap(phone, 'Confirm plan');
       await expect(text(phone, 'Your plan')).toBeVisible();
       await tap(phone, 'Back');
-      const engineer = await joinTeam(phone, van);
+      const engineer = await (await me.on(next.url)).colleague();
+      const van = await engineer.open(await newDevice());
       await expect(text(van, /PC-\d{4}-00001/)).toBeVisible();
       await openMore(van, 'Privacy');
       await expect(text(van, 'The server can see')).toBeVisible();
@@ -147,8 +147,8 @@ test('backup, its failure, deleting accounts and the company, and coming back on
     });
 
     await test.step('with a second master, the first can leave', async () => {
-      const office = await newDevice({ baseURL: next.url });
-      await joinTeam(phone, office, { name: 'Dana Okafor', role: 'Master' });
+      const dana = await (await me.on(next.url)).colleague({ name: 'Dana Okafor', role: 'master' });
+      const office = await dana.open(await newDevice());
       await openMore(phone, 'Delete account');
       await expect(button(phone, 'Delete my account')).toBeVisible();
       await tap(phone, 'Delete my account');

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { filesUnder } from '../scripts/build/stamp';
-import { signUp } from './support/account';
 import { button, field, openMore, openTab, synced, tap, text } from './support/actions';
-import { fill, issueCertificate, pick, startCertificate } from './support/editor';
+import { fill, pick, startCertificate } from './support/editor';
 import { downloadPdf } from './support/pdf';
 import { expect, test } from './support/test';
 
@@ -10,18 +9,19 @@ const CUSTOMER = 'Quillfeather Opticians';
 
 test('the list filters and searches, later edits leave an issued PDF alone, and the server can read none of it', async ({
   page,
+  newCompany,
   server,
 }) => {
   const cards = page.getByTestId('certificate-list').getByRole('button', { name: /^(DRAFT|PC-)/ });
   const search = page.getByRole('searchbox');
-  await signUp(page);
+  const sam = await newCompany();
+  await sam.open(page);
+  await expect(page.getByRole('tab', { name: /^Messages/ })).toBeHidden();
   await openTab(page, 'Certificates');
   await expect(text(page, 'No certificates yet')).toBeVisible();
   await expect(button(page, 'Create')).toBeVisible();
 
-  await issueCertificate(page, { customer: CUSTOMER, serial: 'ZX-778812', photos: 1 });
-  await expect(button(page, 'Email PDF')).toBeVisible();
-  await page.goto('/');
+  await sam.certificate({ customer: { name: CUSTOMER }, equipment: { serial: 'ZX-778812' }, photos: 1 });
   await startCertificate(page, 'Quick service');
   await fill(page, { 'Customer name': 'Mill Lane Gym' });
   await tap(page, 'Back');
@@ -57,6 +57,7 @@ test('the list filters and searches, later edits leave an issued PDF alone, and 
   }
 
   await cards.click();
+  await expect(button(page, 'Email PDF')).toBeVisible();
   const pdf = (await downloadPdf(page)).text;
   expect(pdf).toContain('Pennine Cooling Ltd');
   expect(pdf).not.toMatch(/Renamed|Newname/);
@@ -65,6 +66,8 @@ test('the list filters and searches, later edits leave an issued PDF alone, and 
   const held = filesUnder(server.dataDir);
   expect(held.some((file) => file.includes('media'))).toBe(true);
   for (const bytes of [Buffer.from(server.log), ...held.map((file) => readFileSync(file))]) {
-    expect(['Quillfeather', 'ZX-778812', 'Renamed Cooling'].filter((marker) => bytes.includes(marker))).toEqual([]);
+    expect(
+      ['Quillfeather', 'ZX-778812', 'Mill Lane Gym', 'Renamed Cooling'].filter((marker) => bytes.includes(marker)),
+    ).toEqual([]);
   }
 });

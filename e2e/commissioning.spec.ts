@@ -1,4 +1,3 @@
-import { signUp } from './support/account';
 import { button, chooseFiles, expectAccessible, field, picture, readyForOffline, tap, text } from './support/actions';
 import { fill, pick, signBoth, startCertificate, step, submitCertificate } from './support/editor';
 import { downloadEmail, downloadPdf } from './support/pdf';
@@ -35,8 +34,8 @@ async function indoorUnits(page, model, locations) {
 test(
   'a single split goes in by the screens, survives a reload, and the next system is issued with the server stopped',
   { tag: ['@check-2', '@check-3', '@check-4'] },
-  async ({ page, server }) => {
-    await signUp(page);
+  async ({ page, newCompany, server }) => {
+    await (await newCompany()).open(page);
     await startCertificate(page);
     await fill(page, {
       'Customer name': 'Harbour Dental',
@@ -181,8 +180,8 @@ test(
   },
 );
 
-test('a four-head multi-split in heating is issued, then corrected', async ({ page }) => {
-  await signUp(page);
+test('a four-head multi-split in heating is issued, then corrected', async ({ page, newCompany }) => {
+  await (await newCompany()).open(page);
   await startCertificate(page);
   await fill(page, { 'Customer name': 'Siân Llŷr', 'Site address': 'Tŷ Gwyn, Cardiff' });
   await step(page, 'Unit');
@@ -273,8 +272,8 @@ test('a four-head multi-split in heating is issued, then corrected', async ({ pa
   await expect(text(page, 'J204881')).toBeVisible();
 });
 
-test('a VRF with twelve indoor units and three liquid sizes', async ({ page }) => {
-  await signUp(page);
+test('a VRF with twelve indoor units and three liquid sizes', async ({ page, newCompany }) => {
+  await (await newCompany()).open(page);
   await startCertificate(page);
   await fill(page, { 'Customer name': 'Northgate Chambers', 'Visit date': '2026-08-31' });
   await step(page, 'Unit');

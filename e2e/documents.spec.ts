@@ -1,32 +1,32 @@
 import { unzipSync } from 'fflate';
 import { pngOf } from '../core/test/documents';
 import { readPdf } from '../core/test/readPdf';
-import { signUp } from './support/account';
 import {
   button,
   chooseFiles,
   download,
   expectAccessible,
   field,
+  goTo,
   openMore,
   openTab,
   readyForOffline,
   tap,
   text,
 } from './support/actions';
-import { draftCertificate, issueCertificate, signBoth, submitCertificate } from './support/editor';
+import { submitCertificate } from './support/editor';
 import { downloadEmail, downloadPdf } from './support/pdf';
 import { expect, test } from './support/test';
 
 const pages = (page, title = 'Certificate pages') => page.locator(`iframe[title="${title}"]`).last().contentFrame();
 
-async function toTabs(page) {
-  const home = page.getByRole('tab', { name: /^Home/ });
-  while (!(await home.isVisible())) await tap(page, 'Back');
-}
-
-test('a branded certificate is previewed, saved, printed and emailed with no signal', async ({ page, context }) => {
-  await signUp(page);
+test('a branded certificate is previewed, saved, printed and emailed with no signal', async ({
+  page,
+  context,
+  newCompany,
+}) => {
+  const sam = await newCompany();
+  await sam.open(page);
   await openMore(page, 'Branding');
   await chooseFiles(page, 'Choose logo', {
     name: 'logo.png',
@@ -55,7 +55,10 @@ test('a branded certificate is previewed, saved, printed and emailed with no sig
   await tap(page, 'Save');
 
   const customer = 'Tŷ 空调 <img src=x>';
-  await draftCertificate(page, { customer, model: 'RXM35R5V1B', photos: 13 });
+  const id = await sam.draft({ customer: { name: customer, email: '' }, equipment: { manufacturer: '' }, photos: 13 });
+  await openTab(page, 'Home');
+  await expect(button(page, 'Drafts: 1')).toBeVisible();
+  await goTo(page, 'Editor', { id });
   await tap(page, 'Preview');
   await expect(pages(page).getByText('DRAFT – not a valid certificate').first()).toBeVisible();
   const width = () =>
@@ -71,7 +74,6 @@ test('a branded certificate is previewed, saved, printed and emailed with no sig
   await expect(pages(page).getByText('Photo 13')).toBeAttached();
   await expectAccessible(page);
   await tap(page, 'Back');
-  await signBoth(page);
   await submitCertificate(page);
   await expect(button(page, 'Email PDF')).toBeVisible();
 
@@ -114,18 +116,25 @@ test('a branded certificate is previewed, saved, printed and emailed with no sig
 test('certificates numbered after a reconnect wait to be emailed, go one email a customer, and export', async ({
   page,
   context,
+  newCompany,
 }) => {
-  await signUp(page);
+  const sam = await newCompany();
+  const drafts = [];
+  for (const [name, email, serial, visitDate] of [
+    ['=1+1', 'sum@example.com', 'A1', '2025-12-31'],
+    ['=1+1', 'sum@example.com', 'A2', '2026-01-01'],
+    ['Harbour Dental', 'priya@example.com', 'B1', '2026-03-01'],
+  ]) {
+    drafts.push(await sam.draft({ type: 'serviceQuick', customer: { name, email }, equipment: { serial }, visitDate }));
+  }
+  await sam.open(page);
   await readyForOffline(page);
   await context.setOffline(true);
-  for (const job of [
-    { customer: '=1+1', email: 'sum@example.com', serial: 'A1', visitDate: '2025-12-31' },
-    { customer: '=1+1', email: 'sum@example.com', serial: 'A2', visitDate: '2026-01-01' },
-    { customer: 'Harbour Dental', email: 'priya@example.com', serial: 'B1', visitDate: '2026-03-01' },
-  ]) {
-    await issueCertificate(page, { type: 'Quick service', ...job });
+  for (const id of drafts) {
+    await goTo(page, 'Editor', { id });
+    await submitCertificate(page);
     await expect(button(page, 'Email PDF')).toBeHidden();
-    await toTabs(page);
+    await tap(page, 'Back');
   }
   await context.setOffline(false);
 

@@ -3,7 +3,6 @@ import { qrModules } from '@hvac/core/labels/modules';
 import { singlePage } from '@hvac/core/labels/page';
 import { qrText } from '@hvac/core/labels/token';
 import { readPdf } from '../core/test/readPdf';
-import { signUp } from './support/account';
 import {
   button,
   chooseFiles,
@@ -16,7 +15,7 @@ import {
   text,
 } from './support/actions';
 import { photograph, plateHtml, showToCamera, withCameraFeed } from './support/camera';
-import { issueCertificate, startCertificate, step } from './support/editor';
+import { startCertificate, step } from './support/editor';
 import { expect, test } from './support/test';
 
 test.use(withCameraFeed);
@@ -67,8 +66,8 @@ const PLATES = [
   },
 ];
 
-async function openPlateScan(page) {
-  await signUp(page);
+async function openPlateScan(page, member) {
+  await member.open(page);
   await startCertificate(page);
   await step(page, 'Unit');
   await tap(page, 'Scan plate');
@@ -107,14 +106,14 @@ async function scanQr(page) {
 test('a printed label, shown to the camera, opens its unit with both certificates @check-7', async ({
   page,
   context,
+  newCompany,
   newDevice,
 }) => {
   await context.grantPermissions(['camera']);
-  await signUp(page);
-  const job = { address: '12 Mill Lane, Leeds', model: 'RXM35R5V1B', factoryKg: '0.76' };
-  await issueCertificate(page, { ...job, type: 'Quick service' });
-  await tap(page, 'Back');
-  await issueCertificate(page, { ...job, type: 'Quick service' });
+  const sam = await newCompany();
+  await sam.certificate({ type: 'serviceQuick' });
+  const { id } = await sam.certificate({ type: 'serviceQuick' });
+  await sam.open(page, 'CertificateDetail', { id });
   await expect(page.getByRole('heading', { name: /-00002$/ })).toBeVisible();
 
   await tap(page, 'Print QR label');
@@ -174,8 +173,11 @@ test('a printed label, shown to the camera, opens its unit with both certificate
   await expect(button(page, 'Print QR label')).toBeVisible();
 });
 
-test('with the camera denied, Scan plate opens manual entry with a link to settings @check-10', async ({ page }) => {
-  await openPlateScan(page);
+test('with the camera denied, Scan plate opens manual entry with a link to settings @check-10', async ({
+  page,
+  newCompany,
+}) => {
+  await openPlateScan(page, await newCompany());
   await expect(text(page, 'The camera is off for this app')).toBeVisible();
   await tap(page, 'Open settings');
   await expect(text(page, "open the site's settings and allow the camera")).toBeVisible();
@@ -194,6 +196,7 @@ test('with the camera denied, Scan plate opens manual entry with a link to setti
 test('tilted and blurred plates are read in the browser, offline after first use', async ({
   page,
   context,
+  newCompany,
   newDevice,
 }) => {
   await context.grantPermissions(['camera']);
@@ -201,7 +204,7 @@ test('tilted and blurred plates are read in the browser, offline after first use
   const photos = [];
   for (const { html, lens } of PLATES) photos.push(await photograph(studio, html, lens));
   showToCamera(photos[0]);
-  await openPlateScan(page);
+  await openPlateScan(page, await newCompany());
   await readyForOffline(page);
   await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
   await tap(page, 'Read plate');

@@ -1,4 +1,3 @@
-import { joinTeam, signUp } from './support/account';
 import {
   button,
   chooseFiles,
@@ -11,7 +10,10 @@ import {
   tap,
   text,
 } from './support/actions';
+import { withMicrophone } from './support/browser';
 import { expect, test } from './support/test';
+
+test.use(withMicrophone);
 
 const bubbles = (page, sender) => page.getByRole('group', { name: `From ${sender}` });
 const row = (page, name) => page.getByRole('button', { name });
@@ -41,11 +43,17 @@ async function hold(page) {
   await recorded(page);
 }
 
-test('a voice note gets its Read tick when it is opened @check-12', async ({ page: sam, context, newDevice }) => {
+test('a voice note gets its Read tick when it is opened @check-12', async ({
+  page: sam,
+  context,
+  newCompany,
+  newDevice,
+}) => {
   await context.grantPermissions(['microphone']);
   const priya = await newDevice({ viewport: { width: 360, height: 640 } });
-  await signUp(sam, { plan: 'small' });
-  await joinTeam(sam, priya);
+  const master = await newCompany({ plan: 'small' });
+  const engineer = await master.colleague();
+  await Promise.all([master.open(sam), engineer.open(priya)]);
 
   await test.step('hold to record, and lift to send', async () => {
     await openTab(sam, 'Messages');

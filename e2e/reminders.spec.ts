@@ -1,19 +1,19 @@
 import { daysAfter, formatDate, localDate, monthsAfter } from '@hvac/core/dates/dates';
 import ICAL from 'ical.js';
 import PostalMime from 'postal-mime';
-import { signUp } from './support/account';
 import {
   button,
   chooseFiles,
   download,
   expectAccessible,
   field,
+  goTo,
   openMore,
   openTab,
   tap,
   text,
 } from './support/actions';
-import { chooseType, issueCertificate, pick, signBoth, step, submitCertificate } from './support/editor';
+import { chooseType, pick, signBoth, step, submitCertificate } from './support/editor';
 import { expect, test } from './support/test';
 
 const today = localDate(new Date());
@@ -48,8 +48,8 @@ async function calendarFile(page) {
   return events.map((event) => new ICAL.Event(event));
 }
 
-test('a firm imports its due dates and works through them', async ({ page }) => {
-  await signUp(page);
+test('a firm imports its due dates and works through them', async ({ page, newCompany }) => {
+  await (await newCompany()).open(page);
 
   await test.step('the import shows what it will do, and what it could not read', async () => {
     await openMore(page, 'Import customers');
@@ -133,23 +133,27 @@ test('a firm imports its due dates and works through them', async ({ page }) => 
   });
 });
 
-test('certificates set the dates, and a service without a leak check leaves that date standing', async ({ page }) => {
-  await signUp(page);
+test('certificates set the dates, and a service without a leak check leaves that date standing', async ({
+  page,
+  newCompany,
+}) => {
   const visitDate = inDays(-170);
   const leakCheckOn = monthsAfter(visitDate, 6);
-  await issueCertificate(page, {
-    refrigerant: 'R410A',
-    factoryKg: '30',
+  const sam = await newCompany();
+  const id = await sam.draft({
+    equipment: { refrigerant: 'R410A', factoryChargeGrams: 30_000 },
     visitDate,
-    async more() {
-      await step(page, 'Finish');
-      await expect(text(page, 'The leak check falls before the service')).toBeVisible();
-      await pick(page, 'Next service', '3 months');
-      await expect(text(page, 'The leak check falls before the service')).toBeHidden();
-    },
+    nextServiceDate: monthsAfter(visitDate, 12),
+    unsigned: true,
   });
+  await sam.open(page, 'Editor', { id, step: 'finish' });
+  await expect(text(page, 'The leak check falls before the service')).toBeVisible();
+  await pick(page, 'Next service', '3 months');
+  await expect(text(page, 'The leak check falls before the service')).toBeHidden();
+  await signBoth(page);
+  await submitCertificate(page);
 
-  await page.goto('/');
+  await goTo(page, 'Home');
   await tap(page, 'Due soon: 1');
   await expectCounts(page, [1, 0, 0, 0]);
   await row(page, `Service ${formatDate(monthsAfter(visitDate, 3))}, Leak check by ${formatDate(leakCheckOn)}`).click();

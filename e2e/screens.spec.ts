@@ -1,10 +1,9 @@
 import { screens } from '../app/src/navigation/routes';
-import { pathOf } from '../app/src/navigation/paths';
 import { nodeDevice } from '../app/test/support/nodeDevice';
 import { launchDemo, planTour } from '../app/test/support/tour';
 import { root } from '../scripts/run';
 import { recover } from './support/account';
-import { expectAccessible } from './support/actions';
+import { expectAccessible, goTo } from './support/actions';
 import { expect, test } from './support/test';
 
 const WINDOWS = [
@@ -12,13 +11,6 @@ const WINDOWS = [
   { viewport: { width: 390, height: 844 }, colorScheme: 'dark' },
   { viewport: { width: 1280, height: 800 }, colorScheme: 'light' },
 ] as const;
-
-/** As the browser's Back and Forward do, which is quicker than loading the app again. */
-function moveTo(path) {
-  history.pushState(null, '', path);
-  dispatchEvent(new PopStateEvent('popstate'));
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-}
 
 /** Text under 12 px, and targets under 48 px. */
 function tooSmall() {
@@ -40,7 +32,7 @@ for (const options of WINDOWS) {
   const name = `${options.viewport.width}-${options.colorScheme}`;
 
   // With SCREENSHOTS set to a folder, it also keeps a picture of each screen there.
-  test(`every screen of the sample company opens and is accessible at ${name}`, async ({ newDevice }) => {
+  test(`every screen of the sample company opens and is accessible at ${name} @long`, async ({ newDevice }) => {
     test.slow();
     const demo = await launchDemo(root);
     try {
@@ -49,7 +41,7 @@ for (const options of WINDOWS) {
       await recover(page, demo);
       for (const route of ['Home', ...Object.keys(screens)]) {
         await test.step(route, async () => {
-          await page.evaluate(moveTo, `/${pathOf(route)}?${new URLSearchParams(params[route])}`);
+          await goTo(page, route, params[route]);
           await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();
           await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
           await expect(page.getByText(/Something went wrong|Couldn't load|isn't here/)).toHaveCount(0);

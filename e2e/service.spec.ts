@@ -1,29 +1,16 @@
-import { recover, signUp } from './support/account';
-import { field, openTab, sign, synced, tap, text } from './support/actions';
-import {
-  chooseType,
-  fill,
-  issueCertificate,
-  pick,
-  signBoth,
-  startCertificate,
-  step,
-  submitCertificate,
-} from './support/editor';
+import { field, goTo, openTab, sign, synced, tap, text } from './support/actions';
+import { chooseType, fill, pick, signBoth, startCertificate, step, submitCertificate } from './support/editor';
 import { downloadEmail, downloadPdf } from './support/pdf';
 import { expect, test } from './support/test';
 
 test("a quick service takes 20 taps or fewer from the unit's page to the email, and a comprehensive one decommissions it", async ({
   page,
+  newCompany,
 }) => {
-  await signUp(page);
-  await issueCertificate(page, {
-    type: 'Quick service',
-    email: 'priya@harbour.example',
-    model: 'RXS50',
-    refrigerant: 'R410A',
-    factoryKg: '3',
-  });
+  const sam = await newCompany();
+  const equipment = { model: 'RXS50', refrigerant: 'R410A', factoryChargeGrams: 3000 };
+  const { id } = await sam.certificate({ type: 'serviceQuick', equipment });
+  await sam.open(page, 'CertificateDetail', { id });
   await tap(page, 'Unit and service history');
   await expect(text(page, /^Service history$/)).toBeVisible();
 
@@ -85,7 +72,7 @@ test("a quick service takes 20 taps or fewer from the unit's page to the email, 
     expect(pdf.text).toContain(row);
 
   await test.step('a customer, site and model on record are offered to the next certificate', async () => {
-    await page.goto('/');
+    await goTo(page, 'Home');
     await startCertificate(page);
     await fill(page, { 'Customer name': 'harb' });
     await page.getByRole('button', { name: /^Use Harbour Dental/ }).click();
@@ -103,13 +90,14 @@ test("a quick service takes 20 taps or fewer from the unit's page to the email, 
 
 test('a draft that is open on two devices follows the other, and neither writes over it', async ({
   page,
+  newCompany,
   newDevice,
 }) => {
-  const me = await signUp(page);
+  const me = await newCompany();
+  await me.open(page);
   await startCertificate(page, 'Quick service');
   await fill(page, { 'Customer name': 'Harbour Dental' });
-  const office = await newDevice();
-  await recover(office, me);
+  const office = await me.open(await newDevice());
   await openTab(office, 'Certificates');
   await office.getByRole('button', { name: /Harbour Dental/ }).click();
   await tap(office, 'Continue editing');

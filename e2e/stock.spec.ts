@@ -1,14 +1,15 @@
 import { formatDate, localDate, monthsAfter } from '@hvac/core/dates/dates';
 import Papa from 'papaparse';
-import { joinTeam, signUp } from './support/account';
 import {
   button,
   chooseFiles,
   download,
   expectAccessible,
   field,
+  goTo,
   openTab,
   picture,
+  readyForOffline,
   sign,
   synced,
   tap,
@@ -16,7 +17,7 @@ import {
 } from './support/actions';
 import { chooseType, fill, step, submitCertificate } from './support/editor';
 import { downloadPdf } from './support/pdf';
-import { expect, test } from './support/test';
+import { expect, test, wide } from './support/test';
 
 const row = (page, name) => page.getByRole('button', { name }).last();
 const choose = (scope, name) => scope.getByRole('radio', { name }).last().click();
@@ -32,39 +33,6 @@ async function remove(page, what) {
   await tap(page, 'Delete');
 }
 
-async function addCylinder(page, kind, gas, number, kg) {
-  await tap(page, 'Add cylinder');
-  await choose(page, kind);
-  await saveSheet(page, { Refrigerant: gas, 'Cylinder number': number, 'Gas in it now (kg)': kg });
-}
-
-/** Ends on the customer's page. */
-async function addCustomer(page, name) {
-  await openTab(page, 'Customers');
-  await tap(page, 'Add customer');
-  await saveSheet(page, {
-    Name: name,
-    Email: 'priya@harbour.example',
-    Phone: '0113 496 0456',
-    'Site address': '12 Wharf Street\nLeeds LS2 7EQ',
-  });
-}
-
-/** Ends on the unit's page. */
-async function addUnit(page, refrigerant, kg) {
-  await addCustomer(page, 'Harbour Dental');
-  await tap(page, 'Add unit');
-  await saveSheet(page, {
-    Manufacturer: 'Daikin',
-    Model: 'RZQG125',
-    'Serial number': 'J012345',
-    Location: 'Roof',
-    Refrigerant: refrigerant,
-    'Factory charge (kg)': kg,
-  });
-  await row(page, /^Daikin RZQG125/).click();
-}
-
 async function startService(page) {
   await tap(page, 'Start a service');
   await chooseType(page, 'Quick service');
@@ -75,10 +43,13 @@ async function csvOf(page) {
   return Papa.parse(new TextDecoder().decode(bytes), { header: true, skipEmptyLines: true }).data;
 }
 
-test('gas and parts on a draft come off the van @check-8', async ({ page }) => {
-  await signUp(page);
-  await openTab(page, 'Stock');
-  await addCylinder(page, 'Supply', 'r-32', 'BOC-1', '2,0');
+test('gas and parts on a draft come off the van @check-8', async ({ page, newCompany }) => {
+  const sam = await newCompany();
+  const { unitId } = await sam.unit({ model: 'RZQG125', factoryChargeGrams: 2900 });
+  await sam.open(page, 'Stock');
+  await tap(page, 'Add cylinder');
+  await choose(page, 'Supply');
+  await saveSheet(page, { Refrigerant: 'r-32', 'Cylinder number': 'BOC-1', 'Gas in it now (kg)': '2,0' });
   await tap(page, 'Add cylinder');
   await choose(page, 'R410A');
   await fill(page, { 'Cylinder number': 'boc-1', 'Gas in it now (kg)': '0.3' });
@@ -102,7 +73,7 @@ test('gas and parts on a draft come off the van @check-8', async ({ page }) => {
   await tap(page, 'One more Condensate pump');
   await expect(button(page, 'Condensate pump, 2 in the van')).toBeVisible();
 
-  await addUnit(page, 'R32', '2.9');
+  await goTo(page, 'Unit', { id: unitId });
   await startService(page);
   await step(page, 'Checks');
   await row(page, /^Add a part/).click();
@@ -138,11 +109,30 @@ test('gas and parts on a draft come off the van @check-8', async ({ page }) => {
   await expect(text(page, 'From a discarded draft for serial J012345')).toBeVisible();
 });
 
-test('a leak repair leaves the charge unchanged, both cylinders right and a recheck due', async ({ page }) => {
-  await signUp(page);
-  await openTab(page, 'Stock');
-  await addCylinder(page, 'Supply', 'R410A', 'NEW-1', '10');
-  await addUnit(page, '410a', '5,5');
+test('a leak repair leaves the charge unchanged, both cylinders right and a recheck due', async ({
+  page,
+  newCompany,
+}) => {
+  const sam = await newCompany();
+  await sam.cylinder('NEW-1', 10_000, { gas: 'R410A' });
+  await sam.open(page, 'Customers');
+  await tap(page, 'Add customer');
+  await saveSheet(page, {
+    Name: 'Harbour Dental',
+    Email: 'priya@harbour.example',
+    Phone: '0113 496 0456',
+    'Site address': '12 Wharf Street\nLeeds LS2 7EQ',
+  });
+  await tap(page, 'Add unit');
+  await saveSheet(page, {
+    Manufacturer: 'Daikin',
+    Model: 'RZQG125',
+    'Serial number': 'J012345',
+    Location: 'Roof',
+    Refrigerant: '410a',
+    'Factory charge (kg)': '5,5',
+  });
+  await row(page, /^Daikin RZQG125/).click();
   await tap(page, 'Edit unit');
   await tap(page, 'Add indoor unit');
   await saveSheet(page, { 'Added at installation (kg)': '500 g', 'Serial number': 'IN-778', Location: 'Reception' });
@@ -176,8 +166,7 @@ test('a leak repair leaves the charge unchanged, both cylinders right and a rech
   await submitCertificate(page);
   await expect(text(page, /PC-\d{4}-00001/)).toBeVisible();
 
-  await page.goto('/');
-  await openTab(page, 'Customers');
+  await goTo(page, 'Customers');
   await page.getByRole('searchbox').fill('in778');
   await expectAccessible(page);
   await row(page, /^Harbour Dental/).click();
@@ -207,8 +196,7 @@ test('a leak repair leaves the charge unchanged, both cylinders right and a rech
     (await csvOf(page)).map((line) => [line.Record, line['Quantity (kg)'], line['Total charge (kg)']].join()),
   ).toEqual(['Quick service,,6', 'Leak check,,6', 'Gas recovered,3.8,6', 'Gas added,3.8,6', 'Gas added,2.2,6']);
 
-  await page.goto('/');
-  await openTab(page, 'Stock');
+  await goTo(page, 'Stock');
   await expect(button(page, 'NEW-1, R410A, Supply, 7.8 kg')).toBeVisible();
   await tap(page, 'REC-1, R410A, Recovery, 0.0 kg');
   await tap(page, 'Weigh in');
@@ -222,13 +210,18 @@ test('a leak repair leaves the charge unchanged, both cylinders right and a rech
   expect((await csvOf(page)).map((line) => line['Balance (kg)'])).toEqual(['0', '3.8', '0', '0.05', '0']);
 });
 
-test('job files added with no signal open on a colleague’s device', async ({ page, context, newDevice }) => {
-  const office = await newDevice({ viewport: { width: 1280, height: 800 } });
-  await signUp(office, { plan: 'small' });
-  await joinTeam(office, page, { name: 'Alex Reid' });
-  await openTab(page, 'Stock');
-  await addCylinder(page, 'Supply', 'R32', 'VAN-2', '9');
-  await addCustomer(page, 'Mill Lane Bakery');
+test('job files added with no signal open on a colleague’s device', async ({
+  page,
+  context,
+  newCompany,
+  newDevice,
+}) => {
+  const sam = await newCompany({ plan: 'small' });
+  const alex = await sam.colleague({ name: 'Alex Reid' });
+  await alex.cylinder('VAN-2', 9000);
+  const { customerId } = await alex.customer({ name: 'Mill Lane Bakery' });
+  const office = await newDevice(wide);
+  await Promise.all([sam.open(office), alex.open(page, 'Customer', { id: customerId })]);
   await choose(page, 'Jobs');
   await tap(page, 'Add job');
   await field(page, 'Title').fill('Replace the shop unit');
@@ -240,6 +233,7 @@ test('job files added with no signal open on a colleague’s device', async ({ p
   await expect(text(page, /^Monday,? 4 March 2030$/)).toBeVisible();
   await tap(page, 'Close');
 
+  await readyForOffline(page);
   await context.setOffline(true);
   await expect(text(page, /^Offline/)).toBeVisible();
   const quote = { name: 'Quote 42.txt', mimeType: 'text/plain', buffer: Buffer.from('Supply and fit: £1,850') };

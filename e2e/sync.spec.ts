@@ -1,6 +1,5 @@
-import { recover, signUp } from './support/account';
 import { expectAccessible, field, openTab, readyForOffline, synced, tap, text } from './support/actions';
-import { draftCertificate, fill, step } from './support/editor';
+import { fill, step } from './support/editor';
 import { expect, test } from './support/test';
 
 async function editCustomer(page, values) {
@@ -29,22 +28,17 @@ async function leaveDraft(page) {
   }).toPass();
 }
 
-async function addCustomer(page, values) {
-  await openTab(page, 'Customers');
-  await tap(page, 'Add customer');
-  await fill(page, values);
-  await tap(page, 'Save');
-}
-
-test('two devices change the same things with no signal, and nothing is lost', async ({ page, newDevice, server }) => {
-  const laptop = await newDevice();
-  await recover(laptop, await signUp(page));
-  await addCustomer(page, { Name: 'Harbour Dental' });
-  await expect(field(page, 'Name')).toBeHidden();
-  await tap(page, 'Back');
-  await draftCertificate(page, { customer: 'Mill Lane Bakery' });
-  await leaveDraft(page);
-  await synced(page);
+test('two devices change the same things with no signal, and nothing is lost', async ({
+  page,
+  newCompany,
+  newDevice,
+  server,
+}) => {
+  const sam = await newCompany();
+  await sam.customer();
+  await sam.draft({ customer: { name: 'Mill Lane Bakery' }, unsigned: true });
+  const laptop = await sam.open(await newDevice());
+  await sam.open(page);
   await openTab(laptop, 'Certificates');
   await expect(text(laptop, 'Mill Lane Bakery')).toBeVisible();
   await Promise.all([readyForOffline(page), readyForOffline(laptop)]);
@@ -77,13 +71,16 @@ test('two devices change the same things with no signal, and nothing is lost', a
   for (const words of ['0113 496 0111', 'Side gate']) await expect(text(page, words)).toBeVisible();
 });
 
-test('a full disk is reported, and the same save works once there is room', async ({ page, baseURL }) => {
-  await signUp(page);
+test('a full disk is reported, and the same save works once there is room', async ({ page, baseURL, newCompany }) => {
+  await (await newCompany()).open(page);
   await readyForOffline(page);
   const browser = await page.context().newCDPSession(page);
   await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
   await page.reload();
-  await addCustomer(page, { Name: 'Harbour Dental' });
+  await openTab(page, 'Customers');
+  await tap(page, 'Add customer');
+  await fill(page, { Name: 'Harbour Dental' });
+  await tap(page, 'Save');
   await expect(text(page, /out of storage/)).toBeVisible();
 
   await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL });

@@ -2,17 +2,22 @@ import { execFileSync } from 'node:child_process';
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { root } from '../scripts/run';
-import { atHome, joinTeam, keepRecoveryCode, makeInvite, signIn, signUp } from './support/account';
+import { atHome, keepRecoveryCode, makeInvite, signIn } from './support/account';
 import { button, expectAccessible, field, openMore, openTab, readyForOffline, tap, text } from './support/actions';
 import { issueCertificate, submitCertificate } from './support/editor';
-import { expect, test } from './support/test';
+import { expect, test, wide } from './support/test';
 
 const row = (page, name) => page.getByRole('button', { name }).last();
 
-test('an offline certificate is rejected, mended and approved @check-5 @check-6', async ({ page, newDevice }) => {
-  const master = await newDevice({ viewport: { width: 1280, height: 800 } });
-  await signUp(master, { plan: 'small' });
-  await joinTeam(master, page);
+test('an offline certificate is rejected, mended and approved @check-5 @check-6', async ({
+  page,
+  newCompany,
+  newDevice,
+}) => {
+  const sam = await newCompany({ plan: 'small' });
+  const priya = await sam.colleague();
+  const master = await newDevice(wide);
+  await Promise.all([sam.open(master), priya.open(page)]);
   await tap(master, 'Pending: 0');
   await expect(text(master, 'Nothing to approve')).toBeVisible();
 
@@ -65,8 +70,8 @@ test('an offline certificate is rejected, mended and approved @check-5 @check-6'
   for (const device of [master, page]) await expect(text(device, /^PC-\d{4}-00001$/)).toBeVisible();
 });
 
-test('seats, invites, roles, removal and the end of the trial @check-9', async ({ page, newDevice }) => {
-  await signUp(page, { plan: 'small' });
+test('seats, invites, roles, removal and the end of the trial @check-9', async ({ page, newCompany, newDevice }) => {
+  await (await newCompany({ plan: 'small' })).open(page);
   await openMore(page, 'Team and invites');
   const invites = [];
   for (let seats = 2; seats <= 5; seats++) {
@@ -133,15 +138,15 @@ test('seats, invites, roles, removal and the end of the trial @check-9', async (
 
 test('a master confirms a restore that had no journal, then re-invites a member', async ({
   page,
+  newCompany,
   newDevice,
   server,
 }) => {
   const operator = (...args) =>
     execFileSync(process.execPath, [join(root, 'dist/cli.js'), ...args, '--data', server.dataDir]);
-  const me = await signUp(page, { plan: 'small' });
-  const lostPhone = await newDevice();
-  const priya = await joinTeam(page, lostPhone);
-  await lostPhone.close();
+  const me = await newCompany({ plan: 'small' });
+  const priya = await me.colleague();
+  await me.open(page);
 
   const backup = test.info().outputPath('backup');
   operator('backup', '--out', backup);
@@ -167,11 +172,9 @@ test('a master confirms a restore that had no journal, then re-invites a member'
   await tap(page, 'Re-invite');
   await tap(page, 'Make invite');
   const newPhone = await newDevice();
-  await newPhone.goto('/');
+  const invite = await page.getByTestId('invite-code').innerText();
+  await newPhone.goto(`/join#${invite.replace('\n', '-')}`);
   await signIn(newPhone, priya.login);
-  await tap(newPhone, 'Join with an invite');
-  await field(newPhone, 'Invite code or link').fill(await page.getByTestId('invite-code').innerText());
-  await tap(newPhone, 'Continue');
   await expect(field(newPhone, "Engineer's name")).toHaveValue('Priya Shah');
   await tap(newPhone, 'Join company');
   expect(await keepRecoveryCode(newPhone)).not.toBe(priya.recoveryCode);

@@ -15,6 +15,12 @@ export function chromiumPath(): string | undefined {
   );
 }
 
+export function headlessShellPath(): string | undefined {
+  return process.env.CHROMIUM_PATH ?? findProgram('chromium-headless-shell');
+}
+
+const aptOffers = (name: string): boolean => spawnSync('apt-cache', ['show', name]).status === 0;
+
 /** Each Debian package that the tests need, with a look for what it supplies. */
 const debianPackages: Record<string, () => string | undefined> = {
   chromium: chromiumPath,
@@ -36,6 +42,8 @@ function installFromDebian(packages: string[]): void {
 export function installTools(): void {
   const missing = Object.keys(debianPackages).filter((name) => !debianPackages[name]?.());
   if (missing.length > 0) installFromDebian(missing);
+  // It only makes the tests quicker, and not every system packages it.
+  if (!headlessShellPath() && aptOffers('chromium-headless-shell')) installFromDebian(['chromium-headless-shell']);
 }
 
 /** Debian keeps PostgreSQL's server programs off the PATH. */
@@ -51,8 +59,8 @@ export function seaweedPath(): string | undefined {
   return findProgram('weed') ?? [join(seaweedFolder, 'bin/weed')].find(existsSync);
 }
 
-/** Installs the database and the S3 server that the server's tests start. Returns the tests to leave out. */
-export function installServers(): string[] {
+/** Installs the database and the S3 server that the server's tests start. */
+export function installServers(): void {
   if (!postgresProgram('initdb')) installFromDebian(['postgresql']);
   const conda = findProgram('micromamba', 'mamba', 'conda');
   if (!seaweedPath() && conda) {
@@ -60,9 +68,8 @@ export function installServers(): string[] {
     const options = ['-y', '-q', '-p', seaweedFolder, '--override-channels', '-c', 'conda-forge'];
     spawnSync(conda, ['create', ...options, 'seaweedfs'], { stdio: 'inherit' });
   }
-  if (seaweedPath()) return [];
+  if (seaweedPath()) return;
   const problem = 'SeaweedFS could not be installed: it comes from conda-forge, through micromamba, mamba or conda.';
   if (process.env.CI === 'true') throw new Error(problem);
   console.log(`${problem} The S3 tests are left out.`);
-  return ['server/test/s3.test.ts'];
 }

@@ -1,7 +1,7 @@
 import { PLANS } from '@hvac/core/team/plans';
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { chooseFiles, field, openMore, synced, tap, text } from './actions';
+import { chooseFiles, field, synced, tap, text } from './actions';
 
 const newLogin = () => `user-${randomUUID().slice(0, 8)}`;
 
@@ -38,7 +38,7 @@ async function fill(page, values) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(String(value));
 }
 
-/** A new company, ending on Home. Returns what `recover` needs: `{ login, recoveryCode }`. */
+/** A new company by the screens, for benchmarks and tools, ending on Home. Returns what `recover` needs: `{ login, recoveryCode }`. */
 export async function signUp(
   page,
   {
@@ -91,18 +91,4 @@ export async function makeInvite(master, role = 'Engineer') {
   const code = await master.getByTestId('invite-code').innerText();
   await tap(master, 'Done');
   return code.replace('\n', '-');
-}
-
-/** `master`, on a tab of a team-plan company, invites the person at `page`. Both end on Home. */
-export async function joinTeam(master, page, { login = newLogin(), name = 'Priya Shah', role = 'Engineer' } = {}) {
-  await openMore(master, 'Team and invites');
-  await page.goto(`/join#${await makeInvite(master, role)}`);
-  await tap(master, 'Back');
-  await master.getByRole('tab', { name: /^Home/ }).click();
-  await signIn(page, login);
-  await fill(page, { "Engineer's name": name, 'F-Gas operative number': 'CG2079-51177' });
-  await tap(page, 'Join company');
-  const recoveryCode = await keepRecoveryCode(page);
-  await atHome(page);
-  return { login, recoveryCode };
 }

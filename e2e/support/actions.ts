@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import jpeg from 'jpeg-js';
 import { readFile } from 'node:fs/promises';
+import { pathOf } from '../../app/src/navigation/paths';
 
 // Screens beneath the current one stay in the page. Roles skip them, and text and labels do not, hence these two.
 export const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
@@ -17,6 +18,19 @@ export function openTab(page, name) {
 export async function openMore(page, row) {
   await openTab(page, 'More');
   await page.getByRole('button', { name: row }).click();
+}
+
+/** Opens a screen by its route name, as the browser's Back and Forward do, which is quicker than loading the app again. */
+export function goTo(page, route, params = {}) {
+  const query = `${new URLSearchParams(params)}`;
+  return page.evaluate(
+    (path) => {
+      history.pushState(null, '', path);
+      dispatchEvent(new PopStateEvent('popstate'));
+      return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    },
+    `/${pathOf(route)}${query && `?${query}`}`,
+  );
 }
 
 export function synced(page) {

@@ -1,4 +1,5 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { foundCompany, type CompanyOptions, type Member } from './member';
 import { launchServer } from './server';
 
 type Server = Awaited<ReturnType<typeof launchServer>>;
@@ -17,7 +18,11 @@ function watch(context, faults) {
 
 /** Every test runs against the real server, and fails on an uncaught error or a request to an outside host. */
 export const test = base.extend<
-  { faults: string[]; newDevice: (options?: BrowserContextOptions) => Promise<Page> },
+  {
+    faults: string[];
+    newDevice: (options?: BrowserContextOptions) => Promise<Page>;
+    newCompany: (options?: CompanyOptions) => Promise<Member>;
+  },
   { server: Server }
 >({
   server: [
@@ -52,6 +57,13 @@ export const test = base.extend<
     });
     await Promise.all(contexts.map((context) => context.close()));
   },
+  /** Set up by the real client in Node, which is far quicker than by the screens. Gives its master, Sam Carter. */
+  newCompany: async ({ baseURL }, provide) => {
+    const opened = [];
+    await provide((options) => foundCompany(baseURL, options, opened));
+    await Promise.all(opened.map(({ client }) => client.close()));
+  },
 });
 
+export { wide } from './browser';
 export { expect };
