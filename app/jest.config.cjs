@@ -11,7 +11,14 @@ const ESM_PACKAGES = [
   'uuid',
   'jose',
   'standard-navigation',
+  'node-diff3',
 ];
+/** Standard JavaScript or TypeScript, with no Flow, JSX or worklets, which need Babel. */
+const PLAIN = [
+  '/node_modules/(@sentry(?!/react-native/)|@react-navigation|@noble|@scure|@exodus|uuid|jose|node-diff3).*\\.m?js$',
+  '/node_modules/react-native/Libraries/Renderer/implementations/',
+  '/core/src/.*\\.ts$',
+].join('|');
 const SOURCE = '\\.[jt]sx?$';
 
 function project(platform) {
@@ -28,7 +35,11 @@ function project(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
     setupFilesAfterEnv: ['<rootDir>/test/phone/nativeModules.ts'],
-    transform: { ...preset.transform, [SOURCE]: ['babel-jest', babel] },
+    transform: {
+      [PLAIN]: require.resolve('../scripts/jestEsbuild.cjs'),
+      ...preset.transform,
+      [SOURCE]: ['babel-jest', babel],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
   };
 }
