@@ -1,13 +1,25 @@
+import { readFileSync } from 'node:fs';
 import { defineConfig } from 'vitest/config';
+import { filesUnder } from './scripts/build/stamp';
 
 process.env.TZ = 'Europe/London';
 
+const files = ['core/src', 'core/test', 'server/src', 'server/test', 'app/src', 'app/test']
+  .flatMap(filesUnder)
+  .filter((file) => file.endsWith('.test.ts'));
+
+/** Mocks, stubs and the store's state outlast a file. The other files share their imports, which take as long as many tests. */
+const leavesTraces = (file: string): boolean => /\bvi\.|\/(store|platform)\//.test(file + readFileSync(file, 'utf8'));
+
 export default defineConfig({
   test: {
-    include: ['{core,app,server}/{src,test}/**/*.test.ts'],
     setupFiles: ['core/test/seed.ts'],
     maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    projects: [
+      { extends: true, test: { name: 'shared', isolate: false, include: files.filter((file) => !leavesTraces(file)) } },
+      { extends: true, test: { name: 'isolated', include: files.filter(leavesTraces) } },
+    ],
   },
 });
