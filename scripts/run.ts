@@ -16,16 +16,33 @@ const entries = {
 interface Options {
   cwd?: string;
   env?: Record<string, string>;
-  /** Shows its output only if it fails. */
-  quiet?: boolean;
 }
 
-/** Runs one of the project's tools, and ends this process if it fails. */
-export function run(tool: keyof typeof entries, args: string[], { cwd = '.', env, quiet }: Options = {}): void {
-  const { status, stdout } = spawnSync(process.execPath, [join(root, 'node_modules', entries[tool]), ...args], {
-    cwd: join(root, cwd),
-    env: { ...process.env, ...environment, ...env },
-    stdio: ['inherit', quiet ? 'pipe' : 'inherit', 'inherit'],
+/** What to start Node with. */
+export interface Command {
+  args: string[];
+  cwd: string;
+  env: NodeJS.ProcessEnv;
+}
+
+function node(args: string[], { cwd = '.', env }: Options = {}): Command {
+  return { args, cwd: join(root, cwd), env: { ...process.env, ...environment, ...env } };
+}
+
+export function tool(name: keyof typeof entries, args: string[], options?: Options): Command {
+  return node([join(root, 'node_modules', entries[name]), ...args], options);
+}
+
+export function script(path: string, args: string[] = []): Command {
+  return node(['--import', 'tsx', path, ...args]);
+}
+
+/** Runs one of the project's tools, and ends this process if it fails. With `quiet` its output shows only then. */
+export function run(name: keyof typeof entries, given: string[], options: Options & { quiet?: boolean } = {}): void {
+  const { args, ...place } = tool(name, given, options);
+  const { status, stdout } = spawnSync(process.execPath, args, {
+    ...place,
+    stdio: ['inherit', options.quiet ? 'pipe' : 'inherit', 'inherit'],
   });
   if (status === 0) return;
   if (stdout) process.stdout.write(stdout);

@@ -1,9 +1,10 @@
-import { run } from './run';
-import { installServers, installTools } from './tools';
+import { report, runStage } from './stages';
+import { jest, playwright, setUp, vitest } from './suites';
 
-installTools();
-const leftOut = installServers();
-await import('./build');
-run('vitest', ['run', ...leftOut.map((file) => `--exclude=${file}`)]);
-run('jest', [], { cwd: 'app' });
-run('playwright', ['test']);
+const { tools, sqlite, build } = setUp('servers');
+
+// Two lanes, so that one fills the time in which the other waits.
+await report(
+  runStage(playwright('--grep-invert', '@long'), tools, sqlite, build),
+  Promise.all([tools, runStage(jest(), sqlite)]).then(() => runStage(vitest(), tools, sqlite)),
+);

@@ -1,0 +1,4 @@
+import { installServers, installTools } from './tools';
+
+installTools();
+if (process.argv.includes('servers')) installServers();
