@@ -1,11 +1,13 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join, sep } from 'node:path';
 import { defineConfig } from 'vitest/config';
-import { filesUnder } from './scripts/build/stamp';
 
 process.env.TZ = 'Europe/London';
 
 const files = ['core/src', 'core/test', 'server/src', 'server/test', 'app/src', 'app/test']
-  .flatMap(filesUnder)
+  .flatMap((folder) =>
+    readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) => join(folder, name).replaceAll(sep, '/')),
+  )
   .filter((file) => file.endsWith('.test.ts'));
 
 /** Mocks, stubs and the store's state outlast a file. The other files share their imports, which take as long as many tests. */

@@ -1,4 +1,4 @@
-import { screens } from '../app/src/navigation/routes';
+import { routeNames } from '../app/src/navigation/routes';
 import { nodeDevice } from '../app/test/support/nodeDevice';
 import { launchDemo, planTour } from '../app/test/support/tour';
 import { root } from '../scripts/run';
@@ -39,7 +39,7 @@ for (const options of WINDOWS) {
       const { params } = await planTour(demo, nodeDevice());
       const page = await newDevice({ ...options, baseURL: demo.url });
       await recover(page, demo);
-      for (const route of ['Home', ...Object.keys(screens)]) {
+      for (const route of routeNames) {
         await test.step(route, async () => {
           await goTo(page, route, params[route]);
           await expect(page.getByRole('heading', { level: 1 }).first()).toBeVisible();

@@ -22,10 +22,12 @@ export function headlessShellPath(): string | undefined {
 const aptOffers = (name: string): boolean => spawnSync('apt-cache', ['show', name]).status === 0;
 
 /** Each Debian package that the tests need, with a look for what it supplies. */
-const debianPackages: Record<string, () => string | undefined> = {
+const debianPackages: Record<string, () => unknown> = {
   chromium: chromiumPath,
   'poppler-utils': () => findProgram('pdftotext'),
   qpdf: () => findProgram('qpdf'),
+  // A name in Chinese is printed in one of the system's fonts.
+  'fonts-wqy-microhei': () => process.platform !== 'linux' || spawnSync('fc-list', [':lang=zh']).stdout?.length,
 };
 
 function installFromDebian(packages: string[]): void {
