@@ -74,9 +74,6 @@ export type PlainField<Kind extends PlainKind = PlainKind> = {
 
 export type Field = FigureField | TextField | ChoiceField | PlainField;
 
-/** Answers that a reader must not miss. */
-export const isFailure = (label: string): boolean => ['Fail', 'Failed', 'Leak found'].includes(label);
-
 /** A figure that the app works out, with its arithmetic. */
 export interface Worked {
   label: string;

@@ -1,33 +1,27 @@
 import { formatDate } from '../dates/dates';
 import { formatUkTime } from '../dates/ukTime';
-import { isFailure, type Field, type Group, type Worked } from './fields';
+import type { ChoiceField, Field, Group } from './fields';
 import { printedFigure } from './figures';
 import { sectionsOf, type SectionKey } from './form';
 import { valueAt } from './paths';
 import type { Certificate } from './records';
+import type { Fact, WordedBlock, WordedSection } from './wording/schema';
 
-export const NOT_PERFORMED = 'N/A – Not Performed';
+const NOT_PERFORMED = 'N/A – Not Performed';
 
-export interface ReportRow extends Worked {
-  /** Free text that may run to many lines. */
-  long?: boolean;
-}
+/** Columns that nobody filled are left out of a table. */
+type ReportBlock = Extract<WordedBlock, { type: 'rows' | 'table' }>;
 
-export type ReportBlock =
-  | { type: 'rows'; title?: string; rows: ReportRow[] }
-  /** A cell that was left blank is ''. Columns that nobody filled are left out. */
-  | { type: 'table'; columns: string[]; rows: string[][] };
-
-export interface ReportSection {
+export interface ReportSection extends WordedSection {
   key: SectionKey;
-  title: string;
-  /** A failed test, check or result, or a leak left unrepaired. */
-  failed: boolean;
   blocks: ReportBlock[];
 }
 
 /** Choices that have a value from the start, and say nothing unless something else in their section is filled in. */
 const PRESET: ReadonlySet<string> = new Set(['pipework.method', 'electrical.phases']);
+
+const chosen = (certificate: Certificate, { options, path }: ChoiceField): ChoiceField['options'][number] | undefined =>
+  options.find(({ value }) => value === valueAt(certificate, path));
 
 /** A field's value as documents show it. Blank when there is none: nothing is ever made up. */
 export function printedValue(certificate: Certificate, field: Field): string {
@@ -40,7 +34,7 @@ export function printedValue(certificate: Certificate, field: Field): string {
     case 'text':
       return (value as string).trim();
     case 'choice':
-      return field.options.find((option) => option.value === value)?.label ?? String(value);
+      return chosen(certificate, field)?.label ?? String(value);
     case 'flag':
       return value ? 'Yes' : '';
     case 'date':
@@ -53,11 +47,11 @@ export function printedValue(certificate: Certificate, field: Field): string {
 }
 
 function rowsBlock(certificate: Certificate, { title, fields, worked = [] }: Group): ReportBlock[] {
-  const entered = fields.flatMap((field): ReportRow[] => {
+  const entered = fields.flatMap((field): Fact[] => {
     const value = printedValue(certificate, field);
     if (value === '') return [];
     const long = field.kind === 'text' && field.entry === 'long';
-    const failed = field.kind === 'choice' && isFailure(value);
+    const failed = field.kind === 'choice' && chosen(certificate, field)?.failure;
     return [{ label: field.label, value, ...(long && { long }), ...(failed && { alert: true }) }];
   });
   const rows = [...entered, ...worked];
@@ -86,8 +80,8 @@ function blocksOf(certificate: Certificate, groups: readonly Group[]): ReportBlo
 }
 
 /**
- * What the certificate says, formatted, with worked-out figures and their working. Blank fields and sections are left
- * out, and so are photos and signatures, which a document draws for itself.
+ * The certificate's fields in today's words, with worked-out figures and their working. Blank fields and sections are
+ * left out. A submitted certificate is never printed from this, but from the wording that it froze.
  */
 export function reportOf(certificate: Certificate): ReportSection[] {
   return sectionsOf(certificate).flatMap(({ key, title, groups, notPerformed, failed = false }): ReportSection[] => {

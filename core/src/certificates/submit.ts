@@ -8,9 +8,10 @@ import { valueAt, withValue } from './paths';
 import { blocks, isBlank, problemsOf } from './problems';
 import { CertificateRefusal, requireStatus } from './transitions';
 import type { Actor, Certificate, GasLine, LeakCheck, RunningData, Snapshot } from './records';
+import { currentWording } from './wording/current';
 
-/** Raised when a change to the document would alter how certificates already issued read. */
-export const TEMPLATE_VERSION = 1;
+/** Raised when a wording can hold something that the last release would leave off its pages. */
+export const TEMPLATE_VERSION = 2;
 
 export interface Submission {
   actor: Actor;
@@ -87,6 +88,7 @@ export function tidy(draft: Certificate): Certificate {
       : blankElectrical(electrical.phases),
     instruments: hasSection(type, 'instruments') ? certificate.instruments.filter(holdsSomething) : [],
     typed: {},
+    offers: [],
   };
 }
 
@@ -94,13 +96,14 @@ export function tidy(draft: Certificate): Certificate {
 export function snapshotOf(certificate: Certificate, company: Company, engineer: Member): Snapshot {
   const { name, address, phone, email, fgasCertNo, accentColour, footerText, logo } = company;
   const { displayName, fgasOperativeNo, category } = engineer;
-  return {
+  const facts = {
     templateVersion: TEMPLATE_VERSION,
     company: { name, address, phone, email, fgasCertNo, accentColour, footerText, logo },
     engineer: { displayName, fgasOperativeNo, category },
     fgas: fgasSummary(certificate),
     wording: null,
   };
+  return { ...facts, wording: currentWording({ ...certificate, snapshot: facts }) };
 }
 
 export function requireSubmittable(draft: Certificate): void {

@@ -15,7 +15,8 @@ export interface Report {
 
 export function reportPages(report: Report, brand: Brand): Page[] {
   const { title, subtitle = '', facts, tables, note = '' } = report;
-  return layOut({ brand, title, reference: [title, subtitle].filter(Boolean).join(' · ') }, [
+  const reference = [title, subtitle].filter(Boolean).join(' · ');
+  return layOut({ brand, title, reference, registration: 'F-Gas company certificate' }, [
     { rows: [...textLines(title, type.title, WIDTH), ...proseRows(subtitle)] },
     { rows: wideFactRows(facts) },
     ...tables.flatMap((table) => (table.title ? underTitle(table.title, [tableBlock(table)]) : tableBlock(table))),

@@ -1,4 +1,5 @@
 import type { CertificateEvent } from '@hvac/core/certificates/records';
+import { wordingOf } from '@hvac/core/certificates/wording/frozen';
 import { certificateParts } from '@hvac/core/documents/certificate/pages';
 import { intoEmails } from '@hvac/core/documents/email/batches';
 import { fillTemplate, templateValues, type Enclosed } from '@hvac/core/documents/email/template';
@@ -46,7 +47,12 @@ async function filesOf(client: Client, certificateId: Id): Promise<File[]> {
     askingFor: record && !known ? record.id : null,
     // The customer's record is kept up to date, and the certificate is frozen.
     to: known || certificate.customer.email.trim(),
-    enclosed: { certificate, number: issue.number, supersededBy: source.supersededBy },
+    enclosed: {
+      certificate,
+      title: wordingOf(certificate).title,
+      number: issue.number,
+      supersededBy: source.supersededBy,
+    },
   };
   return certificateParts(source).map((part, n) => ({
     ...shared,

@@ -1,5 +1,6 @@
 import { snapshotOf, tidy } from '@hvac/core/certificates/submit';
 import type { Certificate, Snapshot } from '@hvac/core/certificates/records';
+import { wordingOf } from '@hvac/core/certificates/wording/frozen';
 import type { CertificateSource } from '@hvac/core/documents/certificate/source';
 import type { Id } from '@hvac/core/records/common';
 import { UNKNOWN_MEMBER, type Company } from '@hvac/core/team/records';
@@ -17,10 +18,12 @@ export async function companyOf({ records, companyId }: Account): Promise<Compan
   return company.body;
 }
 
-/** The snapshot that the certificate would get if it were submitted now. */
+/** The snapshot that the certificate would get if it were submitted now. One that has been submitted keeps its words. */
 export async function snapshotNow(account: Account, certificate: Certificate): Promise<Snapshot> {
   const engineer = await account.records.get('member', certificate.engineerId);
-  return snapshotOf(certificate, await companyOf(account), engineer?.body ?? UNKNOWN_MEMBER);
+  const now = snapshotOf(certificate, await companyOf(account), engineer?.body ?? UNKNOWN_MEMBER);
+  const { snapshot } = certificate;
+  return snapshot ? { ...now, wording: wordingOf({ ...certificate, snapshot }) } : now;
 }
 
 /** A stored certificate, ready for `certificateParts`. */

@@ -1,6 +1,4 @@
-import { formatDate } from '@hvac/core/dates/dates';
-import { RESULT_LABELS, TYPE_LABELS } from '@hvac/core/certificates/state';
-import type { IsoDate } from '@hvac/core/records/common';
+import { summaryOf } from '@hvac/core/certificates/wording/summary';
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Facts } from '../../components/Facts';
@@ -10,14 +8,13 @@ import { colours } from '../../constants/theme';
 import type { CertificateDetail } from '../../store/certificates/lists';
 import { stateBadge } from './CertificateCard';
 
-const date = (value: IsoDate | null | undefined): string | null => (value ? formatDate(value) : null);
-
 export function CertificateSummary({ certificate: { body }, row }: CertificateDetail): ReactElement {
+  const { type, facts } = summaryOf(body);
   return (
     <Card gap="sm">
       <Row spread>
         <Text variant="label" colour={colours.muted}>
-          {TYPE_LABELS[body.type]}
+          {type}
         </Text>
         <Badge {...stateBadge(row)} />
       </Row>
@@ -30,12 +27,7 @@ export function CertificateSummary({ certificate: { body }, row }: CertificateDe
           facts={[
             ['Unit', row.equipment],
             ['Serial', row.serial],
-            ['Visit', date(body.visitDate)],
-            ['Engineer', body.snapshot?.engineer.displayName],
-            ['Result', body.result && RESULT_LABELS[body.result]],
-            ['Next service', date(body.nextServiceDate)],
-            ['Next leak check', date(body.snapshot?.fgas.nextLeakCheckOn)],
-            ['Recheck repair by', date(body.snapshot?.fgas.recheckOn)],
+            ...facts.map(({ label, value }) => [label, value] as const),
           ]}
         />
       </Inset>

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { group } from '../../records/fields';
 
 // Stored wordings are read with this for good, so whatever is added to it must be optional. Nothing has a default, so
 // that reading one never changes it. Keys and kinds are open strings: a new section or notice needs no change here.
@@ -6,7 +7,7 @@ import * as z from 'zod/mini';
 const text = z.string();
 const lines = z.array(text);
 
-const fact = z.object({
+const fact = group({
   label: text,
   value: text,
   /** How the value was worked out. */
@@ -18,16 +19,16 @@ const fact = z.object({
 });
 
 /** A fact whose look depends on its kind, such as `pass` or `failed`. The kind is null when no answer was given. */
-const verdict = z.object({ kind: z.nullable(text), label: text, value: text, note: z.optional(text) });
+const verdict = group({ kind: z.nullable(text), label: text, value: text, note: z.optional(text) });
 
 const block = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('rows'), title: z.optional(text), rows: z.array(fact) }),
+  group({ type: z.literal('rows'), title: z.optional(text), rows: z.array(fact) }),
   /** A blank cell is ''. The title is for when the table has to stand apart from its section. */
-  z.object({ type: z.literal('table'), title: z.optional(text), columns: lines, rows: z.array(lines) }),
-  z.object({ type: z.literal('checks'), checks: z.array(verdict) }),
+  group({ type: z.literal('table'), title: z.optional(text), columns: lines, rows: z.array(lines) }),
+  group({ type: z.literal('checks'), checks: z.array(verdict) }),
 ]);
 
-const section = z.object({
+const section = group({
   key: text,
   title: text,
   /** A failed test, check or result, or a leak left unrepaired. */
@@ -35,7 +36,7 @@ const section = z.object({
   blocks: z.array(block),
 });
 
-const signatory = z.object({
+const signatory = group({
   /** Which signature stands here. */
   key: text,
   role: text,
@@ -46,24 +47,24 @@ const signatory = z.object({
   lines,
 });
 
-export const wordingSchema = z.object({
+export const wordingSchema = group({
   title: text,
   subtitle: text,
   /** What the app shows above the pages. */
-  summary: z.object({ type: text, facts: z.array(fact) }),
+  summary: group({ type: text, facts: z.array(fact) }),
   result: verdict,
   /** Beside the result. */
   glance: z.array(fact),
   /** What nobody should have to turn the page for. */
-  notices: z.array(z.object({ key: text, text })),
+  notices: z.array(group({ key: text, text })),
   /** Each one's first line is its name. */
-  parties: z.array(z.object({ label: text, lines })),
+  parties: z.array(group({ label: text, lines })),
   sections: z.array(section),
-  signOff: z.object({ title: text, signatories: z.array(signatory), notes: lines }),
+  signOff: group({ title: text, signatories: z.array(signatory), notes: lines }),
   /** In the order of the certificate's photos. */
-  photos: z.array(z.object({ name: text, added: text, caption: text })),
+  photos: z.array(group({ name: text, added: text, caption: text })),
   /** Each is followed by what it names, or has it put between its braces. Most of that is known only after signing. */
-  labels: z.object({
+  labels: group({
     number: text,
     fingerprint: text,
     registration: text,

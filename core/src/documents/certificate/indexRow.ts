@@ -1,8 +1,9 @@
 import { ukDate } from '../../dates/ukTime';
 import { shortFingerprint } from '../../certificates/fingerprint';
-import { RESULT_LABELS, STATE_LABELS, TYPE_LABELS, stateOf } from '../../certificates/state';
+import { STATE_LABELS, stateOf } from '../../certificates/state';
 import type { GasLine } from '../../certificates/records';
 import { formatTonnes } from '../../certificates/fgas/format';
+import { wordingOf } from '../../certificates/wording/frozen';
 import { numberOf, type CertificateSource } from './source';
 
 export type IndexRow = Record<string, string | number | null>;
@@ -10,14 +11,15 @@ export type IndexRow = Record<string, string | number | null>;
 /** A certificate's line in an export's CSV index, by column name. */
 export function indexRow(source: CertificateSource, files: readonly string[], missing: readonly string[]): IndexRow {
   const { certificate, issue, supersededBy } = source;
-  const { equipment, snapshot, result } = certificate;
+  const { equipment, snapshot } = certificate;
+  const { summary, result } = wordingOf(certificate);
   const { totalChargeGrams, tonnesCo2e, nextLeakCheckOn } = snapshot.fgas;
   const moved = (direction: GasLine['direction']): number =>
     certificate.gasLines.reduce((sum, line) => sum + (line.direction === direction ? (line.grams ?? 0) : 0), 0) / 1000;
   return {
     Number: numberOf(source),
     Status: supersededBy ? `Superseded by ${supersededBy}` : STATE_LABELS[stateOf(certificate.status, issue?.number)],
-    Type: TYPE_LABELS[certificate.type],
+    Type: summary.type,
     'Visit date': certificate.visitDate,
     Issued: issue && ukDate(issue.issuedAt),
     Customer: certificate.customer.name,
@@ -30,7 +32,7 @@ export function indexRow(source: CertificateSource, files: readonly string[], mi
     'CO2e (t)': tonnesCo2e === null ? null : Number(formatTonnes(tonnesCo2e)),
     'Gas added (kg)': moved('added'),
     'Gas recovered (kg)': moved('recovered'),
-    Result: result && RESULT_LABELS[result],
+    Result: result.kind && result.value,
     'Next service': certificate.nextServiceDate,
     'Next leak check': nextLeakCheckOn,
     Engineer: snapshot.engineer.displayName,

@@ -1,17 +1,18 @@
+import type { Wording } from '../../certificates/wording/schema';
 import type { Photo } from '../../records/common';
 import { PHOTOS_PER_FILE } from '../files';
-import { across, paragraph, shifted, titled } from '../layout/blocks';
+import { across, inTwos, paragraph, titled } from '../layout/blocks';
 import type { Block } from '../layout/flow';
 import { fitted, gap, onPanel, overlay, type Piece } from '../layout/marks';
-import { GUTTER, HALF, ink, type } from '../layout/style';
+import { HALF, ink, type } from '../layout/style';
 import { textLines } from '../layout/text';
-import { formatUkTime } from '../../dates/ukTime';
 
 /** Three rows, each with two lines of caption, fit a page. */
 const ROOM = { width: HALF, height: 186 };
 
-function figure({ image, printCopy, caption, takenAt }: Photo, number: number): Piece[] {
-  const name = `Photo ${number}`;
+export type WordedPhoto = Pick<Photo, 'image' | 'printCopy'> & Wording['photos'][number];
+
+function figure({ image, printCopy, name, added, caption }: WordedPhoto): Piece[] {
   const picture = {
     height: ROOM.height,
     marks: [fitted({ role: 'photo', ref: image, printCopy }, name, image, ROOM, 0.5)],
@@ -19,19 +20,17 @@ function figure({ image, printCopy, caption, takenAt }: Photo, number: number): 
   return [
     onPanel(picture, HALF, { fill: ink.panel }),
     gap(3),
-    overlay([paragraph(name, type.strong, HALF), paragraph(`Added ${formatUkTime(takenAt)}`, type.label, HALF, 1)]),
+    overlay([paragraph(name, type.strong, HALF), paragraph(added, type.label, HALF, 1)]),
     ...(caption.trim() ? textLines(caption, type.body, HALF) : []),
   ];
 }
 
 /** A block for each file: the certificate's own photos, then each annex's. */
-export function photoBlocks(photos: readonly Photo[]): Block[] {
+export function photoBlocks(photos: readonly WordedPhoto[]): Block[] {
   const blocks: Block[] = [];
   for (let first = 0; first < photos.length; first += PHOTOS_PER_FILE) {
-    const figures = photos.slice(first, first + PHOTOS_PER_FILE).map((photo, n) => figure(photo, first + n + 1));
-    const rows = figures.flatMap((left, n) =>
-      n % 2 === 0 ? across([left, shifted(figures[n + 1] ?? [], HALF + GUTTER)], gap(0), 9) : [],
-    );
+    const figures = photos.slice(first, first + PHOTOS_PER_FILE).map(figure);
+    const rows = inTwos(figures).flatMap((columns) => across(columns, gap(0), 9));
     const last = first + figures.length;
     const range = `${figures.length === 1 ? 'photo' : `photos ${first + 1} to`} ${last} of ${photos.length}`;
     const own = last < photos.length ? `Photos 1 to ${last} of ${photos.length}` : 'Photos';

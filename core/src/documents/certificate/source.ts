@@ -1,5 +1,6 @@
-import { DRAFT_LABEL, TYPE_LABELS, stateOf, type CertificateState } from '../../certificates/state';
+import { DRAFT_LABEL, stateOf, type CertificateState } from '../../certificates/state';
 import type { Certificate, Snapshot } from '../../certificates/records';
+import { filledIn, wordingOf } from '../../certificates/wording/frozen';
 import type { Instant } from '../../records/common';
 import { fileStem } from '../fileName';
 
@@ -22,12 +23,10 @@ const MARKINGS: Record<Exclude<CertificateState, 'issued'>, string> = {
 export function markingOf({ certificate, issue, supersededBy }: CertificateSource): string | undefined {
   const state = stateOf(certificate.status, issue?.number);
   if (state !== 'issued') return MARKINGS[state];
-  return supersededBy ? `SUPERSEDED – replaced by ${supersededBy}` : undefined;
+  return supersededBy ? filledIn(wordingOf(certificate).labels.superseded, { number: supersededBy }) : undefined;
 }
 
 export const numberOf = ({ issue }: Pick<CertificateSource, 'issue'>): string => issue?.number ?? DRAFT_LABEL;
-
-export const kindOf = ({ certificate }: CertificateSource): string => `${TYPE_LABELS[certificate.type]} certificate`;
 
 /** "CA-2027-00001 - Harbour Dental - Daikin RXM35R5V1B" */
 export function stemOf(source: CertificateSource): string {

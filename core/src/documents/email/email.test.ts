@@ -8,7 +8,7 @@ import { toEml } from './eml';
 import { fillTemplate, templateValues } from './template';
 import { templateProblem } from './wording';
 
-const split = { certificate: splitCertificate(), number: 'PA-2027-00001' };
+const split = { certificate: splitCertificate(), title: 'Commissioning certificate', number: 'PA-2027-00001' };
 const fill = (enclosed, template = {}) =>
   fillTemplate({ ...company, ...template }, templateValues(enclosed, company, 'Sam'));
 
@@ -19,7 +19,7 @@ test('the standard wording is filled in', () => {
   expect(body).toContain(
     '- Commissioning certificate PA-2027-00001, Daikin RXM35R5V1B, 6 Jan 2027\n\nNext service due: 6 Jan 2028',
   );
-  expect(fill([split, { certificate: multiCertificate(), number: 'PA-2027-00002' }]).subject).toBe(
+  expect(fill([split, { ...split, certificate: multiCertificate(), number: 'PA-2027-00002' }]).subject).toBe(
     '2 certificates from Pennine Air Ltd',
   );
 });

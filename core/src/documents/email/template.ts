@@ -1,5 +1,4 @@
 import { formatDate } from '../../dates/dates';
-import { TYPE_LABELS } from '../../certificates/state';
 import type { Certificate } from '../../certificates/records';
 import type { Company } from '../../team/records';
 import { oneLine } from './draft';
@@ -8,9 +7,11 @@ import { DEFAULT_BODY, DEFAULT_SUBJECT, PLACEHOLDER, keyOf, type PLACEHOLDERS } 
 export type TemplateValues = Record<keyof typeof PLACEHOLDERS, string>;
 
 export interface Enclosed {
-  certificate: Pick<Certificate, 'type' | 'customer' | 'site' | 'visitDate' | 'nextServiceDate'> & {
+  certificate: Pick<Certificate, 'customer' | 'site' | 'visitDate' | 'nextServiceDate'> & {
     equipment: Pick<Certificate['equipment'], 'manufacturer' | 'model'>;
   };
+  /** As the certificate itself has it. */
+  title: string;
   number: string;
   supersededBy?: string | null;
 }
@@ -21,8 +22,8 @@ export function templateValues(
   sender: string,
 ): TemplateValues {
   const items = enclosed.map(
-    ({ certificate: { type, customer, site, equipment, visitDate }, number, supersededBy }) => ({
-      title: `${TYPE_LABELS[type]} certificate ${number}${supersededBy ? ` (superseded by ${supersededBy})` : ''}`,
+    ({ certificate: { customer, site, equipment, visitDate }, title, number, supersededBy }) => ({
+      title: `${title} ${number}${supersededBy ? ` (superseded by ${supersededBy})` : ''}`,
       number,
       customer: customer.name,
       site: oneLine(site.address.trim().replace(/,?\s*\n/g, ', ')),

@@ -99,6 +99,10 @@ export const factRows = (facts: readonly Fact[], width: number): Piece[] =>
 
 export const sideBySide = (left: Piece, right: Piece): Piece => overlay([left, inset(right, HALF + GUTTER)]);
 
+/** Half-width columns, placed two abreast for `across`. */
+export const inTwos = (columns: readonly Piece[][]): Piece[][][] =>
+  columns.flatMap((left, n) => (n % 2 === 0 ? [[left, shifted(columns[n + 1] ?? [], HALF + GUTTER)]] : []));
+
 /** Half-width rows, read down the left column and then down the right, or across when they are too many for that. */
 export function twoColumns(rows: readonly Piece[]): Piece[] {
   const total = rows.reduce((sum, row) => sum + row.height, 0);

@@ -28,6 +28,8 @@ export interface Stationery {
   title: string;
   /** At the foot of every page. */
   reference: string;
+  /** Stands before the company's F-Gas certificate number. */
+  registration: string;
   /** A warning at the head of every page. */
   marking?: string;
 }
@@ -37,11 +39,11 @@ const FOOT = PAGE.height - 24;
 const LOGO_ROOM = { width: 180, height: 58 };
 const FOOTER_LINES = 3;
 
-function letterhead(brand: Brand): Block {
+function letterhead({ brand, registration }: Stationery): Block {
   const width = WIDTH - LOGO_ROOM.width - 20;
   const contact = [brand.phone, brand.email].filter(Boolean).join('  ·  ');
-  const registration = brand.fgasCertNo && `F-Gas company certificate ${brand.fgasCertNo}`;
-  const details = [brand.address.trim().replace(/,?\s*\n\s*/g, ', '), contact, registration]
+  const registered = brand.fgasCertNo && `${registration} ${brand.fgasCertNo}`;
+  const details = [brand.address.trim().replace(/,?\s*\n\s*/g, ', '), contact, registered]
     .filter(Boolean)
     .flatMap((text) => textLines(text, type.label, width, 1));
   const columns = brand.logo
@@ -97,7 +99,7 @@ export function layOut(stationery: Stationery, blocks: readonly Block[]): Page[]
   const laterHead = runningHead(stationery);
   const footTop = FOOT - footer('').height;
   const area = { x: MARGIN, firstTop: TOP, top: TOP + laterHead.height, bottom: footTop - 8 };
-  const pages = paginate([letterhead(brand), ...blocks, { rows: repeats ? [] : small }], area);
+  const pages = paginate([letterhead(stationery), ...blocks, { rows: repeats ? [] : small }], area);
   return pages.map((page, n) => [
     ...banner(stationery.marking),
     ...moved(n === 0 ? [] : laterHead.marks, MARGIN, TOP),

@@ -1,0 +1,70 @@
+import { formatDate } from '../../dates/dates';
+import { formatInterval } from '../fgas/format';
+import type { Certificate, Snapshot } from '../records';
+import { failedTests } from '../sections/tests';
+import { RESULT_LABELS } from '../state';
+import type { Wording } from './schema';
+
+export const NOT_RECORDED = 'Not recorded';
+
+function nextLeakCheck({ decommissioned }: Certificate, fgas: Snapshot['fgas']): string {
+  if (fgas.nextLeakCheckOn) return formatDate(fgas.nextLeakCheckOn);
+  if (decommissioned) return 'Out of service';
+  if (fgas.tonnesCo2e === null) return 'Not worked out';
+  return fgas.leakCheckMonths === null ? formatInterval(null) : 'See last check';
+}
+
+function glance(certificate: Certificate, fgas: Snapshot['fgas']): Wording['glance'] {
+  const { visitDate, nextServiceDate, decommissioned } = certificate;
+  const nextService = nextServiceDate ? formatDate(nextServiceDate) : 'Not set';
+  return [
+    { label: 'Visit date', value: visitDate ? formatDate(visitDate) : NOT_RECORDED },
+    { label: 'Next service', value: decommissioned ? 'Out of service' : nextService },
+    { label: 'Next leak check', value: nextLeakCheck(certificate, fgas) },
+  ];
+}
+
+function notices(certificate: Certificate, fgas: Snapshot['fgas']): Wording['notices'] {
+  const { corrects, leakCheck, decommissioned } = certificate;
+  const { recheckOn, leakCheckMonths, nextLeakCheckOn } = fgas;
+  const failed = failedTests(certificate);
+  const unchecked = leakCheckMonths !== null && leakCheck.result === null && !decommissioned;
+  const leaking = leakCheck.result === 'leakFound' && !leakCheck.repaired;
+  const byKey = {
+    corrects: corrects && `This certificate corrects and replaces ${corrects.number}.`,
+    decommissioned: decommissioned && 'This system was decommissioned and taken out of service.',
+    pressureFailed: failed.includes('pressure') && 'The pressure test failed.',
+    vacuumFailed: failed.includes('vacuum') && 'The vacuum test failed.',
+    noLeakCheck:
+      unchecked &&
+      (nextLeakCheckOn
+        ? 'No start-up leak check is recorded on this certificate.'
+        : 'No leak check is recorded for this visit, so any date set by the last check still stands.'),
+    leaking: leaking && 'A refrigerant leak was found and has not been repaired.',
+    recheck: recheckOn && `A leak was repaired. The repair must be rechecked by ${formatDate(recheckOn)}.`,
+  };
+  return Object.entries(byKey).flatMap(([key, text]) => (text ? { key, text } : []));
+}
+
+function parties({ customer, site }: Certificate): Wording['parties'] {
+  const given = (lines: string[]): string[] => lines.filter((line) => line.trim());
+  const [street = NOT_RECORDED, ...town] = given(site.address.split('\n'));
+  return [
+    { label: 'Customer', lines: [customer.name.trim() || NOT_RECORDED, ...given([customer.email, customer.phone])] },
+    { label: 'Site', lines: [street, ...town, site.region === 'NI' ? 'Northern Ireland' : 'Great Britain'] },
+  ];
+}
+
+/** What page one answers at a glance, in today's words. */
+export function coverWording(
+  certificate: Certificate,
+  fgas: Snapshot['fgas'],
+): Pick<Wording, 'result' | 'glance' | 'notices' | 'parties'> {
+  const { result } = certificate;
+  return {
+    result: { kind: result, label: 'Result', value: result ? RESULT_LABELS[result] : NOT_RECORDED },
+    glance: glance(certificate, fgas),
+    notices: notices(certificate, fgas),
+    parties: parties(certificate),
+  };
+}
