@@ -1,5 +1,6 @@
 import type { Config } from './config/config';
-import type { Clock, Context } from './context';
+import type { Context } from './context';
+import type { Clock } from './time';
 import type { Log } from './log';
 import { openDatabase } from './models/database';
 import { loadReceipts } from './models/receipts';

@@ -1,6 +1,6 @@
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
-import { associatedData } from '@hvac/core/protocol/wire';
+import { associatedData } from '@hvac/core/protocol/binding';
 import { expect, test } from 'vitest';
 import expected from './fixtures/format-1/expected.json';
 import { Device } from './support/device';

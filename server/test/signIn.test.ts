@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
 import { relink } from '../src/commands/accounts';
-import { DAY_MS } from '../src/context';
+import { DAY_MS } from '../src/time';
 import { Device, newCompany, outcome, sha256 } from './support/device';
 import { ownServer, scratchFolder } from './support/servers';
 

@@ -1,5 +1,4 @@
 import type { ArchivedRecord, ArchivedVersion } from '@hvac/core/account/backup/records';
-import type { Id } from '@hvac/core/records/common';
 import type { Payload } from '@hvac/core/records/payload';
 import { UpdateNeeded } from '../data/errors';
 import { chainsOf } from '../data/outbox';
@@ -11,15 +10,7 @@ import { SETTINGS, type Context } from './context';
 import { follows, reconcile, resolutionOf } from './reconcile';
 import { acceptedVersion } from './resend';
 import { applyResolution, writeOver } from './resolve';
-
-export interface Archive {
-  /** Every record, deletions included, a page at a time. */
-  read(): AsyncIterable<ArchivedRecord[]>;
-  /** In the order given. */
-  get(ids: readonly Id[]): Promise<ArchivedRecord[]>;
-  /** Adds what this device lacks, by the conflict rules, and undoes nothing later. Returns how many records changed. */
-  merge(pages: AsyncIterable<ArchivedRecord[]> | Iterable<ArchivedRecord[]>): Promise<number>;
-}
+import type { Archive } from './types';
 
 export function createArchive(context: Context, rounds: Queue): Archive {
   const { store } = context;

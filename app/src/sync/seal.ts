@@ -1,10 +1,11 @@
+import { associatedData } from '@hvac/core/protocol/binding';
 import type { Envelope, Header } from '@hvac/core/protocol/records';
-import { associatedData, isErasure, RECORD_FORMAT } from '@hvac/core/protocol/wire';
+import { isErasure, RECORD_FORMAT } from '@hvac/core/protocol/wire';
 import { readPayload, toStore } from '@hvac/core/records/bodies';
 import type { Id } from '@hvac/core/records/common';
-import { hasTrait, type Bodies, type Kind } from '@hvac/core/records/kinds';
+import { definitionOf, hasTrait, type Bodies, type Kind } from '@hvac/core/records/kinds';
 import { parentOf, statusOf } from '@hvac/core/records/links';
-import type { Conversation } from '@hvac/core/messages/records';
+import type { Conversation, Message } from '@hvac/core/messages/records';
 import { isPayload, mediaIn } from '@hvac/core/records/payload';
 import { UpdateNeeded } from '../data/errors';
 import type { Cipher } from '../data/ports';
@@ -32,11 +33,17 @@ function keyOf(keys: Keys, version: number): Uint8Array {
 
 type Claims = Pick<Header, 'status' | 'conversationId' | 'members' | 'deleted'>;
 
+function conversationOf(kind: Kind, id: Id, body: unknown): Id | null {
+  // A later release's chat kind is known by this field, so that it can be kept and sent back after a restore.
+  if (!definitionOf(kind)) return (body as Partial<Message> | null)?.conversationId ?? null;
+  return hasTrait(kind, 'chat') ? (parentOf(kind, body) ?? id) : null;
+}
+
 /** The plain fields by which the server decides who may write and read a record. */
 function claimsOf(kind: Kind, id: Id, body: unknown): Claims {
   return {
     status: statusOf(kind, body),
-    conversationId: hasTrait(kind, 'chat') ? (parentOf(kind, body) ?? id) : null,
+    conversationId: conversationOf(kind, id, body),
     members: kind === 'conversation' ? (body as Conversation).memberIds : null,
     deleted: body === null,
   };

@@ -1,11 +1,11 @@
-import type { CompanyStanding } from '@hvac/core/protocol/company';
+import type { ArchivedRecord } from '@hvac/core/account/backup/records';
+import type { CompanyStanding } from '@hvac/core/protocol/standing';
 import type { Id } from '@hvac/core/records/common';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api/client';
 import type { Attention } from '../data/attention';
 import type { Clock } from '../data/ports';
 import type { Media, Records } from '../data/types';
-import type { Archive } from './archive';
 import type { Keys } from './seal';
 
 /** A value that only its owner changes. */
@@ -37,6 +37,15 @@ export interface Sync {
 export interface KeyRing extends Keys {
   /** Fetches and replays the rotations that this device has not seen. Rejects if its keys are not the company's. */
   catchUp(): Promise<void>;
+}
+
+export interface Archive {
+  /** Every record, deletions included, a page at a time. */
+  read(): AsyncIterable<ArchivedRecord[]>;
+  /** In the order given. */
+  get(ids: readonly Id[]): Promise<ArchivedRecord[]>;
+  /** Adds what this device lacks, by the conflict rules, and undoes nothing later. Returns how many records changed. */
+  merge(pages: AsyncIterable<ArchivedRecord[]> | Iterable<ArchivedRecord[]>): Promise<number>;
 }
 
 /** One member's open account on one device. */

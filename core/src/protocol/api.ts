@@ -2,6 +2,7 @@ import type { Id } from '../records/common';
 import type * as A from './account';
 import type * as C from './company';
 import type * as R from './records';
+import type { CompanyStanding } from './standing';
 
 type Done = Record<string, never>;
 
@@ -23,15 +24,15 @@ export interface Api {
   'DELETE /account': { reply: Done };
 
   'POST /company': { body: C.CreateCompanyRequest; reply: C.Membership };
-  'PUT /company/prefix': { body: C.PrefixRequest; reply: C.CompanyStanding };
-  'PUT /company/plan': { body: C.PlanRequest; reply: C.CompanyStanding };
-  'POST /company/confirm': { body: C.ConfirmRequest; reply: C.CompanyStanding };
+  'PUT /company/prefix': { body: C.PrefixRequest; reply: CompanyStanding };
+  'PUT /company/plan': { body: C.PlanRequest; reply: CompanyStanding };
+  'POST /company/confirm': { body: C.ConfirmRequest; reply: CompanyStanding };
   /** The whole company, with its files and its members' identities. */
   'DELETE /company': { reply: Done };
 
   'GET /members': { reply: C.Roster };
   'PUT /members/:id/role': { params: { id: Id }; body: C.RoleRequest; reply: Done };
-  'POST /keys/rotate': { body: C.RotateRequest; reply: C.CompanyStanding };
+  'POST /keys/rotate': { body: C.RotateRequest; reply: CompanyStanding };
   'GET /keys/rotations': { query: C.RotationsQuery; reply: { records: R.ServerRecord[]; unconfirmed: boolean } };
   'POST /invites': { body: C.InviteRequest; reply: C.OpenInvite };
   'DELETE /invites/:code': { params: { code: string }; reply: Done };

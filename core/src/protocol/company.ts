@@ -1,26 +1,10 @@
 import { z } from 'zod';
-import { type Plan, PLAN_IDS, type Role } from '../team/plans';
+import { PLAN_IDS, type Role } from '../team/plans';
 import type { Id, Instant } from '../records/common';
 import { LIMITS } from './limits';
 import { envelope, id, keyVersion, listOf, resent, type ServerRecord } from './records';
+import type { CompanyStanding } from './standing';
 import { INVITE_CODE_LENGTH, MAX_NUMBER, PREFIX_PATTERN, ROLES } from './terms';
-
-/** What the server holds about a member's place in their company. */
-export interface CompanyStanding {
-  role: Role;
-  plan: Plan;
-  /** Null once the plan is paid for. */
-  trialEndsAt: Instant | null;
-  prefix: string;
-  nextNumber: number;
-  keyVersion: number;
-  /** Someone has left, or lost their keys: the next master online makes a rotation. */
-  rotationOwed: boolean;
-  /** Starts at 1 and grows with each restore of the server. */
-  epoch: number;
-  /** Restored without its journal: sync waits for `POST /company/confirm`. */
-  unconfirmed: boolean;
-}
 
 export interface Membership {
   companyId: Id;

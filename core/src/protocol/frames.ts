@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Id } from '../records/common';
-import type { CompanyStanding } from './company';
+import type { CompanyStanding } from './standing';
 import type { RefusalBody } from './errors';
 import { envelope, epoch, pushRequest, type PushReply, type ServerRecord } from './records';
 import type { Cursor } from './wire';

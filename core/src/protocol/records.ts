@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Instant } from '../records/common';
 import { KINDS, type Issue } from '../records/kinds';
-import type { CompanyStanding } from './company';
+import type { CompanyStanding } from './standing';
 import { LIMITS } from './limits';
 import { type Cursor, RECORD_FORMAT } from './wire';
 

@@ -1,6 +1,5 @@
 import { Decoder, Encoder } from '@msgpack/msgpack';
 import { hasTrait, kindsWith, type Kind } from '../records/kinds';
-import type { Header } from './records';
 
 /** Bodies and socket frames are MessagePack, so that ciphertext travels as bytes. */
 export const WIRE_TYPE = 'application/vnd.msgpack';
@@ -8,7 +7,6 @@ export const RECORD_FORMAT = 1;
 
 const encoder = new Encoder({ ignoreUndefined: true });
 const decoder = new Decoder();
-const utf8 = new TextEncoder();
 
 export function pack(value: unknown): Uint8Array {
   return encoder.encode(value);
@@ -26,27 +24,6 @@ export const ERASABLE_KINDS = kindsWith('erasable');
 /** A tombstone made by the server, which holds no key: it has nothing to decrypt. */
 export function isErasure(record: { kind: Kind; deleted: boolean; sealed: Uint8Array }): boolean {
   return record.deleted && record.sealed.length === 0 && hasTrait(record.kind, 'erasable');
-}
-
-/** Binds a record's plain fields to its ciphertext. Stored records depend on these exact bytes. */
-export function associatedData(header: Header): Uint8Array {
-  return utf8.encode(
-    JSON.stringify([
-      header.format,
-      header.companyId,
-      header.id,
-      header.kind,
-      header.op,
-      header.base,
-      header.author,
-      header.keyVersion,
-      header.status,
-      header.conversationId,
-      header.members,
-      header.media,
-      header.deleted,
-    ]),
-  );
 }
 
 /** A place in one company's changes: `epoch.position`. */

@@ -1,7 +1,8 @@
 import type { Plan } from '@hvac/core/team/plans';
 import type { Id } from '@hvac/core/records/common';
 import { OperatorError } from '../config/config';
-import { type Context, DAY_MS, instant } from '../context';
+import type { Context } from '../context';
+import { DAY_MS, instant } from '../time';
 import { changePlan } from '../controllers/company';
 import { activeMembers } from '../models/companies';
 import { endSessions } from '../models/sessions';

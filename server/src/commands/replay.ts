@@ -1,6 +1,7 @@
 import { countOf } from '@hvac/core/protocol/terms';
 import type { Id } from '@hvac/core/records/common';
-import { type Context, instant } from '../context';
+import type { Context } from '../context';
+import { instant } from '../time';
 import { chunks, putRows } from '../models/batch';
 import { nextEpoch, wasDeleted } from '../models/companies';
 import { clearAfter, deleteCompanyRows, dropCompanyRows } from '../models/departures';

@@ -1,7 +1,9 @@
 import { type Plan, planChangeProblem, seatLimit, trialEnd } from '@hvac/core/team/plans';
-import type { CompanyStanding, ConfirmRequest, CreateCompanyRequest, Membership } from '@hvac/core/protocol/company';
+import type { ConfirmRequest, CreateCompanyRequest, Membership } from '@hvac/core/protocol/company';
+import type { CompanyStanding } from '@hvac/core/protocol/standing';
 import { isLocal } from '../config/config';
-import { type Context, DAY_MS, instant, MINUTE_MS } from '../context';
+import type { Context } from '../context';
+import { DAY_MS, instant, MINUTE_MS } from '../time';
 import { activeMembers, membershipOf, nextEpoch, standingOf, wasDeleted } from '../models/companies';
 import { isUniqueViolation } from '../models/database';
 import { deleteCompanyRows, depart } from '../models/departures';

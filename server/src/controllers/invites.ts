@@ -9,7 +9,8 @@ import type {
   RedeemRequest,
 } from '@hvac/core/protocol/company';
 import { INVITE_ALPHABET, INVITE_CODE_LENGTH, INVITE_HOURS } from '@hvac/core/protocol/terms';
-import { type Context, HOUR_MS, instant } from '../context';
+import type { Context } from '../context';
+import { HOUR_MS, instant } from '../time';
 import { activeMembers, getCompany, lockCompany, membershipOf } from '../models/companies';
 import { isUniqueViolation } from '../models/database';
 import { findRecord } from '../models/records';

@@ -1,6 +1,7 @@
 import { type Role, seatLimit } from '@hvac/core/team/plans';
 import type { Reply } from '@hvac/core/protocol/api';
-import type { CompanyStanding, Roster, RotateRequest } from '@hvac/core/protocol/company';
+import type { Roster, RotateRequest } from '@hvac/core/protocol/company';
+import type { CompanyStanding } from '@hvac/core/protocol/standing';
 import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
 import { activeMembers, getCompany, standingOf } from '../models/companies';

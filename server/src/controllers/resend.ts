@@ -2,7 +2,8 @@ import type { ResendReply, ResendRequest, Resent, WriteResult } from '@hvac/core
 import { countOf } from '@hvac/core/protocol/terms';
 import { ERASABLE_KINDS } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
-import { type Context, DAY_MS, instant } from '../context';
+import type { Context } from '../context';
+import { DAY_MS, instant } from '../time';
 import { epochOf, recordIn } from '../models/records';
 import type { RecordRow } from '../models/schema';
 import type { Caller } from '../models/sessions';

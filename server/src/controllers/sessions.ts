@@ -1,7 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Account, SessionInfo, SignInReply, SignInRequest } from '@hvac/core/protocol/account';
 import type { Id } from '@hvac/core/records/common';
-import { type Context, instant } from '../context';
+import type { Context } from '../context';
+import { instant } from '../time';
 import type { Providers } from '../identity/providers';
 import { membershipOf } from '../models/companies';
 import { endSessions, identityOf, type Seat, type Session, sha256 } from '../models/sessions';

@@ -5,7 +5,7 @@ import morgan from 'morgan';
 import { APP_RETURN_URL } from '@hvac/core/protocol/terms';
 import { type Config, isLocal } from '../config/config';
 import { isFromThisComputer } from '../config/loopback';
-import { MINUTE_MS } from '../context';
+import { MINUTE_MS } from '../time';
 import { asRefusal, type Log } from '../log';
 import { Refusal } from '../refusal';
 import { send } from './bodies';

@@ -1,8 +1,9 @@
 import type { Role } from '@hvac/core/team/plans';
-import type { CompanyStanding, Membership } from '@hvac/core/protocol/company';
+import type { Membership } from '@hvac/core/protocol/company';
+import type { CompanyStanding } from '@hvac/core/protocol/standing';
 import type { Id } from '@hvac/core/records/common';
 import { Refusal } from '../refusal';
-import { type Context, MINUTE_MS } from '../context';
+import { type Clock, MINUTE_MS } from '../time';
 import { isPostgres } from './batch';
 import type { CompanyRow, Db, MemberRow } from './schema';
 
@@ -65,7 +66,7 @@ export async function wasDeleted(db: Db, id: Id): Promise<boolean> {
 const EPOCHS_BEGIN = Date.UTC(2026, 0, 1);
 
 /** By the clock as well as by count, so that a second restore of one backup, with nothing else left, still differs. */
-export function nextEpoch(context: Context, ...earlier: (number | undefined)[]): number {
-  const minutes = Math.floor((context.clock.now().getTime() - EPOCHS_BEGIN) / MINUTE_MS);
+export function nextEpoch({ clock }: { clock: Clock }, ...earlier: (number | undefined)[]): number {
+  const minutes = Math.floor((clock.now().getTime() - EPOCHS_BEGIN) / MINUTE_MS);
   return Math.max(minutes, ...earlier.map((epoch) => (epoch ?? 0) + 1));
 }

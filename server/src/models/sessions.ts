@@ -2,8 +2,8 @@ import { createHash } from 'node:crypto';
 import type { Role } from '@hvac/core/team/plans';
 import type { ProviderId } from '@hvac/core/protocol/terms';
 import type { Id } from '@hvac/core/records/common';
-import { offersProvider } from '../config/config';
-import { type Context, DAY_MS, HOUR_MS, instant } from '../context';
+import { type Config, offersProvider } from '../config/config';
+import { type Clock, DAY_MS, HOUR_MS, instant } from '../time';
 import { Refusal } from '../refusal';
 import type { Db } from './schema';
 
@@ -33,7 +33,10 @@ export function identityOf(provider: ProviderId, subject: string): Id {
   return sha256(`${provider}\n${subject}`).replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, '$1-$2-$3-$4-$5');
 }
 
-export async function authenticate(context: Context, token: string): Promise<{ session: Session; seat: Seat | null }> {
+export async function authenticate(
+  context: { db: Db; config: Config; clock: Clock },
+  token: string,
+): Promise<{ session: Session; seat: Seat | null }> {
   const { db, config } = context;
   const row = await db
     .selectFrom('sessions')

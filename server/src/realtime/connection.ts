@@ -1,6 +1,7 @@
 import { clientFrame, type ServerFrame } from '@hvac/core/protocol/frames';
 import { pack } from '@hvac/core/protocol/wire';
-import { type Context, MINUTE_MS } from '../context';
+import type { Context } from '../context';
+import { MINUTE_MS } from '../time';
 import { push } from '../controllers/sync';
 import { asRefusal } from '../log';
 import { check, unpackUntrusted } from '../middleware/input';

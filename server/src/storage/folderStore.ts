@@ -3,7 +3,7 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { DAY_MS } from '../context';
+import { DAY_MS } from '../time';
 import type { BlobStore } from './blobStore';
 
 const INCOMING = '.incoming';

@@ -1,5 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
-import { type Context, DAY_MS, HOUR_MS, instant, MINUTE_MS } from '../context';
+import type { Context } from '../context';
+import { DAY_MS, HOUR_MS, instant, MINUTE_MS } from '../time';
 import { logFailure } from '../log';
 import { SESSION_IDLE_MS } from '../models/sessions';
 import { withCompany, type Work } from '../models/work';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { DAY_MS } from '../../src/context';
+import { DAY_MS } from '../../src/time';
 import { sweep } from '../../src/upkeep/sweep';
 import { bytes, newCompany, outcome } from '../support/device';
 import { type Backend, keysOf, ownServer } from '../support/servers';

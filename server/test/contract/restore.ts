@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { appendFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { DAY_MS } from '../../src/context';
+import { DAY_MS } from '../../src/time';
 import { bytes, Device, newCompany, outcome } from '../support/device';
 import { type Backend, expectNoFailures, keysOf, ownServer, scratchFolder } from '../support/servers';
 

@@ -1,6 +1,6 @@
 import { createPublicKey, randomUUID, verify } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { DAY_MS } from '../../src/context';
+import { DAY_MS } from '../../src/time';
 import { bytes, Device, newCompany, outcome } from '../support/device';
 import { type Backend, ownServer } from '../support/servers';
 

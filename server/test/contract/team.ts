@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { HOUR_MS } from '../../src/context';
+import { HOUR_MS } from '../../src/time';
 import { COMPANY_TABLES } from '../../src/models/schema';
 import { Device, newCompany, outcome } from '../support/device';
 import { type Backend, keysOf, ownServer } from '../support/servers';

@@ -1,4 +1,4 @@
-import type { CompanyStanding } from '@hvac/core/protocol/company';
+import type { CompanyStanding } from '@hvac/core/protocol/standing';
 import type { Id } from '@hvac/core/records/common';
 import { createApi } from '../../api/client';
 import type { Device } from '../../data/ports';

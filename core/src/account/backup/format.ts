@@ -1,5 +1,5 @@
 import { deriveKey } from '../keys/derive';
-import type { CompanyStanding } from '../../protocol/company';
+import type { CompanyStanding } from '../../protocol/standing';
 import { LIMITS } from '../../protocol/limits';
 import type { Id, Instant } from '../../records/common';
 import { isObject } from '../../records/payload';
