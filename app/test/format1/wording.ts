@@ -7,16 +7,18 @@ import { certificateSource } from '../../src/data/documents/source';
 import { fixture } from './company';
 
 /** The text of a certificate's PDF and its annexes, read as the pinned text was. */
-export async function printedText(client, id: string): Promise<string> {
+export async function textOf(client, source): Promise<string> {
   const maker = { readMedia: client.media.read, print: (pages) => toPdf(pages, fonts) };
   let text = '';
-  for (const part of certificateParts(await certificateSource(client, id))) {
+  for (const part of certificateParts(source)) {
     const { bytes, missing } = await makePdf(part, maker);
     if (missing.length > 0) throw new Error(`The PDF lacks ${missing.length} of its pictures.`);
     text += execFileSync('pdftotext', ['-layout', '-', '-'], { input: bytes, encoding: 'utf8' });
   }
   return text;
 }
+
+export const printedText = async (client, id: string) => textOf(client, await certificateSource(client, id));
 
 export const pinnedText = (name: string): string => fixture(`certificates/${name}.txt`).toString();
 

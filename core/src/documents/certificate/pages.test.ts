@@ -202,3 +202,32 @@ describe('page one tells an auditor', () => {
     expect(textOf(certificatePages(sourceOf({ ...vrf, ...changes }))[0])).toContain(words);
   });
 });
+
+test('sections, notices, answers and signatories of kinds that layout has never met are printed', () => {
+  const source = sourceOf(splitCertificate());
+  const { wording } = source.certificate.snapshot;
+  const checks = [{ kind: 'deferred', label: 'Drain pump', value: 'Left for the next visit' }];
+  wording.result = { kind: 'partial', label: 'Outcome', value: 'Partly done' };
+  wording.notices.push({ key: 'access', text: 'The roof was locked.' });
+  wording.parties.push({ label: 'Landlord', lines: ['Wharf Estates'] });
+  wording.sections.push({ key: 'extras', title: 'Extras', blocks: [{ type: 'checks', checks }] });
+  wording.signOff.signatories.push({
+    key: 'witness',
+    role: 'Witness',
+    statement: 'I saw the test.',
+    unsigned: 'Nobody was present',
+    name: '',
+    lines: [],
+  });
+  const pages = certificatePages(source);
+  expect(pages.flatMap(faultsOn)).toEqual([]);
+  for (const words of [
+    'Outcome Partly done',
+    'The roof was locked.',
+    'Landlord Wharf Estates',
+    'Extras Drain pump Left for the next visit',
+    'I saw the test. Nobody was present',
+  ]) {
+    expect(pages.map(textOf).join(' ')).toContain(words);
+  }
+});
