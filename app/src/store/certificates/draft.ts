@@ -1,32 +1,23 @@
 import { altersSignedContent, followThrough, readyToEdit, withoutSignatures } from '@hvac/core/certificates/edit';
-import { blocks, problemsOf, stockProblems } from '@hvac/core/certificates/problems';
 import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import { stampGasLines } from '@hvac/core/stock/gasLines';
 import { useEffect, useState } from 'react';
-import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
 import { AppState } from 'react-native';
 import { actorOf } from '../../data/certificates/actor';
 import { Autosave, type AutosaveEvents } from '../../data/certificates/autosave';
 import { subjectEdit, type SubjectIds } from '../../data/certificates/subjects';
-import { gasLineProblems } from '../../data/stock/certificateLines';
 import { unsavedTextOf } from '../../platform/unsavedText';
 import { getClient } from '../client';
 import { confirm } from '../feedback';
 import { useLive, type Live } from '../live';
+import { createDraftForm, type DraftForm } from './draftForm';
 import { recovered } from './unsavedDrafts';
 
 export type Edit = (draft: Certificate, newId: () => Id) => Certificate;
 
-interface Values {
-  get(): Certificate;
-  set(draft: Certificate, typing?: boolean): void;
-  /** `typing` says that the change was a keystroke, which is likely to be followed by another. */
-  subscribe(listener: (typing: boolean) => void): () => void;
-}
-
 /** The same object for as long as the draft is open. */
-export interface Editing extends Pick<Values, 'get' | 'subscribe'> {
+export interface Editing extends Pick<DraftForm, 'get' | 'subscribe'> {
   id: Id;
   /** Applies an edit and saves it. An edit to signed content asks first, and then gives a promise. */
   change(edit: Edit): Promise<void> | undefined;
@@ -34,12 +25,12 @@ export interface Editing extends Pick<Values, 'get' | 'subscribe'> {
   type(edit: Edit): Promise<void> | undefined;
   /** Copies a known customer, site or unit into the draft. */
   link(ids: SubjectIds): Promise<void>;
-  /** Resolves once the database has every change. */
+  /** Resolves once every change has been validated and the database has it. */
   saved(): Promise<void>;
 }
 
-export interface DraftForm {
-  form: UseFormReturn<Certificate>;
+export interface OpenDraft {
+  form: DraftForm;
   editing: Editing;
   saveError: Error | null;
 }
@@ -72,38 +63,7 @@ const CLEAR_SIGNATURES = {
   danger: true,
 };
 
-/** Each error's `type` is the step that it is on. */
-async function errorsOf(id: Id, draft: Certificate): Promise<FieldErrors<Certificate>> {
-  const overdrawn = stockProblems(await gasLineProblems(getClient().records, id, draft));
-  const problems = problemsOf(draft, overdrawn).filter(blocks);
-  return Object.fromEntries(problems.map(({ path, step, message }) => [path, { type: step, message }]));
-}
-
-/** The draft as it stands. The form copies whatever it is given, photos and all, so it is told once typing stops. */
-function valuesOf(form: UseFormReturn<Certificate>): Values {
-  const listeners = new Set<(typing: boolean) => void>();
-  let current = form.getValues();
-  let inForm = current;
-  return {
-    get: () => current,
-    set(draft, typing = false) {
-      current = draft;
-      if (!typing) {
-        for (const key of Object.keys(draft) as (keyof Certificate)[]) {
-          if (draft[key] !== inForm[key]) form.setValue(key, draft[key]);
-        }
-        inForm = draft;
-      }
-      for (const listener of listeners) listener(typing);
-    },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
-}
-
-function createEditing(id: Id, { get, set, subscribe }: Values, autosave: Autosave): Editing {
+function createEditing(id: Id, { get, set, subscribe, settle }: DraftForm, autosave: Autosave): Editing {
   const client = getClient();
   function apply(draft: Certificate, typing?: boolean): undefined {
     const gasLines = stampGasLines(draft.gasLines, client.clock.now().toISOString());
@@ -131,30 +91,20 @@ function createEditing(id: Id, { get, set, subscribe }: Values, autosave: Autosa
     change,
     type: (edit) => change(edit, true),
     link: async (ids) => change(await subjectEdit(client.records, ids)),
-    saved() {
-      // The typing is over, so whatever was waiting for a pause in it can go ahead.
-      set(get());
-      return autosave.flush();
+    async saved() {
+      await Promise.all([settle(), autosave.flush()]);
     },
   };
 }
 
 /** `events` are taken once, when the draft opens. */
-export function useDraftForm(id: Id, opened: Certificate, events: Omit<AutosaveEvents, 'failed'>): DraftForm {
+export function useDraftForm(id: Id, opened: Certificate, events: Omit<AutosaveEvents, 'failed'>): OpenDraft {
   const client = getClient();
   const [saveError, failed] = useState<Error | null>(null);
-  const [defaultValues] = useState(() => readyToEdit(opened, client.newId));
-  const form = useForm<Certificate>({
-    defaultValues,
-    async resolver(values) {
-      const errors = await errorsOf(id, values);
-      return Object.keys(errors).length > 0 ? { values: {}, errors } : { values, errors: {} };
-    },
-  });
-  const [{ autosave, editing }] = useState(() => {
-    const values = valuesOf(form);
+  const [{ form, autosave, editing }] = useState(() => {
+    const form = createDraftForm(readyToEdit(opened, client.newId));
     function replaced(certificate: Certificate | null): void {
-      if (certificate?.status === 'draft') values.set(readyToEdit(certificate, client.newId));
+      if (certificate?.status === 'draft') form.set(readyToEdit(certificate, client.newId));
       events.replaced(certificate);
     }
     const saver = new Autosave(client, unsavedTextOf(client.memberId), id, opened, {
@@ -162,7 +112,7 @@ export function useDraftForm(id: Id, opened: Certificate, events: Omit<AutosaveE
       replaced,
       failed,
     });
-    return { autosave: saver, editing: createEditing(id, values, saver) };
+    return { form, autosave: saver, editing: createEditing(id, form, saver) };
   });
 
   useEffect(() => {

@@ -1,4 +1,5 @@
-import { STEP_TITLES, type Step } from '@hvac/core/certificates/form';
+import { STEP_TITLES } from '@hvac/core/certificates/form';
+import { blocks } from '@hvac/core/certificates/problems';
 import { TYPE_LABELS } from '@hvac/core/certificates/state';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
@@ -9,18 +10,19 @@ import { Screen } from '../../../components/Screen';
 import { useLeaveGuard } from '../../../navigation/useLeaveGuard';
 import { useNav } from '../../../navigation/useNav';
 import { discardDraft, submitCertificate } from '../../../store/certificates/commands';
-import type { DraftForm } from '../../../store/certificates/draft';
+import type { OpenDraft } from '../../../store/certificates/draft';
 import { CheckedDraft } from './CheckedDraft';
 import { useEditor, useLatest } from './context';
 import { StepMarks, StepView } from './StepView';
 import { SubmitSheet } from './SubmitSheet';
 import { useSteps } from './useSteps';
 
-export function DraftEditor({ form, saveError }: Omit<DraftForm, 'editing'>): ReactElement {
+export function DraftEditor({ form, saveError }: Omit<OpenDraft, 'editing'>): ReactElement {
   const nav = useNav();
   const { id, get, saved, focus } = useEditor();
-  const type = useLatest((draft) => draft.type);
-  const steps = useSteps(type, form.formState.isSubmitted);
+  const type = useLatest('type', (draft) => draft.type);
+  const [submitTried, setSubmitTried] = useState(false);
+  const steps = useSteps(type, submitTried);
   const index = steps.all.indexOf(steps.current);
   const [previous, next] = [steps.all[index - 1], steps.all[index + 1]];
   const [reviewing, setReviewing] = useState(false);
@@ -29,10 +31,9 @@ export function DraftEditor({ form, saveError }: Omit<DraftForm, 'editing'>): Re
   async function review(): Promise<void> {
     Keyboard.dismiss();
     await saved();
-    await form.handleSubmit(
-      () => undefined,
-      (errors) => steps.go(Object.values(errors)[0]?.type as Step),
-    )();
+    const first = form.checked().problems.find(blocks);
+    if (first) steps.go(first.step);
+    setSubmitTried(true);
     setReviewing(true);
   }
 
@@ -54,7 +55,7 @@ export function DraftEditor({ form, saveError }: Omit<DraftForm, 'editing'>): Re
   }
 
   return (
-    <CheckedDraft>
+    <CheckedDraft form={form}>
       <Screen
         title={TYPE_LABELS[type]}
         scrollRef={focus.scroller}

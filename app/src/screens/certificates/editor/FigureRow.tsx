@@ -29,7 +29,7 @@ function FigureInput({
   error,
   onType,
 }: Entry<FigureField> & { onType(text: string): void }): ReactElement {
-  const text = useLatest((draft) => typedText(draft, field));
+  const text = useLatest(field.path, (draft) => typedText(draft, field));
   const { focus } = useEditor();
   const { fontScale } = useWindowDimensions();
   const unit = unitOf(field);

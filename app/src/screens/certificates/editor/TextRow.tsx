@@ -8,7 +8,7 @@ import { labelOf, type Entry } from './entries';
 import { Question, useSettled } from './EntryMessage';
 
 export function TextRow(props: Entry<Declared> & { autoFocus?: boolean }): ReactElement {
-  const value = useLatest((draft) => valueAt(draft, props.field.path) ?? '');
+  const value = useLatest(props.field.path, (draft) => valueAt(draft, props.field.path) ?? '');
   const { field, name, error, question, autoFocus } = useSettled({ ...props, value });
   const { type, focus } = useEditor();
   const { path, entry } = field;

@@ -2,7 +2,7 @@ import { fieldsOf, type PlacedSection, type Step } from '@hvac/core/certificates
 import { valueAt } from '@hvac/core/certificates/paths';
 import { blocks, isBlank } from '@hvac/core/certificates/problems';
 import type { Certificate } from '@hvac/core/certificates/records';
-import type { Checked } from './context';
+import type { Checked } from '../../../store/certificates/draftForm';
 import type { StepMark } from './StepBar';
 
 /** Something has been entered, beyond the answers that a new draft starts with. */
