@@ -3,7 +3,7 @@ import { actor, multiCertificate, signed, splitCertificate, vrfCertificate } fro
 import { enter, newId, press } from '../../test/editing';
 import { blankCertificate } from './blank';
 import { readyToEdit } from './edit';
-import { fieldName, sectionsOf } from './form';
+import { fieldName, fieldsOf, sectionsOf } from './form';
 import { blocks, problemsOf } from './problems';
 
 const blocking = (draft) =>
@@ -108,4 +108,19 @@ test.each(['commissioning', 'serviceQuick', 'serviceFull'])('no two fields of a 
     groups.flatMap((group) => group.fields.map((field) => [fieldName(group, field), field.path])),
   );
   expect(new Set(fields.flat()).size).toBe(fields.length * 2);
+});
+
+test('the answers that are failures are marked as such, whatever they are called', () => {
+  const failures = fieldsOf(sectionsOf(splitCertificate())).flatMap((field) =>
+    field.kind === 'choice'
+      ? field.options.filter(({ failure }) => failure).map(({ value }) => `${field.path.replace(/\d+/, 'n')}=${value}`)
+      : [],
+  );
+  expect([...new Set(failures)]).toEqual([
+    'pressure.tightness.passed=false',
+    'vacuum.passed=false',
+    'leakCheck.result=leakFound',
+    'checklist.n.answer=failed',
+    'result=fail',
+  ]);
 });
