@@ -45,9 +45,9 @@ export function createDraftForm(defaultValues: Certificate): DraftForm {
   let known: KnownProblems = {};
   let examined: Omit<Checked, 'problems'> | undefined;
 
-  function errorsOf(values: Certificate): FieldErrors<Certificate> {
+  function errorsOf(held: Certificate): FieldErrors<Certificate> {
     // The library copies what it is given. Whatever is still equal keeps its identity, and so is not drawn again.
-    const draft = replaceEqualDeep(examined?.draft, { ...values });
+    const draft = replaceEqualDeep(examined?.draft, { ...held });
     examined = { draft, sections: sectionsOf(draft) };
     const problems = problemsOf(draft, known, examined.sections);
     return Object.fromEntries(
@@ -64,7 +64,7 @@ export function createDraftForm(defaultValues: Certificate): DraftForm {
   const form = createFormControl<Certificate>({
     defaultValues,
     errors,
-    resolver: (values) => ({ values: {}, errors: errorsOf(values) }),
+    resolver: (held) => ({ values: {}, errors: errorsOf(held) }),
   });
   let checked = checkedWith(errors);
   // Until it has a subscriber, the library answers with the default values.
@@ -81,12 +81,18 @@ export function createDraftForm(defaultValues: Certificate): DraftForm {
     validating = form.trigger();
   }
 
+  // `getValues` makes a new object each time, and every box on the step asks at each keystroke.
+  let values: Certificate | undefined;
+  const get = (): Certificate => (values ??= form.getValues());
+
   return {
-    get: () => form.getValues(),
+    get,
     set(draft, typing) {
-      const current = form.getValues();
+      const current = get();
       for (const part of Object.keys(draft) as Part[]) {
-        if (draft[part] !== current[part]) form.setValue(part, draft[part]);
+        if (draft[part] === current[part]) continue;
+        values = undefined;
+        form.setValue(part, draft[part]);
       }
       if (!typing) return validate();
       clearTimeout(timer);
