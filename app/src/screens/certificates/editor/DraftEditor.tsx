@@ -1,7 +1,7 @@
 import { STEP_TITLES } from '@hvac/core/certificates/form';
 import { blocks } from '@hvac/core/certificates/problems';
 import { TYPE_LABELS } from '@hvac/core/certificates/state';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
@@ -17,7 +17,8 @@ import { StepMarks, StepView } from './StepView';
 import { SubmitSheet } from './SubmitSheet';
 import { useSteps } from './useSteps';
 
-export function DraftEditor({ form, saveError }: Omit<OpenDraft, 'editing'>): ReactElement {
+/** Not drawn again with the screen round it, which follows the account and the sync. */
+export const DraftEditor = memo(function DraftEditor({ form, saveError }: Omit<OpenDraft, 'editing'>): ReactElement {
   const nav = useNav();
   const { id, get, saved, focus } = useEditor();
   const type = useLatest('type', (draft) => draft.type);
@@ -102,4 +103,4 @@ export function DraftEditor({ form, saveError }: Omit<OpenDraft, 'editing'>): Re
       )}
     </CheckedDraft>
   );
-}
+});

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { colours, radius, size, space } from '../../../constants/theme';
 import { InputHolder } from '../../../platform/InputHolder';
-import { useEditor, useLatest } from './context';
+import { useBoxRef, useEditor, useLatest } from './context';
 import { labelOf, type Entry } from './entries';
 import { EntryMessage, useSettled } from './EntryMessage';
 
@@ -32,12 +32,13 @@ function FigureInput({
   const text = useLatest(field.path, (draft) => typedText(draft, field));
   const { focus } = useEditor();
   const { fontScale } = useWindowDimensions();
+  const ref = useBoxRef(field.path);
   const unit = unitOf(field);
   const whole = QUANTITIES[field.quantity].whole && (field.typedIn ?? 'microns') === 'microns';
   return (
     <InputHolder>
       <TextInput
-        ref={(input) => focus.register(field.path, input)}
+        ref={ref}
         aria-label={name}
         aria-invalid={Boolean(error)}
         accessibilityHint={unit}

@@ -3,7 +3,7 @@ import { valueAt, withValue } from '@hvac/core/certificates/paths';
 import type { ReactElement } from 'react';
 import { Stack } from '../../../components/Layout';
 import { TextField } from '../../../components/TextField';
-import { useEditor, useLatest } from './context';
+import { useBoxRef, useEditor, useLatest } from './context';
 import { labelOf, type Entry } from './entries';
 import { Question, useSettled } from './EntryMessage';
 
@@ -12,10 +12,11 @@ export function TextRow(props: Entry<Declared> & { autoFocus?: boolean }): React
   const { field, name, error, question, autoFocus } = useSettled({ ...props, value });
   const { type, focus } = useEditor();
   const { path, entry } = field;
+  const ref = useBoxRef(path);
   return (
     <Stack gap="xs">
       <TextField
-        ref={(input) => focus.register(path, input)}
+        ref={ref}
         label={labelOf(field)}
         aria-label={name}
         hint={field.hint || undefined}

@@ -1,6 +1,7 @@
 import type { Path } from '@hvac/core/certificates/paths';
 import type { Certificate } from '@hvac/core/certificates/records';
-import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useContext, useSyncExternalStore, type RefCallback } from 'react';
+import type { TextInput } from 'react-native';
 import type { Editing } from '../../../store/certificates/draft';
 import type { Checked, Part } from '../../../store/certificates/draftForm';
 import type { Focus } from './focus';
@@ -24,4 +25,10 @@ export function useLatest<T extends string>(path: Path, read: (draft: Certificat
   const [part] = path.split('.') as [Part];
   const follow = useCallback((listener: () => void) => subscribe(listener, [part, 'typed']), [subscribe, part]);
   return useSyncExternalStore(follow, () => read(get()));
+}
+
+/** A text box's `ref`. It stays the same from key to key, or the box would be attached afresh at each. */
+export function useBoxRef(path: Path): RefCallback<TextInput> {
+  const { focus } = useEditor();
+  return useCallback((input) => focus.register(path, input), [focus, path]);
 }
