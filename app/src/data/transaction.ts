@@ -2,13 +2,13 @@ import type { CertificateStatus } from '@hvac/core/certificates/records';
 import { toStore } from '@hvac/core/records/bodies';
 import type { Id } from '@hvac/core/records/common';
 import { hasTrait, type Kind } from '@hvac/core/records/kinds';
-import { linksOf, parentOf } from '@hvac/core/records/links';
 import { nextEdits, type Edits, type Payload } from '@hvac/core/records/payload';
+import { linkColumns } from './links';
 import type { Clock, Sql } from './ports';
 import { project } from './projector';
 import { insertRows } from './rows';
 import type { ChangeKind, Projection } from './types';
-import { versionOf, type Held, type Version } from './versions';
+import { needsUpdate, versionOf, type Held, type Version } from './versions';
 
 export interface StoreOptions {
   memberId: Id;
@@ -54,18 +54,9 @@ export class Transaction {
     await insertRows(
       this.sql,
       'records',
-      records.map(({ id, kind, op, author, text, payload: { body } }) => {
-        const links = linksOf(kind, body);
-        return {
-          id,
-          kind,
-          parent_id: parentOf(kind, body),
-          op,
-          author,
-          deleted: Number(body === null),
-          links: links.length > 0 ? JSON.stringify(links) : null,
-          payload: text,
-        };
+      records.map((record) => {
+        const { id, kind, op, author, text, payload } = record;
+        return { id, kind, op, author, deleted: Number(payload.body === null), ...linkColumns(record), payload: text };
       }),
     );
     await this.announce(records);
@@ -74,6 +65,7 @@ export class Transaction {
   /** For records whose row is already right. */
   async announce(records: readonly Held[]): Promise<void> {
     await project(this.sql, this.options.projections, records);
+    if (records.some(needsUpdate)) this.kinds.add('attention');
     for (const record of records) this.touch(record);
   }
 
