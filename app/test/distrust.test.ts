@@ -2,10 +2,10 @@ import { pack, unpack } from '@hvac/core/protocol/wire';
 import { randomUUID as uuid } from 'node:crypto';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { issued, splitCertificate } from '../../core/test/certificates';
-import { call } from '../src/api/client';
 import { UpdateNeeded } from '../src/data/errors';
 import { sealVersion } from '../src/sync/seal';
 import { anotherDevice, relaunch, setUpCompany, testServer } from './support/company';
+import { push, sealAs } from './support/laterRelease';
 import { syncAll } from './support/network';
 import { nodeCipher } from './support/nodeDevice';
 
@@ -15,14 +15,6 @@ afterAll(() => server.close());
 
 const customer = (name) => ({ name, email: '', phone: '', notes: '' });
 const reasons = async (client) => (await client.attention.list()).map(({ reason }) => reason);
-
-/** As another release of the app might write it. */
-function sealAs(client, kind, id, payload, base = null, keys = client.keys) {
-  const version = { kind, id, op: uuid(), base, author: client.memberId, payload, text: JSON.stringify(payload) };
-  return sealVersion(nodeCipher, keys, client.companyId, version);
-}
-
-const push = (client, records) => call(client.api, 'POST /sync/push', { body: { epoch: null, records } });
 
 /** Changes the next page that the client pulls. */
 function alterPull(client, alter) {
@@ -137,8 +129,11 @@ it('shows a newer schema without editing it, and holds an edit that it cannot me
   expect((await records.get('customer', shown)).body.vatNo).toBe('GB1');
   await expect(records.patch('customer', shown, { name: 'x' })).rejects.toThrow(UpdateNeeded);
   expect((await records.get('customer', edited)).body.phone).toBe('111');
-  expect(await reasons(master.client)).toEqual(['refused', 'newerSchema']);
+  expect(await reasons(master.client)).toEqual(['refused', 'newerSchema', 'updateNeeded']);
   await attention.discard(edited);
   await sync.run();
-  expect([(await records.get('customer', edited)).body.name, await reasons(master.client)]).toEqual(['Bo Ltd', []]);
+  expect([(await records.get('customer', edited)).body.name, await reasons(master.client)]).toEqual([
+    'Bo Ltd',
+    ['updateNeeded'],
+  ]);
 });

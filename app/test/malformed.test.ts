@@ -18,7 +18,7 @@ function spoilt(body, path, value) {
 }
 
 it('takes or sets aside a record with anything in any field, and carries on', async () => {
-  const { client, close } = await signedIn({ plan: 'smallTeam' });
+  const { client, close } = await signedIn({ plan: 'small' });
   onTestFinished(close);
   await fillEveryKind(client, client.memberId, 'Harbour Dental Practice');
   await client.sync.run();
@@ -29,7 +29,18 @@ it('takes or sets aside a record with anything in any field, and carries on', as
     const paths = pathsIn(open).filter((path) => path.length < 4 && !['status', 'conversationId'].includes(path[0]));
     return paths.map((path) => ({ kind, body: open, path }));
   });
-  const junk = fc.constantFrom(undefined, null, 'soon', 1e300, -1.5, true, [], [null], {}, { dueOn: '', importedOn: '' });
+  const junk = fc.constantFrom(
+    undefined,
+    null,
+    'soon',
+    1e300,
+    -1.5,
+    true,
+    [],
+    [null],
+    {},
+    { dueOn: '', importedOn: '' },
+  );
 
   const ids = [];
   for (let batch = 0; batch < 6; batch++) {
@@ -37,7 +48,10 @@ it('takes or sets aside a record with anything in any field, and carries on', as
       return sealAs(client, kind, uuid(), { schema: 1, edits: { other: 1 }, body: spoilt(body, path, value) });
     });
     const envelopes = await Promise.all(sealed);
-    const { results } = await push(client, envelopes.filter(({ media }) => media.every((id) => id.length === 36)));
+    const { results } = await push(
+      client,
+      envelopes.filter(({ media }) => media.every((id) => id.length === 36)),
+    );
     ids.push(...results.filter(({ result }) => result === 'ok').map(({ seq }) => seq));
   }
   expect([await client.sync.run(), client.sync.status.getState().problem]).toEqual([true, null]);
@@ -52,7 +66,12 @@ it('refuses to save a body that no device could read, and keeps what was there',
   const { client, close } = await signedIn();
   onTestFinished(close);
   const id = uuid();
-  await client.records.put('stockMovement', id, { stockItemId: id, change: 2, note: '', at: '2027-01-06T09:00:00.000Z' });
+  await client.records.put('stockMovement', id, {
+    stockItemId: id,
+    change: 2,
+    note: '',
+    at: '2027-01-06T09:00:00.000Z',
+  });
   await expect(client.records.patch('stockMovement', id, { change: NaN })).rejects.toThrow('Not saved');
   expect((await client.records.get('stockMovement', id)).body.change).toBe(2);
 });

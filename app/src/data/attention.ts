@@ -16,6 +16,8 @@ export type Note =
   | { reason: 'missed'; offers: Offer[] }
   /** A deleted record is back, since something new needs it. */
   | { reason: 'revived' }
+  /** The device holds records from a later release. It names none of them. */
+  | { reason: 'updateNeeded' }
   | ({ reason: 'clash' } & Clash)
   /** Set aside: `record` is as the server sent it, packed and in base64. */
   | { reason: 'unreadable' | 'newerSchema' | 'issuedChanged'; record: string };
@@ -33,7 +35,7 @@ export interface Attention {
   discard(recordId: Id): Promise<void>;
   /** Puts the other value of a clash in use. Rejects if the field has changed since the clash. */
   takeOther(item: AttentionItem & Clash): Promise<void>;
-  /** Refused and set-aside records cannot be dismissed. */
+  /** Refused and set-aside records, and the need to update, cannot be dismissed. */
   dismiss(id: string): Promise<void>;
 }
 
@@ -50,7 +52,9 @@ export async function addNote(tx: Transaction, { kind, id }: { kind: Kind; id: I
 }
 
 export async function removeNote(tx: Transaction, id: string): Promise<void> {
-  await tx.sql.run(`DELETE FROM attention WHERE id = ? AND reason NOT IN ${SET_ASIDE}`, [id]);
+  await tx.sql.run(`DELETE FROM attention WHERE id = ? AND reason NOT IN ${SET_ASIDE} AND reason <> 'updateNeeded'`, [
+    id,
+  ]);
   tx.kinds.add('attention');
 }
 

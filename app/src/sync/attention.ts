@@ -4,12 +4,13 @@ import { statusOf } from '@hvac/core/records/links';
 import type { Id } from '@hvac/core/records/common';
 import { same } from '@hvac/core/records/merging';
 import { listAttention, removeNote, setRefusal, type Attention } from '../data/attention';
+import { UpdateNeeded } from '../data/errors';
 import { chainsOf, dropChains } from '../data/outbox';
 import type { Queue } from '../data/queue';
 import { deleteRows } from '../data/rows';
 import type { Transaction } from '../data/transaction';
 import type { Records } from '../data/types';
-import { heldById, type Held } from '../data/versions';
+import { heldById, needsUpdate, type Held } from '../data/versions';
 import { heldOf } from './accept';
 import type { Context } from './context';
 import { retrySetAside } from './receive';
@@ -61,6 +62,8 @@ export function createAttention(context: Context, records: Records, rounds: Queu
 }
 
 async function undo(tx: Transaction, held: Held): Promise<void> {
+  // It came from a later release's backup, and could not be kept as a draft.
+  if (needsUpdate(held)) throw new UpdateNeeded();
   const accepted = await acceptedVersion(tx.sql, held);
   await dropChains(tx.sql, [held.id]);
   tx.kinds.add('attention');
@@ -71,5 +74,5 @@ async function undo(tx: Transaction, held: Held): Promise<void> {
   }
   if (statusOf(held.kind, held.payload.body) === null) return;
   const [mine, theirs] = [held.payload.body as Certificate, accepted?.payload.body as Certificate | null | undefined];
-  if (!theirs || !sameContent(mine, theirs)) await keepAsDraft(tx, held);
+  if (!theirs || !accepted?.readable || !sameContent(mine, theirs)) await keepAsDraft(tx, held);
 }

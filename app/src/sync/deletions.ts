@@ -21,8 +21,8 @@ async function unsentDeletions({ sql }: Transaction): Promise<Deletion[]> {
   return found;
 }
 
-function gasDrawnBy({ kind, payload }: Version): Id[] {
-  const lines = kind === 'certificate' ? (payload.body as Certificate).gasLines : [];
+function gasDrawnBy({ kind, payload, readable }: Version): Id[] {
+  const lines = kind === 'certificate' && readable ? (payload.body as Certificate).gasLines : [];
   return lines.filter(({ cylinderId, grams }) => cylinderId !== null && Boolean(grams)).map(({ id }) => id);
 }
 

@@ -9,7 +9,13 @@ import { nodeCipher } from './nodeDevice';
 export function sealAs(client, kind, id, payload, base = null, keys = client.keys) {
   const text = JSON.stringify(payload);
   return sealVersion(nodeCipher, keys, client.companyId, {
-    kind, id, op: randomUUID(), base, author: client.memberId, payload, text,
+    kind,
+    id,
+    op: randomUUID(),
+    base,
+    author: client.memberId,
+    payload,
+    text,
   });
 }
 

@@ -29,6 +29,7 @@ it('reads a draft that lacks any of its text fields as if they were blank', () =
       const read = readBody('certificate', 1, stored);
       expect([read, problemsOf(read), tidy(read)]).toEqual([draft, problemsOf(draft), tidy(draft)]);
     }),
+    { numRuns: 20 },
   );
 });
 

@@ -45,6 +45,12 @@ const REASONS: Record<NamedItem['reason'], BadgeProps & { explanation: string }>
     tone: 'info',
     explanation: 'It was changed in a newer version of the app. Update the app to combine that change with yours.',
   },
+  updateNeeded: {
+    label: 'Update needed',
+    tone: 'warning',
+    explanation:
+      'A newer version of the app has saved records that this one cannot change, and may not show. Due dates and stock may be out of date here. Nothing is lost: update the app to open them.',
+  },
   issuedChanged: {
     label: 'Change refused',
     tone: 'danger',
@@ -68,7 +74,7 @@ function Actions({ item }: { item: NamedItem }): ReactElement | null {
       </Row>
     );
   }
-  if ('record' in item) return null;
+  if ('record' in item || item.reason === 'updateNeeded') return null;
   if (item.name === null || item.reason === 'revived' || isStale(item)) return <Row>{dismiss('Dismiss')}</Row>;
   if (item.reason === 'clash') {
     return (
@@ -88,7 +94,7 @@ function Actions({ item }: { item: NamedItem }): ReactElement | null {
 
 export function AttentionCard({ item }: { item: NamedItem }): ReactElement {
   const { explanation, ...badge } = REASONS[item.reason];
-  const kind = KIND_LABELS[item.kind] ?? 'Record';
+  const kind = item.reason === 'updateNeeded' ? 'This app' : (KIND_LABELS[item.kind] ?? 'Record');
   return (
     <Card gap="sm">
       <Row spread>
