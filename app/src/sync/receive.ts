@@ -3,11 +3,12 @@ import { pack, unpack, type Cursor } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import { base64 } from '@scure/base';
 import { addNote, listAttention, SET_ASIDE } from '../data/attention';
+import { explainStorage, StorageFull } from '../data/errors';
 import type { Transaction } from '../data/transaction';
 import { AMONG } from '../data/versions';
 import type { Accepted } from './accept';
 import { commit, ensureKey, type Context } from './context';
-import { reconcile } from './reconcile';
+import { reconcile, type SetAside } from './reconcile';
 import { openVersion } from './seal';
 
 /** A record from the server, with no version if it could not be read. */
@@ -34,7 +35,7 @@ export async function storeAll(tx: Transaction, opened: readonly Opened[], curre
   const aside = new Set<Id>();
   if (opened.length === 0) return aside;
   const readable = opened.flatMap(({ version }) => version ?? []);
-  const reasons = new Map((await reconcile(tx, readable, current)).map(({ version, reason }) => [version.id, reason]));
+  const reasons = await reconcileWhatFits(tx, readable, current);
   const cleared = await tx.sql.all(
     `DELETE FROM attention WHERE reason IN ${SET_ASIDE} AND record_id ${AMONG} RETURNING id`,
     [JSON.stringify(readable.map(({ id }) => id))],
@@ -48,6 +49,28 @@ export async function storeAll(tx: Transaction, opened: readonly Opened[], curre
     await addNote(tx, record, { reason, record: base64.encode(pack(record)) });
   }
   return aside;
+}
+
+type Reasons = Map<Id, SetAside['reason'] | 'unreadable'>;
+
+/**
+ * Bodies of the wrong shape never get this far, but a value such as a date that is no date can still make a projection
+ * fail. That must not stop every later record, so a batch that fails is halved until it is found.
+ */
+async function reconcileWhatFits(tx: Transaction, versions: readonly Accepted[], current: boolean): Promise<Reasons> {
+  await tx.sql.exec('SAVEPOINT batch');
+  try {
+    const setAside = await reconcile(tx, versions, current);
+    await tx.sql.exec('RELEASE batch');
+    return new Map(setAside.map(({ version, reason }) => [version.id, reason]));
+  } catch (error) {
+    if (explainStorage(error) instanceof StorageFull) throw error;
+    await tx.sql.exec('ROLLBACK TO batch; RELEASE batch');
+    if (versions.length <= 1) return new Map(versions.map(({ id }) => [id, 'unreadable']));
+    const half = versions.length >> 1;
+    const first = await reconcileWhatFits(tx, versions.slice(0, half), current);
+    return new Map([...first, ...(await reconcileWhatFits(tx, versions.slice(half), current))]);
+  }
 }
 
 export async function receive(
