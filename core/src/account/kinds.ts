@@ -12,6 +12,7 @@ export const keyRotationKind = defineKind({
   name: () => [],
   merge: firstStands,
   traits: ['appendOnly', 'holdsKeys'],
+  concerns: () => false,
   table: null,
 });
 

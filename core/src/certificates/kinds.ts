@@ -1,6 +1,6 @@
 import { unitKind } from '../customers/kinds';
 import { timeCell } from '../records/cells';
-import { defineKind } from '../records/definition';
+import { defineKind, itsAuthor } from '../records/definition';
 import { firstStands } from '../records/merging';
 import { mergeCertificates } from './merge';
 import { certificate, certificateEvent } from './records';
@@ -17,6 +17,8 @@ export const certificateKind = defineKind({
   name: ({ customer, equipment }) => [customer.name, equipment.serial],
   merge: mergeCertificates,
   traits: ['wholeOrNothing'],
+  concerns: ({ body }, memberId) =>
+    body.engineerId === memberId || body.audit.some((entry) => entry.memberId === memberId),
   preserve: { read: rememberStored, write: storedForm },
   // An export lists each certificate as it writes its PDF.
   table: null,
@@ -33,6 +35,7 @@ export const certificateEventKind = defineKind({
   name: () => [],
   merge: firstStands,
   traits: ['appendOnly', 'afterTrial'],
+  concerns: itsAuthor,
   table: {
     name: 'Certificate events',
     row: ({ body }, lookup) => ({

@@ -16,6 +16,7 @@ export const customerKind = defineKind({
   name: ({ name }) => [name],
   merge: byField('notes'),
   traits: ['referable', 'takesChildren'],
+  concerns: () => false,
   table: {
     name: 'Customers',
     row: ({ body }) => ({ Customer: body.name, Email: body.email, Phone: body.phone, Notes: body.notes }),
@@ -32,6 +33,7 @@ export const siteKind = defineKind({
   name: ({ address }) => [address],
   merge: byField(),
   traits: ['referable', 'takesChildren'],
+  concerns: () => false,
   table: {
     name: 'Sites',
     row: ({ body }, lookup) => ({
@@ -52,6 +54,7 @@ export const unitKind = defineKind({
   name: ({ model, serial }) => [model, serial],
   merge: byField(),
   traits: ['referable'],
+  concerns: () => false,
   table: {
     name: 'Units',
     row({ body }, lookup) {

@@ -1,6 +1,6 @@
 import { customerKind } from '../customers/kinds';
 import { timeCell } from '../records/cells';
-import { defineKind } from '../records/definition';
+import { defineKind, type Attachment } from '../records/definition';
 import { byField } from '../records/merging';
 import { job, jobItem } from './records';
 
@@ -14,6 +14,7 @@ export const jobKind = defineKind({
   name: ({ title }) => [title],
   merge: byField('notes'),
   traits: ['referable', 'takesChildren'],
+  concerns: () => false,
   table: {
     name: 'Jobs',
     row: ({ body }, lookup) => ({
@@ -35,6 +36,16 @@ export const jobItemKind = defineKind({
   name: (item) => (item.type === 'document' ? [item.name] : []),
   merge: byField(),
   traits: [],
+  concerns: () => false,
+  attachment: (item, lookup) => {
+    if (item.type === 'certificate') return null;
+    const { customerId, title = '' } = lookup.body(jobKind, item.jobId) ?? {};
+    const folders: Attachment['path'] = [['Jobs'], ['Job', lookup.body(customerKind, customerId)?.name ?? '', title]];
+    if (item.type === 'photo')
+      return { file: item.photo.image, path: [...folders, ['Photo', 'Photo', item.photo.caption]] };
+    const [, name = item.name, extension] = /^(.*)\.([a-z0-9]{1,8})$/is.exec(item.name) ?? [];
+    return { file: item.file, path: [...folders, ['Document', name]], extension };
+  },
   table: {
     name: 'Job folders',
     row: ({ id, body }, lookup) => ({

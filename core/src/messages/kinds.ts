@@ -1,6 +1,7 @@
+import { formatUkTime } from '../dates/ukTime';
 import { timeCell } from '../records/cells';
 import type { Id } from '../records/common';
-import { defineKind, type Lookup } from '../records/definition';
+import { defineKind, itsAuthor, type Lookup } from '../records/definition';
 import { firstStands } from '../records/merging';
 import { memberName } from '../team/kinds';
 import { conversation, message, readMarker } from './records';
@@ -15,6 +16,7 @@ export const conversationKind = defineKind({
   name: ({ title }) => [title],
   merge: firstStands,
   traits: ['chat', 'neverDeleted'],
+  concerns: () => true,
   table: null,
 });
 
@@ -34,6 +36,14 @@ export const messageKind = defineKind({
   name: (body) => (body.type === 'text' ? [body.text] : []),
   merge: firstStands,
   traits: ['chat', 'erasable', 'appendOnly', 'authorOnly'],
+  concerns: itsAuthor,
+  attachment: (body, lookup) =>
+    body.type === 'text'
+      ? null
+      : {
+          file: body.type === 'photo' ? body.image : body.audio,
+          path: [['Messages'], ['Chat', conversationName(lookup, body.conversationId), formatUkTime(body.sentAt)]],
+        },
   table: {
     name: 'Messages',
     row: ({ id, body, author }, lookup) => ({
@@ -57,6 +67,7 @@ export const readMarkerKind = defineKind({
   name: () => [],
   merge: ({ mine, theirs }) => (!theirs || mine.readToSeq > theirs.readToSeq ? { write: { body: mine } } : {}),
   traits: ['chat', 'erasable', 'authorOnly', 'afterTrial', 'untracked', 'noHistory'],
+  concerns: itsAuthor,
   table: null,
 });
 

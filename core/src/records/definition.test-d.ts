@@ -7,7 +7,8 @@ type Given = Parameters<typeof defineKind<Customer & { ownerId: string; age: num
 type Refuses<Candidate> = Candidate extends Given ? false : true;
 type Holds<Claim extends true> = Claim;
 
-type Part = 'kind' | 'schema' | 'version' | 'upgrades' | 'parent' | 'label' | 'name' | 'merge' | 'traits' | 'table';
+type Part =
+  'kind' | 'schema' | 'version' | 'upgrades' | 'parent' | 'label' | 'name' | 'merge' | 'traits' | 'concerns' | 'table';
 type With<Changes> = Omit<Given, keyof Changes> & Changes;
 type ParentAt<Field> = With<{ parent: { field: Field; of: NonNullable<Given['parent']>['of'] } }>;
 

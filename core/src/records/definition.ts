@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
 import type { CsvCell } from '../text/csv';
-import type { Id } from './common';
+import type { Id, MediaRef } from './common';
 import type { MergeRule } from './merging';
 
 export type Trait =
@@ -51,7 +51,21 @@ export interface Lookup {
   pathOf(recordId: Id): string | undefined;
 }
 
+interface Written<Body> {
+  id: Id;
+  author: Id;
+  body: Body;
+}
+
 type IdField<Body> = { [Field in keyof Body]-?: Body[Field] extends Id | null ? Field : never }[keyof Body] & string;
+
+export interface Attachment {
+  file: MediaRef;
+  /** Its folders and then its name, each given as a name to fall back on and the typed texts to make it from. */
+  path: [fallback: string, ...typed: string[]][];
+  /** When the file's type does not decide it. */
+  extension?: string;
+}
 
 /** Everything that the app and the server know about one kind of record. docs/formats.md says how to change one. */
 export interface Definition<Body, Name extends string = string> extends Shape<Body, Name> {
@@ -67,8 +81,12 @@ export interface Definition<Body, Name extends string = string> extends Shape<Bo
   name(body: Body): string[];
   merge: MergeRule<Body>;
   traits: Trait[];
+  /** Whether it belongs in this member's own data: it is about them, or gives the context of a record that is. */
+  concerns(record: Written<Body>, memberId: Id): boolean;
   /** Its spreadsheet in an export. */
-  table: { name: string; row(record: { id: Id; author: Id; body: Body }, lookup: Lookup): Row } | null;
+  table: { name: string; row(record: Written<Body>, lookup: Lookup): Row } | null;
+  /** The file that an export writes for it. */
+  attachment?(body: Body, lookup: Lookup): Attachment | null;
   /** For a kind whose stored form has to outlast its upgrades. */
   preserve?: {
     read(upgraded: Body, stored: Versioned): Body;
@@ -76,6 +94,8 @@ export interface Definition<Body, Name extends string = string> extends Shape<Bo
     write(body: Body): Pick<Versioned, 'body'> & Partial<Versioned>;
   };
 }
+
+export const itsAuthor = ({ author }: { author: Id }, memberId: Id): boolean => author === memberId;
 
 export function defineKind<Body, const Name extends string>(
   definition: Shape<Body, Name> & Omit<Definition<NoInfer<Body>>, keyof Shape<Body>>,

@@ -1,5 +1,5 @@
 import { kgCell, timeCell } from '../records/cells';
-import { defineKind } from '../records/definition';
+import { defineKind, itsAuthor } from '../records/definition';
 import { byField } from '../records/merging';
 import { memberKind, memberName } from '../team/kinds';
 import { CYLINDER_USES, ENTRY_LABELS } from './labels';
@@ -15,6 +15,7 @@ export const stockItemKind = defineKind({
   name: ({ name }) => [name],
   merge: byField(),
   traits: ['referable'],
+  concerns: ({ body }, memberId) => body.memberId === memberId,
   table: {
     name: 'Parts',
     row: ({ body }, lookup) => ({
@@ -36,6 +37,7 @@ export const stockMovementKind = defineKind({
   name: () => [],
   merge: byField(),
   traits: ['wholeOrNothing'],
+  concerns: itsAuthor,
   table: {
     name: 'Part movements',
     row: ({ body, author }, lookup) => ({
@@ -58,6 +60,7 @@ export const cylinderKind = defineKind({
   name: ({ gas, cylinderNo }) => [gas, cylinderNo],
   merge: byField(),
   traits: ['referable'],
+  concerns: ({ body }, memberId) => body.memberId === memberId,
   table: {
     name: 'Cylinders',
     row: ({ body }, lookup) => ({
@@ -79,6 +82,7 @@ export const gasMovementKind = defineKind({
   name: () => [],
   merge: byField(),
   traits: ['wholeOrNothing'],
+  concerns: itsAuthor,
   table: {
     name: 'Cylinder movements',
     row: ({ body, author }, lookup) => ({

@@ -14,6 +14,8 @@ export const companyKind = defineKind({
   name: ({ name }) => [name],
   merge: byField(),
   traits: ['masterOnly', 'neverDeleted'],
+  concerns: () => true,
+  attachment: ({ logo }) => logo && { file: logo, path: [['Logo']] },
   table: {
     name: 'Company',
     row: ({ body }) => ({
@@ -37,6 +39,7 @@ export const memberKind = defineKind({
   name: ({ displayName }) => [displayName],
   merge: byField(),
   traits: ['erasable', 'neverDeleted', 'afterTrial', 'holdsKeys', 'untracked'],
+  concerns: ({ id }, memberId) => id === memberId,
   table: {
     name: 'Team',
     row: ({ body }) => ({

@@ -9,9 +9,6 @@ import { fileStem } from '../../documents/fileName';
 import { makePdf, type OnProgress, type PdfMaker } from '../../documents/files';
 import type { Id, MediaRef } from '../../records/common';
 import { UNKNOWN_MEMBER } from '../../team/records';
-import { customerKind } from '../../customers/kinds';
-import { jobKind } from '../../jobs/kinds';
-import { conversationName } from '../../messages/kinds';
 import { toStore } from '../../records/bodies';
 import type { Lookup, Row, Shape } from '../../records/definition';
 import { definitionOf, type Bodies, type Kind, type Stored } from '../../records/kinds';
@@ -114,25 +111,11 @@ class Output implements Lookup {
     return undefined;
   }
 
-  private attachmentOf(record: Stored): [MediaRef, string] | undefined {
-    const named = (ref: MediaRef, stem: string, extension: string = extensionOf(ref)): [MediaRef, string] => [
-      ref,
-      `${stem}.${extension}`,
-    ];
-    if (isKind(record, 'company') && record.body.logo) return named(record.body.logo, 'Logo');
-    if (isKind(record, 'message') && record.body.type !== 'text') {
-      const { body } = record;
-      const stem = nameOr('Chat', conversationName(this, body.conversationId), formatUkTime(body.sentAt));
-      return named(body.type === 'photo' ? body.image : body.audio, `Messages/${stem}`);
-    }
-    if (!isKind(record, 'jobItem') || record.body.type === 'certificate') return undefined;
-    const { body } = record;
-    const job = this.body(jobKind, body.jobId);
-    const folder = nameOr('Job', this.body(customerKind, job?.customerId)?.name ?? '', job?.title ?? '');
-    if (body.type === 'photo')
-      return named(body.photo.image, `Jobs/${folder}/${fileStem('Photo', body.photo.caption)}`);
-    const [, name = body.name, extension] = /^(.*)\.([a-z0-9]{1,8})$/is.exec(body.name) ?? [];
-    return named(body.file, `Jobs/${folder}/${nameOr('Document', name)}`, extension);
+  private attachmentOf<K extends Kind>({ kind, body }: Stored<K>): [MediaRef, string] | undefined {
+    const attachment = definitionOf(kind)?.attachment?.(body, this);
+    if (!attachment) return undefined;
+    const { file, path, extension = extensionOf(file) } = attachment;
+    return [file, `${path.map((name) => nameOr(...name)).join('/')}.${extension}`];
   }
 
   async writeOther<K extends Kind>(record: Stored<K>): Promise<void> {
