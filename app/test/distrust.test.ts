@@ -2,6 +2,7 @@ import { pack, unpack } from '@hvac/core/protocol/wire';
 import { randomUUID as uuid } from 'node:crypto';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { issued, splitCertificate } from '../../core/test/certificates';
+import { call } from '../src/api/client';
 import { UpdateNeeded } from '../src/data/errors';
 import { sealVersion } from '../src/sync/seal';
 import { anotherDevice, relaunch, setUpCompany, testServer } from './support/company';
