@@ -25,7 +25,7 @@ const rows = (client) => client.records.query('SELECT id, payload FROM records O
 const payloadOf = async (client, id) => JSON.parse((await rows(client)).find((row) => row.id === id).payload);
 const bodyOf = async (client, id) => (await client.records.get('certificate', id)).body;
 const reasons = async (client) => (await client.attention.list()).map(({ reason }) => reason);
-const locked = Object.entries<any>(certificates).filter(([, { body }]) => body.status !== 'draft');
+const locked = Object.entries(certificates).filter(([, { body }]) => body.status !== 'draft');
 
 const withNewFields = group({
   ...certificate.shape,
