@@ -37,9 +37,12 @@ export function synced(page) {
   return expect(page.getByTestId('sync-status').filter({ visible: true }).first()).toHaveText('Synced');
 }
 
-/** Waits until the service worker holds the whole app. Call it before going offline or stopping the server. */
+/** Lets the service worker start, and waits until it holds the whole app. Call it before going offline or stopping the server. */
 export function readyForOffline(page) {
-  return page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  return page.waitForFunction(() => {
+    window.releaseServiceWorker?.();
+    return navigator.serviceWorker.controller !== null;
+  });
 }
 
 /** A small JPEG whose colour follows `seed`, ready for `chooseFiles`. */

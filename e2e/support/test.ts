@@ -4,7 +4,17 @@ import { launchServer } from './server';
 
 type Server = Awaited<ReturnType<typeof launchServer>>;
 
-function watch(context, faults) {
+/** Keeping the whole app costs more than starting it, so the app's request to do so waits for `readyForOffline`. */
+function holdServiceWorker() {
+  // A sandboxed frame has none, and throws when asked.
+  if (window !== top || !navigator.serviceWorker) return;
+  const register = navigator.serviceWorker.register.bind(navigator.serviceWorker);
+  const released = new Promise((resolve) => (window.releaseServiceWorker = resolve));
+  navigator.serviceWorker.register = (...given) => released.then(() => register(...given));
+}
+
+async function prepare(context, faults) {
+  await context.addInitScript(holdServiceWorker);
   context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack ?? error.error().message}`));
   context.on('request', (request) => {
     const url = new URL(request.url());
@@ -43,7 +53,7 @@ export const test = base.extend<
     expect(faults).toEqual([]);
   },
   context: async ({ context, faults }, provide) => {
-    watch(context, faults);
+    await prepare(context, faults);
     await provide(context);
   },
   /** Another browser profile. */
@@ -52,7 +62,7 @@ export const test = base.extend<
     await provide(async (options) => {
       const context = await browser.newContext({ baseURL, ...options });
       contexts.push(context);
-      watch(context, faults);
+      await prepare(context, faults);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));
