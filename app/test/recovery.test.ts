@@ -149,9 +149,10 @@ describe("a device's archive", () => {
     expect(certificates.map(({ body, issue }) => issue?.number.slice(-5) ?? body.defects).sort()).toEqual([
       '00001',
       '00002',
-      'On the lost phone',
       'On the new phone',
     ]);
+    const { offers } = (await client.records.get('certificate', draftId)).body;
+    expect(offers).toMatchObject([{ values: { defects: 'On the lost phone' } }]);
     expect([await client.archive.merge([archive]), client.sync.status.getState().unsent]).toEqual([0, 0]);
   });
 

@@ -135,21 +135,19 @@ describe('conflicts', () => {
     ['first', '2027-01-06T12:00:00.000Z', ['first', 'second']],
     ['second', '2027-01-06T10:00:00.000Z', ['second', 'first']],
   ])(
-    'keeps the later draft (the %s to arrive) in place and the other as a copy',
-    async (_, updatedAt, [stays, copied]) => {
+    'keeps the later value (the %s to arrive) in place and offers the other on both devices',
+    async (_, updatedAt, [stays, offered]) => {
       const [a, b] = await twoDevices();
       const id = await shared(a, b, 'certificate', draftBy(a));
       await a.records.patch('certificate', id, { defects: 'first', updatedAt });
       await b.records.patch('certificate', id, { defects: 'second', updatedAt: '2027-01-06T11:00:00.000Z' });
       await syncAll(a, b);
-      const [note] = await b.attention.list();
-      expect((await a.records.get('certificate', id)).body.defects).toBe(stays);
-      expect((await a.records.get('certificate', note.recordId)).body).toMatchObject({
-        defects: copied,
-        conflictOf: id,
-      });
-      await b.records.remove('certificate', note.recordId);
-      expect(await reasons(b)).toEqual([]);
+      for (const client of [a, b]) {
+        expect(await client.records.list('certificate')).toMatchObject([
+          { body: { defects: stays, offers: [{ values: { defects: offered } }] } },
+        ]);
+        expect(await reasons(client)).toEqual([]);
+      }
     },
   );
 

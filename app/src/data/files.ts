@@ -25,7 +25,8 @@ export async function unnamedFiles(sql: Sql, addedBefore: Date): Promise<Id[]> {
   const rows = await sql.all<{ id: Id }>(
     `SELECT id FROM files WHERE (state = 'stored' OR added_at < ?)
        AND id NOT IN (SELECT link.value FROM records, json_each(links) link WHERE links IS NOT NULL)
-       AND NOT EXISTS (SELECT 1 FROM outbox WHERE instr(payload, files.id))`,
+       AND NOT EXISTS (SELECT 1 FROM outbox WHERE instr(payload, files.id))
+       AND NOT EXISTS (SELECT 1 FROM attention WHERE reason = 'missed' AND instr(detail, files.id))`,
     [addedBefore.toISOString()],
   );
   return rows.map(({ id }) => id);

@@ -91,6 +91,7 @@ export function createRecords(store: Store, isReadOnly: () => boolean): Records 
     patch: (kind, id, fields) => transaction((writer) => writer.patch(kind, id, fields)),
     remove: (kind, id) => transaction((writer) => writer.remove(kind, id)),
     setSetting: (name, value) => transaction((writer) => writer.setSetting(name, value)),
+    noteMissed: (id, offers) => transaction((writer) => writer.noteMissed(id, offers)),
     transaction,
     subscribe: (listener) => store.subscribe(listener),
   };

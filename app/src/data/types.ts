@@ -1,3 +1,4 @@
+import type { Offer } from '@hvac/core/certificates/offers';
 import type { Id, MediaRef } from '@hvac/core/records/common';
 import type { Bodies, Kind, Stored } from '@hvac/core/records/kinds';
 import type { Sql, SqlValue } from './ports';
@@ -26,6 +27,8 @@ export interface Writer extends Reader {
   patch<K extends Kind>(kind: K, id: Id, fields: Partial<Bodies[K]>): Promise<void>;
   remove(kind: Kind, id: Id): Promise<void>;
   setSetting(name: string, value: unknown): Promise<void>;
+  /** Puts edits that missed a certificate's submission under Needs attention. */
+  noteMissed(id: Id, offers: Offer[]): Promise<void>;
 }
 
 export type ChangeKind = Kind | 'setting' | 'attention' | 'file';

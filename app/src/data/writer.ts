@@ -2,7 +2,7 @@ import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import { hasTrait, type Kind } from '@hvac/core/records/kinds';
 import { statusOf } from '@hvac/core/records/links';
-import { removeNote, setRefusal } from './attention';
+import { addNote, removeNote, setRefusal } from './attention';
 import { CertificateIssued, RecordGone, TrialEnded, UpdateNeeded } from './errors';
 import { chainsOf, enqueue, keepAncestors, type Entry, type NewEntry } from './outbox';
 import { createReader } from './reader';
@@ -71,6 +71,8 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
       if (!(await reader.get(kind, id))) throw new RecordGone();
       await write(kind, new Map([[id, fields]]));
     },
+
+    noteMissed: (id, offers) => addNote(tx, { kind: 'certificate', id }, { reason: 'missed', offers }),
 
     async setSetting(name, value) {
       await tx.remember(name, value);

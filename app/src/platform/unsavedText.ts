@@ -1,6 +1,6 @@
 import type { Id } from '@hvac/core/records/common';
 import { Directory, File, Paths } from 'expo-file-system';
-import type { UnsavedText } from '../data/certificates/autosave';
+import type { UnsavedText } from '../data/certificates/unsaved';
 
 export function unsavedTextOf(memberId: Id): UnsavedText {
   const folder = new Directory(Paths.document, 'unsaved', memberId);

@@ -1,31 +1,27 @@
-import { ERASABLE_KINDS } from '@hvac/core/protocol/wire';
 import { resolveConflict } from '@hvac/core/records/conflicts';
 import type { Resolution } from '@hvac/core/records/merging';
-import type { Kind } from '@hvac/core/records/kinds';
+import { hasTrait } from '@hvac/core/records/kinds';
 import { statusOf } from '@hvac/core/records/links';
-import { includesEdits, mediaIn, SCHEMA } from '@hvac/core/records/payload';
+import { includesEdits, mediaIn } from '@hvac/core/records/payload';
 import { moveFiles } from '../data/files';
 import { ancestorOf, chainsOf, dropChains } from '../data/outbox';
 import type { Transaction } from '../data/transaction';
-import { heldById, type Held, type Version } from '../data/versions';
+import { heldById, needsUpdate, type Held, type Version } from '../data/versions';
 import { acknowledge, heldOf, noteAccepted, type Accepted } from './accept';
 import { reviewDeletions } from './deletions';
-import { applyResolution } from './resolve';
+import { applyResolution, noteMissed } from './resolve';
 
 export interface SetAside {
   version: Accepted;
   reason: 'newerSchema' | 'issuedChanged';
 }
 
-/** Member records are also written by joining and by key changes, and read markers keep no history. */
-const UNTRACKED: readonly Kind[] = ['member', 'readMarker'];
-
 /** Whether `later` was made in knowledge of `earlier`. */
 export function follows(later: Version, earlier: Version): boolean {
-  return !UNTRACKED.includes(later.kind) && includesEdits(later.payload.edits, earlier.payload.edits);
+  return !hasTrait(later.kind, 'untracked') && includesEdits(later.payload.edits, earlier.payload.edits);
 }
 
-const isErased = ({ kind, payload }: Version): boolean => payload.body === null && ERASABLE_KINDS.includes(kind);
+const isErased = ({ kind, payload }: Version): boolean => payload.body === null && hasTrait(kind, 'erasable');
 
 /**
  * Takes in the server's versions, at most one a record. `current` says that they answer a push, and so are the
@@ -48,14 +44,23 @@ export async function reconcile(tx: Transaction, incoming: readonly Accepted[], 
       if (held.seq !== theirs.seq && !held.unsent) plain.push(theirs);
     } else if (!current && theirs.seq < (held.seq ?? 0) && !theirs.issue) continue;
     else if (held.issue) setAside.push({ version: theirs, reason: 'issuedChanged' });
-    else if (!held.unsent && (UNTRACKED.includes(held.kind) || isErased(theirs) || follows(theirs, held))) {
+    else if (!held.unsent && (hasTrait(held.kind, 'untracked') || isErased(theirs) || follows(theirs, held))) {
       plain.push(theirs);
-    } else if (theirs.payload.schema > SCHEMA) setAside.push({ version: theirs, reason: 'newerSchema' });
+    } else if (needsUpdate(theirs) || needsUpdate(held)) setAside.push({ version: theirs, reason: 'newerSchema' });
     else contested.push([held, theirs]);
   }
 
   await adopt(tx, plain);
+  for (const theirs of [...plain, ...contested.map(([, version]) => version)])
+    await noteMissed(tx, local.get(theirs.id), theirs);
   for (const [held, theirs] of contested) await settle(tx, held, theirs);
+  // Even for a version that the device already had: a restored server refuses a file until a record names it again.
+  await moveFiles(
+    tx,
+    incoming.flatMap(({ payload }) => mediaIn(payload.body)),
+    'owed',
+    'kept',
+  );
   await reviewDeletions(tx, plain, local);
   return setAside;
 }
@@ -63,12 +68,6 @@ export async function reconcile(tx: Transaction, incoming: readonly Accepted[], 
 async function adopt(tx: Transaction, versions: readonly Accepted[]): Promise<void> {
   await noteAccepted(tx, versions);
   await tx.show(versions.map(heldOf));
-  await moveFiles(
-    tx,
-    versions.flatMap(({ payload }) => mediaIn(payload.body)),
-    'owed',
-    'kept',
-  );
 }
 
 /** The device has a version that the server's may not account for. */
@@ -78,7 +77,7 @@ async function settle(tx: Transaction, mine: Held, theirs: Accepted): Promise<vo
   if (sent) return acknowledge(tx, [{ ...sent, seq: theirs.seq, issue: theirs.issue }]);
 
   const start = await ancestorOf(tx.sql, mine);
-  const ancestor = UNTRACKED.includes(mine.kind)
+  const ancestor = hasTrait(mine.kind, 'untracked')
     ? start
     : [start, ...chain].findLast((version) => version && follows(theirs, version));
   await dropChains(tx.sql, [mine.id]);

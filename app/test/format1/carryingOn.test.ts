@@ -2,7 +2,7 @@ import { auditProblem } from '@hvac/core/certificates/audit';
 import { contentFingerprint } from '@hvac/core/certificates/fingerprint';
 import { describe, expect, it } from 'vitest';
 import { signed } from '../../../core/test/certificates';
-import { recoverUnsaved } from '../../src/data/certificates/autosave';
+import { recoverUnsaved } from '../../src/data/certificates/unsaved';
 import {
   approveCertificate,
   correctCertificate,

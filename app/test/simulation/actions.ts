@@ -1,7 +1,10 @@
+import { contentFingerprint } from '@hvac/core/certificates/fingerprint';
+import { usingOffer } from '@hvac/core/certificates/offering';
 import { approve, reject, reopen } from '@hvac/core/certificates/transitions';
 import type { Actor, Certificate, CertificateStatus, GasLine } from '@hvac/core/certificates/records';
 import type { Stored } from '@hvac/core/records/kinds';
-import { issued, splitCertificate } from '../../../core/test/certificates';
+import { issued, signed, splitCertificate } from '../../../core/test/certificates';
+import { discardDraft, mayMove } from '../../src/data/certificates/commands';
 import { moveGas } from '../../src/data/stock/commands';
 import { replaceRecoveryCode } from '../../src/sync/account/rotation';
 import type { Client } from '../../src/sync/types';
@@ -36,28 +39,31 @@ function gasLine(world: World, client: Client): GasLine {
 
 const isMaster = (client: Client): boolean => client.standing.getState().role === 'master';
 
-/** Changes one certificate of that status which this member may change, if the device has one. Null discards it. */
+/** Changes one certificate of that status, anyone's, if the device has one that this member may change. */
 function change(
   status: CertificateStatus,
-  how: (certificate: Certificate, world: World, client: Client) => Promise<Certificate | null> | Certificate | null,
+  how: (certificate: Certificate, world: World, client: Client) => Promise<Certificate> | Certificate,
 ): Action {
   return async (world, client) => {
     const mayChange = ({ body }: Stored<'certificate'>): boolean =>
-      body.status === status && (status === 'pending' ? isMaster(client) : body.engineerId === client.memberId);
+      body.status === status && (status !== 'pending' || isMaster(client));
     const chosen = world.dice.pick((await client.records.list('certificate')).filter(mayChange));
     if (!chosen) return;
     world.log.push(`  ${chosen.id}`);
     const next = await how(chosen.body, world, client);
-    if (!next) return client.records.remove('certificate', chosen.id);
+    if (status === 'draft' && next.status !== 'draft') {
+      const { submitted, mayFork } = world.promises;
+      if (submitted.has(chosen.id)) mayFork.add(chosen.id);
+      submitted.set(chosen.id, contentFingerprint(next));
+    }
     await client.records.put('certificate', chosen.id, { ...next, updatedAt: actorOf(client).at });
   };
 }
 
 /** Deleting a record is a decision to lose what it held. */
-function forgive({ promises }: World, body: object): null {
+function forgive({ promises }: World, body: object): void {
   for (const text of wordsIn(body)) promises.words.delete(text);
-  for (const { id } of (body as Partial<Certificate>).gasLines ?? []) promises.gasLines.delete(id);
-  return null;
+  for (const id of promises.gasLines.keys()) if (JSON.stringify(body).includes(id)) promises.gasLines.delete(id);
 }
 
 /** Each with how often it is chosen. */
@@ -98,7 +104,28 @@ export const ACTIONS: Record<string, [weight: number, Action]> = {
       });
     },
   ],
-  type: [14, change('draft', (draft, world) => ({ ...draft, defects: draft.defects + word(world) }))],
+  type: [
+    14,
+    change('draft', (draft, world) => {
+      const field = world.dice.pick(['defects', 'recommendations'] as const)!;
+      return { ...draft, [field]: draft[field] + word(world) };
+    }),
+  ],
+  useOffer: [
+    2,
+    change('draft', (draft, world) => {
+      const offer = world.dice.pick(draft.offers);
+      if (!offer) return draft;
+      // Choosing one value is a decision to lose the other.
+      const next = usingOffer(draft, offer);
+      const kept = wordsIn(next);
+      forgive(
+        world,
+        wordsIn(draft).filter((text) => !kept.includes(text)),
+      );
+      return next;
+    }),
+  ],
   addGas: [
     3,
     change('draft', (draft, world, client) => ({ ...draft, gasLines: [...draft.gasLines, gasLine(world, client)] })),
@@ -112,8 +139,25 @@ export const ACTIONS: Record<string, [weight: number, Action]> = {
       return { ...draft, photos: [...draft.photos, { image, caption: word(world), takenAt: actorOf(client).at }] };
     }),
   ],
-  discard: [1, change('draft', (draft, world) => forgive(world, draft))],
-  submit: [6, change('draft', (draft, _, client) => issued(draft, !isMaster(client)))],
+  discard: [
+    1,
+    async (world, client) => {
+      const drafts = (await client.records.list('certificate')).filter(({ body }) => body.status === 'draft');
+      const chosen = world.dice.pick(drafts.filter(({ body }) => mayMove(client, body, 'discarded')));
+      if (!chosen) return;
+      forgive(world, chosen.body);
+      world.promises.mayFork.add(chosen.id);
+      await discardDraft(client, chosen.id, { gasUsed: false });
+    },
+  ],
+  submit: [
+    6,
+    change('draft', (draft, world) => {
+      // The submit sheet lists the offers that are about to be dropped.
+      forgive(world, draft.offers);
+      return { ...issued(signed(draft), world.isTeam), conflictOf: draft.conflictOf };
+    }),
+  ],
   approve: [5, change('pending', (pending, _, client) => approve(pending, actorOf(client)))],
   reject: [4, change('pending', (pending, _, client) => reject(pending, actorOf(client), 'Check the serial'))],
   reopen: [5, change('rejected', (rejected, _, client) => reopen(rejected, actorOf(client)))],

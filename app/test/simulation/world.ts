@@ -22,6 +22,10 @@ export interface Promises {
   gasLines: Map<Id, number>;
   gasMovedGrams: number;
   photos: Map<Id, Uint8Array>;
+  /** The fingerprint that each certificate was last submitted with. */
+  submitted: Map<Id, string>;
+  /** Only a certificate that was discarded, or submitted twice, can have a copy. */
+  mayFork: Set<Id>;
   /** Every issued certificate as any device ever showed it. */
   issued: Map<Id, { number: string; body: string }>;
 }
@@ -33,6 +37,8 @@ export class World {
     gasLines: new Map(),
     gasMovedGrams: 0,
     photos: new Map(),
+    submitted: new Map(),
+    mayFork: new Set(),
     issued: new Map(),
   };
   readonly seats: Seated[] = [];

@@ -9,10 +9,15 @@ import type { Actor, Certificate, CertificateType } from './records';
 /** A new draft that will supersede an issued certificate. Lines keep their ids, so gas and parts count once. */
 export function correction(issued: Certificate, corrects: { id: Id; number: string }, actor: Actor): Certificate {
   requireStatus(issued, 'issued', 'corrected');
+  return asCorrection({ ...asDraft(issued), engineerId: actor.memberId }, corrects, actor);
+}
+
+/** Makes a draft the correction of an issued certificate. Its signers have not seen that, so they sign again. */
+export function asCorrection(source: Certificate, corrects: { id: Id; number: string }, actor: Actor): Certificate {
   const draft: Certificate = {
-    ...asDraft(issued),
-    engineerId: actor.memberId,
+    ...source,
     corrects,
+    conflictOf: null,
     engineerSignature: null,
     customerSignature: null,
     audit: [],

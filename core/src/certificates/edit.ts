@@ -4,19 +4,32 @@ import { withAuditEntry } from './audit';
 import { blankComponent, blankElectrical, blankGasLine, blankPipeRun } from './blank';
 import { withTypedFigure } from './figures';
 import { canonicalJson } from '../text/canonicalJson';
+import { digest } from './fingerprint';
 import { fieldsOf } from './form';
 import { valueAt, withoutTyped, withStored, withValue } from './paths';
 import { dropOf, minutesOf, vacuumSection } from './sections/tests';
 import { checklistFor } from './tasks';
 import type { Actor, Certificate, GasLine } from './records';
 
+/** The same on every device, so that two people who fill in "Indoor unit 1" fill in one row. */
+function firstRowId({ audit, running }: Certificate, list: string, newId: () => Id): Id {
+  if (!audit[0]) return newId();
+  // A removed unit leaves its air temperatures behind, and the next must not inherit them.
+  const hex = digest([
+    audit[0].hash,
+    list,
+    list === 'indoorUnits' && running.map(({ air }) => Object.keys(air).sort()),
+  ]);
+  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
+}
+
 /** Gives each question somewhere to be answered. Whatever is still empty at submit is taken out again. */
 export function readyToEdit(draft: Certificate, newId: () => Id): Certificate {
   let next = draft;
   if (next.equipment.indoorUnits.length === 0)
-    next = withValue(next, 'equipment.indoorUnits', [blankComponent(newId())]);
+    next = withValue(next, 'equipment.indoorUnits', [blankComponent(firstRowId(draft, 'indoorUnits', newId))]);
   if (next.type === 'commissioning' && next.pipework.runs.length === 0) {
-    next = withValue(next, 'pipework.runs', [blankPipeRun(newId())]);
+    next = withValue(next, 'pipework.runs', [blankPipeRun(firstRowId(draft, 'runs', newId))]);
   }
   const { phases, supply } = next.electrical;
   if (supply.length < phases) {
@@ -115,10 +128,17 @@ export function followThrough(before: Certificate, after: Certificate, newId: ()
 }
 
 /** Everything that the signatures vouch for. The next service and contact details are settled afterwards. */
-function signedContent(certificate: Certificate): string {
+export function signedContent(certificate: Certificate): string {
   const unsigned = { nextServiceDate: null, serviceMonths: null, updatedAt: null, copiedIn: null, typed: null };
+  const workflow = { offers: null, audit: null, conflictOf: null, rejectReason: null };
   const signatures = { engineerSignature: null, customerSignature: null };
-  return canonicalJson({ ...certificate, ...unsigned, ...signatures, customer: certificate.customer.name });
+  return canonicalJson({
+    ...certificate,
+    ...unsigned,
+    ...workflow,
+    ...signatures,
+    customer: certificate.customer.name,
+  });
 }
 
 export function altersSignedContent(before: Certificate, after: Certificate): boolean {

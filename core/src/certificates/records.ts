@@ -166,6 +166,8 @@ const auditEntry = group({
   fingerprint: text,
   /** Covers this entry and the hash of the one before. */
   hash: z.string(),
+  /** On a submission: the edits to its draft that it overtook, for their author. No hash covers them. */
+  missed: z.optional(z.array(offerSchema)),
 });
 export type AuditEntry = z.infer<typeof auditEntry>;
 

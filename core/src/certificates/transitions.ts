@@ -28,6 +28,13 @@ export function reject(certificate: Certificate, actor: Actor, reason: string): 
   return withAuditEntry({ ...certificate, status: 'rejected', rejectReason }, 'rejected', actor, rejectReason);
 }
 
+/** An approved or rejected certificate as it was while it waited. Null for one that no master has decided on. */
+export function beforeDecision(certificate: Certificate): Certificate | null {
+  const { status, approvedBy, audit } = certificate;
+  if (status !== 'rejected' && approvedBy === null) return null;
+  return { ...certificate, status: 'pending', approvedBy: null, rejectReason: '', audit: audit.slice(0, -1) };
+}
+
 /** The same content, open for editing. */
 export function asDraft(certificate: Certificate): Certificate {
   const { customer, site, equipment, copiedIn } = certificate;
@@ -46,7 +53,7 @@ export function reopen(certificate: Certificate, actor: Actor): Certificate {
   return withAuditEntry(asDraft(certificate), 'reopened', actor);
 }
 
-/** The losing side of a conflict, to be kept under a new id. Its lines keep their ids, so they count once. */
+/** A version that cannot be merged, to be kept under a new id. It stays its engineer's, and its lines count once. */
 export function conflictCopy(loser: Certificate, originalId: Id, actor: Actor): Certificate {
   return withAuditEntry({ ...asDraft(loser), conflictOf: originalId }, 'copied', actor);
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { issued, splitCertificate } from '../../test/certificates';
+import { actor, issued, splitCertificate } from '../../test/certificates';
+import { approve, reject, reopen } from '../certificates/transitions';
 import { resolveConflict } from './conflicts';
 import { fieldLabel, valueText } from './describe';
 import { includesEdits, mediaIn, nextEdits } from './payload';
@@ -13,7 +14,7 @@ describe('merging by field', () => {
   it('takes each change, and shows every value that it overwrites', () => {
     fc.assert(
       fc.property(fields, fields, fields, (ancestor, mine, theirs) => {
-        const { write, clashes = [] } = resolveConflict('customer', { mine, theirs, ancestor });
+        const { write, clashes = [] } = resolveConflict('site', { mine, theirs, ancestor });
         const merged = write?.body ?? theirs;
         for (const field of Object.keys(mine)) {
           const [iChanged, theyChanged] = [mine, theirs].map((side) => !equal(side[field], ancestor[field]));
@@ -50,31 +51,37 @@ describe('merging by field', () => {
 
 describe('certificates', () => {
   const draft = splitCertificate();
-  const at = (hour, defects, status = 'draft') => ({
-    ...draft,
-    defects,
-    status,
-    updatedAt: `2027-01-06T${hour}:00:00.000Z`,
-  });
+  const edited = { ...draft, defects: 'Rattle', updatedAt: '2027-01-06T18:00:00.000Z' };
+  const pending = issued(draft, true);
+  const locked = { pending, rejected: reject(pending, actor, 'No'), issued: approve(pending, actor) };
   const resolve = (mine, theirs) => resolveConflict('certificate', { mine, theirs, ancestor: draft });
 
-  it('keeps the later draft in place and the other as a copy', () => {
-    expect(resolve(at(11, 'a'), at(10, 'b'))).toEqual({ write: { body: at(11, 'a') }, copy: 'theirs' });
-    expect(resolve(at(10, 'a'), at(11, 'b'))).toEqual({ copy: 'mine' });
+  it('writes nothing when the server has all of a draft already', () => {
+    expect(resolve(draft, edited)).toEqual({});
   });
 
-  it.each(['pending', 'rejected', 'issued'])("lets the server's copy stand when either side is %s", (status) => {
-    expect(resolve(at(11, 'a'), at(10, 'b', status))).toEqual({ copy: 'mine' });
-    expect(resolve(at(11, 'a', status), at(10, 'b'))).toEqual({ copy: 'mine' });
+  it.each(Object.keys(locked))('lets one that is %s beat an edit of its draft, in either order', (status) => {
+    const missed = [expect.objectContaining({ values: { defects: 'Rattle' } })];
+    expect(resolve(edited, locked[status])).toEqual({ missed });
+    expect(resolve(locked[status], edited)).toEqual({ write: { body: locked[status] }, missed });
+  });
+
+  it.each(Object.keys(locked))('keeps a different submission as a copy when the server has one %s', (status) => {
+    expect(resolve(issued(edited, true), locked[status])).toEqual({ copy: 'mine' });
   });
 
   it('makes no copy of identical content, but says when a decision was lost', () => {
-    expect(resolve(draft, issued(draft))).toEqual({ overtaken: false });
-    expect(resolve(at(11, 'a', 'rejected'), at(10, 'a', 'issued'))).toEqual({ overtaken: true });
+    expect(resolve(draft, pending)).toEqual({ missed: [] });
+    expect(resolve(issued(draft, true), pending)).toEqual({ overtaken: false });
+    expect(resolve(locked.rejected, locked.issued)).toEqual({ overtaken: true });
+    expect(resolve(locked.issued, { ...reopen(locked.rejected, actor), defects: 'Since' })).toEqual({
+      overtaken: true,
+    });
   });
 
   it('counts a half-typed figure as content', () => {
-    expect(resolve({ ...draft, typed: { 'vacuum.holdMin': '6,' } }, draft)).toEqual({ copy: 'mine' });
+    const mine = { ...draft, typed: { 'vacuum.holdMin': '60,' } };
+    expect(resolve(mine, draft).write.body.typed).toEqual({ 'vacuum.holdMin': '60,' });
   });
 });
 

@@ -24,10 +24,10 @@ export interface Clash {
 export interface Resolution {
   /** To be written over the server's version. Without it, the server's version stands. */
   write?: { body: unknown };
-  /** The side to keep as a new, marked draft. */
-  copy?: 'mine' | 'theirs';
+  /** Mine is to be kept as a new, marked draft. */
+  copy?: 'mine';
   clashes?: Clash[];
-  /** A draft's edits that a submission overtook. */
+  /** A draft's edits that a submission overtook: theirs if there is a `write`, and otherwise mine. */
   missed?: Offer[];
   /** Nothing typed is lost, but a submission or decision did not take effect. */
   overtaken?: boolean;

@@ -1,8 +1,5 @@
 import type { Id } from './common';
 
-/** The highest version of any kind. */
-export const SCHEMA = 2;
-
 /** A version vector: how many edits each writer has made to a record. A writer is one launch of one device. */
 export type Edits = Readonly<Record<string, number>>;
 

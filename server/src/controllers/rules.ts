@@ -1,7 +1,7 @@
+import { moveDenial } from '@hvac/core/certificates/access';
 import { acceptsQueuedWork, isTeamPlan } from '@hvac/core/team/plans';
 import type { DenialReason, Header, WriteResult } from '@hvac/core/protocol/records';
-import { CHAT_KINDS } from '@hvac/core/protocol/wire';
-import type { Kind } from '@hvac/core/records/kinds';
+import { hasTrait } from '@hvac/core/records/kinds';
 import { mayRead, recordIn } from '../models/records';
 import type { RecordRow } from '../models/schema';
 import type { Seat } from '../models/sessions';
@@ -30,11 +30,8 @@ const MOVES: Record<NonNullable<Status> | 'none', readonly Status[]> = {
   issued: [],
 };
 
-const APPEND_ONLY: readonly Kind[] = ['message', 'certificateEvent', 'keyRotation'];
-const NEVER_DELETED: readonly Kind[] = ['company', 'member', 'conversation', ...APPEND_ONLY];
-
 export function isFinal(row: RecordRow): boolean {
-  return row.status === 'issued' || APPEND_ONLY.includes(row.kind);
+  return row.status === 'issued' || hasTrait(row.kind, 'appendOnly');
 }
 
 export function isWellFormed(record: Header, companyId: string): boolean {
@@ -43,11 +40,11 @@ export function isWellFormed(record: Header, companyId: string): boolean {
     record.companyId === companyId &&
     record.op !== record.base &&
     (kind === 'certificate' ? status !== null || deleted : status === null) &&
-    CHAT_KINDS.includes(kind) === (conversationId !== null) &&
+    hasTrait(kind, 'chat') === (conversationId !== null) &&
     (kind === 'conversation' ? conversationId === id && members !== null : members === null) &&
     (kind === 'company') === (id === companyId) &&
     (kind !== 'member' || id === record.author) &&
-    !(deleted && (NEVER_DELETED.includes(kind) || status === 'issued'))
+    !(deleted && (hasTrait(kind, 'neverDeleted') || hasTrait(kind, 'appendOnly') || status === 'issued'))
   );
 }
 
@@ -77,19 +74,12 @@ export function ownershipDenial(
   { memberId, role }: Seat,
 ): DenialReason | null {
   const isOwner = (row?.owner_id ?? memberId) === memberId;
-  switch (record.kind) {
-    case 'company':
-      return role === 'master' ? null : 'masterOnly';
-    case 'certificate':
-      if (role === 'master') return null;
-      if (record.status === 'issued' || (record.status === 'rejected' && !record.deleted)) return 'masterOnly';
-      return isOwner ? null : 'notYours';
-    case 'message':
-    case 'readMarker':
-      return isOwner ? null : 'notYours';
-    default:
-      return null;
-  }
+  if (hasTrait(record.kind, 'masterOnly')) return role === 'master' ? null : 'masterOnly';
+  if (hasTrait(record.kind, 'authorOnly')) return isOwner ? null : 'notYours';
+  if (record.kind !== 'certificate') return null;
+  if (record.status !== null && !record.deleted) return moveDenial(record.status, role, isOwner);
+  // Whose work it holds is sealed, and a copy may have been made by another's device. So its last writer counts too.
+  return moveDenial('discarded', role, isOwner || (row !== undefined && recordIn(row).author === memberId));
 }
 
 function certificateDenial(
@@ -139,7 +129,7 @@ export function judge(work: Work, record: Header, seat: Seat, route: WriteRoute)
   if (notTheirs) return denied(notTheirs, row);
   if (routeFor(record) !== route) return denied(record.kind === 'certificate' ? 'transition' : 'invalid', row);
   // Keys must stay safe whether or not the company pays.
-  const concernsKeys = record.kind === 'keyRotation' || record.kind === 'member';
+  const concernsKeys = hasTrait(record.kind, 'holdsKeys');
   if (!concernsKeys && !acceptsQueuedWork({ trialEndsAt: company.trial_ends_at }, new Date(work.now)))
     return denied('expired', row);
   if (record.keyVersion !== company.key_version) return { result: 'staleKey', keyVersion: company.key_version };

@@ -291,7 +291,7 @@ const OWN_MOVES = [
 const MOVES = {
   owner: OWN_MOVES,
   master: [...OWN_MOVES, 'pending>rejected', 'pending>issued'],
-  colleague: [],
+  colleague: OWN_MOVES.filter((move) => !move.endsWith('deleted')),
   rival: [],
 };
 

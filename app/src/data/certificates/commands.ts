@@ -1,3 +1,4 @@
+import { moveDenial, type Move } from '@hvac/core/certificates/access';
 import { blankCertificate } from '@hvac/core/certificates/blank';
 import { anotherSystem, correction, duplicateAsService } from '@hvac/core/certificates/copies';
 import { canonicalJson } from '@hvac/core/text/canonicalJson';
@@ -13,6 +14,7 @@ import { RecordGone } from '../errors';
 import { gasLineProblems, keepUsedGas } from '../stock/certificateLines';
 import type { Reader, Writer } from '../types';
 import { actorOf } from './actor';
+import { requireSoleVersion } from './copies';
 import { keepSubject, subjectEdit, type SubjectIds } from './subjects';
 
 type Held = Stored<'certificate'>;
@@ -21,6 +23,11 @@ async function held(reader: Reader, id: Id): Promise<Held> {
   const stored = await reader.get('certificate', id);
   if (!stored) throw new RecordGone();
   return stored;
+}
+
+/** Whether the server will take this from this member. */
+export function mayMove({ memberId, standing }: Client, { engineerId }: Certificate, move: Move): boolean {
+  return moveDenial(move, standing.getState().role, engineerId === memberId) === null;
 }
 
 async function create(client: Client, writer: Writer, draft: Certificate): Promise<Id> {
@@ -90,6 +97,7 @@ export function submitCertificate(client: Client, id: Id): Promise<Certificate> 
     const { body } = await held(writer, id);
     requireSubmittable(body);
     if (body.corrects) await requireSoleCorrection(writer, body.corrects);
+    await requireSoleVersion(writer, id);
     const [gasProblem] = Object.values(await gasLineProblems(writer, id, body));
     if (gasProblem) throw new CertificateRefusal(`${gasProblem}.`);
     const company = await writer.get('company', client.companyId);
@@ -111,7 +119,8 @@ export function submitCertificate(client: Client, id: Id): Promise<Certificate> 
         needsApproval: isTeamPlan(client.standing.getState().plan),
       },
     );
-    await writer.put('certificate', id, locked);
+    // A copy remembers its original, so that the original cannot be issued as well.
+    await writer.put('certificate', id, { ...locked, conflictOf: body.conflictOf });
 
     const { instruments } = locked;
     const remember = engineer.id === client.memberId && !locked.corrects && instruments.length > 0;
@@ -125,10 +134,10 @@ export function submitCertificate(client: Client, id: Id): Promise<Certificate> 
 /** `readOp` is the version that the master has read, where a screen showed one. */
 function decide(client: Client, id: Id, readOp: Id | undefined, decision: typeof approve): Promise<void> {
   return client.records.transaction(async (writer) => {
-    if (client.standing.getState().role !== 'master')
-      throw new CertificateRefusal('Only a master can approve or reject.');
     const { body, op } = await held(writer, id);
     const next = decision(body, await actorOf(client, writer));
+    if (!mayMove(client, body, next.status)) throw new CertificateRefusal('Only a master can approve or reject.');
+    if (next.status === 'issued') await requireSoleVersion(writer, id, { unlessPending: true });
     if (readOp && readOp !== op)
       throw new CertificateRefusal('This certificate has just changed. Read it again first.');
     await writer.put('certificate', id, next);
@@ -195,11 +204,21 @@ export function startAnotherSystem(client: Client, id: Id): Promise<Id> {
   });
 }
 
+export function requireDiscardable(client: Client, draft: Certificate): void {
+  requireStatus(draft, 'draft', 'discarded');
+  if (mayMove(client, draft, 'discarded')) return;
+  throw new CertificateRefusal("Only a draft's own engineer or a master can discard it.");
+}
+
 /** With `gasUsed`, the draft's gas stays on its cylinders' statements. */
 export function discardDraft(client: Client, id: Id, { gasUsed }: { gasUsed: boolean }): Promise<void> {
   return client.records.transaction(async (writer) => {
-    const { body } = await held(writer, id);
-    requireStatus(body, 'draft', 'discarded');
+    const { body, author } = await held(writer, id);
+    requireDiscardable(client, body);
+    // The server cannot read whose draft it is, but lets its last writer discard it.
+    if (author !== client.memberId && client.standing.getState().role !== 'master') {
+      await writer.put('certificate', id, body);
+    }
     if (gasUsed) await keepUsedGas(writer, id, body, client.newId);
     await writer.remove('certificate', id);
   });

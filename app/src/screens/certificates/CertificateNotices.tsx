@@ -1,13 +1,21 @@
 import { auditProblem } from '@hvac/core/certificates/audit';
+import { clearedByMerge } from '@hvac/core/certificates/merge';
 import { useMemo, type ReactElement } from 'react';
+import { Card } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
+import { Text } from '../../components/Text';
 import { useNav } from '../../navigation/useNav';
+import { useUnsettled } from '../../store/certificates/conflicts';
 import type { CertificateDetail } from '../../store/certificates/lists';
 import { useStanding } from '../../store/client';
+import { CopyNotice } from './CopyNotice';
+import { MissedChanges } from './MissedChanges';
 
 /** What a reader must know before trusting this certificate, and its links to others. */
-export function CertificateNotices({ certificate: { body }, row, corrections }: CertificateDetail): ReactElement {
+export function CertificateNotices({ certificate, row, corrections }: CertificateDetail): ReactElement {
+  const { body, unsent } = certificate;
+  const { missed, refusal } = useUnsettled(row.id);
   const nav = useNav();
   const { role } = useStanding();
   const problem = useMemo(() => auditProblem(body), [body]);
@@ -15,6 +23,7 @@ export function CertificateNotices({ certificate: { body }, row, corrections }: 
     label,
     onPress: () => nav.go('CertificateDetail', { id }),
   });
+  const correct = (turn: () => Promise<void>): Promise<void> => turn().then(() => nav.go('Editor', { id: row.id }));
   return (
     <>
       {body.status !== 'issued' && <ReadOnlyNotice />}
@@ -28,17 +37,39 @@ export function CertificateNotices({ certificate: { body }, row, corrections }: 
           {body.rejectReason}
         </Notice>
       )}
-      {row.state === 'awaitingNumber' && (
-        <Notice tone="warning">Signed and locked. It gets its number as soon as the server is reached.</Notice>
-      )}
-      {row.state === 'pending' && (
-        <Notice tone="warning">{`Waiting for ${role === 'master' ? 'your approval' : 'a master to approve it'}.`}</Notice>
-      )}
-      {body.status === 'draft' && body.conflictOf && (
-        <Notice tone="warning" title="Conflict copy" action={link('Open the other version', body.conflictOf)}>
-          This certificate was changed in two places at once. Keep this copy or discard it.
+      {refusal && (
+        <Notice tone="danger" title="Not sent">
+          {`${refusal} See Needs attention.`}
         </Notice>
       )}
+      {row.state === 'awaitingNumber' && !refusal && (
+        <Notice tone="warning">Signed and locked. It gets its number as soon as the server is reached.</Notice>
+      )}
+      {row.state === 'pending' && !refusal && (
+        <Notice tone="warning">
+          {role === 'master'
+            ? 'Waiting for your approval.'
+            : unsent
+              ? 'Signed and locked. It goes to a master as soon as the server is reached.'
+              : 'Waiting for a master to approve it.'}
+        </Notice>
+      )}
+      {body.status !== 'issued' && (
+        <CopyNotice
+          id={row.id}
+          conflictOf={body.conflictOf}
+          onCorrect={body.status === 'draft' ? correct : undefined}
+        />
+      )}
+      {clearedByMerge(body) && !(body.engineerSignature && body.customerSignature) && (
+        <Notice tone="warning">Its signatures were cleared when changes from another device were merged in.</Notice>
+      )}
+      {missed.map((item) => (
+        <Card key={item.id} gap="sm">
+          <Text variant="heading">Your changes missed the submission</Text>
+          <MissedChanges item={item} />
+        </Card>
+      ))}
       {body.corrects && (
         <Notice
           action={link(`Open ${body.corrects.number}`, body.corrects.id)}

@@ -9,6 +9,7 @@ import { Card, Inset, Row, Stack } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useNav } from '../../navigation/useNav';
 import { discardItem, dismissItem, retryItem, takeOtherValue, type NamedItem } from '../../store/attention';
+import { MissedChanges } from '../certificates/MissedChanges';
 
 const REASONS: Record<NamedItem['reason'], BadgeProps & { explanation: string }> = {
   refused: { label: 'Not sent', tone: 'danger', explanation: 'Your change is still on this device.' },
@@ -16,7 +17,7 @@ const REASONS: Record<NamedItem['reason'], BadgeProps & { explanation: string }>
     label: 'Copy kept',
     tone: 'warning',
     explanation:
-      'There were two versions of this certificate, so one was kept as a separate draft. Check it, then submit or discard it.',
+      'There were two versions of this certificate, so one was kept as a separate draft. Only one of them can be issued.',
   },
   overtaken: {
     label: 'Changed first',
@@ -75,6 +76,7 @@ function Actions({ item }: { item: NamedItem }): ReactElement | null {
     );
   }
   if ('record' in item || item.reason === 'updateNeeded') return null;
+  if (item.reason === 'missed') return <MissedChanges item={item} />;
   if (item.name === null || item.reason === 'revived' || isStale(item)) return <Row>{dismiss('Dismiss')}</Row>;
   if (item.reason === 'clash') {
     return (

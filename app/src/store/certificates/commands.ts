@@ -1,3 +1,4 @@
+import type { Move } from '@hvac/core/certificates/access';
 import type { Certificate, CertificateType } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import * as commands from '../../data/certificates/commands';
@@ -29,13 +30,11 @@ export const startAnotherSystem = (id: Id): Promise<Id> => commands.startAnother
 
 /** Asks first. False when the draft was kept. */
 export async function discardDraft(id: Id, draft: Certificate): Promise<boolean> {
+  commands.requireDiscardable(getClient(), draft);
   const answer = await askToDiscard(id, draft);
   if (answer) await commands.discardDraft(getClient(), id, answer);
   return answer !== null;
 }
 
-/** A certificate is its engineer's to change, or a master's. */
-export function mayEdit({ engineerId }: Certificate): boolean {
-  const { memberId, standing } = getClient();
-  return engineerId === memberId || standing.getState().role === 'master';
-}
+export const mayMove = (certificate: Certificate, move: Move): boolean =>
+  commands.mayMove(getClient(), certificate, move);

@@ -1,4 +1,4 @@
-import { recoverUnsaved } from '../../data/certificates/autosave';
+import { recoverUnsaved } from '../../data/certificates/unsaved';
 import { unsavedTextOf } from '../../platform/unsavedText';
 import type { Client } from '../../sync/types';
 import { showError } from '../feedback';

@@ -9,7 +9,7 @@ import {
   correctCertificate,
   discardDraft,
   duplicateCertificate,
-  mayEdit,
+  mayMove,
   reopenCertificate,
   startAnotherSystem,
 } from '../../../store/certificates/commands';
@@ -23,7 +23,7 @@ export function EditButton({ certificate: { id, body } }: CertificateDetail): Re
   const nav = useNav();
   const readOnly = useReadOnly();
   const rejected = body.status === 'rejected';
-  if (readOnly || !mayEdit(body) || !(rejected || body.status === 'draft')) return null;
+  if (readOnly || !mayMove(body, 'draft') || !(rejected || body.status === 'draft')) return null;
   async function edit(): Promise<void> {
     if (rejected) await reopenCertificate(id);
     nav.go('Editor', { id });
@@ -52,7 +52,7 @@ export function CertificateActions({ certificate: { id, body }, row }: Certifica
 
   if (body.status === 'draft') {
     const discard = async (): Promise<unknown> => (await discardDraft(id, body)) && nav.back();
-    return mayEdit(body) ? (
+    return mayMove(body, 'discarded') ? (
       <Button variant="danger" icon="delete-outline" label="Discard draft" onPress={discard} />
     ) : null;
   }

@@ -9,6 +9,7 @@ import { useEditor } from './context';
 import { sameData, type Entry } from './entries';
 import { ChoiceRow } from './EntryRow';
 import type { GroupProps } from './GroupView';
+import { FieldOffers } from './Offers';
 import { TextRow } from './TextRow';
 
 const Task = memo(function Task({ group, entries }: GroupProps): ReactElement {
@@ -33,7 +34,9 @@ const Task = memo(function Task({ group, entries }: GroupProps): ReactElement {
           />
         )}
       </Row>
+      <FieldOffers path={answer.field.path} />
       {noteShown && <TextRow {...note} autoFocus={noting === 'asked'} />}
+      <FieldOffers path={note.field.path} />
     </Stack>
   );
 }, sameData);

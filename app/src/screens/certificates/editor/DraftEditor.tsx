@@ -9,7 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { useLeaveGuard } from '../../../navigation/useLeaveGuard';
 import { useNav } from '../../../navigation/useNav';
-import { discardDraft, submitCertificate } from '../../../store/certificates/commands';
+import { discardDraft, mayMove, submitCertificate } from '../../../store/certificates/commands';
 import type { OpenDraft } from '../../../store/certificates/draft';
 import { CheckedDraft } from './CheckedDraft';
 import { useEditor, useLatest } from './context';
@@ -63,7 +63,9 @@ export const DraftEditor = memo(function DraftEditor({ form, saveError }: Omit<O
         actions={
           <>
             <IconButton icon="visibility" label="Preview" onPress={preview} />
-            <IconButton icon="delete-outline" label="Discard draft" onPress={discard} />
+            {mayMove(get(), 'discarded') && (
+              <IconButton icon="delete-outline" label="Discard draft" onPress={discard} />
+            )}
           </>
         }
         top={<StepMarks steps={steps} />}

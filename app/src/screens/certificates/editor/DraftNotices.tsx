@@ -1,10 +1,14 @@
 import type { Step } from '@hvac/core/certificates/form';
+import { clearedByMerge } from '@hvac/core/certificates/merge';
 import { blocks, type Problem } from '@hvac/core/certificates/problems';
 import type { ReactElement } from 'react';
 import { Section } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { useChecked } from './context';
+import { useNav } from '../../../navigation/useNav';
+import { CopyNotice } from '../CopyNotice';
+import { useChecked, useEditor } from './context';
+import { NamedOffers } from './Offers';
 import { ProblemRow } from './SubmitSheet';
 
 interface Props {
@@ -14,12 +18,19 @@ interface Props {
 
 /** Where this draft came from, and what a change to it would cost. */
 export function DraftNotices({ step, onJump }: Props): ReactElement {
+  const nav = useNav();
+  const { id, saved } = useEditor();
   const { draft, problems } = useChecked();
   const { rejectReason, corrects, conflictOf, engineerSignature, customerSignature } = draft;
   const signed = (engineerSignature ?? customerSignature) !== null && step !== 'sign' && step !== 'finish';
   const open =
     step === 'sign' ? problems.filter((problem) => problem.step !== 'sign' && problem.step !== 'finish') : [];
   const first = open.find(blocks) ?? open[0];
+  async function correct(turn: () => Promise<void>): Promise<void> {
+    await saved();
+    await turn();
+    nav.backTo('CertificateDetail', { id });
+  }
   return (
     <>
       {rejectReason ? (
@@ -28,9 +39,14 @@ export function DraftNotices({ step, onJump }: Props): ReactElement {
         </Notice>
       ) : null}
       {corrects && <Notice>{`Once issued, this supersedes ${corrects.number}.`}</Notice>}
-      {conflictOf && (
-        <Notice tone="warning">This is a copy, kept because the certificate was changed in two places at once.</Notice>
+      <CopyNotice id={id} conflictOf={conflictOf} onCorrect={correct} />
+      {clearedByMerge(draft) && !(engineerSignature && customerSignature) && (
+        <Notice tone="warning" title="Signatures cleared">
+          Changes made on another device were merged in after signing. Check them, then sign again.
+        </Notice>
       )}
+      {/* Using an offer after signing would clear the signatures, so all are shown first. */}
+      <NamedOffers all={step === 'sign'} />
       {signed && <Notice tone="neutral">Signed. Changing anything here clears the signatures.</Notice>}
       {first && (
         <Section title={open.length > 1 ? `${open.length} things to look at first` : 'Look at this first'}>

@@ -1,10 +1,10 @@
 import type { Id } from '@hvac/core/records/common';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { ReadOnlyNotice } from '../../../components/ReadOnlyNotice';
 import { Screen } from '../../../components/Screen';
 import { EmptyState, Loaded } from '../../../components/States';
 import { useNav, useParams } from '../../../navigation/useNav';
-import { mayEdit } from '../../../store/certificates/commands';
+import { mayMove } from '../../../store/certificates/commands';
 import { useDraftForm, useOpenedCertificate, type Opened } from '../../../store/certificates/draft';
 import { toast } from '../../../store/feedback';
 import { useReadOnly } from '../../../store/team/readOnly';
@@ -21,16 +21,19 @@ interface Props {
 
 function OpenDraft({ id, opened, onClosed }: Props): ReactElement {
   const nav = useNav();
+  const told = useRef(false);
   const { editing, ...draft } = useDraftForm(id, opened.certificate, {
     replaced(certificate) {
-      if (certificate?.status === 'draft')
-        toast('This draft was changed on another device, and now shows those changes.', 'info');
-      else onClosed();
+      if (certificate?.status !== 'draft') return onClosed();
+      // A colleague's typing arrives every few seconds.
+      if (!told.current) toast('This draft is being changed on another device too. Those changes appear here.', 'info');
+      told.current = true;
     },
-    conflict({ movedTo }) {
-      const kept = movedTo ? 'Your changes are in this copy.' : 'That version is kept as a copy under Certificates.';
-      toast(`This certificate was changed on another device too. ${kept}`, 'warning');
-      if (movedTo) nav.replace('Editor', { id: movedTo });
+    conflict(outcome) {
+      if ('missed' in outcome)
+        return toast('Your last changes missed its submission, and are under Needs attention.', 'warning');
+      toast('This draft was discarded on another device. Your changes are in this copy.', 'warning');
+      nav.replace('Editor', { id: outcome.movedTo });
     },
   });
   const [editor] = useState(() => ({ ...editing, focus: new Focus(), engineerName: opened.engineerName }));
@@ -46,7 +49,7 @@ export default function EditorScreen(): ReactElement {
   const { id } = useParams('Editor');
   const live = useOpenedCertificate(id);
   const readOnly = useReadOnly();
-  if (live.data?.certificate.status === 'draft' && mayEdit(live.data.certificate) && !readOnly) {
+  if (live.data?.certificate.status === 'draft' && mayMove(live.data.certificate, 'draft') && !readOnly) {
     return <OpenDraft key={id} id={id} opened={live.data} onClosed={live.reload} />;
   }
   const action = { label: 'Open the certificate', onPress: () => nav.backTo('CertificateDetail', { id }) };

@@ -13,6 +13,7 @@ import { labelOf, sameData, type Entry } from './entries';
 import { Question } from './EntryMessage';
 import { FigureRow } from './FigureRow';
 import { helperFor } from './helpers';
+import { FieldOffers } from './Offers';
 import { SignatureRow } from './SignatureRow';
 import { TextRow } from './TextRow';
 
@@ -102,6 +103,7 @@ export const EntryRow = memo(function EntryRow(entry: Entry): ReactElement {
       <Stack gap="sm">
         {helperFor(entry, control)}
         {question && !isTyped(field) ? <Question>{question}</Question> : null}
+        <FieldOffers path={field.path} />
       </Stack>
     </View>
   );

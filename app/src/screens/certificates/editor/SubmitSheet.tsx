@@ -9,6 +9,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useStanding } from '../../../store/client';
 import { useChecked } from './context';
+import { OpenOffersNotice } from './Offers';
 import { Suggestion } from './Suggestion';
 
 interface Props {
@@ -64,6 +65,7 @@ export function SubmitSheet({ onJump, onSubmit, onClose }: Props): ReactElement 
       }
     >
       {first ? <Section title="Needed before you submit">{blocking.map(row)}</Section> : <Text>{ready.then}</Text>}
+      <OpenOffersNotice />
       {odd.length + warnings.length > 0 && (
         <Section title="Worth a second look">
           {odd.map(row)}
