@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { colours } from '../constants/theme';
 import { useOpenClient } from '../store/client';
 import { useReadOnly } from '../store/team/readOnly';
@@ -17,7 +18,7 @@ function describe({ phase, unsent, needsAttention, problem }: SyncStatus): [capt
 }
 
 function Status({ client }: { client: Client }): ReactElement {
-  const [caption, colour] = describe(useStore(client.sync.status));
+  const [caption, colour] = useStore(client.sync.status, useShallow(describe));
   const readOnly = useReadOnly();
   return (
     <Row gap="xs">

@@ -104,7 +104,7 @@ export default function BackupScreen(): ReactElement {
             One encrypted file for your own cloud drive, with every photo and document too. With your recovery code, it
             opens even if the server is gone.
           </Text>
-          <SaveButton job="saveCopy" />
+          <SaveButton file="saveCopy" />
         </Card>
       </Section>
       <Restoring {...restore} />

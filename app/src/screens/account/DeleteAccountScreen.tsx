@@ -29,7 +29,7 @@ const CLOSING = [
 function Leave({ title }: { title: string }): ReactElement {
   return (
     <Points title={title} icon="info-outline" points={LEAVING}>
-      <SaveButton job="exportMyData" />
+      <SaveButton file="exportMyData" />
       <Button variant="danger" icon="person-remove" label="Delete my account" onPress={deleteAccount} />
     </Points>
   );
@@ -71,9 +71,9 @@ function ForMaster(): ReactElement {
             The law requires it, even if you stop trading. Save your records first, and check that they open.
           </Notice>
           <Text variant="muted">PDFs, photos, documents and spreadsheets, in a ZIP that opens anywhere.</Text>
-          <SaveButton job="exportCompany" />
+          <SaveButton file="exportCompany" />
           <Text variant="muted">Or the same records in one encrypted file, which needs your recovery code.</Text>
-          <SaveButton job="saveCopy" />
+          <SaveButton file="saveCopy" />
         </Card>
       </Section>
       <Loaded live={useCompany()} what="company">

@@ -47,8 +47,8 @@ export default function PrivacyScreen(): ReactElement {
             Your profile, devices, messages, van stock and the details of certificates that you worked on, in a ZIP that
             is not encrypted.
           </Text>
-          <SaveButton job="exportMyData" />
-          {role === 'master' && <SaveButton job="exportCompany" />}
+          <SaveButton file="exportMyData" />
+          {role === 'master' && <SaveButton file="exportCompany" />}
         </Card>
       </Section>
     </Screen>

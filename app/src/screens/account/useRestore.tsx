@@ -10,7 +10,7 @@ import { backupEngine } from '../../store/account/backups';
 import type { Locked } from '../../store/account/backup/restoring';
 import { confirm } from '../../store/feedback';
 import { CodeEntry } from './entrance/CodeEntry';
-import { useJob } from '../documents/useJob';
+import { useStoppableWork } from '../../components/useStoppableWork';
 import { counted } from './wording';
 
 type Engine = Awaited<ReturnType<typeof backupEngine>>;
@@ -26,7 +26,7 @@ export interface Restore {
 
 /** Unlock, check all of it, ask, then merge. Only the check can be stopped. */
 export function useRestore(): Restore {
-  const check = useJob('Checking the backup');
+  const check = useStoppableWork('Checking the backup');
   const [locked, setLocked] = useState<Locked | null>(null);
   const [merged, setMerged] = useState<number | null>(null);
   const [outcome, setOutcome] = useState<{ tone: 'success' | 'danger'; title: string; text: string } | null>(null);

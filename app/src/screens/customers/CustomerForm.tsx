@@ -3,7 +3,7 @@ import type { Customer, Region } from '@hvac/core/customers/records';
 import type { ReactElement } from 'react';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
-import { optionalEmail, required } from '../../components/rules';
+import { optionalEmail, required } from '../../components/fieldRules';
 import { addCustomer, editRecord } from '../../store/customers/records';
 import { SiteFields } from './SiteForm';
 

@@ -5,7 +5,7 @@ import { DeleteButton } from '../../components/DeleteButton';
 import { FormChoice } from '../../components/FormChoice';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
-import { required } from '../../components/rules';
+import { required } from '../../components/fieldRules';
 import type { SiteRow } from '../../data/customers/queries';
 import { addRecord, editRecord, removal } from '../../store/customers/records';
 

@@ -8,7 +8,7 @@ import { useController, useFieldArray, useFormContext, useWatch } from 'react-ho
 import { Button, IconButton } from '../../components/Button';
 import { FormText } from '../../components/FormText';
 import { Card, Row, Section } from '../../components/Layout';
-import { required } from '../../components/rules';
+import { required } from '../../components/fieldRules';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { getClient } from '../../store/client';

@@ -6,7 +6,7 @@ import { Row, Stack } from '../../components/Layout';
 import { space } from '../../constants/theme';
 import { useNav } from '../../navigation/useNav';
 import { documentEngine } from '../../store/documents/documents';
-import { useJob } from './useJob';
+import { useStoppableWork } from '../../components/useStoppableWork';
 
 const ACTIONS = [
   { command: 'savePdf', label: 'Save PDF', icon: 'download' },
@@ -15,7 +15,7 @@ const ACTIONS = [
 ] as const;
 
 export function DocumentActions({ id }: { id: Id }): ReactElement {
-  const { run, busy, progress } = useJob('Making the PDF');
+  const { run, busy, progress } = useStoppableWork('Making the PDF');
   return (
     <Stack gap="sm">
       <Row wrap>

@@ -6,7 +6,7 @@ import { FormText } from '../../components/FormText';
 import { Icon } from '../../components/Icon';
 import { Inset, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
-import { required } from '../../components/rules';
+import { required } from '../../components/fieldRules';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
@@ -16,7 +16,7 @@ import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import type { MailOutcome, MailRoute } from '../../platform/mail';
 import { documentEngine } from '../../store/documents/documents';
 import { toast } from '../../store/feedback';
-import { useJob } from './useJob';
+import { useStoppableWork } from '../../components/useStoppableWork';
 
 const SEND_LABELS: Record<MailRoute, string> = {
   composer: 'Open in mail app',
@@ -49,7 +49,7 @@ export function EmailForm({ plan, position, email, onDone }: Props): ReactElemen
   const defaultValues = { to: email.to, subject: email.subject, body: email.body, copy: plan.copyToOffice };
   const { control, handleSubmit, formState } = useForm({ defaultValues });
   const markSaved = useLeaveGuard(formState.isDirty);
-  const { run, busy, progress } = useJob('Making the PDF');
+  const { run, busy, progress } = useStoppableWork('Making the PDF');
 
   const send = (pdfOnly: boolean): (() => Promise<unknown>) =>
     handleSubmit(async ({ to, subject, body, copy }) => {

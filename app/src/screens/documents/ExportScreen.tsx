@@ -12,7 +12,7 @@ import type { Period } from '../../data/documents/period';
 import { useParams } from '../../navigation/useNav';
 import { getClient } from '../../store/client';
 import { documentEngine, issuedIds, useIssuedCount } from '../../store/documents/documents';
-import { useJob } from './useJob';
+import { useStoppableWork } from '../../components/useStoppableWork';
 
 function usualPeriods(today: IsoDate): { label: string; value: Period }[] {
   const [year] = dateParts(today);
@@ -43,7 +43,7 @@ export default function ExportScreen(): ReactElement {
   const [period, setPeriod] = useState<Period>({ from: null, to: null });
   const { from, to } = period;
   const found = useIssuedCount(period);
-  const { run, busy, progress } = useJob('Making the PDFs');
+  const { run, busy, progress } = useStoppableWork('Making the PDFs');
   const count = chosen?.length ?? found.data ?? 0;
   const periods = usualPeriods(today);
   const name = from ? `Certificates ${from} to ${to ?? today}` : to ? `Certificates to ${to}` : `Certificates ${today}`;

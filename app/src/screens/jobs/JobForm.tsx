@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { DateTimeField } from '../../components/DateField';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
-import { required } from '../../components/rules';
+import { required } from '../../components/fieldRules';
 import { useNav } from '../../navigation/useNav';
 import { addRecord, editRecord } from '../../store/customers/records';
 

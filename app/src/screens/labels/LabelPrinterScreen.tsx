@@ -17,7 +17,7 @@ import {
   useLabelSettings,
 } from '../../store/labels/labels';
 import { LabelSizeChips } from './LabelSizeChips';
-import { usePrinterJob } from './usePrinterJob';
+import { usePrinterWork } from './usePrinterWork';
 
 const PROFILES = [
   { value: 'zpl', label: 'ZPL' },
@@ -27,7 +27,7 @@ const PROFILES = [
 
 function PrinterChoice({ printer }: { printer: FoundPrinter | null }): ReactElement {
   const [found, setFound] = useState<FoundPrinter[] | null>(null);
-  const search = usePrinterJob();
+  const search = usePrinterWork();
 
   async function use(chosen: FoundPrinter): Promise<void> {
     await saveLabelSettings({ printer: chosen });
@@ -75,7 +75,7 @@ function PrinterChoice({ printer }: { printer: FoundPrinter | null }): ReactElem
 
 export default function LabelPrinterScreen(): ReactElement {
   const live = useLabelSettings();
-  const job = usePrinterJob();
+  const printing = usePrinterWork();
   const settings = live.data;
 
   async function printTest(onProgress: (fraction: number) => void): Promise<void> {
@@ -86,13 +86,13 @@ export default function LabelPrinterScreen(): ReactElement {
 
   const footer = (
     <>
-      {job.status}
+      {printing.status}
       <Button
         variant="accent"
         icon="print"
         label="Print a test label"
         disabled={!settings?.printer}
-        onPress={() => job.run(printTest)}
+        onPress={() => printing.run(printTest)}
       />
     </>
   );

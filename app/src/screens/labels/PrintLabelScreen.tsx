@@ -18,7 +18,7 @@ import {
 } from '../../store/labels/labels';
 import { LabelPreview } from './LabelPreview';
 import { LabelSizeChips } from './LabelSizeChips';
-import { usePrinterJob } from './usePrinterJob';
+import { usePrinterWork } from './usePrinterWork';
 
 const WAYS = [
   { value: 'single', label: 'One label' },
@@ -39,7 +39,7 @@ export default function PrintLabelScreen(): ReactElement {
   const { printer, language = 'zpl', size = 'medium' } = useLabelSettings().data ?? {};
   const [chosenWay, setWay] = useState<(typeof WAYS)[number]['value'] | null>(null);
   const [place, setPlace] = useState<string | null>('0');
-  const job = usePrinterJob();
+  const printing = usePrinterWork();
   const way = chosenWay ?? (printer ? 'bluetooth' : 'single');
   const layout = live.data && layOutLabel(live.data.content, live.data.modules, way === 'sheet' ? 'medium' : size);
 
@@ -59,12 +59,12 @@ export default function PrintLabelScreen(): ReactElement {
 
   const footer = layout && (
     <>
-      {job.status}
+      {printing.status}
       <Button
         variant="accent"
         icon="print"
         label={way === 'bluetooth' && !printer ? 'Set up a printer' : 'Print label'}
-        onPress={() => job.run((onProgress) => print(layout, onProgress))}
+        onPress={() => printing.run((onProgress) => print(layout, onProgress))}
       />
     </>
   );

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { FormText } from '../../components/FormText';
 import { Card } from '../../components/Layout';
-import { required } from '../../components/rules';
+import { required } from '../../components/fieldRules';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { Checkbox } from '../../components/Toggle';

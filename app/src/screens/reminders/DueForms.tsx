@@ -9,7 +9,7 @@ import { DateField } from '../../components/DateField';
 import { FormText } from '../../components/FormText';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Notice } from '../../components/Notice';
-import { required } from '../../components/rules';
+import { required } from '../../components/fieldRules';
 import { Sheet } from '../../components/Sheet';
 import { bookUnits, snoozeUnits, stopUnits, type Units } from '../../store/reminders/due';
 import { confirm, toast } from '../../store/feedback';

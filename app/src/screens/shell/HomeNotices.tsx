@@ -11,7 +11,7 @@ import { TrialNotice } from '../team/TrialNotice';
 /** Whatever waits on this member, beyond the three counts. */
 export function HomeNotices({ counts }: { counts: CertificateCounts | undefined }): ReactElement {
   const nav = useNav();
-  const { needsAttention } = useStore(getClient().sync.status);
+  const needsAttention = useStore(getClient().sync.status, (status) => status.needsAttention);
   const waiting = [
     {
       icon: 'sync-problem',

@@ -7,7 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { FormChoice } from '../../components/FormChoice';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
-import { required } from '../../components/rules';
+import { required } from '../../components/fieldRules';
 import { addCylinder, editCylinder, isCylinderNumberTaken } from '../../store/stock/stock';
 import { figure, gramsOf, optionalFigure } from './figures';
 import { RefrigerantField } from './RefrigerantField';

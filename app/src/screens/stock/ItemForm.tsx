@@ -2,7 +2,7 @@ import type { Id } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
-import { required } from '../../components/rules';
+import { required } from '../../components/fieldRules';
 import type { ItemRow } from '../../data/stock/ledger';
 import { addItem, adjustItem, editItem } from '../../store/stock/stock';
 import { figure, figureOf, optionalFigure } from './figures';

@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { Chips } from '../../components/Choice';
 import { FormText } from '../../components/FormText';
 import { Stack } from '../../components/Layout';
-import { required } from '../../components/rules';
+import { required } from '../../components/fieldRules';
 
 const COMMON = COMMON_GASES.map((gas) => ({ value: gas, label: gas }));
 

@@ -2,7 +2,7 @@ import type { Company } from '@hvac/core/team/records';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { FormText } from '../../components/FormText';
-import { optionalEmail, required } from '../../components/rules';
+import { optionalEmail, required } from '../../components/fieldRules';
 
 export type CompanyValues = Pick<Company, 'name' | 'address' | 'phone' | 'email' | 'fgasCertNo'>;
 

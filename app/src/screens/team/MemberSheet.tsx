@@ -7,7 +7,7 @@ import { Facts } from '../../components/Facts';
 import { Sheet } from '../../components/Sheet';
 import { getClient } from '../../store/client';
 import { confirm, toast } from '../../store/feedback';
-import { remove, setRole } from '../../store/team/team';
+import { removeFromCompany, setRole } from '../../store/team/team';
 import type { Colleague } from '../../sync/account/roster';
 import { ROLE_LABELS, nameOf } from './names';
 
@@ -45,7 +45,7 @@ export function MemberSheet({ member, onChanged, onReinvite, onClose }: Props): 
     const message =
       'They are signed out, and work that they have not sent is lost. Their certificates stay. The company key changes and open invites are cancelled.';
     if (!(await confirm({ title: `Remove ${name}?`, message, label: 'Remove', danger: true }))) return;
-    await remove(member.id);
+    await removeFromCompany(member.id);
     toast(`${name} has been removed`);
     onChanged();
     onClose();

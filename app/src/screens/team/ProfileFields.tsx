@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useFormContext } from 'react-hook-form';
 import { Chips, type Option } from '../../components/Choice';
 import { FormText } from '../../components/FormText';
-import { required } from '../../components/rules';
+import { required } from '../../components/fieldRules';
 
 export type ProfileValues = Pick<Member, 'displayName' | 'fgasOperativeNo' | 'category'>;
 

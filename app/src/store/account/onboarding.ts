@@ -23,7 +23,7 @@ import { toast } from '../feedback';
 import { addFirstLogo } from '../team/firstLogo';
 import { keepImage } from '../images';
 import { explainingFailure, sessionEnded } from './closing';
-import { enter, takeSeat } from './opening';
+import { followSignIn, takeSeat } from './opening';
 import { useSession } from './session';
 
 export async function signIn(provider: ProviderId): Promise<void> {
@@ -32,7 +32,7 @@ export async function signIn(provider: ProviderId): Promise<void> {
   if (!idToken) return;
   const body = { provider, idToken, nonce: raw, device: Platform.OS as 'ios' | 'android' | 'web' };
   const reply = await call(createApi(serverUrl), 'POST /auth/session', { body });
-  await explainingFailure(() => enter({ device, serverUrl, token: reply.token }, reply));
+  await explainingFailure(() => followSignIn({ device, serverUrl, token: reply.token }, reply));
 }
 
 /** Other failures go back to the form, which keeps what was typed. */

@@ -38,7 +38,7 @@ export async function takeSeat(login: Login, { companyId, memberId, standing }: 
 }
 
 /** Goes wherever the server's word on this sign-in leads. */
-export async function enter(login: Login, known?: ServerAccount & { name: string | null }): Promise<void> {
+export async function followSignIn(login: Login, known?: ServerAccount & { name: string | null }): Promise<void> {
   const { membership, identityId } = known ?? (await call(createApi(serverUrl, login.token), 'GET /account'));
   if (membership && (await holdsKeys(login, membership))) return takeSeat(login, membership);
   await keepSession(() => ({ session: { serverUrl, token: login.token, seat: null } }));
@@ -53,6 +53,6 @@ export function startSession(): Promise<void> {
     if (session?.serverUrl !== serverUrl) return showStage({ name: 'signedOut' });
     if (!(await unlock())) return showStage({ name: 'locked' });
     const login = { device, serverUrl, token: session.token };
-    if (!session.seat || !(await open(login, session.seat))) await enter(login);
+    if (!session.seat || !(await open(login, session.seat))) await followSignIn(login);
   });
 }

@@ -34,7 +34,7 @@ export async function setRole(id: Id, role: Role): Promise<void> {
   await call(getClient().api, 'PUT /members/:id/role', { params: { id }, body: { role } });
 }
 
-export function remove(id: Id): Promise<void> {
+export function removeFromCompany(id: Id): Promise<void> {
   return removeMember(getAccount(), id);
 }
 

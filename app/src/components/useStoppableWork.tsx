@@ -1,12 +1,12 @@
 import type { OnProgress } from '@hvac/core/documents/files';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Button } from '../../components/Button';
-import { Row, Stack } from '../../components/Layout';
-import { ProgressBar } from '../../components/States';
+import { Button } from './Button';
+import { Row, Stack } from './Layout';
+import { ProgressBar } from './States';
 
 class Stopped extends Error {}
 
-interface Job {
+interface StoppableWork {
   /** Resolves to undefined if the user stops the work or leaves the screen. */
   run<T>(work: (onProgress: OnProgress) => Promise<T>): Promise<T | undefined>;
   busy: boolean;
@@ -14,7 +14,7 @@ interface Job {
   progress: ReactElement | null;
 }
 
-export function useJob(label: string): Job {
+export function useStoppableWork(label: string): StoppableWork {
   const [fraction, setFraction] = useState<number | null>(null);
   const stopping = useRef(false);
   function stop(): void {

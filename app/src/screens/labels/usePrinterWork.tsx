@@ -4,17 +4,17 @@ import { Notice } from '../../components/Notice';
 import { PermissionNotice } from '../../components/PermissionNotice';
 import { ProgressBar } from '../../components/States';
 
-interface PrinterJob {
+interface PrinterWork {
   run(work: (onProgress: (fraction: number) => void) => Promise<unknown>): Promise<void>;
   /** Progress while it sends, or what went wrong, which stays until the next try. */
   status: ReactElement | null;
 }
 
-export function usePrinterJob(): PrinterJob {
+export function usePrinterWork(): PrinterWork {
   const [percent, setPercent] = useState<number | null>(null);
   const [failure, setFailure] = useState<PrinterError | null>(null);
 
-  async function run(work: Parameters<PrinterJob['run']>[0]): Promise<void> {
+  async function run(work: Parameters<PrinterWork['run']>[0]): Promise<void> {
     setFailure(null);
     try {
       await work((fraction) => setPercent(Math.round(fraction * 100)));
