@@ -13,7 +13,11 @@ async function draftFor(client: Client, id: Id): Promise<Id> {
   const stored = await client.records.get('certificate', id);
   if (!stored) throw new RecordGone();
   const { body, issue } = stored;
-  if (issue) return correctCertificate(client, (await standingFor(client.records, { id, number: issue.number })).id);
+  if (issue) {
+    const standing = await standingFor(client.records, { id, number: issue.number });
+    // A correction that was started earlier may itself have been sent back.
+    return draftFor(client, await correctCertificate(client, standing.id));
+  }
   if (body.status === 'rejected') await reopenCertificate(client, id);
   else if (body.status !== 'draft') {
     throw new CertificateRefusal('These can be used once the certificate has been sent back, or has its number.');
