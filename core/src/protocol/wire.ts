@@ -18,7 +18,6 @@ export function unpack(bytes: Uint8Array | ArrayBuffer): unknown {
 }
 
 export { KINDS } from '../records/kinds';
-export const CHAT_KINDS = kindsWith('chat');
 export const ERASABLE_KINDS = kindsWith('erasable');
 
 /** A tombstone made by the server, which holds no key: it has nothing to decrypt. */
