@@ -74,3 +74,21 @@ export function withoutTyped(draft: Certificate, path: Path, item?: Id | number)
 export function withStored<At extends Path>(draft: Certificate, path: At, value: ValueAt<At>): Certificate {
   return withoutTyped(withValue(draft, path, value), path);
 }
+
+function differences(before: unknown, after: unknown, at: string): string[] {
+  if (before === after) return [];
+  if (typeof after !== 'object' || after === null) return [at];
+  return Object.entries(after as Branch).flatMap(([key, child]) => {
+    const was = before as Branch | null | undefined;
+    if (was?.[key] === child) return [];
+    const name = (Array.isArray(after) && (child as { id?: Id } | null)?.id) || key;
+    return differences(was?.[keyIn(was, name)], child, at ? `${at}.${name}` : name);
+  });
+}
+
+/** Where `after` holds another value, or other typed text. Quick after an edit, as what the two share is passed over. */
+export function changedPaths(before: Certificate, after: Certificate): Set<string> {
+  const retyped = (at: string): boolean => before.typed[at] !== after.typed[at];
+  const typed = before.typed === after.typed ? [] : [before.typed, after.typed].flatMap(Object.keys).filter(retyped);
+  return new Set([...differences(before, { ...after, typed: before.typed }, ''), ...typed]);
+}

@@ -1,4 +1,6 @@
-import { withValue } from '@hvac/core/certificates/paths';
+import { typedText } from '@hvac/core/certificates/figures';
+import { fieldsOf } from '@hvac/core/certificates/form';
+import { valueAt, withValue } from '@hvac/core/certificates/paths';
 import { blocks, problemsOf, stockProblems } from '@hvac/core/certificates/problems';
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
@@ -54,17 +56,31 @@ test("the stock's objections are errors like any other, until they are withdrawn
   expect(blocking(form)).toEqual([]);
 });
 
-test("a colleague's change arrives mid-word, and touches only its own part", async () => {
+test('a keystroke reaches its own box and those that follow from it, and no other', () => {
+  const form = createDraftForm(vrfCertificate());
+  const heard = [];
+  for (const { path } of fieldsOf(form.checked().sections)) form.subscribe(() => heard.push(path), path);
+  const type = (entries) => {
+    form.set(enter(form.get(), entries), true);
+    return heard.splice(0);
+  };
+  const [{ id: line }] = form.get().gasLines;
+  const { id: head } = form.get().equipment.indoorUnits[11];
+  expect(type({ 'Indoor unit 12: Serial number': 'A' })).toEqual([`equipment.indoorUnits.${head}.serial`]);
+  expect(type({ 'Suction pressure': '8' })).toEqual(['running.0.suctionBar']);
+  expect(type({ 'Suction pressure': '8.' })).toEqual(['running.0.suctionBar']);
+  expect(type({ 'Additional charge': '7' })).toEqual(['equipment.additionalChargeGrams', `gasLines.${line}.grams`]);
+});
+
+test("a colleague's change arrives mid-word, and no keystroke is lost", async () => {
   const form = createDraftForm(vrfCertificate());
   form.set(enter(form.get(), { 'Suction pressure': '8.' }), true);
-  const [figure, customer] = [vi.fn(), vi.fn()];
-  form.subscribe(figure, ['running', 'typed']);
-  form.subscribe(customer, ['customer']);
+  const email = vi.fn(() => form.get().customer.email);
+  form.subscribe(email, 'customer.email');
   const { equipment } = form.checked().draft;
 
   form.set(withValue(structuredClone(form.get()), 'customer.email', 'jo@example.com'));
-  expect(figure).not.toHaveBeenCalled();
-  expect(customer).toHaveBeenCalledOnce();
+  expect(email).toHaveLastReturnedWith('jo@example.com');
   expect(form.get().typed['running.0.suctionBar']).toBe('8.');
 
   form.set(enter(form.get(), { 'Suction pressure': '8.5' }), true);
@@ -74,19 +90,25 @@ test("a colleague's change arrives mid-word, and touches only its own part", asy
   expect(draft.equipment).toBe(equipment);
 });
 
-test('after any edits the form holds the draft and its problems, and has altered no earlier version', async () => {
+test('after any edits, every box and problem is up to date, and no earlier version has been altered', async () => {
   const names = ['Customer name', 'Suction pressure', 'Additional charge', 'Tightness test: End pressure'];
   const edit = fc.tuple(fc.constantFrom(...names), fc.constantFrom('', '4', '4.', '999', 'x'), fc.boolean());
   await fc.assert(
     fc.asyncProperty(fc.array(edit, { maxLength: 6 }), async (edits) => {
       const form = createDraftForm(vrfCertificate());
       let expected = vrfCertificate();
+      const fields = fieldsOf(form.checked().sections).filter(({ kind }) => kind === 'figure' || kind === 'text');
+      const textOf = (field) =>
+        field.kind === 'figure' ? typedText(form.get(), field) : valueAt(form.get(), field.path);
+      const boxes = fields.map(textOf);
+      fields.forEach((field, index) => form.subscribe(() => (boxes[index] = textOf(field)), field.path));
       for (const [name, text, typing] of edits) {
         const before = form.get();
         const copy = structuredClone(before);
         expected = enter(before, { [name]: text });
         form.set(expected, typing);
         expect(before).toEqual(copy);
+        expect(boxes).toEqual(fields.map(textOf));
       }
       await form.settle();
       expect(form.get()).toEqual(expected);

@@ -1,4 +1,5 @@
 import { sectionsOf, type PlacedSection } from '@hvac/core/certificates/form';
+import { changedPaths, type Path } from '@hvac/core/certificates/paths';
 import { problemsOf, type KnownProblems, type Problem } from '@hvac/core/certificates/problems';
 import type { Certificate } from '@hvac/core/certificates/records';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -11,16 +12,13 @@ export interface Checked {
   problems: Problem[];
 }
 
-/** A part of the draft, such as `equipment`. */
-export type Part = keyof Certificate;
-
 export interface DraftForm {
   /** The draft as it is this instant. Later changes do not alter what it gave. */
   get(): Certificate;
   /** `typing` puts validation off until a pause, since another key is likely to follow. */
   set(draft: Certificate, typing?: boolean): void;
-  /** Hears of each change to the draft, or only to the parts named. */
-  subscribe(listener: () => void, parts?: Part[]): () => void;
+  /** Hears of each change. Given a path, it is spared the keystrokes that leave that field alone. */
+  subscribe(listener: () => void, path?: Path): () => void;
   /** The outcome of the last validation. */
   checked(): Checked;
   /** Hears of each validation, and whether it was a pause in typing that set it off. */
@@ -81,24 +79,29 @@ export function createDraftForm(defaultValues: Certificate): DraftForm {
     validating = form.trigger();
   }
 
-  // `getValues` makes a new object each time, and every box on the step asks at each keystroke.
-  let values: Certificate | undefined;
-  const get = (): Certificate => (values ??= form.getValues());
+  // Read once a change, since `getValues` makes a new object each time.
+  let values = form.getValues();
+  // The library's own subscription to values copies the whole draft at each change, and then visits every subscriber.
+  const listeners = new Map<() => void, Path | undefined>();
 
   return {
-    get,
+    get: () => values,
     set(draft, typing) {
-      const current = get();
-      for (const part of Object.keys(draft) as Part[]) {
-        if (draft[part] === current[part]) continue;
-        values = undefined;
-        form.setValue(part, draft[part]);
+      const before = values;
+      for (const part of Object.keys(draft) as (keyof Certificate)[]) {
+        if (draft[part] !== before[part]) form.setValue(part, draft[part]);
       }
+      values = form.getValues();
+      const changed = typing && changedPaths(before, draft);
+      for (const [listener, path] of listeners) if (!changed || !path || changed.has(path)) listener();
       if (!typing) return validate();
       clearTimeout(timer);
       timer = setTimeout(() => validate(true), PAUSE_MS);
     },
-    subscribe: (callback, name) => form.subscribe({ name, exact: true, formState: { values: true }, callback }),
+    subscribe(listener, path) {
+      listeners.set(listener, path);
+      return () => listeners.delete(listener);
+    },
     checked: () => checked,
     onChecked: (listener) => form.subscribe({ formState: { errors: true }, callback: () => listener(paused) }),
     settle() {

@@ -3,7 +3,7 @@ import type { Certificate } from '@hvac/core/certificates/records';
 import { createContext, useCallback, useContext, useSyncExternalStore, type RefCallback } from 'react';
 import type { TextInput } from 'react-native';
 import type { Editing } from '../../../store/certificates/draft';
-import type { Checked, Part } from '../../../store/certificates/draftForm';
+import type { Checked } from '../../../store/certificates/draftForm';
 import type { Focus } from './focus';
 
 export type Editor = Editing & { focus: Focus; engineerName: string };
@@ -22,8 +22,7 @@ export const useDraft = (): Certificate => useChecked().draft;
 /** The text at one path as it is this instant, which is what a box that is being typed in must show. */
 export function useLatest<T extends string>(path: Path, read: (draft: Certificate) => T): T {
   const { get, subscribe } = useEditor();
-  const [part] = path.split('.') as [Part];
-  const follow = useCallback((listener: () => void) => subscribe(listener, [part, 'typed']), [subscribe, part]);
+  const follow = useCallback((listener: () => void) => subscribe(listener, path), [subscribe, path]);
   return useSyncExternalStore(follow, () => read(get()));
 }
 
