@@ -16,6 +16,7 @@ const INPUTS = [
   'app/index.ts',
   'app/app.config.ts',
   'app/metro.config.cjs',
+  'app/metro.zod.cjs',
   'core/src',
   'scripts/build',
   'scripts/vendor.ts',
