@@ -16,6 +16,9 @@ import { forgetAccount } from '../../src/store/account/signOut';
 import { nodeDevice } from '../support/nodeDevice';
 import { launchDemo, planTour } from '../support/tour';
 import { expectClear, goBack, labelled, leaveFor, modals, nativeFaults, patience, settled, tap, type } from './phone';
+// Compiling these with no cache takes minutes on a busy machine, which would count against a test's time.
+import '../../src/navigation/screens';
+import '../../src/screens/messages/ThreadScreen';
 
 const root = join(__dirname, '../../..');
 const faults = [];
