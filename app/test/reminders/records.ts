@@ -43,5 +43,8 @@ export function serviceOf(client, unit, visitDate, { checked = true, repaired = 
     leakCheck: { ...blank.leakCheck, result, repaired },
     ...fields,
   };
-  return { id: client.newId(), body: { ...body, snapshot: { templateVersion: 1, fgas: fgasSummary(body), company: {}, engineer: {} } } };
+  return {
+    id: client.newId(),
+    body: { ...body, snapshot: { templateVersion: 1, fgas: fgasSummary(body), company: {}, engineer: {} } },
+  };
 }
