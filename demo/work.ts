@@ -1,22 +1,19 @@
 import { localDate, monthsAfter } from '@hvac/core/dates/dates';
-import type { Certificate, Signature } from '@hvac/core/certificates/records';
+import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import { duplicateCertificate, editDraft, startCertificate } from '../app/src/data/certificates/commands';
 import type { Client } from '../app/src/sync/types';
-import { multiCertificate, splitCertificate, vrfCertificate } from '../core/test/certificates';
+import { multiCertificate, signatureOf, splitCertificate, vrfCertificate } from '../core/test/certificates';
 
 const TRADES = ['Dental', 'Bakery', 'Veterinary', 'Opticians', 'Gym', 'Library', 'Café', 'Pharmacy'];
 const PLACES = ['Harbour', 'Northgate', 'Mill Lane', 'Riverside', 'Oak Street'];
 
 function signedNow(client: Client, draft: Certificate, engineerName: string): Certificate {
-  const { engineerSignature, customerSignature } = splitCertificate();
   const signedAt = client.clock.now().toISOString();
-  const by = (signature: Signature | null, printedName: string): Signature | null =>
-    signature && { ...signature, printedName, signedAt };
   return {
     ...draft,
-    engineerSignature: by(engineerSignature, engineerName),
-    customerSignature: by(customerSignature, 'Sample Customer'),
+    engineerSignature: signatureOf(engineerName, signedAt),
+    customerSignature: signatureOf('Sample Customer', signedAt),
   };
 }
 

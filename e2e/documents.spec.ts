@@ -88,8 +88,8 @@ test('a branded certificate is previewed, saved, printed and emailed with no sig
   expect(pdf.text).not.toMatch(/DRAFT|missing/);
   expect(pdf.pages.every((words) => words.includes('VAT GB 000 0000 00'))).toBe(true);
   expect(pdf.images[0]).toEqual({ page: 1, width: 240, height: 80 });
-  // The logo, the Chinese characters (as customer and as signer), two signatures and the photos.
-  expect(pdf.images).toHaveLength(1 + 2 + 2 + 13);
+  // The logo, the Chinese characters (as customer and as signer) and the photos.
+  expect(pdf.images).toHaveLength(1 + 2 + 13);
   expect((await downloadPdf(page, 'Share')).text).toBe(pdf.text);
   await tap(page, 'Print');
   await expect(pages(page, 'Print').locator('svg')).toHaveCount(pdf.pageCount);

@@ -5,9 +5,12 @@ import {
   blankPressureRun,
   blankRunning,
 } from '../src/certificates/blank';
+import type { Ink } from '../src/certificates/ink';
 import { submit } from '../src/certificates/submit';
-import type { Actor, Certificate } from '../src/certificates/records';
+import type { Actor, Certificate, Signature } from '../src/certificates/records';
+import { traced } from '../src/certificates/tracing';
 import type { Company, Member } from '../src/team/records';
+import { handwritten } from './handwriting';
 
 /** Invented jobs. Each function gives a fresh, signed draft that is ready to submit; `issued` locks one. */
 
@@ -39,25 +42,18 @@ export const engineer: Member = {
   publicKey: '',
 };
 
-const PNGS = [
-  'iVBORw0KGgoAAAANSUhEUgAAASwAAABkAQAAAAAUejBtAAAB/ElEQVRIx+2UO27cMBCGRyYMpQqPwAO4yBGUC6ROGd+ECrbY1l3aHCNFgGjhg0TbuWThgggI0vxnhuvHbhYbpCUbPfjpn38eFJVLVqCOdaxjHevYv2PfLsIincPSB31caTqDrUYfZ7InoOwEm1usIY7H1ANNgpHGymNpumVR3fyRSIImExy/Sq58VSoReVwfiWgQLLokn8aprL6ZZpt3lSIjWJiy0b3PQVNdr+ruH0BXP0fFisaaqbks5CPdqpQTbFcNq5+6PjFm5CN8tfgDFmBpMd+xM9T7ZB9ECsJa3g2br2KmZBa8rl2jZiAZxUYki05t1R+xrWHmMgWrWL1mW4VGYPssIN1oDxcnWHaMruRRqbWUH6B+wUV1mUlbn4BtcnUGTJIZpCpWx4IxON1EmrKVTtS1bXOVuBnAeGNFmq6odratsdJaxjxjTmSZUAxpmzaWoY0cYyiPSIrc9BKLVUxkUWw1iDn6chjyPVJ7xnaw4I/Pwh7i761GR+FkEt5g90gAllZ5NZXDDL/Gap9gaScj7MrziXiBbdEnMPeS3Vh05t9iNLLrTdGJ1BP0GrMBxam91DM6+2U6hXGlo2ulX+joTwLsHVc6ja30gcwJLJNMzdBCpeMfCWNO29xKv/gTWKJmqfx1AdMQ0ZzFcsv+91nsktWxjnWsY/+FPQE3+LoDksqDpgAAAABJRU5ErkJggg==',
-  'iVBORw0KGgoAAAANSUhEUgAAASwAAABkAQAAAAAUejBtAAACWElEQVRIx+3WO27cMBAA0FkwiYAgAFO6MEIfIaU7pckZfAXfYhmkyFVyhjTWwoWvwXUuoBQBiIDghMOPxNWKpEobWAG2FtbzaGb4WQJuuUa4sAt7wcxuY2oTs7DfwhT0G5gF6DYwBbfQZhaYBtFkLjMDrMVcMDRXlVoDozINl12dUTC0vDJw/pHvme1suQhizz552+HAamzwUSxDXSzCMx/EMQReYar3bEdJVthjHAhEUypiZvgRsVhEzlz+pSIydkUpForIcvtATO1a0a4pfbM+iYk9hY+ffJWSNaJxn9Z6ERkTXWgfL7D4Uv7d31aLyF8a7qtFZNHEIdzXJnGeW9weNFSj8THUuFZEHk3HpNT5DpDnZgTGImDZvGxMheUzExXWTS9dDlnOMPQX4R1cTz22X8/Yt9iQ/cBkSi4su4z1cV9VtBI/x6rjvnfCRv+M/l2m3o2unBNmetQ8DcKYOiffIjWH2O/EDD0bOoybD4aNW4kFQ6AH/s1DKFU7Te8gdgx/cbGlmJ6HcVDc70ELpuAmJQWwu3O/KTRbMj2PJpXoKH085GwMMdIoGQjX+wdqJ7E/MxunqWHfQLpu9p6NM8uuHf77GV2fseOCDS4G+yvBz6oyc12VNCq/aOCIaZ/P44Jp+JKW4kOFmdiOaVoG9mPB5lkSmfGxzxaxznaJmXGsXMTc9KavrE0sLdIKo0CmbzGflm4z6kXcZ2qMlnH1UBPYIf402DFGbDAV1kWLaTo3bGBu3ok2MwynHajCEO4bZ8fAZO18NDNVPDKcMFM9MU6seV3Ya2L/AeYhpNhV9r9GAAAAAElFTkSuQmCC',
-];
+const inks = new Map<string, Ink>();
+
+/** That name, written on the pad and saved. */
+export function signatureOf(printedName: string, signedAt: string = actor.at): Signature {
+  const ink = inks.get(printedName) ?? (traced(handwritten(printedName)) as Ink);
+  inks.set(printedName, ink);
+  return { ...ink, printedName, signedAt };
+}
 
 /** The draft with both signatures. */
 export function signed(draft: Certificate, customerName = 'Priya Shah'): Certificate {
-  const signature = (png: string | undefined, printedName: string) => ({
-    png: png as string,
-    width: 300,
-    height: 100,
-    printedName,
-    signedAt: actor.at,
-  });
-  return {
-    ...draft,
-    engineerSignature: signature(PNGS[0], actor.memberName),
-    customerSignature: signature(PNGS[1], customerName),
-  };
+  return { ...draft, engineerSignature: signatureOf(actor.memberName), customerSignature: signatureOf(customerName) };
 }
 
 export function issued(draft: Certificate, needsApproval = false): Certificate {

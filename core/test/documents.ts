@@ -88,8 +88,7 @@ export function faultsIn(pdf, source) {
   ];
   const pictures = [
     brand.logo,
-    certificate.engineerSignature,
-    certificate.customerSignature,
+    ...[certificate.engineerSignature, certificate.customerSignature].filter((signature) => signature?.png),
     ...certificate.photos.map(({ image }) => image),
   ];
   const shapes = (images) => images.map(({ width, height }) => `${width}×${height}`).join();

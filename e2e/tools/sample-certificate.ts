@@ -1,14 +1,13 @@
-/** Makes docs/sample-certificate.pdf and the picture of its first page. The logo, signatures and photos are drawn here. */
+/** Makes docs/sample-certificate.pdf and the picture of its first page. The logo and photos are drawn here. */
 import { chromium } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { submit } from '../../core/src/certificates/submit';
 import type { Photo } from '../../core/src/records/common';
-import type { Signature } from '../../core/src/certificates/records';
 import { certificatePages } from '../../core/src/documents/certificate/pages';
 import type { CertificateSource } from '../../core/src/documents/certificate/source';
 import { makePdf } from '../../core/src/documents/files';
-import { actor, company, engineer, splitCertificate } from '../../core/test/certificates';
+import { actor, company, engineer, signatureOf, splitCertificate } from '../../core/test/certificates';
 import { fonts, mediaStore } from '../../core/test/documents';
 import { chromiumPath } from '../../scripts/tools';
 
@@ -25,15 +24,6 @@ const INDOOR = `<rect width="800" height="600" fill="#CBD9E0"/><rect width="800"
 <rect x="110" y="200" width="590" height="190" rx="30" fill="#B5C4CC"/><rect x="100" y="180" width="600" height="195" rx="30" fill="#FFF"/>
 <rect x="140" y="328" width="520" height="20" rx="10" fill="#59626C"/><circle cx="640" cy="296" r="6" fill="#2BB673"/>`;
 
-const pen = (path: string): string =>
-  `<path d="${path}" fill="none" stroke="#0B1E3F" stroke-width="3.5" stroke-linecap="round"/>`;
-const SIGNED_BY_ENGINEER = pen(
-  'M12 105C40 20 62 5 66 40s-8 80 14 55M28 72l70-8M120 30c-30 10-28 70 0 62s22-40 36-22-2 34 20 8 14 22 34 2 16-50 20-30-8 62 18 32 60 4 110-16',
-);
-const SIGNED_BY_CUSTOMER = pen(
-  'M60 18C10 30 20 60 48 68s-6 52-36 32M84 96c10-40 20-40 24-10s16-34 30-8 22-20 34 0M200 20c-8 50-10 100-4 76s40-50 36-20-40 22 10 14 60-24 130-12',
-);
-
 const browser = await chromium.launch({ executablePath: chromiumPath() });
 const page = await browser.newPage();
 const media = mediaStore();
@@ -42,16 +32,6 @@ async function drawn(shapes: string, width: number, height: number, type: 'png' 
   const style = `@font-face{font-family:Inter;src:url(data:font/ttf;base64,${fonts.bold})}svg{font-family:Inter}`;
   await page.setContent(`<style>${style}</style><svg width="${width}" height="${height}">${shapes}</svg>`);
   return page.locator('svg').screenshot({ type, omitBackground: type === 'png' });
-}
-
-async function signature(shapes: string, printedName: string): Promise<Signature> {
-  return {
-    png: (await drawn(shapes, 420, 120, 'png')).toString('base64'),
-    width: 420,
-    height: 120,
-    printedName,
-    signedAt: actor.at,
-  };
 }
 
 async function photo(shapes: string, caption: string): Promise<Photo> {
@@ -71,8 +51,8 @@ const draft = {
     await photo(OUTDOOR, 'Outdoor unit on the rear wall'),
     await photo(INDOOR, 'Indoor unit in the consulting room'),
   ],
-  engineerSignature: await signature(SIGNED_BY_ENGINEER, 'A. Engineer'),
-  customerSignature: await signature(SIGNED_BY_CUSTOMER, 'A. Customer'),
+  engineerSignature: signatureOf('A. Engineer'),
+  customerSignature: signatureOf('A. Customer'),
 };
 const certificate = submit(draft, {
   actor,

@@ -1,10 +1,11 @@
 import { formatInstant } from '@hvac/core/dates/dates';
 import type { Signature } from '@hvac/core/certificates/records';
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colours, radius, space } from '../constants/theme';
 import { Field, inputStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { SignatureInk } from './SignatureInk';
 import { SignatureScreen } from './SignatureScreen';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,12 +35,7 @@ export function SignatureField({ value, name, statement, onChange, ...field }: P
         ]}
       >
         {value ? (
-          <Image
-            aria-hidden
-            source={{ uri: `data:image/png;base64,${value.png}` }}
-            resizeMode="contain"
-            style={styles.ink}
-          />
+          <SignatureInk signature={value} />
         ) : (
           <>
             <Icon name="draw" size={28} />
@@ -67,5 +63,4 @@ const styles = StyleSheet.create({
   box: { minHeight: 104, alignItems: 'center', justifyContent: 'center', gap: space.xs, borderRadius: radius.md },
   blank: { borderStyle: 'dashed', borderColor: colours.heading, backgroundColor: colours.inset },
   signed: { backgroundColor: colours.paper },
-  ink: { width: '100%', height: 80 },
 });

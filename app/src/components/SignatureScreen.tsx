@@ -1,12 +1,10 @@
 import type { Signature } from '@hvac/core/certificates/records';
-import { base64 } from '@scure/base';
+import { traced, type PadStroke } from '@hvac/core/certificates/tracing';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours } from '../constants/theme';
-import { encodeImage } from '../platform/images';
 import { SignaturePad, type SignaturePadHandle } from '../platform/SignaturePad';
 import { getClient } from '../store/client';
-import { showError } from '../store/feedback';
 import { Button } from './Button';
 import { FieldMessage, inputStyles } from './Field';
 import { FullScreen } from './FullScreen';
@@ -14,9 +12,6 @@ import { Row, surfaces } from './Layout';
 import { Screen } from './Screen';
 import { Text } from './Text';
 import { TextField } from './TextField';
-
-/** A signature travels inside its record, so it is kept small: 200 dots an inch at its printed size. */
-const MAX_SIDE = 420;
 
 interface Props {
   title: string;
@@ -34,18 +29,10 @@ export function SignatureScreen({ title, name, statement, onSigned, onClose }: P
   const printedName = typedName ?? name;
   const [errors, setErrors] = useState<{ name?: string; ink?: string }>({});
 
-  async function finish(dataUrl: string | null): Promise<void> {
-    const signer = printedName.trim();
-    setErrors({ name: signer ? undefined : "Enter the signer's name.", ink: dataUrl ? undefined : 'Sign in the box.' });
-    if (!signer || !dataUrl) return;
-    const { bytes, width, height } = await encodeImage(dataUrl, { maxSide: MAX_SIDE, type: 'png' });
-    onSigned({
-      png: base64.encode(bytes),
-      width,
-      height,
-      printedName: signer,
-      signedAt: getClient().clock.now().toISOString(),
-    });
+  function finish(drawn: readonly PadStroke[]): void {
+    const [signer, ink] = [printedName.trim(), traced(drawn)];
+    setErrors({ name: signer ? undefined : "Enter the signer's name.", ink: ink ? undefined : 'Sign in the box.' });
+    if (signer && ink) onSigned({ ...ink, printedName: signer, signedAt: getClient().clock.now().toISOString() });
   }
 
   const footer = (
@@ -72,7 +59,7 @@ export function SignatureScreen({ title, name, statement, onSigned, onClose }: P
             </Text>
           ) : null}
           <View style={[inputStyles.box, styles.pad, errors.ink ? inputStyles.invalid : null]}>
-            <SignaturePad ref={pad} onRead={(dataUrl) => void finish(dataUrl).catch(showError)} />
+            <SignaturePad ref={pad} onRead={finish} />
           </View>
           <FieldMessage error={errors.ink} />
         </View>

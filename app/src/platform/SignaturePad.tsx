@@ -1,3 +1,4 @@
+import type { PadStroke } from '@hvac/core/certificates/tracing';
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
 import { colours } from '../constants/theme';
@@ -10,8 +11,7 @@ export interface SignaturePadHandle {
 
 export interface SignaturePadProps {
   ref: Ref<SignaturePadHandle>;
-  /** A PNG data address, cropped to the ink, or null when nothing is drawn. */
-  onRead(dataUrl: string | null): void;
+  onRead(drawn: readonly PadStroke[]): void;
 }
 
 const BARE_PAD =
@@ -22,20 +22,17 @@ export function SignaturePad({ ref, onRead }: SignaturePadProps): ReactElement {
   const pad = useRef<SignatureViewRef>(null);
   useImperativeHandle(ref, () => ({
     clear: () => pad.current?.clearSignature(),
-    read: () => pad.current?.readSignature(),
+    read: () => pad.current?.getData(),
   }));
   return (
     <SignatureCanvas
       ref={pad}
-      trimWhitespace
-      imageType="image/png"
       penColor={colours.ink}
       backgroundColor={colours.paper}
       minWidth={1}
       maxWidth={3}
       webStyle={BARE_PAD}
-      onOK={onRead}
-      onEmpty={() => onRead(null)}
+      onGetData={(json) => onRead(JSON.parse(json) as PadStroke[])}
     />
   );
 }

@@ -4,22 +4,6 @@ import { colours } from '../constants/theme';
 import type * as Phone from './SignaturePad';
 
 const SHARPNESS = 2;
-const MARGIN = 6;
-
-function cropToInk(pad: Pad, canvas: HTMLCanvasElement): string {
-  const points = pad.toData().flatMap((stroke) => stroke.points);
-  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  const [left, top] = [Math.min(...xs) - MARGIN, Math.min(...ys) - MARGIN];
-  const cropped = Object.assign(document.createElement('canvas'), {
-    width: (Math.max(...xs) + MARGIN - left) * SHARPNESS,
-    height: (Math.max(...ys) + MARGIN - top) * SHARPNESS,
-  });
-  const context = cropped.getContext('2d') as CanvasRenderingContext2D;
-  context.fillStyle = colours.paper;
-  context.fillRect(0, 0, cropped.width, cropped.height);
-  context.drawImage(canvas, Math.round(-left * SHARPNESS), Math.round(-top * SHARPNESS));
-  return cropped.toDataURL('image/png');
-}
 
 export const SignaturePad: typeof Phone.SignaturePad = function SignaturePad({ ref, onRead }) {
   const canvas = useRef<HTMLCanvasElement>(null);
@@ -44,7 +28,7 @@ export const SignaturePad: typeof Phone.SignaturePad = function SignaturePad({ r
 
   useImperativeHandle(ref, () => ({
     clear: () => pad.current?.clear(),
-    read: () => onRead(pad.current?.toData().length && canvas.current ? cropToInk(pad.current, canvas.current) : null),
+    read: () => onRead(pad.current?.toData() ?? []),
   }));
 
   return (

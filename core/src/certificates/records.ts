@@ -146,9 +146,12 @@ const checklistItem = group({
 });
 export type ChecklistItem = z.infer<typeof checklistItem>;
 
+/** Inside the record, so that the fingerprint covers it. */
 const signature = group({
-  /** Base64 PNG, inside the record so that it is covered by the fingerprint. */
-  png: z.string(),
+  /** See `ink.ts`. */
+  strokes: z.optional(z.string()),
+  /** Format 1 has a base64 picture in place of strokes. */
+  png: z.optional(z.string()),
   width: number,
   height: number,
   printedName: text,

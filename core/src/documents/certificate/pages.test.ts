@@ -74,7 +74,7 @@ test('whatever a certificate holds, nothing overflows, overlaps or is lost, and 
       );
       expect(pictures.flat()).toEqual(certificate.photos.map(({ image }) => image.id));
       expect(pictures.slice(0, -1).every((ids) => ids.length === 60)).toBe(true);
-      expect(pages.filter((page) => page.some(({ picture }) => picture?.role === 'signature'))).toHaveLength(1);
+      expect(pages.filter((page) => page.some(({ curved }) => curved))).toHaveLength(1);
     }),
     { numRuns: 60 },
   );

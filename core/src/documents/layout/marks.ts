@@ -1,3 +1,4 @@
+import type { Point } from '../../certificates/ink';
 import type { ImageRef } from '../../records/common';
 
 /** A4, in points. Every measure in a document is in points from the page's top left corner. */
@@ -37,7 +38,9 @@ export interface StrokeMark {
   kind: 'stroke';
   x: number;
   y: number;
-  points: readonly (readonly [x: number, y: number])[];
+  points: readonly Point[];
+  /** Curves through the points as a pen does. */
+  curved?: boolean;
   colour: string;
   weight: number;
 }

@@ -1,4 +1,5 @@
 import { jsPDF } from 'jspdf';
+import { curvesThrough } from '../../certificates/ink';
 import { PAGE, type BoxMark, type ImageMark, type Mark, type StrokeMark, type TextMark } from '../layout/marks';
 import { isInFont } from '../layout/text';
 import { drawMixedLine, type TextRasteriser } from './otherScripts';
@@ -21,9 +22,13 @@ function drawBox(pdf: jsPDF, { x, y, width, height, fill, stroke, radius }: BoxM
   else pdf.rect(x, y, width, height, paint);
 }
 
-function drawStroke(pdf: jsPDF, { x, y, points, colour, weight }: StrokeMark): void {
+function drawStroke(pdf: jsPDF, { x, y, points, curved, colour, weight }: StrokeMark): void {
   pdf.setDrawColor(colour).setLineWidth(weight).setLineCap('round').setLineJoin('round');
-  points.forEach(([dx, dy], n) => (n === 0 ? pdf.moveTo(x + dx, y + dy) : pdf.lineTo(x + dx, y + dy)));
+  const placed = points.map(([dx, dy]) => [x + dx, y + dy] as const);
+  const [start = [x, y], ...rest] = placed;
+  pdf.moveTo(...start);
+  if (curved) for (const [, first, second, to] of curvesThrough(placed)) pdf.curveTo(...first, ...second, ...to);
+  else for (const point of rest) pdf.lineTo(...point);
   pdf.stroke();
 }
 

@@ -1,4 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { curvedPath } from '../../certificates/ink';
 import { escaped } from '../../text/html';
 import { PAGE, type Mark } from '../layout/marks';
 import { noticeFor, pictureKey, type Fonts, type Printable } from './printable';
@@ -19,8 +20,9 @@ function element(mark: Mark, bitmaps: Printable['bitmaps']): string {
     return `<text ${at} font-size="${n(mark.size)}" fill="${mark.colour}"${weight}>${escaped(mark.text)}</text>`;
   }
   if (mark.kind === 'stroke') {
-    const points = mark.points.map(([x, y]) => `${n(mark.x + x)},${n(mark.y + y)}`).join(' ');
-    return `<polyline points="${points}" stroke="${mark.colour}" stroke-width="${n(mark.weight)}"/>`;
+    const points = mark.points.map(([x, y]) => [n(mark.x + x), n(mark.y + y)] as const);
+    const path = mark.curved ? curvedPath(points) : `M${points.join(' ')}`;
+    return `<path d="${path}" stroke="${mark.colour}" stroke-width="${n(mark.weight)}"/>`;
   }
   const frame = `${at} width="${n(mark.width)}" height="${n(mark.height)}"`;
   if (mark.kind === 'box') {
@@ -58,7 +60,7 @@ body{margin:0;font-family:Document,sans-serif;text-rendering:geometricPrecision}
 .page{break-inside:avoid}
 .page+.page{break-before:page}
 svg{display:block;width:100%}
-polyline{fill:none;stroke-linecap:round;stroke-linejoin:round}
+path{fill:none;stroke-linecap:round;stroke-linejoin:round}
 @media screen{.page{background:#fff}.page+.page{margin-top:2%}}
 </style></head>
 <body>${sheets.join('\n')}</body></html>`;
