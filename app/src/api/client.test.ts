@@ -53,3 +53,56 @@ it('waits for a slow download, and gives up once it goes silent', async () => {
   await vi.advanceTimersByTimeAsync(20_000);
   expect(await outcome).toBeInstanceOf(NoSignal);
 });
+
+function hanging() {
+  vi.useFakeTimers();
+  const requests = [];
+  const api = apiWith(
+    (config) => new Promise((_, reject) => requests.push(config) && config.signal.addEventListener('abort', reject)),
+  );
+  const upload = (bytes, signal?) =>
+    call(api, 'POST /media', { query: { id: 'a' }, body: new Uint8Array(bytes), signal }).catch((error) => error);
+  return { api, requests, upload };
+}
+
+it('waits for an upload as long as it moves, however fast the link once was', async () => {
+  const { api, requests, upload } = hanging();
+  api.link.carried('up', 1_000_000, 100);
+  const outcome = upload(900_000);
+  for (let piece = 0; piece < 40; piece++) {
+    await vi.advanceTimersByTimeAsync(15_000);
+    requests[0].onUploadProgress();
+  }
+  expect(requests[0].signal.aborted).toBe(false);
+  await vi.advanceTimersByTimeAsync(300_000);
+  expect(await outcome).toBeInstanceOf(NoSignal);
+});
+
+it('halves what it sends after each timeout, and grows again with the link', async () => {
+  const { api, upload } = hanging();
+  const sizes = [api.link.fit('up')];
+  for (let attempt = 0; attempt < 2; attempt++) {
+    await Promise.all([upload(sizes.at(-1)), vi.advanceTimersByTimeAsync(25_000)]);
+    sizes.push(api.link.fit('up'));
+  }
+  api.link.carried('up', 4_000, 100);
+  expect([...sizes, api.link.fit('up')]).toEqual([16_000, 8_000, 4_000, 160_000]);
+});
+
+it('on a change of network, gives up the requests that have stopped and keeps those that move', async () => {
+  const { api, requests, upload } = hanging();
+  void [upload(10), upload(10)];
+  await vi.advanceTimersByTimeAsync(10);
+  api.link.changed();
+  requests[1].onDownloadProgress();
+  await vi.advanceTimersByTimeAsync(1_000);
+  expect(requests.map(({ signal }) => signal.aborted)).toEqual([true, false]);
+});
+
+it("ends a request at its caller's signal", async () => {
+  const stop = new AbortController();
+  const outcome = hanging().upload(10, stop.signal);
+  await vi.advanceTimersByTimeAsync(10);
+  stop.abort();
+  expect(await outcome).toBeInstanceOf(NoSignal);
+});
