@@ -121,7 +121,13 @@ test('seats, invites, roles, removal and the end of the trial @check-9', async (
   await tap(joiner, 'Erase');
   await expect(text(joiner, 'Your session has ended')).toBeHidden();
 
-  await page.clock.setSystemTime(Date.now() + 8 * 86_400_000);
+  // The server says that eight days have passed, and the browser's clock does not.
+  await page.route('**', async (route) => {
+    if (!['xhr', 'fetch'].includes(route.request().resourceType())) return route.continue();
+    const response = await route.fetch();
+    const time = new Date(Date.now() + 8 * 86_400_000).toISOString();
+    await route.fulfill({ response, headers: { ...response.headers(), 'server-time': time } });
+  });
   await page.goto('/');
   await expect(text(page, 'Your trial has ended')).toBeVisible();
   await expect(button(page, 'New Certificate')).toBeHidden();

@@ -2,6 +2,7 @@ import { keepKeysFresh } from '../sync/account/upkeep';
 import type { Client } from '../sync/types';
 import { getAccount } from './account/session';
 import { recovered } from './certificates/unsavedDrafts';
+import { keepClockTrue } from './clockWatch';
 import { showError } from './feedback';
 import { keepRemindersTrue } from './reminders/service';
 import { watchForFirstLogo } from './team/firstLogo';
@@ -15,6 +16,7 @@ export function startBackgroundWork(client: Client, openDue: (date: string) => v
   for (const start of [
     () => watchForFirstLogo(client),
     () => keepKeysFresh(getAccount()),
+    () => keepClockTrue(client),
     () => keepRemindersTrue(client, openDue),
   ]) {
     try {

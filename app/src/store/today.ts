@@ -8,7 +8,7 @@ export function today(): IsoDate {
   return localDate(getClient().clock.now());
 }
 
-/** Calls when the app comes to the front, and at midnight for an office screen that never leaves it. */
+/** Calls when the app comes to the front, when the server corrects the time, and at midnight. */
 export function onWake(listener: () => void): () => void {
   const { clock } = getClient();
   let timer: ReturnType<typeof setTimeout>;
@@ -24,7 +24,13 @@ export function onWake(listener: () => void): () => void {
   }
   awaitMidnight();
   const appState = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  const stopClock = clock.subscribe(() => {
+    clearTimeout(timer);
+    awaitMidnight();
+    listener();
+  });
   return () => {
+    stopClock();
     clearTimeout(timer);
     appState.remove();
   };

@@ -10,11 +10,14 @@ import { projections } from '../data/projections';
 import { createRecords, Store } from '../data/store';
 import { createArchive } from './archive';
 import { createAttention } from './attention';
+import { listenForTime, trustedClock, type HeardTime } from './clock';
 import { SETTINGS, type Context } from './context';
 import { Engine } from './engine';
 import { MediaStore } from './media';
 import { scopeOf, type Account } from './scope';
 import type { Client, KeyRing, Standing } from './types';
+
+const HEARD_TIME = 'sync.time';
 
 export interface ClientOptions extends Account {
   device: Device;
@@ -27,12 +30,18 @@ export interface ClientOptions extends Account {
 /** Needs no signal. Nothing is sent until `sync.start()` or `sync.run()`. */
 export async function openClient(options: ClientOptions): Promise<Client> {
   const { device, serverUrl, token, companyId, memberId, keys } = options;
-  const { cipher, clock } = device;
+  const { cipher } = device;
   const scope = scopeOf(options);
   const newId = (): Id => uuid({ random: cipher.randomBytes(16) });
   const [database, files] = await Promise.all([device.openDatabase(scope), device.openFiles(scope)]);
-  const store = await Store.open(database, { memberId, projections, clock, newId });
+  const store = await Store.open(database, { memberId, projections, clock: { now: (): Date => clock.now() }, newId });
   const records = createRecords(store, () => isReadOnly(standing.getState(), clock.now()));
+  const clock = trustedClock({
+    device: device.clock,
+    kept: await records.setting<HeardTime>(HEARD_TIME),
+    // If it cannot be saved, the next launch starts from an older time.
+    keep: (time) => void store.write('server', (tx) => tx.remember(HEARD_TIME, time)).catch(() => undefined),
+  });
 
   const lastKnown = (await records.setting<Standing>(SETTINGS.standing)) ?? options.standing;
   const known = createStore(() => lastKnown);
@@ -46,6 +55,7 @@ export async function openClient(options: ClientOptions): Promise<Client> {
   };
 
   const api = createApi(serverUrl, token);
+  listenForTime(api, clock, device.clock);
   const requests = new AbortController();
   api.defaults.signal = requests.signal;
   const cursor = await records.setting<Cursor>(SETTINGS.cursor);

@@ -4,8 +4,8 @@ import type { Id } from '@hvac/core/records/common';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api/client';
 import type { Attention } from '../data/attention';
-import type { Clock } from '../data/ports';
 import type { Media, Records } from '../data/types';
+import type { TrustedClock } from './clock';
 import type { Keys } from './seal';
 
 /** A value that only its owner changes. */
@@ -61,7 +61,7 @@ export interface Client {
   archive: Archive;
   api: Api;
   keys: KeyRing;
-  clock: Clock;
+  clock: TrustedClock;
   newId(): Id;
   randomBytes(length: number): Uint8Array;
   close(): Promise<void>;

@@ -127,7 +127,7 @@ export function followThrough(before: Certificate, after: Certificate, newId: ()
   );
 }
 
-/** Everything that the signatures vouch for. The next service and contact details are settled afterwards. */
+/** Everything that the signatures vouch for. The next service, contact details and the address's region are settled afterwards. */
 export function signedContent(certificate: Certificate): string {
   const unsigned = { nextServiceDate: null, serviceMonths: null, updatedAt: null, copiedIn: null, typed: null };
   const workflow = { offers: null, audit: null, conflictOf: null, rejectReason: null };
@@ -138,6 +138,7 @@ export function signedContent(certificate: Certificate): string {
     ...workflow,
     ...signatures,
     customer: certificate.customer.name,
+    site: certificate.site.address,
   });
 }
 

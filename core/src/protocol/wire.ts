@@ -4,6 +4,8 @@ import { hasTrait, kindsWith, type Kind } from '../records/kinds';
 /** Bodies and socket frames are MessagePack, so that ciphertext travels as bytes. */
 export const WIRE_TYPE = 'application/vnd.msgpack';
 export const RECORD_FORMAT = 1;
+/** On every API reply. `Date` will not do, since a proxy may write its own. */
+export const TIME_HEADER = 'server-time';
 
 const encoder = new Encoder({ ignoreUndefined: true });
 const decoder = new Decoder();

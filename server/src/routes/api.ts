@@ -1,6 +1,7 @@
 import { promisify } from 'node:util';
 import type { Route } from '@hvac/core/protocol/api';
 import { LIMITS } from '@hvac/core/protocol/limits';
+import { TIME_HEADER } from '@hvac/core/protocol/wire';
 import express, { type Request, type Response, type Router } from 'express';
 import type { Context } from '../context';
 import type { Providers } from '../identity/providers';
@@ -8,6 +9,7 @@ import { bodyReader, send } from '../middleware/bodies';
 import { limitRate } from '../middleware/guards';
 import { authenticate } from '../models/sessions';
 import { Refusal } from '../refusal';
+import { instant } from '../time';
 import { type Handler, routeTable } from './table';
 
 const readPublicBody = bodyReader(16 * 1024);
@@ -42,7 +44,9 @@ export function apiRoutes(context: Context, providers: Providers): Router {
   for (const [name, handler] of Object.entries(routeTable(context, providers)) as [Route, Handler<Route>][]) {
     const [method, path] = name.toLowerCase().split(' ') as ['get' | 'post' | 'put' | 'delete', string];
     router[method](path, async (request, response) => {
-      const answer = await run(name, handler, request, response.set('Cache-Control', 'no-store'));
+      response.set({ 'Cache-Control': 'no-store', [TIME_HEADER]: instant(context) });
+      response.append('Access-Control-Expose-Headers', TIME_HEADER);
+      const answer = await run(name, handler, request, response);
       if (typeof answer === 'function') await answer(response);
       else send(request, response, answer ?? {});
     });

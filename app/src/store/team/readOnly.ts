@@ -6,10 +6,11 @@ const CHECK_MS = 60_000;
 
 /** A trial can end with no word from the server, so the clock is watched as well as the standing. */
 function watchTrial(listener: () => void): () => void {
-  const stop = getClient().standing.subscribe(listener);
+  const { standing, clock } = getClient();
+  const stops = [standing.subscribe(listener), clock.subscribe(listener)];
   const timer = setInterval(listener, CHECK_MS);
   return () => {
-    stop();
+    for (const stop of stops) stop();
     clearInterval(timer);
   };
 }

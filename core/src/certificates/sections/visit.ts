@@ -1,15 +1,15 @@
-import { localDate } from '../../dates/dates';
 import { isEmailAddress } from '../../text/email';
+import { inNorthernIreland } from '../fgas/region';
 import { choice, plain, setting, text, when, type Section } from '../fields';
 import { TYPE_LABELS } from '../state';
 import type { Certificate } from '../records';
 
-const NI_POSTCODE = /\bBT\d{1,2} ?\d[A-Z]{2}\b/i;
+export const regionInDoubt = ({ region, address }: Certificate['site']): boolean =>
+  region === 'GB' && inNorthernIreland(address);
 
-export function visitSection({ visitDate, updatedAt }: Certificate): Section {
-  const ahead = visitDate !== null && visitDate > localDate(new Date(updatedAt));
+export function visitSection(): Section {
   const fields = [
-    plain('date', 'visitDate', 'Visit date', { required: true, ask: ahead && 'This date is in the future' }),
+    plain('date', 'visitDate', 'Visit date', { required: true }),
     choice('type', 'Certificate type', TYPE_LABELS, { clearable: false, more: true }),
   ];
   return { title: 'Visit', groups: [{ key: 'visit', fields, moreLabel: 'Change the certificate type' }] };
@@ -36,10 +36,7 @@ export function siteSection({ site }: Certificate): Section {
       { GB: 'Great Britain', NI: 'Northern Ireland' },
       {
         clearable: false,
-        ask:
-          site.region === 'GB' &&
-          NI_POSTCODE.test(site.address) &&
-          'A BT postcode is in Northern Ireland, where the rules differ',
+        ask: regionInDoubt(site) && 'This address is in Northern Ireland, where the rules differ',
       },
     ),
   ];

@@ -1,7 +1,9 @@
+import { futureVisitProblems } from '@hvac/core/certificates/futureVisit';
 import { stockProblems } from '@hvac/core/certificates/problems';
 import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { DraftForm } from '../../../store/certificates/draftForm';
 import { useGasLineProblems } from '../../../store/stock/stock';
+import { useToday } from '../../../store/today';
 import { CheckedContext, useEditor } from './context';
 
 /** Draws the outcome of each validation. After a pause in typing, that drawing gives way to the next key. */
@@ -13,6 +15,11 @@ export function CheckedDraft({ form, children }: { form: DraftForm; children: Re
     return form.onChecked((paused) => (paused ? startTransition(follow) : follow()));
   }, [form]);
   const overdrawn = useGasLineProblems(useEditor().id, checked.draft);
-  useEffect(() => form.know(stockProblems(overdrawn)), [form, overdrawn]);
+  const { visitDate } = checked.draft;
+  const today = useToday();
+  useEffect(
+    () => form.know({ ...stockProblems(overdrawn), ...futureVisitProblems(visitDate, today) }),
+    [form, overdrawn, visitDate, today],
+  );
   return <CheckedContext value={checked}>{children}</CheckedContext>;
 }
