@@ -9,7 +9,7 @@ import { customer, site, unit } from './records';
 export const customerKind = defineKind({
   kind: 'customer',
   schema: customer,
-  version: 1,
+  version: 2,
   upgrades: {},
   parent: null,
   label: 'Customer',
@@ -26,7 +26,7 @@ export const customerKind = defineKind({
 export const siteKind = defineKind({
   kind: 'site',
   schema: site,
-  version: 1,
+  version: 2,
   upgrades: {},
   parent: { field: 'customerId', of: customerKind },
   label: 'Site',
@@ -47,7 +47,7 @@ export const siteKind = defineKind({
 export const unitKind = defineKind({
   kind: 'unit',
   schema: unit,
-  version: 1,
+  version: 2,
   upgrades: {},
   parent: { field: 'siteId', of: siteKind },
   label: 'Unit',

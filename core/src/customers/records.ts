@@ -1,13 +1,24 @@
 import * as z from 'zod/mini';
-import { date, figure, flag, group, id, list, maybe, oneOf, text, withDefault } from '../records/fields';
+import { date, figure, flag, group, id, instant, list, maybe, oneOf, text, withDefault } from '../records/fields';
 
-export const customer = group({ name: text, email: text, phone: text, notes: text });
+/** The record that this one turned out to be. It stays, since certificates and labels name it for good. */
+const mergedInto = z.nullish(id);
+
+export const customer = group({
+  name: text,
+  email: text,
+  phone: text,
+  /** Where it is not the site's. */
+  postalAddress: z.optional(z.string()),
+  notes: text,
+  mergedInto,
+});
 export type Customer = z.infer<typeof customer>;
 
 export const region = withDefault(oneOf('GB', 'NI'), 'GB');
 export type Region = z.infer<typeof region>;
 
-export const site = group({ customerId: id, address: text, region });
+export const site = group({ customerId: id, address: text, region, mergedInto });
 export type Site = z.infer<typeof site>;
 
 /** An indoor unit, or a further outdoor module on the same circuit. */
@@ -19,6 +30,10 @@ export const equipment = group({
   manufacturer: text,
   model: text,
   serial: text,
+  /** Answers for the serial, where there is none to read. */
+  plateUnreadable: flag,
+  /** The owner's or the firm's own tag for it. */
+  assetRef: text,
   location: text,
   modules: list(component),
   indoorUnits: list(component),
@@ -49,8 +64,11 @@ export const unit = group({
   /** The same for the statutory leak check, which stands until a later one is certified. */
   importedLeakCheck: z.nullish(importedDate),
   /** Each applies only while `dueOn` is still the unit's due date. */
-  booking: maybe(group({ dueOn: date, bookedFor: date })),
+  booking: maybe(group({ dueOn: date, bookedFor: date, at: z.nullish(instant) })),
   snooze: maybe(group({ dueOn: date, until: date })),
-  retired: maybe(group({ on: date, reason: text })),
+  retired: maybe(group({ on: date, reason: text, at: z.nullish(instant) })),
+  mergedInto,
+  /** The unit that took its place. Each keeps its own history. */
+  replacedBy: z.nullish(group({ unitId: id, on: date })),
 });
 export type Unit = z.infer<typeof unit>;

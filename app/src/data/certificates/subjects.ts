@@ -6,7 +6,7 @@ import type { Id } from '@hvac/core/records/common';
 import type { Client } from '../../sync/types';
 import { newUnit } from '../customers/newUnit';
 import { searchCustomers, sitesOf, unitsBySerial } from '../customers/queries';
-import { searchKey } from '../search';
+import { searchKey } from '@hvac/core/text/keys';
 import type { Reader, Writer } from '../types';
 
 /** A unit brings its site, a site its customer, and a customer their only site. */

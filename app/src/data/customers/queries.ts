@@ -1,6 +1,8 @@
 import type { Grams, Id } from '@hvac/core/records/common';
 import type { Customer, Site, Unit } from '@hvac/core/customers/records';
-import { searchKey, searchTerms } from '../search';
+import { serialKey } from '@hvac/core/customers/likeness';
+import { searchKey } from '@hvac/core/text/keys';
+import { searchTerms } from '../search';
 import type { Reader } from '../types';
 
 export interface CustomerRow extends Pick<Customer, 'name' | 'email' | 'phone'> {
@@ -69,7 +71,7 @@ export async function unitIdByToken(reader: Reader, qrToken: string): Promise<Id
 
 /** Units with that outdoor serial, however it is spaced or cased. Two makers can share one. */
 export async function unitsBySerial(reader: Reader, serial: string): Promise<UnitRow[]> {
-  const key = searchKey(serial);
+  const key = serialKey(serial);
   return key ? reader.query(`SELECT ${UNIT_COLUMNS} FROM units u WHERE serialKey = ? LIMIT 20`, [key]) : [];
 }
 

@@ -1,7 +1,8 @@
 import type { CustomerRow } from '@hvac/core/imports/customers';
 import type { Id, IsoDate } from '@hvac/core/records/common';
 import type { Customer, Site, Unit } from '@hvac/core/customers/records';
-import { searchKey } from '../search';
+import { addressKey, nameKey, phoneKey } from '@hvac/core/customers/likeness';
+import { searchKey } from '@hvac/core/text/keys';
 
 export interface Known<Body> {
   id: Id;
@@ -11,15 +12,6 @@ export interface Known<Body> {
 /** Every row tries the closest fit before any tries a looser one, so that their order does not matter. */
 export const FITS = ['dated', 'described', 'loose'] as const;
 type Fit = (typeof FITS)[number];
-
-const nameKey = (name: string): string =>
-  searchKey(name.replace(/&/g, 'and').replace(/\s(?:ltd|limited)\.?$/i, '')) || name;
-
-/** Spacing in a postcode is ignored, but "1-2 High Street" is not "12 High Street". */
-const addressKey = (address: string): string =>
-  searchKey(address.replace(/(\d) (\d[a-z]{2})\b/gi, '$1$2').replace(/(\d)\W+(?=\d)/g, '$1x'));
-
-const phoneKey = (phone: string): string => phone.replace(/\D/g, '').slice(-10);
 
 const agree = (a: string, b: string): boolean => !a || !b || a === b;
 
