@@ -32,7 +32,7 @@ test("a quick service takes 20 taps or fewer from the unit's page to the email, 
   await tap(page, 'Next: Sign');
   const beforeSigning = await taps.evaluate(({ count }) => count);
   await sign(page, 'Engineer signature');
-  await sign(page, 'Customer signature');
+  await sign(page, 'Customer signature', 'Priya Shah');
   await taps.evaluate((counter, count) => (counter.count = count), beforeSigning);
   await tap(page, 'Next: Finish');
   await tap(page, 'Submit');

@@ -49,8 +49,8 @@ vi.mock('@hvac/core/certificates/state', async (original) => {
   };
 });
 
-vi.mock('@hvac/core/certificates/declarations', async (original) => ({
-  DECLARATIONS: { ...(await original()).DECLARATIONS, customerSignature: 'I accept this work.' },
+vi.mock('@hvac/core/certificates/declarations', () => ({
+  declaration: () => 'I accept this work.',
 }));
 
 vi.mock('@hvac/core/certificates/fgas/saturation', async (original) => ({

@@ -7,6 +7,7 @@ import {
 } from '../src/certificates/blank';
 import type { Ink } from '../src/certificates/ink';
 import { submit } from '../src/certificates/submit';
+import { personOf } from '../src/certificates/people';
 import type { Actor, Certificate, Signature } from '../src/certificates/records';
 import { traced } from '../src/certificates/tracing';
 import type { Company, Member } from '../src/team/records';
@@ -53,7 +54,18 @@ export function signatureOf(printedName: string, signedAt: string = actor.at): S
 
 /** The draft with both signatures. */
 export function signed(draft: Certificate, customerName = 'Priya Shah'): Certificate {
-  return { ...draft, engineerSignature: signatureOf(actor.memberName), customerSignature: signatureOf(customerName) };
+  return withSigner({
+    ...draft,
+    engineerSignature: signatureOf(actor.memberName),
+    customerSignature: signatureOf(customerName),
+  });
+}
+
+/** Its engineer's signature is marked as theirs, unless it still has the invented engineer, whom callers replace. */
+export function withSigner(draft: Certificate): Certificate {
+  const { engineerId, engineerSignature } = draft;
+  if (!engineerSignature || engineerId === actor.memberId) return draft;
+  return { ...draft, engineerSignature: { ...engineerSignature, signer: personOf(engineerId, engineer) } };
 }
 
 export function issued(draft: Certificate, needsApproval = false): Certificate {

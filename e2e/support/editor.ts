@@ -37,7 +37,7 @@ export async function startCertificate(page, type = 'Commissioning') {
 export async function signBoth(page) {
   await step(page, 'Sign');
   await sign(page, 'Engineer signature');
-  await sign(page, 'Customer signature');
+  await sign(page, 'Customer signature', 'Priya Shah');
 }
 
 /** From any step to the certificate's detail screen: pending on a team plan, and otherwise issued. */

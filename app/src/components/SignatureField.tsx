@@ -12,14 +12,14 @@ import { Touchable } from './Touchable';
 
 interface Props extends FieldProps {
   value: Signature | null;
-  /** Offered as the printed name. */
-  name: string;
+  /** For a member, who signs only as themselves. Anyone else types their name. */
+  signerName?: string;
   /** What the signer confirms, shown above the pad. */
   statement?: string;
   onChange(signature: Signature): void;
 }
 
-export function SignatureField({ value, name, statement, onChange, ...field }: Props): ReactElement {
+export function SignatureField({ value, signerName, statement, onChange, ...field }: Props): ReactElement {
   const [signing, setSigning] = useState(false);
   const hint = value ? `${value.printedName} · ${formatInstant(value.signedAt)}` : field.hint;
   return (
@@ -46,7 +46,8 @@ export function SignatureField({ value, name, statement, onChange, ...field }: P
       {signing && (
         <SignatureScreen
           title={field.label}
-          name={value?.printedName ?? name}
+          signerName={signerName}
+          name={value?.printedName ?? ''}
           statement={statement}
           onClose={() => setSigning(false)}
           onSigned={(signature) => {

@@ -15,6 +15,8 @@ import { TextField } from './TextField';
 
 interface Props {
   title: string;
+  /** Cannot be typed over. */
+  signerName?: string;
   name: string;
   statement?: string;
   onSigned(signature: Signature): void;
@@ -22,11 +24,10 @@ interface Props {
 }
 
 /** It does not scroll, so a stroke is never taken for a swipe. */
-export function SignatureScreen({ title, name, statement, onSigned, onClose }: Props): ReactElement {
+export function SignatureScreen({ title, signerName, name, statement, onSigned, onClose }: Props): ReactElement {
   const pad = useRef<SignaturePadHandle>(null);
-  // `name` may arrive after the screen opens.
-  const [typedName, setPrintedName] = useState<string>();
-  const printedName = typedName ?? name;
+  const [typedName, setPrintedName] = useState(name);
+  const printedName = signerName || typedName;
   const [errors, setErrors] = useState<{ name?: string; ink?: string }>({});
 
   function finish(drawn: readonly PadStroke[]): void {
@@ -45,14 +46,18 @@ export function SignatureScreen({ title, name, statement, onSigned, onClose }: P
     <FullScreen label={title} onClose={onClose}>
       <Screen title={title} subtitle="Sign in the box" onBack={onClose} scroll={false} footer={footer}>
         <View style={[surfaces.column, styles.fill]}>
-          <TextField
-            label="Printed name"
-            entry="name"
-            value={printedName}
-            onChangeText={setPrintedName}
-            maxLength={100}
-            error={errors.name}
-          />
+          {signerName ? (
+            <Text variant="heading">{`Signing as ${signerName}`}</Text>
+          ) : (
+            <TextField
+              label="Printed name"
+              entry="name"
+              value={printedName}
+              onChangeText={setPrintedName}
+              maxLength={100}
+              error={errors.name}
+            />
+          )}
           {statement ? (
             <Text variant="muted" maxFontSizeMultiplier={1.2}>
               {statement}

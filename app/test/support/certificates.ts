@@ -1,4 +1,4 @@
-import { company, engineer, splitCertificate } from '../../../core/test/certificates';
+import { company, engineer, splitCertificate, withSigner } from '../../../core/test/certificates';
 import { localClient } from './localClient';
 
 /** A client with no signal whose company has been set up. */
@@ -12,6 +12,6 @@ export async function companyClient(options?: Parameters<typeof localClient>[0])
 /** Stores a signed draft as this member's, and gives its id. */
 export async function putDraft(client, draft = splitCertificate()) {
   const id = client.newId();
-  await client.records.put('certificate', id, { ...draft, engineerId: client.memberId });
+  await client.records.put('certificate', id, withSigner({ ...draft, engineerId: client.memberId }));
   return id;
 }

@@ -4,12 +4,12 @@ import { indoorSection, outdoorSection } from './sections/equipment';
 import { chargeSection, pipeworkSection } from './sections/pipework';
 import { electricalSection, instrumentsSection, runningSection } from './sections/readings';
 import { fgasSection, gasSection, leakCheckSection } from './sections/refrigerant';
+import { signaturesSection } from './sections/signatures';
 import { pressureSection, vacuumSection } from './sections/tests';
 import {
   customerSection,
   decommissioningSection,
   nextServiceSection,
-  signaturesSection,
   siteSection,
   visitSection,
 } from './sections/visit';

@@ -147,6 +147,12 @@ const checklistItem = group({
 export type ChecklistItem = z.infer<typeof checklistItem>;
 
 /** Inside the record, so that the fingerprint covers it. */
+const qualifications = z.pick(member, { displayName: true, fgasOperativeNo: true, category: true });
+
+/** A member, as their profile stood at the time. */
+const person = z.extend(qualifications, { id });
+export type Person = z.infer<typeof person>;
+
 const signature = group({
   /** See `ink.ts`. */
   strokes: z.optional(z.string()),
@@ -156,6 +162,8 @@ const signature = group({
   height: number,
   printedName: text,
   signedAt: instant,
+  /** On an engineer's, except in format 1. */
+  signer: z.optional(person),
 });
 export type Signature = z.infer<typeof signature>;
 
@@ -187,7 +195,10 @@ const snapshot = group({
     footerText: true,
     logo: true,
   }),
-  engineer: z.pick(member, { displayName: true, fgasOperativeNo: true, category: true }),
+  /** Who signed. */
+  engineer: qualifications,
+  /** On a correction, except in format 1: who signed the first certificate of its chain. */
+  workedBy: z.optional(person),
   fgas: group({
     gwp: figure,
     totalChargeGrams: figure,
@@ -213,6 +224,7 @@ export const certificate = group({
   type: oneOf('commissioning', 'serviceQuick', 'serviceFull'),
   /** `issued` without the server's number means that it is awaiting one. */
   status: oneOf('draft', 'pending', 'rejected', 'issued'),
+  /** Who started it, and from submit onwards who signed it. */
   engineerId: id,
   approvedBy: maybe(id),
   rejectReason: text,

@@ -1,13 +1,13 @@
 import { refrigerantName } from './fgas/refrigerants';
 import { fgasSummary } from './fgas/summary';
-import type { Company, Member } from '../team/records';
+import type { Company } from '../team/records';
 import { withAuditEntry } from './audit';
 import { blankElectrical, blankPipework, blankPressureTest, blankVacuumTest } from './blank';
 import { fieldsOf, hasSection, sectionsOf } from './form';
 import { valueAt, withValue } from './paths';
 import { blocks, isBlank, problemsOf } from './problems';
 import { CertificateRefusal, requireStatus } from './transitions';
-import type { Actor, Certificate, GasLine, LeakCheck, RunningData, Snapshot } from './records';
+import type { Actor, Certificate, GasLine, LeakCheck, Person, RunningData, Snapshot } from './records';
 import { currentWording } from './wording/current';
 
 /** Raised when a wording can hold something that the last release would leave off its pages. */
@@ -16,8 +16,10 @@ export const TEMPLATE_VERSION = 2;
 export interface Submission {
   actor: Actor;
   company: Company;
-  /** The member who did the work. */
-  engineer: Member;
+  /** The member who signed. */
+  engineer: Snapshot['engineer'];
+  /** For a correction, who did the work. */
+  workedBy?: Person | null;
   /** On a team plan it waits for a master. */
   needsApproval: boolean;
 }
@@ -93,13 +95,19 @@ export function tidy(draft: Certificate): Certificate {
 }
 
 /** A draft has none, so its preview takes one from today's records. */
-export function snapshotOf(certificate: Certificate, company: Company, engineer: Member): Snapshot {
+export function snapshotOf(
+  certificate: Certificate,
+  company: Company,
+  engineer: Snapshot['engineer'],
+  workedBy?: Person | null,
+): Snapshot {
   const { name, address, phone, email, fgasCertNo, accentColour, footerText, logo } = company;
   const { displayName, fgasOperativeNo, category } = engineer;
   const facts = {
     templateVersion: TEMPLATE_VERSION,
     company: { name, address, phone, email, fgasCertNo, accentColour, footerText, logo },
     engineer: { displayName, fgasOperativeNo, category },
+    ...(certificate.corrects && workedBy && { workedBy }),
     fgas: fgasSummary(certificate),
     wording: null,
   };
@@ -113,7 +121,10 @@ export function requireSubmittable(draft: Certificate): void {
 }
 
 /** Locks the draft and freezes into it everything that its document needs. */
-export function submit(draft: Certificate, { actor, company, engineer, needsApproval }: Submission): Certificate {
+export function submit(
+  draft: Certificate,
+  { actor, company, engineer, workedBy, needsApproval }: Submission,
+): Certificate {
   requireSubmittable(draft);
   const content = tidy(draft);
   const locked: Certificate = {
@@ -122,7 +133,7 @@ export function submit(draft: Certificate, { actor, company, engineer, needsAppr
     rejectReason: '',
     conflictOf: null,
     copiedIn: null,
-    snapshot: snapshotOf(content, company, engineer),
+    snapshot: snapshotOf(content, company, engineer, workedBy),
   };
   return withAuditEntry(locked, needsApproval ? 'submitted' : 'issued', actor);
 }

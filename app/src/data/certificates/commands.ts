@@ -15,6 +15,7 @@ import { gasLineProblems, keepUsedGas } from '../stock/certificateLines';
 import type { Reader, Writer } from '../types';
 import { actorOf } from './actor';
 import { requireSoleVersion } from './copies';
+import { peopleFor, signerOf } from './people';
 import { keepSubject, subjectEdit, type SubjectIds } from './subjects';
 
 type Held = Stored<'certificate'>;
@@ -94,28 +95,31 @@ async function requireSoleCorrection(reader: Reader, original: { id: Id; number:
 /** Locks the draft: pending on a team plan, and otherwise queued for its number. All of it happens, or none. */
 export function submitCertificate(client: Client, id: Id): Promise<Certificate> {
   return client.records.transaction(async (writer) => {
-    const { body } = await held(writer, id);
+    const stored = await held(writer, id);
+    const { body } = stored;
     requireSubmittable(body);
     if (body.corrects) await requireSoleCorrection(writer, body.corrects);
     await requireSoleVersion(writer, id);
     const [gasProblem] = Object.values(await gasLineProblems(writer, id, body));
     if (gasProblem) throw new CertificateRefusal(`${gasProblem}.`);
     const company = await writer.get('company', client.companyId);
-    const engineer = await writer.get('member', body.engineerId);
-    if (!company || !engineer) {
-      throw new CertificateRefusal(
-        "The company's or engineer's details are not on this device. Connect, then try again.",
-      );
+    if (!company)
+      throw new CertificateRefusal("The company's details are not on this device. Connect, then try again.");
+    const engineer = await signerOf(writer, stored);
+    const { workedBy } = await peopleFor(writer, body);
+    if (body.corrects && !workedBy) {
+      throw new CertificateRefusal(`${body.corrects.number} is not on this device. Connect, then try again.`);
     }
 
     const actor = await actorOf(client, writer);
     const draft = { ...tidy(body), gasLines: stampGasLines(body.gasLines, actor.at) };
     const locked = submit(
-      { ...draft, ...(await keepSubject(client, writer, draft)) },
+      { ...draft, engineerId: engineer.id, ...(await keepSubject(client, writer, draft)) },
       {
         actor,
         company: company.body,
-        engineer: engineer.body,
+        engineer,
+        workedBy,
         needsApproval: isTeamPlan(client.standing.getState().plan),
       },
     );
@@ -123,8 +127,9 @@ export function submitCertificate(client: Client, id: Id): Promise<Certificate> 
     await writer.put('certificate', id, { ...locked, conflictOf: body.conflictOf });
 
     const { instruments } = locked;
-    const remember = engineer.id === client.memberId && !locked.corrects && instruments.length > 0;
-    if (remember && canonicalJson(instruments) !== canonicalJson(engineer.body.instruments)) {
+    const isOwn = engineer.id === client.memberId && body.engineerId === client.memberId && !locked.corrects;
+    const own = isOwn && instruments.length > 0 ? await writer.get('member', engineer.id) : null;
+    if (own && canonicalJson(instruments) !== canonicalJson(own.body.instruments)) {
       await writer.patch('member', engineer.id, { instruments });
     }
     return locked;

@@ -1,3 +1,4 @@
+import { signerId } from '@hvac/core/certificates/people';
 import { snapshotOf, tidy } from '@hvac/core/certificates/submit';
 import type { Certificate, Snapshot } from '@hvac/core/certificates/records';
 import { wordingOf } from '@hvac/core/certificates/wording/frozen';
@@ -5,6 +6,7 @@ import type { CertificateSource } from '@hvac/core/documents/certificate/source'
 import type { Id } from '@hvac/core/records/common';
 import { UNKNOWN_MEMBER, type Company } from '@hvac/core/team/records';
 import { listCertificates } from '../certificates/list';
+import { peopleFor } from '../certificates/people';
 import type { Reader } from '../types';
 
 interface Account {
@@ -20,8 +22,14 @@ export async function companyOf({ records, companyId }: Account): Promise<Compan
 
 /** The snapshot that the certificate would get if it were submitted now. One that has been submitted keeps its words. */
 export async function snapshotNow(account: Account, certificate: Certificate): Promise<Snapshot> {
-  const engineer = await account.records.get('member', certificate.engineerId);
-  const now = snapshotOf(certificate, await companyOf(account), engineer?.body ?? UNKNOWN_MEMBER);
+  const engineer = await account.records.get('member', signerId(certificate));
+  const { workedBy } = await peopleFor(account.records, certificate);
+  const now = snapshotOf(
+    certificate,
+    await companyOf(account),
+    engineer?.body ?? certificate.engineerSignature?.signer ?? UNKNOWN_MEMBER,
+    workedBy,
+  );
   const { snapshot } = certificate;
   return snapshot ? { ...now, wording: wordingOf({ ...certificate, snapshot }) } : now;
 }

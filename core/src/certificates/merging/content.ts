@@ -22,7 +22,7 @@ const TOGETHER = [
   ['nextServiceDate', 'serviceMonths'],
 ];
 
-const QUIET = ['at', 'takenAt', 'label', 'rejectReason', 'conflictOf'];
+const QUIET = ['at', 'takenAt', 'label', 'rejectReason', 'conflictOf', 'engineerId'];
 
 /** These have rules of their own. */
 const APART = {

@@ -68,14 +68,6 @@ export function decommissioningSection({ decommissioned, gasLines }: Certificate
   };
 }
 
-export function signaturesSection(): Section {
-  const fields = [
-    plain('signature', 'engineerSignature', 'Engineer signature', { required: true }),
-    plain('signature', 'customerSignature', 'Customer signature', { required: true }),
-  ];
-  return { title: 'Signatures', groups: [{ key: 'signatures', fields }] };
-}
-
 export function nextServiceSection({ visitDate, nextServiceDate, decommissioned }: Certificate): Section {
   const early = visitDate !== null && nextServiceDate !== null && nextServiceDate <= visitDate;
   const date = plain('date', 'nextServiceDate', 'Next service', { problem: early && 'Must be after the visit date' });

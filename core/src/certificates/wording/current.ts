@@ -48,7 +48,7 @@ export function currentWording(certificate: Certificate & { snapshot: Snapshot }
     sections: reportOf(certificate)
       .filter(({ key }) => !ON_COVER.includes(key))
       .map((section) => asPrinted(section, certificate)),
-    signOff: signOffWording(certificate, snapshot.engineer),
+    signOff: signOffWording(certificate, snapshot),
     photos: photos.map(({ caption, takenAt }, n) => ({
       name: `Photo ${n + 1}`,
       added: `Added ${formatUkTime(takenAt)}`,

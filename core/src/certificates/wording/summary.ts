@@ -12,12 +12,14 @@ export function currentSummary({
   visitDate,
   result,
   nextServiceDate,
+  corrects,
   snapshot,
 }: Certificate): Wording['summary'] {
   const { nextLeakCheckOn, recheckOn } = snapshot?.fgas ?? {};
   const facts = Object.entries({
     Visit: visitDate && formatDate(visitDate),
-    Engineer: snapshot?.engineer.displayName,
+    Engineer: (corrects ? snapshot?.workedBy : snapshot?.engineer)?.displayName,
+    'Corrected by': corrects && snapshot?.engineer.displayName,
     Result: result && RESULT_LABELS[result],
     'Next service': nextServiceDate && formatDate(nextServiceDate),
     'Next leak check': nextLeakCheckOn && formatDate(nextLeakCheckOn),

@@ -36,7 +36,7 @@ function OpenDraft({ id, opened, onClosed }: Props): ReactElement {
       nav.replace('Editor', { id: outcome.movedTo });
     },
   });
-  const [editor] = useState(() => ({ ...editing, focus: new Focus(), engineerName: opened.engineerName }));
+  const [editor] = useState(() => ({ ...editing, focus: new Focus() }));
   return (
     <EditorContext value={editor}>
       <DraftEditor {...draft} />

@@ -1,3 +1,4 @@
+import { signerId } from '@hvac/core/certificates/people';
 import type { ReactElement } from 'react';
 import { Facts } from '../../../components/Facts';
 import { Card, Section } from '../../../components/Layout';
@@ -25,7 +26,8 @@ export function NextService({ error }: { error?: string }): ReactElement {
 /** What will be frozen into the certificate from the company's and the engineer's own records. */
 export function IssuedBy(): ReactElement | null {
   const nav = useNav();
-  const { engineerId } = useDraft();
+  const draft = useDraft();
+  const engineerId = signerId(draft);
   const { role } = useStanding();
   const company = useCompany().data;
   const engineer = useRecord('member', engineerId).data?.body;
@@ -39,7 +41,7 @@ export function IssuedBy(): ReactElement | null {
           facts={[
             ['Company', company.name],
             ['F-Gas company certificate', company.fgasCertNo || NOT_GIVEN],
-            ['Engineer', engineer.displayName],
+            [draft.corrects ? 'Corrected by' : 'Engineer', engineer.displayName],
             ['F-Gas operative number', engineer.fgasOperativeNo || NOT_GIVEN],
             ['Category', engineer.category ?? NOT_GIVEN],
           ]}

@@ -1,21 +1,31 @@
-import { DECLARATIONS } from '@hvac/core/certificates/declarations';
+import { declaration, type SignatureKey } from '@hvac/core/certificates/declarations';
+import { personOf } from '@hvac/core/certificates/people';
+import { UNKNOWN_MEMBER } from '@hvac/core/team/records';
 import type { ReactElement } from 'react';
 import { SignatureField } from '../../../components/SignatureField';
+import { getClient } from '../../../store/client';
+import { useRecord } from '../../../store/live';
 import { useDraft, useEditor } from './context';
 import type { Entry } from './entries';
 
+/** The engineer's box is signed by whoever is signed in, whoever started the draft. */
 export function SignatureRow({ field, error }: Entry): ReactElement {
   const draft = useDraft();
-  const { change, engineerName } = useEditor();
-  const key = field.path as keyof typeof DECLARATIONS;
+  const { change } = useEditor();
+  const key = field.path as SignatureKey;
+  const { memberId } = getClient();
+  const profile = useRecord('member', memberId).data?.body ?? UNKNOWN_MEMBER;
+  const signer = key === 'engineerSignature' ? personOf(memberId, profile) : undefined;
   return (
     <SignatureField
       label={field.label}
       error={error}
       value={draft[key]}
-      name={key === 'engineerSignature' ? engineerName : draft.customer.name}
-      statement={DECLARATIONS[key]}
-      onChange={(signature) => void change((latest) => ({ ...latest, [key]: signature }))}
+      signerName={signer?.displayName}
+      statement={declaration(key, draft)}
+      onChange={(signature) =>
+        void change((latest) => ({ ...latest, [key]: { ...signature, ...(signer && { signer }) } }))
+      }
     />
   );
 }

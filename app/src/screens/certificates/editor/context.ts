@@ -6,7 +6,7 @@ import type { Editing } from '../../../store/certificates/draft';
 import type { Checked } from '../../../store/certificates/draftForm';
 import type { Focus } from './focus';
 
-export type Editor = Editing & { focus: Focus; engineerName: string };
+export type Editor = Editing & { focus: Focus };
 
 export const EditorContext = createContext<Editor | null>(null);
 export const CheckedContext = createContext<Checked | null>(null);

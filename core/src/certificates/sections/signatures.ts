@@ -1,0 +1,14 @@
+import { categoryQuestion } from '../categories';
+import { plain, type Section } from '../fields';
+import type { Certificate } from '../records';
+
+export function signaturesSection(certificate: Certificate): Section {
+  const fields = [
+    plain('signature', 'engineerSignature', 'Engineer signature', {
+      required: true,
+      ask: categoryQuestion(certificate) ?? false,
+    }),
+    plain('signature', 'customerSignature', 'Customer signature', { required: true }),
+  ];
+  return { title: 'Signatures', groups: [{ key: 'signatures', fields }] };
+}
