@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { formatUkTime } from '@hvac/core/dates/ukTime';
 import { type Plan, PLAN_IDS } from '@hvac/core/team/plans';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
-import { listCompanies, listNewcomers, relink, setPlan } from './commands/accounts';
+import { eraseCompany, listCompanies, listNewcomers, relink, setPlan, setSuspended } from './commands/accounts';
 import { backUp } from './commands/backup';
 import { restore } from './commands/restore';
 import { askSecret, showProgress } from './commands/terminal';
@@ -16,6 +16,13 @@ import { startServer } from './start';
 
 interface DataOption {
   data: string;
+}
+
+interface ServeOptions extends DataOption {
+  port: string;
+  host?: string;
+  web?: string;
+  signUp?: string;
 }
 
 const program = new Command('hvac-cert')
@@ -54,11 +61,12 @@ command('serve', 'run the server and the browser app')
   .addOption(new Option('--port <n>', 'port to listen on; 0 picks a free one').env('PORT').default('3000'))
   .addOption(new Option('--host <address>', 'address to listen on (default: 127.0.0.1)').env('HOST'))
   .addOption(new Option('--web <dir>', 'the built browser app (default: the one in this package)').env('WEB_DIR'))
-  .action(async ({ data, port, host, web }: DataOption & { port: string; host?: string; web?: string }) => {
+  .addOption(new Option('--sign-up <open|closed>', 'closed takes no new companies; invites still work').env('SIGN_UP'))
+  .action(async ({ data, port, host, web, signUp }: ServeOptions) => {
     const packaged = join(import.meta.dirname, 'web');
     const WEB_DIR = web ?? (existsSync(packaged) ? packaged : undefined);
     const server = await startServer({
-      settings: { ...process.env, DATA_DIR: data, PORT: port, HOST: host, WEB_DIR },
+      settings: { ...process.env, DATA_DIR: data, PORT: port, HOST: host, WEB_DIR, SIGN_UP: signUp },
       log,
     });
     for (const signal of ['SIGINT', 'SIGTERM'])
@@ -100,7 +108,7 @@ command('restore', 'replace the database with a backup and replay the journal; s
     ),
   );
 
-command('companies', 'list companies, their members, and sign-ins that have no company').action(
+command('companies', 'list companies with their sizes and members, and sign-ins that have no company').action(
   ({ data }: DataOption) =>
     withData(data, async (context) =>
       [...(await listCompanies(context)), ...(await listNewcomers(context))].forEach(print),
@@ -115,6 +123,34 @@ command('plan', "set a company's plan, as paid or as a trial")
     withData(data, async (context) => {
       await setPlan(context, companyId, plan, trialDays);
       print(`Company ${companyId} is now on ${plan}.`);
+    }),
+  );
+
+command('suspend', "stop a company's uploads and numbers; its members can still read and export")
+  .argument('<company>')
+  .action((companyId: string, { data }: DataOption) =>
+    withData(data, async (context) => {
+      await setSuspended(context, companyId, true);
+      print(`Company ${companyId} is suspended. New work waits on its devices until "hvac-cert resume".`);
+    }),
+  );
+
+command('resume', 'end a suspension')
+  .argument('<company>')
+  .action((companyId: string, { data }: DataOption) =>
+    withData(data, async (context) => {
+      await setSuspended(context, companyId, false);
+      print(`Company ${companyId} can send again.`);
+    }),
+  );
+
+command('delete', 'delete a company with its records, files and backups, for good')
+  .argument('<company>')
+  .option('--yes', 'do it; without this, it only shows what would go', false)
+  .action((companyId: string, { data, yes }: DataOption & { yes: boolean }) =>
+    withData(data, async (context) => {
+      await eraseCompany(context, companyId, yes);
+      print(`Company ${companyId} is deleted. Its devices keep what they hold.`);
     }),
   );
 

@@ -11,6 +11,8 @@ export interface ServerInfo {
   /** `local`: `PUT /company/plan` changes the plan without charge. `operator`: write to `supportContact`. */
   billing: 'local' | 'operator';
   supportContact: string | null;
+  /** False when it takes no new companies. Invites still work. */
+  signUp: boolean;
   /** The Ed25519 public key that signs receipts, base64url. */
   receiptKey: string;
 }
@@ -53,6 +55,22 @@ export interface SignInReply extends Account {
   /** From the identity token, to prefill a form. The server does not keep it. */
   name: string | null;
 }
+
+/** Asked by a device whose session has ended. Only those who were in a company know both ids. */
+export const fateRequest = z.object({ companyId: id, memberId: id });
+export type FateRequest = z.infer<typeof fateRequest>;
+
+export type Fate =
+  | 'member'
+  | 'removed'
+  /** They deleted their account. */
+  | 'erased'
+  | 'companyDeleted'
+  /** The server has the company but not this member: it was brought back, or restored to before they joined. */
+  | 'notListed'
+  /** The company is in the journal and not in the database. */
+  | 'awaitingRestore'
+  | 'companyUnknown';
 
 export interface SessionInfo {
   id: Id;

@@ -14,6 +14,7 @@ export interface Api {
   'GET /server': { reply: A.ServerInfo };
   'POST /auth/local/token': { body: A.LocalTokenRequest; reply: { idToken: string } };
   'POST /auth/session': { body: A.SignInRequest; reply: A.SignInReply };
+  'POST /auth/fate': { body: A.FateRequest; reply: { fate: A.Fate } };
   'DELETE /auth/session': { reply: Done };
   'GET /auth/sessions': { reply: { sessions: A.SessionInfo[] } };
   /** Every session but this one. */

@@ -29,6 +29,8 @@ export const createCompanyRequest = z.object({
   plan: z.enum(PLAN_IDS),
   /** The epoch of the saved copy from which its master is bringing the company back. They then resend its records. */
   copyEpoch: z.int().min(1).optional(),
+  /** That server's `receiptKey`, with which any member can then prove a number that it gave. */
+  copyReceiptKey: z.base64url().length(43).optional(),
   wrappedRing,
   records: listOf(envelope, 2),
 });
@@ -113,7 +115,12 @@ export const inviteRequest = z.object({
 export type InviteRequest = z.infer<typeof inviteRequest>;
 
 export const inviteCode = z.string().length(INVITE_CODE_LENGTH).regex(/^\w+$/);
-export const lookUpRequest = z.object({ code: inviteCode, proof });
+export const lookUpRequest = z.object({
+  code: inviteCode,
+  proof,
+  /** The id that the joiner had before the server lost its members. They keep it, unless the server knows it. */
+  formerly: id.optional(),
+});
 export type LookUpRequest = z.infer<typeof lookUpRequest>;
 
 export interface InviteDetails {

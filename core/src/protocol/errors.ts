@@ -10,6 +10,10 @@ export const REFUSALS = {
   noCompany: 403,
   /** A public server's plans are set by its operator. */
   contactOperator: 403,
+  /** The operator has stopped this company's uploads. It can still be read. */
+  suspended: 403,
+  /** The server takes no new companies. */
+  signUpClosed: 403,
   notFound: 404,
   /** Wrong, used, cancelled or out of date: the server does not say which. */
   badInvite: 404,
@@ -34,6 +38,8 @@ export const REFUSALS = {
   /** The server was restored without its journal and waits for `POST /company/confirm`. */
   unconfirmed: 423,
   rateLimited: 429,
+  /** The company's uploads for the day are spent, or the server's disk is short. The message says which. */
+  noRoom: 429,
   serverError: 500,
   unavailable: 503,
 } as const;

@@ -3,6 +3,8 @@ import type { ProviderId } from '@hvac/core/protocol/terms';
 import { z } from 'zod';
 import { isLoopback } from './loopback';
 
+export const MB = 1_000_000;
+
 const url = (protocol: RegExp, hint: string): z.ZodURL => z.url({ protocol, error: `must be ${hint}` });
 const origin = url(/^https$/, 'an https:// address')
   .refine((text) => URL.parse(text)?.pathname === '/', 'must be an address with no path')
@@ -33,6 +35,10 @@ const settings = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   RATE_LIMIT: count.default(12_000),
   SIGN_IN_RATE_LIMIT: count.default(1_200),
+  DAILY_FILES_MB: count.default(20_000),
+  DAILY_RECORDS_MB: count.default(2_000),
+  MIN_FREE_MB: count.default(2_000),
+  SIGN_UP: z.enum(['open', 'closed'], { error: 'must be open or closed' }).default('open'),
   LOG_REQUESTS: z.stringbool({ error: 'must be true or false' }).optional(),
 });
 
@@ -65,6 +71,12 @@ export interface Config {
   /** Requests a minute, or 0 for no limit: for each session, and for each address before sign-in. */
   rateLimit: number;
   signInRateLimit: number;
+  /** What one company may upload in a day, or 0 for no limit. */
+  dailyFileBytes: number;
+  dailyRecordBytes: number;
+  /** The end of the disk that is kept for records. */
+  minFreeBytes: number;
+  signUpOpen: boolean;
   logRequests: boolean;
 }
 
@@ -119,6 +131,10 @@ export function readConfig(given: Settings): Config {
         : null,
     rateLimit: env.RATE_LIMIT,
     signInRateLimit: env.SIGN_IN_RATE_LIMIT,
+    dailyFileBytes: env.DAILY_FILES_MB * MB,
+    dailyRecordBytes: env.DAILY_RECORDS_MB * MB,
+    minFreeBytes: env.MIN_FREE_MB * MB,
+    signUpOpen: env.SIGN_UP === 'open',
     logRequests: env.LOG_REQUESTS ?? Boolean(env.PUBLIC_URL),
   };
 }

@@ -23,6 +23,7 @@ export async function createCompany(
   request: CreateCompanyRequest,
 ): Promise<Membership> {
   const { companyId, memberId, records, copyEpoch } = request;
+  if (!context.config.signUpOpen) throw new Refusal('signUpClosed');
   if (!records.some(({ kind }) => kind === 'member')) throw new Refusal('invalid', 'The member record is missing.');
   // Epochs follow the clock, so no real one is far ahead of it.
   if (copyEpoch && copyEpoch > nextEpoch(context) + DAY_MS / MINUTE_MS) {
@@ -50,6 +51,11 @@ export async function createCompany(
       position: epochStart(epoch),
       unconfirmed: 0,
       restored_at: copyEpoch ? instant(context) : null,
+      suspended: 0,
+      upload_day: null,
+      day_file_bytes: 0,
+      day_record_bytes: 0,
+      former_receipt_key: (copyEpoch && request.copyReceiptKey) || null,
       created_at: instant(context),
     };
     await db.insertInto('companies').values(company).execute();

@@ -9,6 +9,7 @@ import type {
   RedeemRequest,
 } from '@hvac/core/protocol/company';
 import { INVITE_ALPHABET, INVITE_CODE_LENGTH, INVITE_HOURS } from '@hvac/core/protocol/terms';
+import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
 import { HOUR_MS, instant } from '../time';
 import { activeMembers, getCompany, lockCompany, membershipOf } from '../models/companies';
@@ -86,11 +87,19 @@ export function cancelInvite(context: Context, caller: Caller, code: string): Pr
   });
 }
 
+/** Whether this can be the id of someone whom the server lost. Their records, van and chats all go by it. */
+async function wasForgotten(db: Db, companyId: Id, memberId: Id): Promise<boolean> {
+  if (!(await getCompany(db, companyId)).restored_at) return false;
+  const record = await findRecord(db, companyId, memberId);
+  const known = db.selectFrom('members').select('id').where('company_id', '=', companyId).where('id', '=', memberId);
+  return (record?.kind ?? 'member') === 'member' && !(await known.executeTakeFirst());
+}
+
 async function findInvite(
   db: Db,
   now: string,
   { identityId }: Session,
-  { code, proof }: LookUpRequest,
+  { code, proof, formerly }: LookUpRequest,
 ): Promise<InviteRow> {
   const invite = await db
     .selectFrom('invites')
@@ -107,7 +116,8 @@ async function findInvite(
       'This invite is for a member who signs in another way. Use the sign-in that you had before.',
     );
   }
-  return invite;
+  const keepsId = formerly && !invite.replaces && (await wasForgotten(db, invite.company_id, formerly));
+  return keepsId ? { ...invite, member_id: formerly } : invite;
 }
 
 export async function lookUpInvite(context: Context, session: Session, request: LookUpRequest): Promise<InviteDetails> {

@@ -2,6 +2,7 @@ import { acceptsQueuedWork } from '@hvac/core/team/plans';
 import type { UploadQuery } from '@hvac/core/protocol/account';
 import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
+import { withRoomFor } from '../models/allowance';
 import { inChunks, putRows } from '../models/batch';
 import { getCompany } from '../models/companies';
 import { audiencesOf, mayRead } from '../models/records';
@@ -66,7 +67,7 @@ export async function upload(
     throw new Refusal('invalid', 'A record names that file, so it cannot be a part of a backup.');
   }
 
-  await media.put(mediaKey(companyId, id), content, bytes);
+  await withRoomFor(context, companyId, bytes, () => media.put(mediaKey(companyId, id), content, bytes));
   try {
     await asMember(context, caller, {}, async (work) => {
       if ((await heldFiles(work.db, companyId, [id])).length > 0) return;

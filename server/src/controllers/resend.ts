@@ -4,6 +4,7 @@ import { ERASABLE_KINDS } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
 import { DAY_MS, instant } from '../time';
+import { isSignedBy } from '../models/receipts';
 import { epochOf, recordIn } from '../models/records';
 import type { RecordRow } from '../models/schema';
 import type { Caller } from '../models/sessions';
@@ -50,9 +51,11 @@ function takeBack({ receipts }: Context, work: Work, record: Resent, sender: Sen
   const row = ledger.current(record);
   const known = ledger.seqOf(record);
   if (known !== undefined) return repeated(known, row);
-  // Another server signed the receipts in a saved copy, so this one has only the master's word for them.
+  // Another server signed the receipts in a saved copy, so without its key this one has only a master's word for them.
   const isFromCopy = epochOf(seq) < company.first_epoch && sender.role === 'master';
-  const isProven = !issue || (isFromCopy ? NUMBER.test(issue.number) : receipts.isGenuine(record, issue));
+  const isFormerServers = issue && company.former_receipt_key && isSignedBy(company.former_receipt_key, record, issue);
+  const isProven =
+    !issue || isFormerServers || (isFromCopy ? NUMBER.test(issue.number) : receipts.isGenuine(record, issue));
   if (epochOf(seq) >= company.epoch || !isProven) return denied('invalid');
 
   const settled: WriteResult = { result: 'ok', seq, issue };

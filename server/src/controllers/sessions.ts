@@ -1,11 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { Account, SessionInfo, SignInReply, SignInRequest } from '@hvac/core/protocol/account';
+import type { Account, Fate, FateRequest, SessionInfo, SignInReply, SignInRequest } from '@hvac/core/protocol/account';
 import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
 import { instant } from '../time';
 import type { Providers } from '../identity/providers';
-import { membershipOf } from '../models/companies';
+import { membershipOf, wasDeleted } from '../models/companies';
 import { endSessions, identityOf, type Seat, type Session, sha256 } from '../models/sessions';
+import { readEntry, type StateEntry, stateKey } from '../upkeep/journal';
 import { eraseMember } from './members';
 
 export async function account({ db }: Context, { provider, identityId }: Omit<Session, 'sessionId'>): Promise<Account> {
@@ -31,6 +32,17 @@ export async function signIn(context: Context, providers: Providers, request: Si
     })
     .execute();
   return { token, name, ...(await account(context, { provider, identityId })) };
+}
+
+/** Why a session may have ended. It needs none, since a removal and a deletion leave none behind. */
+export async function fateOf({ db, journal }: Context, { companyId, memberId }: FateRequest): Promise<Fate> {
+  const members = await db.selectFrom('members').select(['id', 'state']).where('company_id', '=', companyId).execute();
+  const state = members.find(({ id }) => id === memberId)?.state;
+  if (state) return state === 'active' ? 'member' : state;
+  if (members.length > 0) return 'notListed';
+  const entry = await readEntry<StateEntry>(journal, stateKey(companyId));
+  if (entry?.deleted || (await wasDeleted(db, companyId))) return 'companyDeleted';
+  return entry ? 'awaitingRestore' : 'companyUnknown';
 }
 
 export async function listSessions({ db }: Context, session: Session): Promise<SessionInfo[]> {

@@ -64,6 +64,12 @@ function script(statements: string): Migration {
 const MIGRATIONS: Record<string, Migration> = {
   '001-format-1': script(FORMAT_1),
   '002-first-epoch': script('alter table companies add column first_epoch integer not null default 1'),
+  '003-allowances': script(`
+    alter table companies add column suspended integer not null default 0;
+    alter table companies add column upload_day text;
+    alter table companies add column day_file_bytes bigint not null default 0;
+    alter table companies add column day_record_bytes bigint not null default 0;
+    alter table companies add column former_receipt_key text`),
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -17,6 +17,12 @@ function signedBytes({ companyId, id, op }: Header, number: string, issuedAt: In
   return Buffer.from(JSON.stringify(['hvac-receipt-1', companyId, id, op, number, issuedAt]));
 }
 
+/** For a receipt from another server, whose `publicKey` is given. */
+export function isSignedBy(publicKey: string, record: Header, { number, issuedAt, receipt }: Issue): boolean {
+  const key = createPublicKey({ format: 'jwk', key: { kty: 'OKP', crv: 'Ed25519', x: publicKey } });
+  return verify(null, signedBytes(record, number, issuedAt), key, Buffer.from(receipt, 'base64url'));
+}
+
 /** The key is made on the first start and kept in the database, so that it is in every backup. */
 export async function loadReceipts(db: Db): Promise<Receipts> {
   const fresh = generateKeyPairSync('ed25519').privateKey.export({ format: 'pem', type: 'pkcs8' }).toString();

@@ -25,6 +25,14 @@ export interface CompanyRow {
   position: number;
   unconfirmed: Flag;
   restored_at: Instant | null;
+  /** By the operator: it can be read, and takes nothing new. */
+  suspended: Flag;
+  /** The day of the last upload, and how much came on it. */
+  upload_day: string | null;
+  day_file_bytes: number;
+  day_record_bytes: number;
+  /** For a company that was brought back: the public key of the receipts that its last server gave. */
+  former_receipt_key: string | null;
   created_at: Instant;
 }
 

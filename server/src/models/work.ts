@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { instant } from '../time';
 import { Refusal } from '../refusal';
 import { doChores } from '../upkeep/chores';
+import { chargeRecords } from './allowance';
 import { putRows } from './batch';
 import { lockCompany } from './companies';
 import { Ledger } from './ledger';
@@ -50,8 +51,10 @@ export class Work {
     this.standingChanged = true;
   }
 
-  async save(): Promise<ServerRecord[]> {
+  /** `check` sees the records written, and may change `company` or throw. */
+  async save(check?: (records: ServerRecord[]) => void): Promise<ServerRecord[]> {
     const records = await this.ledger.save();
+    check?.(records);
     if (JSON.stringify(this.company) !== this.original) {
       const { id, ...columns } = this.company;
       await this.db.updateTable('companies').set(columns).where('id', '=', id).execute();
@@ -76,7 +79,8 @@ export async function commit<Result>(
 ): Promise<Result> {
   const { work, result, records } = await transact(context.db, async (transaction) => {
     const opened = new Work(transaction, await scope.open(transaction), instant(context));
-    return { work: opened, result: await job(opened), records: await opened.save() };
+    const charge = (written: ServerRecord[]): void => chargeRecords(context.config, opened, written);
+    return { work: opened, result: await job(opened), records: await opened.save(charge) };
   });
   const { id: companyId, epoch, position } = work.company;
   if (work.standingChanged) context.hub.publish({ type: 'standing', companyId });

@@ -44,6 +44,7 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
         providers: providers.offered,
         billing: isLocal(config) ? 'local' : 'operator',
         supportContact: config.supportContact,
+        signUp: config.signUpOpen,
         receiptKey: context.receipts.publicKey,
       }),
     },
@@ -55,6 +56,9 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
     },
     'POST /auth/session': {
       anyone: ({ body }) => sessions.signIn(context, providers, check(account.signInRequest, body)),
+    },
+    'POST /auth/fate': {
+      anyone: async ({ body }) => ({ fate: await sessions.fateOf(context, check(account.fateRequest, body)) }),
     },
     'DELETE /auth/session': {
       signedIn: (session, _, seat) => sessions.signOut(context, session, seat, session.sessionId),
