@@ -3,11 +3,12 @@ import { Readable } from 'node:stream';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { bytes, newCompany, outcome } from './support/device';
 import { expectNoFailures, keysOf, ownServer, scratchFolder } from './support/servers';
-import { startS3 } from './support/services';
+import { startPostgres, startS3 } from './support/services';
 
 let s3: Awaited<ReturnType<typeof startS3>>;
-beforeAll(async () => void (s3 = await startS3()), 120_000);
-afterAll(() => s3?.stop());
+let postgres: Awaited<ReturnType<typeof startPostgres>>;
+beforeAll(async () => void ([s3, postgres] = await Promise.all([startS3(), startPostgres()])), 120_000);
+afterAll(() => Promise.all([s3?.stop(), postgres?.stop()]));
 
 test('media and the journal live in the bucket, through a backup, a restore and a deletion', async () => {
   const [DATA_DIR, backup] = [scratchFolder(), scratchFolder()];
@@ -33,6 +34,27 @@ test('media and the journal live in the bucket, through a backup, a restore and 
   expect(await keysOf(next.context.media)).toEqual([]);
   expect(await keysOf(next.context.journal)).toEqual([`${master.companyId}/state`]);
   [server, next].forEach(expectNoFailures);
+});
+
+test('pieces sent through two instances are joined in the bucket, even after one is lost', async () => {
+  const settings = { ...s3.settings, DATABASE_URL: await postgres.newDatabase() };
+  const [one, two] = [await ownServer(settings), await ownServer(settings)];
+  const master = await newCompany(one.url);
+  const [id, content, elsewhere] = [randomUUID(), bytes(300_000), await master.another(two.url)];
+  await master.save(master.record('certificate', { media: [id] }));
+  const send = (by, start) =>
+    by.call('POST /media/pieces', {
+      query: { id, size: content.length, start, upload: 'a' },
+      body: content.slice(start, start + 100_000),
+    });
+  await send(master, 100_000);
+  await one.context.media.remove((await keysOf(one.context.media, master.companyId))[0]);
+  await send(elsewhere, 0);
+  expect(await send(master, 200_000)).toEqual({ missing: [[100_000, 200_000]] });
+  expect(await send(elsewhere, 100_000)).toEqual({ missing: [] });
+  expect(Buffer.compare(await master.download(id), content)).toBe(0);
+  expect(await keysOf(one.context.media, master.companyId)).toHaveLength(1);
+  [one, two].forEach(expectNoFailures);
 });
 
 test('an upload that is cut short stores nothing', async () => {

@@ -32,6 +32,11 @@ const MIGRATIONS: readonly string[] = [
 
    CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL);
    CREATE TABLE projections (name TEXT PRIMARY KEY, definition TEXT NOT NULL, tables TEXT NOT NULL);`,
+
+  // Format 1 did not say where a file came from, so each is taken to have been added here.
+  `ALTER TABLE files ADD COLUMN fetched INTEGER NOT NULL DEFAULT 0;
+   ALTER TABLE files ADD COLUMN bytes INTEGER;
+   ALTER TABLE files ADD COLUMN used_at TEXT;`,
 ];
 
 export async function migrate(sql: Sql): Promise<void> {

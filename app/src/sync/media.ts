@@ -140,7 +140,11 @@ export class MediaStore implements Media {
     const { store } = this.context;
     // The row goes first, so that a crash between the two leaves no file that the sweep cannot find.
     await store.write('server', ({ sql, options }) =>
-      sql.run('INSERT OR REPLACE INTO files VALUES (?, ?, ?)', [id, options.clock.now().toISOString(), state]),
+      sql.run('INSERT OR REPLACE INTO files (id, added_at, state) VALUES (?, ?, ?)', [
+        id,
+        options.clock.now().toISOString(),
+        state,
+      ]),
     );
     await this.files.write(fileName(id), bytes).catch((error: unknown) => {
       throw explainStorage(error);

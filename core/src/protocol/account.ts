@@ -88,6 +88,15 @@ export const uploadQuery = z.object({
 });
 export type UploadQuery = z.infer<typeof uploadQuery>;
 
+export const pieceQuery = uploadQuery.extend({
+  /** The whole file's length. */
+  size: z.coerce.number<number>().int().min(1).max(LIMITS.fileBytes),
+  start: z.coerce.number<number>().int().min(0),
+  /** Names these very bytes. A file that is sealed again differs, and its pieces must not be mixed with the old. */
+  upload: z.string().regex(/^[\w-]{1,64}$/),
+});
+export type PieceQuery = z.infer<typeof pieceQuery>;
+
 export const mediaIds = z.object({ ids: listOf(id, LIMITS.mediaIds) });
 export type MediaIds = z.infer<typeof mediaIds>;
 

@@ -3,6 +3,7 @@ import type * as A from './account';
 import type * as C from './company';
 import type * as R from './records';
 import type { CompanyStanding } from './standing';
+import type { Span } from './spans';
 
 type Done = Record<string, never>;
 
@@ -46,7 +47,11 @@ export interface Api {
   'POST /certificates/:id/issue': { params: { id: Id }; body: R.IssueRequest; reply: R.PushReply };
 
   'POST /media': { query: A.UploadQuery; body: Uint8Array; reply: { key: Id } };
+  /** Nothing is missing once the file is stored. */
+  'POST /media/pieces': { query: A.PieceQuery; body: Uint8Array; reply: { missing: Span[] } };
   'GET /media/:key': { params: { key: Id }; reply: Uint8Array };
+  /** Of the file as it is read back from storage, in hexadecimal. */
+  'GET /media/:key/sha256': { params: { key: Id }; reply: { sha256: string } };
   /** Which of these files the server does not have. */
   'POST /media/missing': { body: A.MediaIds; reply: A.MediaIds };
   'POST /backups': { body: A.BackupRequest; reply: A.BackupInfo };

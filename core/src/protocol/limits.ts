@@ -3,9 +3,9 @@ const MIB = 1024 * 1024;
 /** What the server takes. Each is well above real use, and anything larger is refused before it is read. */
 export const LIMITS = {
   /** The sealed bytes of one record. */
-  recordBytes: 2 * MIB,
+  recordBytes: 8 * MIB,
   /** Files that one record names. */
-  mediaPerRecord: 2_000,
+  mediaPerRecord: 10_000,
   /** Records in one push, resend or page of a pull. */
   batchRecords: 1_000,
   /** A batch stops growing at about this many sealed bytes. */
@@ -14,6 +14,11 @@ export const LIMITS = {
   bodyBytes: 16 * MIB,
   /** One encrypted file, or one part of a backup archive. */
   fileBytes: 64 * MIB,
+  /** One piece of a file that is sent in pieces. */
+  pieceBytes: 4 * MIB,
+  /** What is held of one member's unfinished uploads. Beyond either, their oldest pieces go. */
+  unfinishedBytes: 128 * MIB,
+  pieces: 10_000,
   /** One socket frame from a device. Larger batches go through `POST /sync/push`. */
   frameBytes: MIB / 4,
   /** A wrapped key ring, in characters. */

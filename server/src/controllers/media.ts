@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { acceptsQueuedWork } from '@hvac/core/team/plans';
 import type { UploadQuery } from '@hvac/core/protocol/account';
 import type { Id } from '@hvac/core/records/common';
@@ -41,16 +42,17 @@ async function audienceFor(db: Db, { companyId, memberId }: Caller, id: Id): Pro
   return narrowest;
 }
 
-export async function upload(
-  context: Context,
-  caller: Caller,
-  { id, backup }: UploadQuery,
-  { content, bytes }: Blob,
-): Promise<void> {
-  const { db, media } = context;
-  const { companyId } = caller;
-  if ((await heldFiles(db, companyId, [id])).length > 0) return;
+export async function isHeld(db: Db, companyId: Id, id: Id): Promise<boolean> {
+  return (await heldFiles(db, companyId, [id])).length > 0;
+}
 
+/** Where a file belongs. */
+type Place = Pick<MediaRow, 'id' | 'conversation_id' | 'backup_id'>;
+
+/** Refuses a file that may not be stored. It is asked before any of the file is, and again for each piece. */
+export async function mayUpload(context: Context, caller: Caller, { id, backup }: UploadQuery): Promise<Place> {
+  const { db } = context;
+  const { companyId } = caller;
   const company = await getCompany(db, companyId);
   if (company.unconfirmed) throw new Refusal('unconfirmed');
   if (!acceptsQueuedWork({ trialEndsAt: company.trial_ends_at }, context.clock.now())) throw new Refusal('expired');
@@ -66,29 +68,36 @@ export async function upload(
   ) {
     throw new Refusal('invalid', 'A record names that file, so it cannot be a part of a backup.');
   }
+  return { id, conversation_id: conversationId, backup_id: backup ?? null };
+}
 
-  await withRoomFor(context, companyId, bytes, () => media.put(mediaKey(companyId, id), content, bytes));
+export async function keepFile(
+  context: Context,
+  caller: Caller,
+  place: Place,
+  { content, bytes }: Blob,
+): Promise<void> {
+  const { db, media } = context;
+  const { companyId, memberId } = caller;
+  await media.put(mediaKey(companyId, place.id), content, bytes);
   try {
     await asMember(context, caller, {}, async (work) => {
-      if ((await heldFiles(work.db, companyId, [id])).length > 0) return;
-      await putRows(work.db, 'media', [
-        {
-          company_id: companyId,
-          id,
-          bytes,
-          uploader_id: caller.memberId,
-          conversation_id: conversationId,
-          backup_id: backup ?? null,
-          unnamed_since: null,
-        },
-      ]);
+      if (await isHeld(work.db, companyId, place.id)) return;
+      const file = { ...place, company_id: companyId, bytes, uploader_id: memberId, unnamed_since: null };
+      await putRows(work.db, 'media', [file]);
     });
   } catch (error) {
     // The member or the company went while the file was arriving.
-    if (error instanceof Refusal && (await heldFiles(db, companyId, [id])).length === 0)
-      await media.remove(mediaKey(companyId, id));
+    if (error instanceof Refusal && !(await isHeld(db, companyId, place.id)))
+      await media.remove(mediaKey(companyId, place.id));
     throw error;
   }
+}
+
+export async function upload(context: Context, caller: Caller, query: UploadQuery, blob: Blob): Promise<void> {
+  if (await isHeld(context.db, caller.companyId, query.id)) return;
+  const place = await mayUpload(context, caller, query);
+  await withRoomFor(context, caller.companyId, blob.bytes, () => keepFile(context, caller, place, blob));
 }
 
 export async function download({ db, media }: Context, { companyId, memberId }: Caller, id: Id): Promise<Blob> {
@@ -101,6 +110,12 @@ export async function download({ db, media }: Context, { companyId, memberId }: 
   const blob = isReadable && (await media.get(mediaKey(companyId, id)));
   if (!blob) throw new Refusal('notFound');
   return blob;
+}
+
+export async function checksum(context: Context, caller: Caller, id: Id): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of (await download(context, caller, id)).content) hash.update(chunk as Buffer);
+  return hash.digest('hex');
 }
 
 export async function missingFiles({ db }: Context, { companyId }: Caller, ids: Id[]): Promise<Id[]> {

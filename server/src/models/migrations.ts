@@ -70,6 +70,10 @@ const MIGRATIONS: Record<string, Migration> = {
     alter table companies add column day_file_bytes bigint not null default 0;
     alter table companies add column day_record_bytes bigint not null default 0;
     alter table companies add column former_receipt_key text`),
+  '004-pieces': script(`
+create table pieces (
+  company_id text not null, id text not null, member_id text not null, upload text not null, start integer not null,
+  bytes integer not null, received_at text not null, primary key (company_id, id))`),
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -101,6 +101,18 @@ export interface MediaRow {
   unnamed_since: Instant | null;
 }
 
+/** Some of a file that has not all arrived. Its bytes are stored as a file's are, under its own id. */
+export interface PieceRow {
+  company_id: Id;
+  id: Id;
+  member_id: Id;
+  /** The same for all the pieces that make one file. */
+  upload: string;
+  start: number;
+  bytes: number;
+  received_at: Instant;
+}
+
 /** Work outside the database that a commit has promised. */
 export interface ChoreRow {
   company_id: Id;
@@ -122,6 +134,7 @@ export interface Tables {
   past_ops: { company_id: Id; op: Id; seq: number };
   conversation_members: { company_id: Id; conversation_id: Id; member_id: Id };
   media: MediaRow;
+  pieces: PieceRow;
   media_names: { company_id: Id; record_id: Id; media_id: Id; conversation_id: Id | null };
   backups: {
     company_id: Id;
@@ -150,6 +163,7 @@ export const PRIMARY_KEYS: { [Name in Table]: (keyof Tables[Name] & string)[] } 
   past_ops: ['company_id', 'op'],
   conversation_members: ['company_id', 'conversation_id', 'member_id'],
   media: ['company_id', 'id'],
+  pieces: ['company_id', 'id'],
   media_names: ['company_id', 'record_id', 'media_id'],
   backups: ['company_id', 'id'],
   backup_media: ['company_id', 'backup_id', 'media_id'],
@@ -164,6 +178,7 @@ export const COMPANY_TABLES = [
   'past_ops',
   'conversation_members',
   'media',
+  'pieces',
   'media_names',
   'backups',
   'backup_media',

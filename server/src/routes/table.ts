@@ -8,8 +8,9 @@ import type { Context } from '../context';
 import { keepBackup, listBackups } from '../controllers/backups';
 import { confirm, createCompany, deleteCompany, purchase, setPrefix } from '../controllers/company';
 import { cancelInvite, createInvite, lookUpInvite, redeemInvite } from '../controllers/invites';
-import { download, missingFiles, upload } from '../controllers/media';
+import { checksum, download, missingFiles, upload } from '../controllers/media';
 import { roster, rotate, rotationsFrom, setRole } from '../controllers/members';
+import { uploadPiece } from '../controllers/pieces';
 import { resend } from '../controllers/resend';
 import * as sessions from '../controllers/sessions';
 import { issue, pull, push } from '../controllers/sync';
@@ -127,6 +128,14 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
         await upload(context, caller, query, incomingFile(request));
         return { key: query.id };
       },
+    },
+    'POST /media/pieces': {
+      member: async (caller, { request }) => ({
+        missing: await uploadPiece(context, caller, check(account.pieceQuery, request.query), incomingFile(request)),
+      }),
+    },
+    'GET /media/:key/sha256': {
+      member: async (caller, call) => ({ sha256: await checksum(context, caller, idIn(call, 'key')) }),
     },
     'GET /media/:key': {
       member: async (caller, call) => fileReply(await download(context, caller, idIn(call, 'key'))),

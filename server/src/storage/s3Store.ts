@@ -24,8 +24,12 @@ export async function s3Store(config: S3Config, folder: string): Promise<BlobSto
     async put(key, content, bytes) {
       // The SDK would wait for ever for the rest of an upload that a device gave up on.
       const abandoned = new AbortController();
-      content.once('error', () => abandoned.abort());
-      await client.putObject({ ...at(key), Body: content, ContentLength: bytes }, { abortSignal: abandoned.signal });
+      content.once('error', (error) => abandoned.abort(error));
+      await client
+        .putObject({ ...at(key), Body: content, ContentLength: bytes }, { abortSignal: abandoned.signal })
+        .catch((error: unknown) => {
+          throw abandoned.signal.reason ?? error;
+        });
     },
     async get(key) {
       try {

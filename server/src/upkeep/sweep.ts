@@ -2,6 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 import type { Context } from '../context';
 import { DAY_MS, HOUR_MS, instant, MINUTE_MS } from '../time';
 import { logFailure } from '../log';
+import { dropPieces } from '../models/pieces';
 import { SESSION_IDLE_MS } from '../models/sessions';
 import { withCompany, type Work } from '../models/work';
 import { doLeftoverChores } from './chores';
@@ -29,9 +30,11 @@ async function sweepMedia(work: Work, before: string): Promise<void> {
     .returning('id')
     .execute();
   for (const { id } of gone) work.promise('discard', id);
+  const pieces = db.selectFrom('pieces').select('id').where('company_id', '=', company.id);
+  await dropPieces(work, await pieces.where('received_at', '<', before).execute());
 }
 
-/** Deletes idle sessions, old invites, and files that no record or kept backup has named for a week. */
+/** Deletes idle sessions, old invites, week-old pieces, and files that no record or kept backup has named for a week. */
 export async function sweep(context: Context): Promise<void> {
   const { db } = context;
   await db.deleteFrom('sessions').where('last_seen_at', '<', instant(context, -SESSION_IDLE_MS)).execute();
