@@ -33,7 +33,8 @@ function referrersTo({ sql }: Transaction, id: Id): Promise<Held[]> {
 function outlives(referrer: Held, deletion: Held, arrived: ReadonlySet<Id>): boolean {
   const status = statusOf(referrer.kind, referrer.payload.body);
   // Where children are deleted with their parent, one that still stands was not seen.
-  if (status ? status !== 'draft' : hasTrait(deletion.kind, 'takesChildren')) return true;
+  if (!status && hasTrait(deletion.kind, 'takesChildren')) return true;
+  if (status && status !== 'draft' && !hasTrait(deletion.kind, 'expendable')) return true;
   return deletion.unsent ? arrived.has(referrer.id) : referrer.unsent || (referrer.seq ?? 0) > (deletion.seq ?? 0);
 }
 

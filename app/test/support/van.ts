@@ -1,5 +1,5 @@
 import { blankGasLine } from '@hvac/core/certificates/blank';
-import { stampGasLines } from '@hvac/core/stock/gasLines';
+import { stampLines } from '@hvac/core/stock/lineTimes';
 import { company, engineer, signed, splitCertificate } from '../../../core/test/certificates';
 import { editDraft, startCertificate } from '../../src/data/certificates/commands';
 import { addCylinder } from '../../src/data/stock/commands';
@@ -38,7 +38,7 @@ export const gasLine = (client, direction, cylinderId, grams, fields = {}) => ({
 export function save(client, id, edit) {
   return editDraft(client, id, (draft) => {
     const next = { ...draft, ...(typeof edit === 'function' ? edit(draft) : edit) };
-    return signed({ ...next, gasLines: stampGasLines(next.gasLines, client.clock.now().toISOString()) });
+    return signed(stampLines(next, client.clock.now().toISOString()));
   });
 }
 

@@ -13,6 +13,7 @@ export const certificateKind = defineKind({
   upgrades: {},
   parent: { field: 'unitId', of: unitKind },
   refersTo: ['customerId', 'siteId', 'unitId'],
+  itemsReferTo: { gasLines: 'cylinderId', parts: 'stockItemId' },
   label: 'Certificate',
   name: ({ customer, equipment }) => [customer.name, equipment.serial],
   merge: mergeCertificates,

@@ -36,7 +36,8 @@ function trimmed(certificate: Certificate): Certificate {
 
 function tidyLeakCheck(check: LeakCheck): LeakCheck {
   if (check.result === 'leakFound') return check.repaired ? check : { ...check, repair: '' };
-  return { result: check.result, method: check.result && check.method, location: '', repaired: false, repair: '' };
+  const found = { location: '', cause: '', repaired: false, repair: '' };
+  return { result: check.result, method: check.result && check.method, ...found };
 }
 
 function tidyGasLine(line: GasLine): GasLine {

@@ -24,6 +24,8 @@ export type Trait =
   | 'noHistory'
   /** Comes back if it is deleted while someone else is using it. */
   | 'referable'
+  /** May be deleted though submitted certificates name it, as they do not depend on it. */
+  | 'expendable'
   /** Deleting it deletes the records whose parent it is. */
   | 'takesChildren'
   /** A later version is not shown at all, because the part that this release understands would mislead. */
@@ -76,6 +78,8 @@ export interface Definition<Body, Name extends string = string> extends Shape<Bo
   parent: { field: IdField<Body>; of: Shape<unknown> } | null;
   /** Other records that must last as long as this one does. */
   refersTo?: IdField<Body>[];
+  /** The same, for those that the items of a list name: by list, the field that holds the id. */
+  itemsReferTo?: { [List in keyof Body]?: Body[List] extends readonly (infer Item)[] ? IdField<Item> : never };
   label: string;
   /** What someone would know one by. */
   name(body: Body): string[];

@@ -24,5 +24,10 @@ export function statusOf(kind: Kind, body: unknown): CertificateStatus | null {
 
 /** The files and records that must last as long as this one does. */
 export function linksOf(kind: Kind, body: unknown): Id[] {
-  return [...mediaIn(body), ...(definitionOf(kind)?.refersTo ?? []).flatMap((field) => idIn(body, field) ?? [])];
+  const { refersTo = [], itemsReferTo = {} } = definitionOf(kind) ?? {};
+  const inLists = Object.entries<string | undefined>(itemsReferTo).flatMap(([list, field]) => {
+    const items = isObject(body) ? body[list] : null;
+    return Array.isArray(items) ? items.flatMap((item) => idIn(item, field) ?? []) : [];
+  });
+  return [...mediaIn(body), ...refersTo.flatMap((field) => idIn(body, field) ?? []), ...new Set(inLists)];
 }

@@ -1,14 +1,8 @@
 import type { Certificate, GasLine } from '../certificates/records';
 import { formatKg } from '../certificates/fgas/format';
 import { refrigerantName, sameGas } from '../certificates/fgas/refrigerants';
-import type { Grams, Id, Instant } from '../records/common';
+import type { Grams, Id } from '../records/common';
 import type { Cylinder } from './records';
-
-/** Dates each line the first time that it moves gas, so that a weigh-in knows which lines it already includes. */
-export function stampGasLines(lines: GasLine[], now: Instant): GasLine[] {
-  const due = (line: GasLine): boolean => !line.at && line.cylinderId !== null && Boolean(line.grams);
-  return lines.some(due) ? lines.map((line) => (due(line) ? { ...line, at: now } : line)) : lines;
-}
 
 /** A cylinder as it would stand without the certificate that is being checked. */
 export interface CylinderState extends Pick<Cylinder, 'gas' | 'cylinderNo' | 'use'> {

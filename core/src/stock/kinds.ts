@@ -14,7 +14,7 @@ export const stockItemKind = defineKind({
   label: 'Part',
   name: ({ name }) => [name],
   merge: byField(),
-  traits: ['referable'],
+  traits: ['referable', 'expendable'],
   concerns: ({ body }, memberId) => body.memberId === memberId,
   table: {
     name: 'Parts',

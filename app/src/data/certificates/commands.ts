@@ -8,7 +8,7 @@ import type { Certificate, CertificateType } from '@hvac/core/certificates/recor
 import { isTeamPlan } from '@hvac/core/team/plans';
 import type { Id } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
-import { stampGasLines } from '@hvac/core/stock/gasLines';
+import { stampLines } from '@hvac/core/stock/lineTimes';
 import type { Client } from '../../sync/types';
 import { RecordGone } from '../errors';
 import { gasLineProblems, keepUsedGas } from '../stock/certificateLines';
@@ -112,7 +112,7 @@ export function submitCertificate(client: Client, id: Id): Promise<Certificate> 
     }
 
     const actor = await actorOf(client, writer);
-    const draft = { ...tidy(body), gasLines: stampGasLines(body.gasLines, actor.at) };
+    const draft = stampLines(tidy(body), actor.at);
     const locked = submit(
       { ...draft, engineerId: engineer.id, ...(await keepSubject(client, writer, draft)) },
       {
@@ -175,7 +175,9 @@ export function correctCertificate(client: Client, id: Id): Promise<Id> {
       (await correctionsOf(writer, id)).map((row) => row.id),
     );
     const own = started.find((draft) => draft.body.engineerId === client.memberId);
-    return own?.id ?? create(client, writer, correction(body, original, await actorOf(client, writer)));
+    // The first release did not date parts, and a correction must not move them.
+    const dated = stampLines(body, body.updatedAt);
+    return own?.id ?? create(client, writer, correction(dated, original, await actorOf(client, writer)));
   });
 }
 

@@ -1,7 +1,7 @@
 import { altersSignedContent, followThrough, readyToEdit, withoutSignatures } from '@hvac/core/certificates/edit';
 import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
-import { stampGasLines } from '@hvac/core/stock/gasLines';
+import { stampLines } from '@hvac/core/stock/lineTimes';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { actorOf } from '../../data/certificates/actor';
@@ -66,8 +66,7 @@ const CLEAR_SIGNATURES = {
 function createEditing(id: Id, { get, set, subscribe, settle }: DraftForm, autosave: Autosave): Editing {
   const client = getClient();
   function apply(draft: Certificate, typing?: boolean): undefined {
-    const gasLines = stampGasLines(draft.gasLines, client.clock.now().toISOString());
-    set(autosave.change({ ...draft, gasLines }), typing);
+    set(autosave.change(stampLines(draft, client.clock.now().toISOString())), typing);
   }
   const edited = (edit: Edit, before: Certificate): Certificate =>
     followThrough(before, edit(before, client.newId), client.newId);
