@@ -12,6 +12,8 @@ export type Note =
   /** The record is the marked draft. */
   | { reason: 'copied' }
   | { reason: 'overtaken' }
+  /** This member approved, rejected or issued it after they had ceased to be a master. It is pending. */
+  | { reason: 'notMaster' }
   /** Edits to a draft that had been submitted meanwhile. */
   | { reason: 'missed'; offers: Offer[] }
   /** A deleted record is back, since something new needs it. */

@@ -10,6 +10,12 @@ export class TrialEnded extends Error {
   }
 }
 
+export class SignedOut extends Error {
+  constructor() {
+    super('You are not signed in, so these records are read-only.');
+  }
+}
+
 export class CertificateIssued extends Error {
   constructor() {
     super('An issued certificate cannot be changed. Make a correction instead.');
@@ -31,6 +37,14 @@ export class RecordGone extends Error {
 export class OpenInAnotherTab extends Error {
   constructor() {
     super('HVAC Certificates is open in another tab. Close that tab, then try again.');
+  }
+}
+
+export class StorageBusy extends Error {
+  constructor() {
+    super(
+      'The browser has not let go of your records since the app was last open. Nothing is lost. Close any other tab of this app, then try again.',
+    );
   }
 }
 

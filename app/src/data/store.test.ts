@@ -129,8 +129,8 @@ describe('storage', () => {
     });
     const device = nodeDevice();
     const many = Array.from({ length: 450 }, () => ({ id: uuid(), body: customer('Ada') }));
-    await createRecords(await open(device, [names(1, String)]), () => false).putMany('customer', many);
-    const records = createRecords(await open(device, [names(2, (name) => name.toUpperCase())]), () => false);
+    await createRecords(await open(device, [names(1, String)]), () => null).putMany('customer', many);
+    const records = createRecords(await open(device, [names(2, (name) => name.toUpperCase())]), () => null);
     expect(await records.query('SELECT name, count(*) AS n FROM names GROUP BY name')).toEqual([
       { name: 'ADA', n: 450 },
     ]);

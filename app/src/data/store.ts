@@ -75,10 +75,11 @@ export class Store {
   }
 }
 
-export function createRecords(store: Store, isReadOnly: () => boolean): Records {
+/** `refusal` gives the reason why records are read-only, if they are. */
+export function createRecords(store: Store, refusal: () => Error | null): Records {
   const transaction: Records['transaction'] = (work, { afterTrial = false } = {}) =>
     store.write('local', (tx) =>
-      work(createWriter(tx, { isReadOnly: () => !afterTrial && isReadOnly(), sentThrough: () => store.sentThrough })),
+      work(createWriter(tx, { refusal: () => (afterTrial ? null : refusal()), sentThrough: () => store.sentThrough })),
     );
   return {
     get: (kind, id) => store.read((sql) => createReader(sql).get(kind, id)),

@@ -3,7 +3,7 @@ import type { Id } from '@hvac/core/records/common';
 import { hasTrait, type Kind } from '@hvac/core/records/kinds';
 import { statusOf } from '@hvac/core/records/links';
 import { addNote, removeNote, setRefusal } from './attention';
-import { CertificateIssued, RecordGone, TrialEnded, UpdateNeeded } from './errors';
+import { CertificateIssued, RecordGone, UpdateNeeded } from './errors';
 import { chainsOf, enqueue, keepAncestors, type Entry, type NewEntry } from './outbox';
 import { createReader } from './reader';
 import type { Transaction } from './transaction';
@@ -11,7 +11,7 @@ import type { Writer } from './types';
 import { heldById, needsUpdate, type Held, type Version } from './versions';
 
 export interface WriteRules {
-  isReadOnly(): boolean;
+  refusal(): Error | null;
   /** Outbox entries up to this position may have reached the server, so they are never rewritten. */
   sentThrough(): number;
 }
@@ -27,7 +27,8 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
   }
 
   async function write(kind: Kind, bodies: ReadonlyMap<Id, object | null>): Promise<void> {
-    if (rules.isReadOnly() && !hasTrait(kind, 'afterTrial')) throw new TrialEnded();
+    const readOnly = hasTrait(kind, 'afterTrial') ? null : rules.refusal();
+    if (readOnly) throw readOnly;
     const before = await heldById(tx.sql, [...bodies.keys()]);
     const unsent = [...before.values()].filter((held) => held.unsent).map(({ id }) => id);
     const chains = await chainsOf(tx.sql, unsent);

@@ -61,7 +61,8 @@ export function createAttention(context: Context, records: Records, rounds: Queu
   };
 }
 
-async function undo(tx: Transaction, held: Held): Promise<void> {
+/** Returns to the server's version. A certificate's content is kept as a draft if it differs. */
+export async function undo(tx: Transaction, held: Held): Promise<void> {
   // It came from a later release's backup, and could not be kept as a draft.
   if (needsUpdate(held)) throw new UpdateNeeded();
   const accepted = await acceptedVersion(tx.sql, held);

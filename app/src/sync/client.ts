@@ -5,6 +5,7 @@ import { v4 as uuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createApi } from '../api/client';
+import { SignedOut, TrialEnded } from '../data/errors';
 import type { Device } from '../data/ports';
 import { projections } from '../data/projections';
 import { createRecords, Store } from '../data/store';
@@ -21,6 +22,7 @@ const HEARD_TIME = 'sync.time';
 
 export interface ClientOptions extends Account {
   device: Device;
+  /** Blank opens the records with no session. */
   token: string;
   /** Used until the server has been heard from. After that the database holds the latest. */
   standing: Standing;
@@ -35,7 +37,9 @@ export async function openClient(options: ClientOptions): Promise<Client> {
   const newId = (): Id => uuid({ random: cipher.randomBytes(16) });
   const [database, files] = await Promise.all([device.openDatabase(scope), device.openFiles(scope)]);
   const store = await Store.open(database, { memberId, projections, clock: { now: (): Date => clock.now() }, newId });
-  const records = createRecords(store, () => isReadOnly(standing.getState(), clock.now()));
+  const detached = token === '';
+  const readOnly = (): boolean => detached || isReadOnly(standing.getState(), clock.now());
+  const records = createRecords(store, () => (readOnly() ? new (detached ? SignedOut : TrialEnded)() : null));
   const clock = trustedClock({
     device: device.clock,
     kept: await records.setting<HeardTime>(HEARD_TIME),
@@ -43,8 +47,12 @@ export async function openClient(options: ClientOptions): Promise<Client> {
     keep: (time) => void store.write('server', (tx) => tx.remember(HEARD_TIME, time)).catch(() => undefined),
   });
 
-  const lastKnown = (await records.setting<Standing>(SETTINGS.standing)) ?? options.standing;
-  const known = createStore(() => lastKnown);
+  const lastKnown = await records.setting<Standing>(SETTINGS.standing);
+  // The database must say whose it is when the session has gone. A full disk is no reason not to open.
+  if (!lastKnown && !detached) {
+    await store.write('server', (tx) => tx.remember(SETTINGS.standing, options.standing)).catch(() => undefined);
+  }
+  const known = createStore(() => lastKnown ?? options.standing);
   const standing: Client['standing'] = {
     ...known,
     async save(next) {
@@ -64,10 +72,17 @@ export async function openClient(options: ClientOptions): Promise<Client> {
   const socketUrl = `${serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;
   const engine = new Engine(context, media, () => device.openSocket(socketUrl), token);
   await engine.board.recount();
+  if (detached) {
+    engine.stop();
+    requests.abort();
+    engine.board.show({ phase: 'unauthorised' });
+  }
 
   return {
     companyId,
     memberId,
+    detached,
+    isReadOnly: readOnly,
     standing,
     records,
     media,

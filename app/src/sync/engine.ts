@@ -7,6 +7,8 @@ import { createQueue } from '../data/queue';
 import type { Change } from '../data/types';
 import { Alarm, backoffMs } from './backoff';
 import type { Context } from './context';
+import { withdrawDecisions } from './decisions';
+import { Hold } from './hold';
 import type { MediaStore } from './media';
 import { pull } from './pull';
 import { Pusher } from './push';
@@ -32,6 +34,7 @@ export class Engine implements Sync {
   private readonly uploads = createQueue();
   private readonly socket: Socket;
   private readonly pusher: Pusher;
+  private readonly hold: Hold;
   private readonly autosave = new Alarm(() => void this.sync());
   private readonly retry = new Alarm(() => void this.run());
   private readonly sweeper = new Alarm(() => void this.media.sweep().catch(() => undefined));
@@ -54,6 +57,7 @@ export class Engine implements Sync {
     this.status = this.board.status;
     this.socket = new Socket(connect, token, { onFrame: (frame) => this.hear(frame), onClose: () => this.dropped() });
     this.pusher = new Pusher(context, this.socket);
+    this.hold = new Hold(context.store.options.clock);
     context.store.subscribe((change) => this.changed(change));
 
     const terms = ({ role, plan, trialEndsAt, keyVersion } = context.standing.getState()): string =>
@@ -115,11 +119,14 @@ export class Engine implements Sync {
         await retrySetAside(context);
         this.reconsider = false;
       }
-      const again = await this.pusher.push().catch((error: unknown) => {
-        if (!isRefusal(error, 'restored')) throw error;
-        return (context.behind = true);
-      });
-      if (!again && !context.behind) return;
+      const again = await this.hold
+        .attempt(() => this.pusher.push())
+        .catch((error: unknown) => {
+          if (!isRefusal(error, 'restored')) throw error;
+          return (context.behind = true);
+        });
+      const withdrew = await withdrawDecisions(context);
+      if (!again && !withdrew && !context.behind) return;
     }
     this.retryLater();
   }
@@ -140,9 +147,13 @@ export class Engine implements Sync {
   private async finish(): Promise<void> {
     if ((await this.board.recount()).owedFiles > 0) {
       this.board.show({ phase: 'syncing' });
-      await this.media.upload();
+      await this.media.upload().catch((error: unknown) => {
+        this.board.showFiles(error);
+        throw error;
+      });
       await this.board.recount();
     }
+    this.board.showFiles(null);
     if (this.socket.isReady) this.failures = 0;
     if (!this.context.behind) this.board.show({ phase: 'synced', problem: null });
   }

@@ -7,7 +7,13 @@ import type { SyncStatus } from './types';
 type Counts = Pick<SyncStatus, 'unsent' | 'needsAttention'> & { owedFiles: number };
 
 export class StatusBoard {
-  readonly status = createStore<SyncStatus>(() => ({ phase: 'syncing', unsent: 0, needsAttention: 0, problem: null }));
+  readonly status = createStore<SyncStatus>(() => ({
+    phase: 'syncing',
+    unsent: 0,
+    needsAttention: 0,
+    problem: null,
+    filesProblem: null,
+  }));
   private counting: Promise<Counts> | null = null;
 
   constructor(private readonly store: Store) {}
@@ -20,6 +26,11 @@ export class StatusBoard {
   showFailure(error: unknown): void {
     if (error instanceof Unauthorised) this.show({ phase: 'unauthorised', problem: null });
     else this.show({ phase: 'offline', problem: error instanceof NoSignal ? null : (error as Error).message });
+  }
+
+  /** After an upload, with its failure if it had one. Records go on meanwhile. */
+  showFiles(error: unknown): void {
+    if (!(error instanceof NoSignal)) this.show({ filesProblem: error instanceof Error ? error.message : null });
   }
 
   /** Calls made while a count waits its turn share it. */

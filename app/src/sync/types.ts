@@ -21,6 +21,8 @@ export interface SyncStatus {
   needsAttention: number;
   /** Why the last round failed, when it was not for lack of signal. */
   problem: string | null;
+  /** Why files are waiting while records go on. */
+  filesProblem: string | null;
 }
 
 export interface Sync {
@@ -52,6 +54,10 @@ export interface Archive {
 export interface Client {
   companyId: Id;
   memberId: Id;
+  /** Opened with no session: it can be read and exported, and never calls the server. */
+  detached: boolean;
+  /** Detached, or after the trial. */
+  isReadOnly(): boolean;
   standing: Watched<Standing> & { save(standing: Standing): Promise<void> };
   /** Putting a certificate whose status is `issued` queues it for its number. */
   records: Records;

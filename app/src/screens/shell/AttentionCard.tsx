@@ -24,6 +24,12 @@ const REASONS: Record<NamedItem['reason'], BadgeProps & { explanation: string }>
     tone: 'warning',
     explanation: 'Someone changed this certificate before your submission or decision arrived, so theirs stands.',
   },
+  notMaster: {
+    label: 'Back in the queue',
+    tone: 'warning',
+    explanation:
+      'You were no longer a master when your decision reached the server, so this certificate has no number and is waiting for a master to approve it.',
+  },
   missed: {
     label: 'Not included',
     tone: 'warning',

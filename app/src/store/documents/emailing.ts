@@ -2,7 +2,6 @@ import type { CertificateEvent } from '@hvac/core/certificates/records';
 import { certificateParts } from '@hvac/core/documents/certificate/pages';
 import { safeDraft, type MailDraft } from '@hvac/core/documents/email/draft';
 import { makePdf, type OnProgress, type Pdf } from '@hvac/core/documents/files';
-import { isReadOnly } from '@hvac/core/team/plans';
 import type { Id } from '@hvac/core/records/common';
 import { recordEvents, type PlannedEmail } from '../../data/documents/emails';
 import { certificateSource } from '../../data/documents/source';
@@ -13,10 +12,7 @@ import { confirm } from '../feedback';
 import { pdfMaker } from './pdfMaker';
 
 /** After the trial, certificates can still be sent, but nothing can be written. */
-function writable(): boolean {
-  const { standing, clock } = getClient();
-  return !isReadOnly(standing.getState(), clock.now());
-}
+const writable = (): boolean => !getClient().isReadOnly();
 
 export async function noteEvent(ids: readonly Id[], action: CertificateEvent['action'], detail: string): Promise<void> {
   if (writable()) await recordEvents(getClient(), ids, action, detail);

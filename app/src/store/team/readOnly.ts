@@ -1,4 +1,4 @@
-import { isReadOnly, trialDaysLeft } from '@hvac/core/team/plans';
+import { trialDaysLeft } from '@hvac/core/team/plans';
 import { useSyncExternalStore } from 'react';
 import { getClient } from '../client';
 
@@ -15,10 +15,9 @@ function watchTrial(listener: () => void): () => void {
   };
 }
 
-/** True after the trial, when records can be read and exported but not changed. */
+/** True after the trial or with no session, when records can be read and exported but not changed. */
 export function useReadOnly(): boolean {
-  const { standing, clock } = getClient();
-  return useSyncExternalStore(watchTrial, () => isReadOnly(standing.getState(), clock.now()));
+  return useSyncExternalStore(watchTrial, getClient().isReadOnly);
 }
 
 /** Null on a paid plan. */
