@@ -3,6 +3,7 @@ import { toStore } from '@hvac/core/records/bodies';
 import type { Id } from '@hvac/core/records/common';
 import { hasTrait, type Kind } from '@hvac/core/records/kinds';
 import { nextEdits, type Edits, type Payload } from '@hvac/core/records/payload';
+import { dropErasedClashes } from './customers/erasedClashes';
 import { linkColumns } from './links';
 import type { Clock, Sql } from './ports';
 import { project } from './projector';
@@ -65,7 +66,7 @@ export class Transaction {
   /** For records whose row is already right. */
   async announce(records: readonly Held[]): Promise<void> {
     await project(this.sql, this.options.projections, records);
-    if (records.some(needsUpdate)) this.kinds.add('attention');
+    if ((await dropErasedClashes(this.sql, records)) || records.some(needsUpdate)) this.kinds.add('attention');
     for (const record of records) this.touch(record);
   }
 

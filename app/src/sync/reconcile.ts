@@ -1,3 +1,4 @@
+import type { Certificate } from '@hvac/core/certificates/records';
 import { resolveConflict } from '@hvac/core/records/conflicts';
 import type { Resolution } from '@hvac/core/records/merging';
 import { hasTrait } from '@hvac/core/records/kinds';
@@ -6,9 +7,10 @@ import { includesEdits, mediaIn } from '@hvac/core/records/payload';
 import { moveFiles } from '../data/files';
 import { ancestorOf, chainsOf, dropChains } from '../data/outbox';
 import type { Transaction } from '../data/transaction';
-import { heldById, needsUpdate, type Held, type Version } from '../data/versions';
+import { heldById, isShown, needsUpdate, type Held, type Version } from '../data/versions';
 import { acknowledge, heldOf, noteAccepted, type Accepted } from './accept';
 import { reviewDeletions } from './deletions';
+import { spreadErasures } from './erasures';
 import { applyResolution, noteMissed } from './resolve';
 
 export interface SetAside {
@@ -62,6 +64,7 @@ export async function reconcile(tx: Transaction, incoming: readonly Accepted[], 
     'kept',
   );
   await reviewDeletions(tx, plain, local);
+  await spreadErasures(tx, incoming);
   return setAside;
 }
 
@@ -85,7 +88,14 @@ async function settle(tx: Transaction, mine: Held, theirs: Accepted): Promise<vo
   if (chain.some(({ refusal }) => refusal !== null)) tx.kinds.add('attention');
   // After a server restore several devices hold the lost version, and its author's settle the conflict.
   if (isErased(theirs) || follows(theirs, mine) || mine.author !== tx.options.memberId) return;
-  await applyResolution(tx, mine, heldOf(theirs), resolutionOf(mine, theirs, ancestor));
+  await applyResolution(tx, mine, heldOf(theirs), resolutionOf(mine, theirs, ancestor ?? (await originalOf(tx, mine))));
+}
+
+/** Two corrections that were started apart were both made from the certificate that they correct. */
+async function originalOf(tx: Transaction, mine: Held): Promise<Held | undefined> {
+  const id = mine.kind === 'certificate' && (mine.payload.body as Certificate | null)?.corrects?.id;
+  const original = id ? (await heldById(tx.sql, [id])).get(id) : undefined;
+  return original && isShown(original) ? original : undefined;
 }
 
 export function resolutionOf(mine: Version, theirs: Version, ancestor: Version | null | undefined): Resolution {

@@ -3,8 +3,12 @@ import type { Id } from '../records/common';
 import type { Component } from '../customers/records';
 import { withAuditEntry } from './audit';
 import { blankCertificate, blankElectrical, DEFAULT_SERVICE_MONTHS } from './blank';
+import { idFrom } from './fingerprint';
 import { asDraft, requireStatus } from './transitions';
 import type { Actor, Certificate, CertificateType } from './records';
+
+/** The same on every device, so that two corrections of one certificate are one record. */
+export const correctionId = (originalId: Id): Id => idFrom(['correction', originalId]);
 
 /** A new draft that will supersede an issued certificate. Lines keep their ids, so gas and parts count once. */
 export function correction(issued: Certificate, corrects: { id: Id; number: string }, actor: Actor): Certificate {

@@ -4,7 +4,7 @@ import { withAuditEntry } from './audit';
 import { blankComponent, blankElectrical, blankGasLine, blankPipeRun } from './blank';
 import { withTypedFigure } from './figures';
 import { canonicalJson } from '../text/canonicalJson';
-import { digest } from './fingerprint';
+import { idFrom } from './fingerprint';
 import { fieldsOf } from './form';
 import { valueAt, withoutTyped, withStored, withValue } from './paths';
 import { dropOf, minutesOf, vacuumSection } from './sections/tests';
@@ -15,12 +15,7 @@ import type { Actor, Certificate, GasLine } from './records';
 function firstRowId({ audit, running }: Certificate, list: string, newId: () => Id): Id {
   if (!audit[0]) return newId();
   // A removed unit leaves its air temperatures behind, and the next must not inherit them.
-  const hex = digest([
-    audit[0].hash,
-    list,
-    list === 'indoorUnits' && running.map(({ air }) => Object.keys(air).sort()),
-  ]);
-  return hex.replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
+  return idFrom([audit[0].hash, list, list === 'indoorUnits' && running.map(({ air }) => Object.keys(air).sort())]);
 }
 
 /** Gives each question somewhere to be answered. Whatever is still empty at submit is taken out again. */

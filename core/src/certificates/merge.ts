@@ -8,6 +8,7 @@ import type { Versions } from './merging/tree';
 import { isInPlace, withOffers } from './offering';
 import type { Offer } from './offers';
 import type { Certificate, Subject } from './records';
+import { beforeDecision } from './transitions';
 
 type Drafts = Versions<Certificate>;
 
@@ -96,7 +97,11 @@ export function missedBy(submitted: Certificate, edited: Certificate, ancestor: 
 }
 
 export function mergeCertificates({ mine, theirs, ancestor }: Sides<Certificate>): Resolution {
-  if (theirs === null) return { copy: 'mine' };
+  if (theirs === null) {
+    // What was discarded was someone's earlier attempt at this correction, which this one never saw.
+    const isFresh = mine.corrects && (!ancestor || ancestor.status === 'issued') && !beforeDecision(mine);
+    return isFresh ? { write: { body: mine } } : { copy: 'mine' };
+  }
   if (mine.status === 'draft') {
     if (theirs.status !== 'draft') return { missed: missedBy(theirs, mine, ancestor) };
     const body = mergeDrafts(mine, theirs, ancestor);

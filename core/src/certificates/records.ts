@@ -214,7 +214,15 @@ export type Snapshot = z.infer<typeof snapshot>;
 
 /** Who and what a certificate is about. */
 const subject = group({
-  customer: section(group({ name: text, email: text, phone: text })),
+  customer: section(
+    group({
+      name: text,
+      email: text,
+      phone: text,
+      /** The record's last erasure when these were copied. */
+      erasedAt: z.optional(instant),
+    }),
+  ),
   site: section(group({ address: text, region })),
   equipment: section(equipment),
 });

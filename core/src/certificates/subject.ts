@@ -42,7 +42,10 @@ export function withSite(certificate: Certificate, site: Known<Site> | null): Ce
 /** Likewise, a known site goes when the customer changes. */
 export function withCustomer(certificate: Certificate, customer: Known<Customer> | null): Certificate {
   const moved = certificate.siteId !== null && certificate.customerId !== customer?.id;
-  const { name = '', email = '', phone = '' } = customer?.body ?? {};
+  const { name = '', email = '', phone = '', erasedAt } = customer?.body ?? {};
   const next = moved ? withSite(certificate, null) : certificate;
-  return copyIn({ ...next, customerId: customer?.id ?? null }, { customer: { name, email, phone } });
+  return copyIn(
+    { ...next, customerId: customer?.id ?? null },
+    { customer: { name, email, phone, ...(erasedAt && { erasedAt }) } },
+  );
 }

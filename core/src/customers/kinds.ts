@@ -2,6 +2,7 @@ import { kgCell } from '../records/cells';
 import { defineKind } from '../records/definition';
 import { byField } from '../records/merging';
 import { oneLine } from '../reminders/wording';
+import { mergeCustomers } from './erasure';
 import { customer, site, unit } from './records';
 
 /* These spreadsheets use the headings that the customer import reads. */
@@ -14,7 +15,7 @@ export const customerKind = defineKind({
   parent: null,
   label: 'Customer',
   name: ({ name }) => [name],
-  merge: byField('notes'),
+  merge: mergeCustomers,
   traits: ['referable', 'takesChildren'],
   concerns: () => false,
   table: {

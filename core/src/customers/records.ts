@@ -10,6 +10,9 @@ export const customer = group({
   phone: text,
   /** Where it is not the site's. */
   postalAddress: z.optional(z.string()),
+  /** See `erasure.ts`. */
+  erasedAt: z.nullish(instant),
+  nameErasedAt: z.nullish(instant),
   notes: text,
   mergedInto,
 });

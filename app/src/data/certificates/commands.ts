@@ -1,6 +1,6 @@
 import { moveDenial, type Move } from '@hvac/core/certificates/access';
 import { blankCertificate } from '@hvac/core/certificates/blank';
-import { anotherSystem, correction, duplicateAsService } from '@hvac/core/certificates/copies';
+import { anotherSystem, correction, correctionId, duplicateAsService } from '@hvac/core/certificates/copies';
 import { canonicalJson } from '@hvac/core/text/canonicalJson';
 import { requireSubmittable, submit, tidy } from '@hvac/core/certificates/submit';
 import { approve, CertificateRefusal, reject, reopen, requireStatus } from '@hvac/core/certificates/transitions';
@@ -12,10 +12,13 @@ import { stampLines } from '@hvac/core/stock/lineTimes';
 import type { Client } from '../../sync/types';
 import { RecordGone } from '../errors';
 import { gasLineProblems, keepUsedGas } from '../stock/certificateLines';
-import type { Reader, Writer } from '../types';
+import type { Reader } from '../types';
 import { actorOf } from './actor';
-import { requireSoleVersion } from './copies';
+import { requireSoleVersion, standingFor } from './copies';
+import { lessErased } from './erasure';
 import { peopleFor, signerOf } from './people';
+import { putInPlace, removeDraft } from './place';
+import { keepNow, takeUntouched, type Keep } from './started';
 import { keepSubject, subjectEdit, type SubjectIds } from './subjects';
 
 type Held = Stored<'certificate'>;
@@ -31,12 +34,6 @@ export function mayMove({ memberId, standing }: Client, { engineerId }: Certific
   return moveDenial(move, standing.getState().role, engineerId === memberId) === null;
 }
 
-async function create(client: Client, writer: Writer, draft: Certificate): Promise<Id> {
-  const id = client.newId();
-  await writer.put('certificate', id, draft);
-  return id;
-}
-
 async function withOwnInstruments(client: Client, reader: Reader, draft: Certificate): Promise<Certificate> {
   return { ...draft, instruments: (await reader.get('member', client.memberId))?.body.instruments ?? [] };
 }
@@ -45,25 +42,14 @@ export function startCertificate(
   client: Client,
   type: CertificateType,
   about: SubjectIds & { jobId?: Id } = {},
+  keep: Keep = keepNow,
 ): Promise<Id> {
   return client.records.transaction(async (writer) => {
     const actor = await actorOf(client, writer);
     const job = about.jobId ? await writer.get('job', about.jobId) : null;
     const fill = await subjectEdit(writer, { customerId: job?.body.customerId, ...about });
-    const id = await create(
-      client,
-      writer,
-      await withOwnInstruments(client, writer, fill(blankCertificate(type, actor))),
-    );
-    if (job) {
-      await writer.put('jobItem', client.newId(), {
-        jobId: job.id,
-        addedAt: actor.at,
-        type: 'certificate',
-        certificateId: id,
-      });
-    }
-    return id;
+    const draft = await withOwnInstruments(client, writer, fill(blankCertificate(type, actor)));
+    return keep(client, writer, { id: client.newId(), draft, jobId: job?.id });
   });
 }
 
@@ -81,9 +67,11 @@ function correctionsOf(reader: Reader, id: Id): Promise<{ id: Id; state: string;
 }
 
 async function requireSoleCorrection(reader: Reader, original: { id: Id; number: string }): Promise<void> {
-  const rival = (await correctionsOf(reader, original.id)).find(
-    ({ state }) => state !== 'draft' && state !== 'rejected',
-  );
+  const standing = await standingFor(reader, original);
+  const rival =
+    standing.id === original.id
+      ? (await correctionsOf(reader, original.id)).find(({ state }) => state !== 'draft' && state !== 'rejected')
+      : standing;
   if (!rival) return;
   throw new CertificateRefusal(
     rival.number
@@ -96,7 +84,7 @@ async function requireSoleCorrection(reader: Reader, original: { id: Id; number:
 export function submitCertificate(client: Client, id: Id): Promise<Certificate> {
   return client.records.transaction(async (writer) => {
     const stored = await held(writer, id);
-    const { body } = stored;
+    const body = await lessErased(writer, stored.body);
     requireSubmittable(body);
     if (body.corrects) await requireSoleCorrection(writer, body.corrects);
     await requireSoleVersion(writer, id);
@@ -123,8 +111,7 @@ export function submitCertificate(client: Client, id: Id): Promise<Certificate> 
         needsApproval: isTeamPlan(client.standing.getState().plan),
       },
     );
-    // A copy remembers its original, so that the original cannot be issued as well.
-    await writer.put('certificate', id, { ...locked, conflictOf: body.conflictOf });
+    await putInPlace(client, writer, id, locked);
 
     const { instruments } = locked;
     const isOwn = engineer.id === client.memberId && body.engineerId === client.memberId && !locked.corrects;
@@ -163,8 +150,8 @@ export function reopenCertificate(client: Client, id: Id): Promise<void> {
   });
 }
 
-/** Gives the draft that corrects it: this member's, if one has been started. */
-export function correctCertificate(client: Client, id: Id): Promise<Id> {
+/** Gives the draft that corrects it: the one that has been started, if there is one. */
+export function correctCertificate(client: Client, id: Id, keep: Keep = keepNow): Promise<Id> {
   return client.records.transaction(async (writer) => {
     const { body, issue } = await held(writer, id);
     if (!issue) throw new CertificateRefusal('A certificate can be corrected once it has its number.');
@@ -174,10 +161,16 @@ export function correctCertificate(client: Client, id: Id): Promise<Id> {
       'certificate',
       (await correctionsOf(writer, id)).map((row) => row.id),
     );
-    const own = started.find((draft) => draft.body.engineerId === client.memberId);
+    const actor = await actorOf(client, writer);
+    const begun =
+      started.find((each) => each.body.engineerId === client.memberId) ??
+      started.find((each) => each.id === correctionId(id));
+    if (begun?.body.status === 'rejected') await writer.put('certificate', begun.id, reopen(begun.body, actor));
+    if (begun) return begun.id;
     // The first release did not date parts, and a correction must not move them.
     const dated = stampLines(body, body.updatedAt);
-    return own?.id ?? create(client, writer, correction(dated, original, await actorOf(client, writer)));
+    const draft = await lessErased(writer, correction(dated, original, actor), body);
+    return keep(client, writer, { id: correctionId(id), draft });
   });
 }
 
@@ -192,22 +185,21 @@ export function duplicateCertificate(
   client: Client,
   id: Id,
   type: Exclude<CertificateType, 'commissioning'>,
+  keep: Keep = keepNow,
 ): Promise<Id> {
   return client.records.transaction(async (writer) => {
     const copy = duplicateAsService((await held(writer, id)).body, type, await actorOf(client, writer));
-    return create(client, writer, await withOwnInstruments(client, writer, await refreshed(writer, copy)));
+    const draft = await withOwnInstruments(client, writer, await refreshed(writer, copy));
+    return keep(client, writer, { id: client.newId(), draft });
   });
 }
 
-export function startAnotherSystem(client: Client, id: Id): Promise<Id> {
+export function startAnotherSystem(client: Client, id: Id, keep: Keep = keepNow): Promise<Id> {
   return client.records.transaction(async (writer) => {
     const { body } = await held(writer, id);
     const copy = await refreshed(writer, anotherSystem(body, await actorOf(client, writer), client.newId));
-    return create(
-      client,
-      writer,
-      body.engineerId === client.memberId ? copy : await withOwnInstruments(client, writer, copy),
-    );
+    const draft = body.engineerId === client.memberId ? copy : await withOwnInstruments(client, writer, copy);
+    return keep(client, writer, { id: client.newId(), draft });
   });
 }
 
@@ -220,13 +212,10 @@ export function requireDiscardable(client: Client, draft: Certificate): void {
 /** With `gasUsed`, the draft's gas stays on its cylinders' statements. */
 export function discardDraft(client: Client, id: Id, { gasUsed }: { gasUsed: boolean }): Promise<void> {
   return client.records.transaction(async (writer) => {
-    const { body, author } = await held(writer, id);
+    if ((await takeUntouched(writer, id)) && !(await writer.get('certificate', id))) return;
+    const { body } = await held(writer, id);
     requireDiscardable(client, body);
-    // The server cannot read whose draft it is, but lets its last writer discard it.
-    if (author !== client.memberId && client.standing.getState().role !== 'master') {
-      await writer.put('certificate', id, body);
-    }
     if (gasUsed) await keepUsedGas(writer, id, body, client.newId);
-    await writer.remove('certificate', id);
+    await removeDraft(client, writer, id);
   });
 }

@@ -5,9 +5,10 @@ import type { Client } from '../../sync/types';
 import { RecordGone } from '../errors';
 import type { Reader } from '../types';
 import { actorOf } from './actor';
+import { lessErased } from './erasure';
 import type { CertificateRow } from './projection';
 
-/* A certificate and the copies that conflicts have made of it record one visit, which is issued once. */
+/* A certificate and the copies that conflicts have made of it, or two corrections of one, record one visit, which is issued once. */
 
 export type Rival = Pick<CertificateRow, 'id' | 'state' | 'number'>;
 
@@ -18,6 +19,7 @@ export async function rivalOf(reader: Reader, id: Id): Promise<Rival | null> {
        copies AS MATERIALIZED (SELECT id, conflictOf FROM certificates WHERE conflictOf IS NOT NULL),
        visit(id) AS (
          SELECT ?1
+         UNION SELECT id FROM certificates WHERE correctsId = (SELECT correctsId FROM certificates WHERE id = ?1)
          UNION SELECT iif(copies.id = visit.id, conflictOf, copies.id) FROM copies, visit WHERE visit.id IN (copies.id, conflictOf)
        )
      SELECT id, state, number FROM certificates
@@ -41,7 +43,7 @@ export async function requireSoleVersion(reader: Reader, id: Id, { unlessPending
 /** The certificate that stands for an issued one today: itself, or the last of its corrections. */
 export async function standingFor(reader: Reader, issued: { id: Id; number: string }): Promise<typeof issued> {
   const [later] = await reader.query<typeof issued>(
-    'SELECT id, number FROM certificates WHERE correctsId = ? AND number IS NOT NULL ORDER BY number DESC',
+    'SELECT id, number FROM certificates WHERE number = (SELECT supersededBy FROM certificates WHERE id = ?1) AND correctsId IS NOT NULL',
     [issued.id],
   );
   return later ? standingFor(reader, later) : issued;
@@ -55,6 +57,7 @@ export function turnIntoCorrection(client: Client, id: Id): Promise<void> {
     const rival = await rivalOf(writer, id);
     if (!rival?.number) throw new CertificateRefusal('A certificate can be corrected once it has its number.');
     const original = await standingFor(writer, { id: rival.id, number: rival.number });
-    await writer.put('certificate', id, asCorrection(draft, original, await actorOf(client, writer)));
+    const turned = asCorrection(draft, original, await actorOf(client, writer));
+    await writer.put('certificate', id, await lessErased(writer, turned));
   });
 }

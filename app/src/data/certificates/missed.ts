@@ -15,8 +15,7 @@ async function draftFor(client: Client, id: Id): Promise<Id> {
   const { body, issue } = stored;
   if (issue) {
     const standing = await standingFor(client.records, { id, number: issue.number });
-    // A correction that was started earlier may itself have been sent back.
-    return draftFor(client, await correctCertificate(client, standing.id));
+    return correctCertificate(client, standing.id);
   }
   if (body.status === 'rejected') await reopenCertificate(client, id);
   else if (body.status !== 'draft') {

@@ -5,6 +5,7 @@ import type { Stored } from '@hvac/core/records/kinds';
 import { deleteRows, insertRows } from '../rows';
 import { searchText } from '../search';
 import type { Projection } from '../types';
+import { markStanding } from './superseded';
 
 export interface CertificateRow {
   id: Id;
@@ -65,11 +66,9 @@ function rowOf({ id, body, issue }: Stored<'certificate'>): CertificateRow {
   };
 }
 
-const CORRECTION = `SELECT max(later.number) FROM certificates later WHERE later.correctsId = certificates.id`;
-
 export const certificatesProjection: Projection = {
   name: 'certificates',
-  version: 1,
+  version: 2,
   kinds: ['certificate', 'certificateEvent'],
   tables: ['certificates', 'emailed'],
   schema: `
@@ -101,18 +100,10 @@ export const certificatesProjection: Projection = {
     await insertRows(sql, 'certificates', rows);
     await insertRows(sql, 'emailed', emailed);
 
-    // A certificate, its correction and its mail events can arrive in any order, so each looks at the others afresh.
     const touched = [
       ...rows.flatMap(({ id, number, correctsId }) => (number ? [id, correctsId ?? id] : [])),
       ...emailed.map(({ id }) => id),
     ];
-    if (touched.length === 0) return;
-    await sql.run(
-      `UPDATE certificates
-       SET supersededBy = (${CORRECTION}),
-           toEmail = number IS NOT NULL AND (${CORRECTION}) IS NULL AND id NOT IN (SELECT id FROM emailed)
-       WHERE id IN (SELECT value FROM json_each(?))`,
-      [JSON.stringify([...new Set(touched)])],
-    );
+    await markStanding(sql, touched);
   },
 };

@@ -7,6 +7,7 @@ import type { Id } from '@hvac/core/records/common';
 import type { Client } from '../../sync/types';
 import type { Writer } from '../types';
 import { actorOf } from './actor';
+import { keepNow, takeUntouched } from './started';
 
 /** One member's edits that the database does not have yet, by draft. Writing is synchronous, so a reload cannot beat it. */
 export interface UnsavedText {
@@ -51,6 +52,11 @@ export function save(client: Client, id: Id, unsaved: Unsaved, shape: object = u
   const { known, ancestor, draft } = unsaved;
   async function write(writer: Writer): Promise<Outcome> {
     const stored = (await writer.get('certificate', id))?.body;
+    const started = await takeUntouched(writer, id);
+    if (!stored && started) {
+      await keepNow(client, writer, { id, draft, jobId: started.jobId });
+      return { saved: draft };
+    }
     if (!stored) {
       const movedTo = client.newId();
       await writer.put('certificate', movedTo, conflictCopy(draft, id, await actorOf(client, writer)));

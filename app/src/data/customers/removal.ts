@@ -1,11 +1,12 @@
+import { afterErasure, erased } from '@hvac/core/customers/erasure';
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
 import { kindsDeletedWith } from '@hvac/core/records/links';
+import { RecordGone } from '../errors';
 import type { Reader, Records, Writer } from '../types';
+import { allIds } from './survivors';
 
 export type Removable = 'customer' | 'site' | 'unit' | 'job';
-
-const ERASED_NAME = 'Erased customer';
 
 /** A certificate belongs to the customer and site that it names, and to those where its unit now stands. */
 const CERTIFICATES_OF: Record<Removable, string> = {
@@ -66,11 +67,15 @@ export async function requireErasable(reader: Reader, id: Id): Promise<void> {
 }
 
 /** Issued certificates stay as they were signed. So do sites and units, which the F-Gas record needs. */
-export function eraseContactDetails(records: Records, id: Id, nameToo: boolean): Promise<void> {
+export function eraseContactDetails(records: Records, id: Id, nameToo: boolean, now: Date = new Date()): Promise<void> {
   return records.transaction(
     async (writer) => {
       await requireErasable(writer, id);
-      await writer.patch('customer', id, { email: '', phone: '', notes: '', ...(nameToo && { name: ERASED_NAME }) });
+      const [survivor, ...former] = await writer.getMany('customer', await allIds(writer, id));
+      if (!survivor) throw new RecordGone();
+      const body = erased(survivor.body, now, nameToo);
+      const others = former.map((each) => ({ id: each.id, body: afterErasure(each.body, body) }));
+      await writer.putMany('customer', [{ id: survivor.id, body }, ...others]);
     },
     { afterTrial: true },
   );

@@ -1,11 +1,14 @@
+import { holdsErased } from '@hvac/core/certificates/erasure';
 import type { CertificateEvent } from '@hvac/core/certificates/records';
 import { wordingOf } from '@hvac/core/certificates/wording/frozen';
+import { isErased } from '@hvac/core/customers/erasure';
 import { certificateParts } from '@hvac/core/documents/certificate/pages';
 import { intoEmails } from '@hvac/core/documents/email/batches';
 import { fillTemplate, templateValues, type Enclosed } from '@hvac/core/documents/email/template';
 import { expectedBytes } from '@hvac/core/documents/files';
 import type { Id } from '@hvac/core/records/common';
 import type { Client } from '../../sync/types';
+import { getSurvivor } from '../customers/survivors';
 import { certificateSource, companyOf } from './source';
 
 export const MAX_EMAILED = 500;
@@ -15,6 +18,8 @@ export interface PlannedEmail {
   customer: string;
   /** Set when the customer's record has no address, and so should keep the one that is typed. */
   askingFor: Id | null;
+  /** The customer's details have been erased, so the address that is typed is kept nowhere. */
+  erased: boolean;
   to: string;
   subject: string;
   body: string;
@@ -33,20 +38,23 @@ const ownName = async ({ records, memberId }: Client): Promise<string> =>
   (await records.get('member', memberId))?.body.displayName ?? '';
 
 type File = PlannedEmail['files'][number] &
-  Pick<PlannedEmail, 'customer' | 'askingFor' | 'to'> & { bytes: number; enclosed: Enclosed };
+  Pick<PlannedEmail, 'customer' | 'askingFor' | 'erased' | 'to'> & { bytes: number; enclosed: Enclosed };
 
 async function filesOf(client: Client, certificateId: Id): Promise<File[]> {
   const source = await certificateSource(client, certificateId);
   const { certificate, issue } = source;
   if (!issue) return [];
-  const record = certificate.customerId ? await client.records.get('customer', certificate.customerId) : null;
+  const record = await getSurvivor(client.records, 'customer', certificate.customerId);
+  const isGone = record !== null && holdsErased(certificate, record.body);
   const known = record?.body.email.trim();
+  const erased = record !== null && !known && isErased(record.body);
   const shared = {
     certificateId,
-    customer: certificate.customerId ?? certificateId,
-    askingFor: record && !known ? record.id : null,
+    customer: record?.id ?? certificate.customerId ?? certificateId,
+    askingFor: record && !known && !erased ? record.id : null,
+    erased,
     // The customer's record is kept up to date, and the certificate is frozen.
-    to: known || certificate.customer.email.trim(),
+    to: known || (isGone ? '' : certificate.customer.email.trim()),
     enclosed: {
       certificate,
       title: wordingOf(certificate).title,
@@ -71,12 +79,13 @@ export async function planEmails(client: Client, ids: readonly Id[]): Promise<Em
   for (const id of new Set(ids)) each.push(await filesOf(client, id));
 
   const emails = intoEmails(each.flat()).map((files): PlannedEmail => {
-    const { customer, askingFor } = files[0] as File;
+    const { customer, askingFor, erased } = files[0] as File;
     const values = templateValues([...new Set(files.map(({ enclosed }) => enclosed))], company, sender);
     const { subject, body } = fillTemplate(company, values);
     return {
       customer,
       askingFor,
+      erased,
       to: files.find(({ to }) => to)?.to ?? '',
       subject: files.every(({ part }) => part > 0) ? `${subject} (more photos)` : subject,
       body,

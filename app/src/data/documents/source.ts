@@ -5,8 +5,10 @@ import { wordingOf } from '@hvac/core/certificates/wording/frozen';
 import type { CertificateSource } from '@hvac/core/documents/certificate/source';
 import type { Id } from '@hvac/core/records/common';
 import { UNKNOWN_MEMBER, type Company } from '@hvac/core/team/records';
+import { lessErased } from '../certificates/erasure';
 import { listCertificates } from '../certificates/list';
 import { peopleFor } from '../certificates/people';
+import { untouchedDraft } from '../certificates/started';
 import type { Reader } from '../types';
 
 interface Account {
@@ -40,9 +42,10 @@ export async function certificateSource(account: Account, id: Id): Promise<Certi
     account.records.get('certificate', id),
     listCertificates(account.records, { ids: [id] }),
   ]);
-  if (!stored) throw new Error('This certificate has been deleted, or has not reached this device yet.');
+  const held = stored?.body ?? (await untouchedDraft(account.records, id));
+  if (!held) throw new Error('This certificate has been deleted, or has not reached this device yet.');
   // A draft is shown as it would be issued, without whatever has been switched off.
-  const body = stored.body.snapshot ? stored.body : tidy(stored.body);
+  const body = held.snapshot ? held : tidy(await lessErased(account.records, held));
   const snapshot = body.snapshot ?? (await snapshotNow(account, body));
-  return { certificate: { ...body, snapshot }, issue: stored.issue, supersededBy: row?.supersededBy ?? null };
+  return { certificate: { ...body, snapshot }, issue: stored?.issue ?? null, supersededBy: row?.supersededBy ?? null };
 }

@@ -7,6 +7,7 @@ import type { Visit } from '@hvac/core/reminders/visits';
 import type { Client } from '../../sync/types';
 import { newUnit } from '../customers/newUnit';
 import type { Reader } from '../types';
+import { erasedAmong, namelessTest } from './erased';
 import { Directory, FITS, UnitPool, linkedRows, type Known } from './matching';
 
 type Importer = Pick<Client, 'newId' | 'randomBytes' | 'clock'>;
@@ -29,6 +30,9 @@ interface UnitRow {
 
 const NORTHERN_IRELAND = /\bBT\d{1,2} ?\d[A-Z]{2}\b|northern ireland/i;
 
+const NAMELESS =
+  'It matches a customer whose name was erased, so it was left out. If it is someone else, add them by hand.';
+
 /** A firm that keeps only the last service is reminded one interval on. */
 export function serviceDateOf({ nextServiceOn, lastServiceOn, serviceMonths }: CustomerRow): IsoDate | null {
   return nextServiceOn ?? (lastServiceOn && monthsAfter(lastServiceOn, serviceMonths ?? DEFAULT_SERVICE_MONTHS));
@@ -45,7 +49,7 @@ async function certified(records: Reader): Promise<Map<Id, Pick<Visit, 'leakChec
   return new Map(rows.map(({ unitId, leakChecked }) => [unitId, { leakChecked: leakChecked === 1 }]));
 }
 
-async function loadDirectory(records: Reader): Promise<[Directory, UnitPool]> {
+async function loadDirectory(records: Reader): Promise<[Directory, UnitPool, Set<Id>]> {
   const [directory, pool] = [new Directory(), new UnitPool()];
   const customers = new Map((await records.list('customer')).map(({ id, body }) => [id, { id, body: { ...body } }]));
   const sites = new Map((await records.list('site')).map(({ id, body }) => [id, { id, body }]));
@@ -63,12 +67,14 @@ async function loadDirectory(records: Reader): Promise<[Directory, UnitPool]> {
     directory.addSerial(customer.id, unit);
     pool.add(unit);
   }
-  return [directory, pool];
+  const erased = await erasedAmong(records, [...customers.values()]);
+  for (const customer of customers.values()) if (erased.has(customer.id)) directory.addErased(customer);
+  return [directory, pool, erased];
 }
 
 /** Works out what importing those rows would write. It fills blanks, and changes nothing that was entered in the app. */
 export async function planImport(records: Reader, client: Importer, rows: readonly CustomerRow[]): Promise<ImportPlan> {
-  const [directory, pool] = await loadDirectory(records);
+  const [directory, pool, erased] = await loadDirectory(records);
   const visited = await certified(records);
   const importedOn = localDate(client.clock.now());
   const [customers, sites, units] = [new Set<Known<Customer>>(), new Set<Known<Site>>(), new Set<Known<Unit>>()];
@@ -96,15 +102,20 @@ export async function planImport(records: Reader, client: Importer, rows: readon
   }
 
   const unitRows: UnitRow[] = [];
+  const isNameless = await namelessTest(records);
   for (const linked of linkedRows(rows)) {
     const known = linked.map((row) => directory.customer(row));
+    if (!known.some(Boolean) && linked.some(isNameless)) {
+      problems.push(...linked.map(({ line }) => ({ line, message: NAMELESS })));
+      continue;
+    }
     const shared =
       known.find(Boolean) ??
       directory.namesake(linked) ??
       create(customers, { name: linked[0].name, email: '', phone: '', notes: '' });
     for (const [index, row] of linked.entries()) {
       const customer = known[index] ?? shared;
-      fill(customers, customer, { email: row.email, phone: row.phone, notes: row.notes });
+      if (!erased.has(customer.id)) fill(customers, customer, { email: row.email, phone: row.phone, notes: row.notes });
       const unit = directory.unitWithSerial(customer.id, row.serial);
       if (unit) pool.reserve(unit);
       else if (row.address) siteOf(customer.id, row.address);

@@ -53,6 +53,7 @@ export function linkedRows(rows: readonly CustomerRow[]): [CustomerRow, ...Custo
 /** Finds the customer, site and unit that a row is about. */
 export class Directory {
   private readonly customers = new Map<string, Known<Customer>>();
+  private readonly erased = new Map<string, Known<Customer>>();
   private readonly sites = new Map<string, Known<Site>>();
   private readonly bySerial = new Map<string, Known<Unit>>();
 
@@ -64,6 +65,10 @@ export class Directory {
     }
   }
 
+  addErased(customer: Known<Customer>): void {
+    this.erased.set(nameKey(customer.body.name), customer);
+  }
+
   customer(row: CustomerRow): Known<Customer> | undefined {
     return marksOf(row, row.address, row.serial)
       .map((mark) => this.customers.get(mark))
@@ -73,10 +78,12 @@ export class Directory {
   /** A customer of the same name whose details those rows do not contradict. */
   namesake(rows: readonly [CustomerRow, ...CustomerRow[]]): Known<Customer> | undefined {
     const namesake = this.customers.get(nameKey(rows[0].name));
+    // With no address, nothing tells these rows from the details that were erased.
+    const erased = this.erased.get(nameKey(rows[0].name));
     const { email = '', phone = '' } = namesake?.body ?? {};
     const fits = (row: CustomerRow): boolean =>
       agree(email.toLowerCase(), row.email.toLowerCase()) && agree(phoneKey(phone), phoneKey(row.phone));
-    return rows.every(fits) ? namesake : undefined;
+    return rows.every(fits) ? namesake : rows.some(({ address }) => address) ? undefined : erased;
   }
 
   addSite(site: Known<Site>): void {

@@ -2,15 +2,22 @@ import type { Move } from '@hvac/core/certificates/access';
 import type { Certificate, CertificateType } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import * as commands from '../../data/certificates/commands';
+import { placeOf } from '../../data/certificates/place';
+import { keepOnceChanged } from '../../data/certificates/started';
 import { getClient } from '../client';
 import { askToDiscard } from '../stock/stock';
 
 export const startCertificate = (
   type: CertificateType,
   about?: Parameters<typeof commands.startCertificate>[2],
-): Promise<Id> => commands.startCertificate(getClient(), type, about);
+): Promise<Id> => commands.startCertificate(getClient(), type, about, keepOnceChanged);
 
-export const submitCertificate = (id: Id): Promise<Certificate> => commands.submitCertificate(getClient(), id);
+/** Gives the id that it now has, which differs for a conflict copy. */
+export async function submitCertificate(id: Id): Promise<Id> {
+  const place = await placeOf(getClient().records, id);
+  await commands.submitCertificate(getClient(), id);
+  return place;
+}
 
 /** `readOp` is the `op` of the version on screen. */
 export const approveCertificate = (id: Id, readOp: Id): Promise<void> =>
@@ -21,12 +28,14 @@ export const rejectCertificate = (id: Id, reason: string, readOp: Id): Promise<v
 
 export const reopenCertificate = (id: Id): Promise<void> => commands.reopenCertificate(getClient(), id);
 
-export const correctCertificate = (id: Id): Promise<Id> => commands.correctCertificate(getClient(), id);
+export const correctCertificate = (id: Id): Promise<Id> =>
+  commands.correctCertificate(getClient(), id, keepOnceChanged);
 
 export const duplicateCertificate = (id: Id, type: Exclude<CertificateType, 'commissioning'>): Promise<Id> =>
-  commands.duplicateCertificate(getClient(), id, type);
+  commands.duplicateCertificate(getClient(), id, type, keepOnceChanged);
 
-export const startAnotherSystem = (id: Id): Promise<Id> => commands.startAnotherSystem(getClient(), id);
+export const startAnotherSystem = (id: Id): Promise<Id> =>
+  commands.startAnotherSystem(getClient(), id, keepOnceChanged);
 
 /** Asks first. False when the draft was kept. */
 export async function discardDraft(id: Id, draft: Certificate): Promise<boolean> {

@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { actorOf } from '../../data/certificates/actor';
 import { Autosave, type AutosaveEvents } from '../../data/certificates/autosave';
+import { openDraft } from '../../data/certificates/opening';
 import { subjectEdit, type SubjectIds } from '../../data/certificates/subjects';
 import { unsavedTextOf } from '../../platform/unsavedText';
 import { getClient } from '../client';
@@ -35,21 +36,13 @@ export interface OpenDraft {
   saveError: Error | null;
 }
 
-export interface Opened {
-  certificate: Certificate;
-  engineerName: string;
-}
-
 /** Read once, and again on `reload`. While it is open, `useDraftForm` follows it. */
-export function useOpenedCertificate(id: Id): Live<Opened | null> {
+export function useOpenedCertificate(id: Id): Live<Certificate | null> {
   return useLive(
     [],
     async (client) => {
       await recovered(client);
-      const certificate = (await client.records.get('certificate', id))?.body;
-      if (!certificate) return null;
-      const engineer = await client.records.get('member', certificate.engineerId);
-      return { certificate, engineerName: engineer?.body.displayName ?? '' };
+      return openDraft(client, id);
     },
     [id],
   );

@@ -56,7 +56,8 @@ export async function sendEmail(
   const outcome = pdfOnly ? 'downloadedToAttach' : await composeMail({ ...draft, attachments });
   if (outcome === 'cancelled') return outcome;
   // The mail app lets the user change the address, so this is only what was filled in.
-  const detail = pdfOnly || outcome === 'shared' ? '' : `Addressed to ${[...draft.to, ...draft.cc].join(', ')}`;
+  const detail =
+    pdfOnly || outcome === 'shared' || email.erased ? '' : `Addressed to ${[...draft.to, ...draft.cc].join(', ')}`;
   await noteEvent(
     email.files.flatMap(({ certificateId, part }) => (part === 0 ? certificateId : [])),
     outcome,

@@ -1,5 +1,7 @@
 import { formatUkTime } from '../../dates/ukTime';
 import { DRAFT_LABEL } from '../../certificates/state';
+import { signerId } from '../../certificates/people';
+import { supersessions, type Numbered } from '../../certificates/supersession';
 import { snapshotOf } from '../../certificates/submit';
 import { writeCsv } from '../../text/csv';
 import { indexRow } from '../../documents/certificate/indexRow';
@@ -60,7 +62,9 @@ class Output implements Lookup {
   readonly written: Written = { certificates: 0, missingFiles: 0, unreadable: 0 };
   readonly others = new Map<Id, Stored>();
   readonly numbers = new Map<Id, string>();
-  readonly corrections = new Map<Id, string>();
+  readonly corrections: Numbered[] = [];
+  /** Worked out once every record has been noted. */
+  private replaced?: Map<Id, string>;
   readonly tables = new Map<string, Row[]>();
   company: Bodies['company'] | undefined;
   private readonly paths = new Map<Id, string>();
@@ -85,7 +89,7 @@ class Output implements Lookup {
     this.written.certificates += 1;
     const [number, corrects] = [record.issue?.number, record.body.corrects?.id];
     if (number) this.numbers.set(record.id, number);
-    if (number && corrects && number > (this.corrections.get(corrects) ?? '')) this.corrections.set(corrects, number);
+    if (number && corrects) this.corrections.push({ id: record.id, correctsId: corrects, number });
   }
 
   /** What cannot be worked out for one record holds back no other. A failure to write still ends everything. */
@@ -127,10 +131,11 @@ class Output implements Lookup {
   }
 
   private sourceOf({ id, body, issue }: Stored<'certificate'>): CertificateSource {
-    const engineer = this.body(memberKind, body.engineerId) ?? UNKNOWN_MEMBER;
+    this.replaced ??= supersessions(this.corrections);
+    const engineer = this.body(memberKind, signerId(body)) ?? UNKNOWN_MEMBER;
     const snapshot = body.snapshot ?? (this.company && snapshotOf(body, this.company, engineer));
     if (!snapshot) throw new Error('A draft cannot be laid out without its company.');
-    return { certificate: { ...body, snapshot }, issue, supersededBy: this.corrections.get(id) ?? null };
+    return { certificate: { ...body, snapshot }, issue, supersededBy: this.replaced.get(id) ?? null };
   }
 
   private async writePdf(id: Id, source: CertificateSource, stem: string, pdfMaker: PdfMaker): Promise<string[]> {

@@ -22,7 +22,7 @@ const TOGETHER = [
   ['nextServiceDate', 'serviceMonths'],
 ];
 
-const QUIET = ['at', 'takenAt', 'label', 'rejectReason', 'conflictOf', 'engineerId'];
+const QUIET = ['at', 'takenAt', 'label', 'rejectReason', 'conflictOf', 'engineerId', 'erasedAt'];
 
 /** These have rules of their own. */
 const APART = {

@@ -40,9 +40,9 @@ export const DraftEditor = memo(function DraftEditor({ form, saveError }: Omit<O
 
   async function submit(): Promise<void> {
     await saved();
-    await submitCertificate(id);
+    const place = await submitCertificate(id);
     setReviewing(false);
-    nav.backTo('CertificateDetail', { id });
+    nav.backTo('CertificateDetail', { id: place });
   }
 
   async function preview(): Promise<void> {

@@ -1,3 +1,4 @@
+import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import { useRef, useState, type ReactElement } from 'react';
 import { ReadOnlyNotice } from '../../../components/ReadOnlyNotice';
@@ -5,7 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { EmptyState, Loaded } from '../../../components/States';
 import { useNav, useParams } from '../../../navigation/useNav';
 import { mayMove } from '../../../store/certificates/commands';
-import { useDraftForm, useOpenedCertificate, type Opened } from '../../../store/certificates/draft';
+import { useDraftForm, useOpenedCertificate } from '../../../store/certificates/draft';
 import { toast } from '../../../store/feedback';
 import { useReadOnly } from '../../../store/team/readOnly';
 import { EditorContext } from './context';
@@ -14,7 +15,7 @@ import { Focus } from './focus';
 
 interface Props {
   id: Id;
-  opened: Opened;
+  opened: Certificate;
   /** Another device has submitted or discarded it. */
   onClosed(): void;
 }
@@ -22,7 +23,7 @@ interface Props {
 function OpenDraft({ id, opened, onClosed }: Props): ReactElement {
   const nav = useNav();
   const told = useRef(false);
-  const { editing, ...draft } = useDraftForm(id, opened.certificate, {
+  const { editing, ...draft } = useDraftForm(id, opened, {
     replaced(certificate) {
       if (certificate?.status !== 'draft') return onClosed();
       // A colleague's typing arrives every few seconds.
@@ -49,7 +50,7 @@ export default function EditorScreen(): ReactElement {
   const { id } = useParams('Editor');
   const live = useOpenedCertificate(id);
   const readOnly = useReadOnly();
-  if (live.data?.certificate.status === 'draft' && mayMove(live.data.certificate, 'draft') && !readOnly) {
+  if (live.data?.status === 'draft' && mayMove(live.data, 'draft') && !readOnly) {
     return <OpenDraft key={id} id={id} opened={live.data} onClosed={live.reload} />;
   }
   const action = { label: 'Open the certificate', onPress: () => nav.backTo('CertificateDetail', { id }) };
@@ -57,7 +58,7 @@ export default function EditorScreen(): ReactElement {
     <Screen title="Certificate">
       <ReadOnlyNotice />
       <Loaded live={live} what="draft">
-        {({ certificate: { status } }) => (
+        {({ status }) => (
           <EmptyState
             icon="lock"
             title="This can't be edited here"
