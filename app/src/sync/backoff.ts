@@ -3,8 +3,8 @@ const FIRST_MS = 500;
 const LONGEST_MS = 8_000;
 
 /** Doubles with each failure, and is spread so that devices do not all return to a restarted server together. */
-export function backoffMs(failures: number, random: number): number {
-  return Math.min(LONGEST_MS, FIRST_MS * 2 ** failures) * (0.5 + random / 2);
+export function backoffMs(failures: number, random: number, longestMs: number = LONGEST_MS): number {
+  return Math.min(longestMs, FIRST_MS * 2 ** failures) * (0.5 + random / 2);
 }
 
 /** At most one call waiting. The sooner of two requests stands. */

@@ -6,13 +6,18 @@ import type { Context } from './context';
 import { sealVersion } from './seal';
 
 export const BATCH_RECORDS = LIMITS.batchRecords;
-/** Small enough to get through on a weak signal, and for the screen to stay alive while it is sealed. */
+/** Small enough for the screen to stay alive while it is sealed. */
 const BATCH_BYTES = LIMITS.batchBytes / 2;
+/** Of a record on the wire, beside its payload. */
+const HEADER_BYTES = 350;
+
+/** What the link should carry in a few seconds. */
+export const batchBytes = ({ api }: Context): number => Math.min(BATCH_BYTES, api.link.fit('up'));
 
 /** The leading items that fit one request, and always at least one. */
-export function fitting<Item extends { size: number }>(items: readonly Item[]): Item[] {
+export function fitting<Item extends { size: number }>(items: readonly Item[], most: number = BATCH_BYTES): Item[] {
   let bytes = 0;
-  const end = items.findIndex(({ size }, index) => (bytes += size) > BATCH_BYTES && index > 0);
+  const end = items.findIndex(({ size }, index) => (bytes += size + HEADER_BYTES) > most && index > 0);
   return end < 0 ? [...items] : items.slice(0, end);
 }
 
@@ -27,15 +32,19 @@ export interface Batch {
   next: number | null;
 }
 
+/** A deletion waits until the device has seen everything that might still need the record. */
+const NOT_DELETED = 'AND NOT EXISTS (SELECT 1 FROM records r WHERE r.id = outbox.id AND r.deleted)';
+
 /** Seals the next entries of the outbox, which from now on count as sent. */
-export async function takeBatch({ store, cipher, keys, companyId }: Context, after: number): Promise<Batch> {
+export async function takeBatch(context: Context, after: number, upToDate: boolean): Promise<Batch> {
+  const { store, cipher, keys, companyId } = context;
   const { entries, more } = await store.read(async (sql) => {
     const waiting = await sql.all<{ position: number; size: number }>(
       `SELECT position, octet_length(payload) AS size FROM outbox
-       WHERE position > ? AND refusal IS NULL ORDER BY position LIMIT ${BATCH_RECORDS}`,
+       WHERE position > ? AND refusal IS NULL ${upToDate ? '' : NOT_DELETED} ORDER BY position LIMIT ${BATCH_RECORDS}`,
       [after],
     );
-    const positions = fitting(waiting).map(({ position }) => position);
+    const positions = fitting(waiting, batchBytes(context)).map(({ position }) => position);
     store.sentThrough = Math.max(store.sentThrough, positions.at(-1) ?? 0);
     const where = `position ${AMONG} ORDER BY position`;
     return {
@@ -49,13 +58,9 @@ export async function takeBatch({ store, cipher, keys, companyId }: Context, aft
   return { outgoing, next: more ? (entries.at(-1)?.position ?? null) : null };
 }
 
-/** Each certificate is issued by a request of its own, in its turn. */
+/** Each certificate is issued by a request of its own. That is its last write, so the rest can all go before it. */
 export function requestsOf(outgoing: readonly Outgoing[]): Outgoing[][] {
-  const requests: Outgoing[][] = [];
-  for (const item of outgoing) {
-    const last = requests.at(-1);
-    if (last && item.envelope.status !== 'issued' && last[0]?.envelope.status !== 'issued') last.push(item);
-    else requests.push([item]);
-  }
-  return requests;
+  const isIssue = ({ envelope }: Outgoing): boolean => envelope.status === 'issued';
+  const rest = outgoing.filter((item) => !isIssue(item));
+  return [...(rest.length > 0 ? [rest] : []), ...outgoing.filter(isIssue).map((item) => [item])];
 }

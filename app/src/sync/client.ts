@@ -14,6 +14,7 @@ import { createAttention } from './attention';
 import { listenForTime, trustedClock, type HeardTime } from './clock';
 import { SETTINGS, type Context } from './context';
 import { Engine } from './engine';
+import { NO_GAPS, type Gaps } from './gaps';
 import { MediaStore } from './media';
 import { scopeOf, type Account } from './scope';
 import type { Client, KeyRing, Standing } from './types';
@@ -67,7 +68,20 @@ export async function openClient(options: ClientOptions): Promise<Client> {
   const requests = new AbortController();
   api.defaults.signal = requests.signal;
   const cursor = await records.setting<Cursor>(SETTINGS.cursor);
-  const context: Context = { companyId, api, store, cipher, keys, standing, cursor, behind: true, resentThrough: 0 };
+  const gaps = (await records.setting<Gaps>(SETTINGS.gaps)) ?? NO_GAPS;
+  const context: Context = {
+    companyId,
+    api,
+    store,
+    cipher,
+    keys,
+    standing,
+    cursor,
+    gaps,
+    openDrafts: [],
+    behind: true,
+    resentThrough: 0,
+  };
   const media = new MediaStore(context, files);
   const socketUrl = `${serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;
   const engine = new Engine(context, media, () => device.openSocket(socketUrl), token);

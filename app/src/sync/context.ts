@@ -4,6 +4,7 @@ import type { Api } from '../api/client';
 import type { Cipher } from '../data/ports';
 import type { Store } from '../data/store';
 import type { Transaction } from '../data/transaction';
+import type { Gaps } from './gaps';
 import type { Client, KeyRing } from './types';
 
 /** What the parts of the engine share. */
@@ -16,25 +17,36 @@ export interface Context {
   standing: Client['standing'];
   /** As last committed. */
   cursor: Cursor | null;
+  gaps: Gaps;
+  /** The drafts that are open in an editor on this device. */
+  openDrafts: Id[];
   /** The server may have changes that this device has not seen. */
   behind: boolean;
   /** The `seq` up to which a resend got before the signal went. */
   resentThrough: number;
 }
 
-export const SETTINGS = { cursor: 'sync.cursor', standing: 'sync.standing', resend: 'sync.resend' } as const;
+export const SETTINGS = {
+  cursor: 'sync.cursor',
+  gaps: 'sync.gaps',
+  standing: 'sync.standing',
+  resend: 'sync.resend',
+} as const;
 
 /** Commits what came from the server together with the cursor that it leads to, if any. */
 export async function commit(
   context: Context,
   cursor: Cursor | null,
   work: (tx: Transaction) => Promise<void>,
+  gaps: Gaps = context.gaps,
 ): Promise<void> {
   await context.store.write('server', async (tx) => {
     await work(tx);
     if (cursor !== null && cursor !== context.cursor) await tx.remember(SETTINGS.cursor, cursor);
+    if (gaps !== context.gaps) await tx.remember(SETTINGS.gaps, gaps);
   });
   context.cursor = cursor ?? context.cursor;
+  context.gaps = gaps;
 }
 
 export async function ensureKey({ keys }: Pick<Context, 'keys'>, version: number): Promise<void> {

@@ -1,18 +1,18 @@
 import type { ChangeFrame, ServerFrame } from '@hvac/core/protocol/frames';
-import { readCursor } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import { createStore } from 'zustand/vanilla';
-import { isRefusal, Unauthorised } from '../api/failures';
+import { isRefusal, NoSignal, Refused, Unauthorised } from '../api/failures';
 import { createQueue } from '../data/queue';
 import type { Change } from '../data/types';
 import { Alarm, backoffMs } from './backoff';
 import type { Context } from './context';
 import { withdrawDecisions } from './decisions';
 import { Hold } from './hold';
+import { shareFetched } from './gaps';
 import type { MediaStore } from './media';
-import { pull } from './pull';
+import { Puller } from './pull';
 import { Pusher } from './push';
-import { receive, retrySetAside } from './receive';
+import { retrySetAside } from './receive';
 import { Socket } from './socket';
 import { StatusBoard } from './status';
 import type { Sync } from './types';
@@ -21,8 +21,14 @@ import type { Sync } from './types';
 const AUTOSAVE_MS = 1_500;
 const TIDY_AFTER_MS = 2_000;
 const SWEEP_AFTER_MS = 30_000;
+/** A draft that a colleague is typing in is fetched this long after it changes, or after they close it. */
+const TYPED_DRAFT_MS = 15 * 60_000;
+const CLOSED_DRAFT_MS = 3_000;
+const LONGEST_TOO_LARGE_MS = 10 * 60_000;
 /** Conflicts that keep coming back are left for the next round. */
 const PASSES = 8;
+
+const endsSession = (error: unknown): boolean => error instanceof Unauthorised || isRefusal(error, 'noCompany');
 
 /** Decides when to pull, push and upload. Records move one round at a time, and files beside them. */
 export class Engine implements Sync {
@@ -34,6 +40,9 @@ export class Engine implements Sync {
   private readonly uploads = createQueue();
   private readonly socket: Socket;
   private readonly pusher: Pusher;
+  private readonly puller: Puller;
+  private readonly typedDrafts = new Alarm(() => this.fetchDrafts());
+  private readonly tooLarge = new Alarm(() => this.tryRefusedAgain());
   private readonly hold: Hold;
   private readonly autosave = new Alarm(() => void this.sync());
   private readonly retry = new Alarm(() => void this.run());
@@ -44,6 +53,10 @@ export class Engine implements Sync {
   private waitingUpload: Promise<boolean> | null = null;
   private frames: ChangeFrame[] = [];
   private failures = 0;
+  private timesTooLarge = 0;
+  private wantsDrafts = false;
+  /** The last round stopped between two pages. */
+  private hasMore = false;
   /** What was refused or set aside gets another try at launch, and when the plan, role or key changes. */
   private reconsider = true;
 
@@ -56,7 +69,12 @@ export class Engine implements Sync {
     this.board = new StatusBoard(context.store);
     this.status = this.board.status;
     this.socket = new Socket(connect, token, { onFrame: (frame) => this.hear(frame), onClose: () => this.dropped() });
-    this.pusher = new Pusher(context, this.socket);
+    this.pusher = new Pusher(context, this.socket, () => {
+      const ms = backoffMs(++this.timesTooLarge, Math.random(), LONGEST_TOO_LARGE_MS);
+      if (this.state === 'started') this.tooLarge.set(ms);
+    });
+    this.puller = new Puller(context);
+    this.board.show({ fetched: shareFetched(context.gaps) });
     this.hold = new Hold(context.store.options.clock);
     context.store.subscribe((change) => this.changed(change));
 
@@ -65,8 +83,8 @@ export class Engine implements Sync {
     let known = terms();
     context.standing.subscribe(() => {
       if (terms() === known) return;
-      [known, this.reconsider] = [terms(), true];
-      if (this.state === 'started') void this.sync();
+      known = terms();
+      this.tryRefusedAgain();
     });
   }
 
@@ -79,38 +97,59 @@ export class Engine implements Sync {
 
   run = async (): Promise<boolean> => {
     if (this.state === 'started') this.socket.open();
-    this.context.behind = true;
+    this.context.behind = this.wantsDrafts = true;
     return this.sync();
+  };
+
+  reconnect = (): Promise<boolean> => {
+    this.socket.close();
+    this.context.api.link.changed();
+    this.failures = 0;
+    this.reconsider ||= this.timesTooLarge > 0;
+    return this.run();
+  };
+
+  watch = (draftId: Id): (() => void) => {
+    const { openDrafts, gaps } = this.context;
+    openDrafts.push(draftId);
+    this.socket.watch(openDrafts);
+    if (gaps.drafts.includes(draftId)) this.fetchDrafts();
+    return () => {
+      openDrafts.splice(openDrafts.indexOf(draftId), 1);
+      this.socket.watch(openDrafts);
+    };
   };
 
   stop(): void {
     this.state = 'stopped';
     this.socket.close();
-    for (const alarm of [this.autosave, this.retry, this.sweeper, this.tidy]) alarm.clear();
+    for (const alarm of [this.autosave, this.retry, this.sweeper, this.tidy, this.typedDrafts, this.tooLarge])
+      alarm.clear();
   }
 
   private async sync(): Promise<boolean> {
     this.autosave.clear();
-    const exchanged = await (this.waitingRound ??= this.rounds(() => {
-      this.waitingRound = null;
-      return this.attempt(() => this.exchange());
-    }));
-    if (!exchanged) return false;
-    return (this.waitingUpload ??= this.uploads(() => {
-      this.waitingUpload = null;
-      return this.attempt(() => this.finish());
-    }));
+    for (;;) {
+      const exchanged = await (this.waitingRound ??= this.rounds(() => {
+        this.waitingRound = null;
+        return this.attempt(() => this.exchange());
+      }));
+      if (!exchanged) return false;
+      const { hasMore } = this;
+      const uploaded = (this.waitingUpload ??= this.uploads(() => {
+        this.waitingUpload = null;
+        return this.attempt(() => this.finish(), 'files');
+      }));
+      if (!hasMore) return uploaded;
+    }
   }
 
+  /** At most a page comes down before the outbox goes up, however far behind the device is. */
   private async exchange(): Promise<void> {
-    const { context } = this;
-    await this.takeFrames();
+    const { context, puller } = this;
+    for (const frame of this.frames.splice(0)) await puller.takeFrame(frame);
     for (let pass = 0; pass < PASSES; pass++) {
-      if (context.behind) {
-        context.behind = false;
-        await pull(context);
-        if (this.status.getState().phase === 'offline') this.board.show({ phase: 'syncing' });
-      }
+      await this.pullPage();
       if (this.reconsider) {
         await context.store.write('server', async ({ sql, kinds }) => {
           const freed = await sql.all('UPDATE outbox SET refusal = NULL WHERE refusal IS NOT NULL RETURNING id');
@@ -120,28 +159,52 @@ export class Engine implements Sync {
         this.reconsider = false;
       }
       const again = await this.hold
-        .attempt(() => this.pusher.push())
+        .attempt(() => this.pusher.push(!this.isIncomplete))
         .catch((error: unknown) => {
-          if (!isRefusal(error, 'restored')) throw error;
-          return (context.behind = true);
+          if (isRefusal(error, 'restored')) return (context.behind = true);
+          // A server that takes no writes can still be read. The refusal shows after the last page.
+          if (error instanceof Refused && this.isIncomplete) return false;
+          throw error;
         });
       const withdrew = await withdrawDecisions(context);
-      if (!again && !withdrew && !context.behind) return;
+      if (again || withdrew || (context.behind && !puller.isMidway)) continue;
+      this.hasMore = this.isIncomplete || this.lacksWantedDraft();
+      if (!this.hasMore) this.wantsDrafts = false;
+      if (context.gaps.drafts.length > 0 && this.state === 'started') this.typedDrafts.set(TYPED_DRAFT_MS);
+      return;
     }
+    this.hasMore = false;
     this.retryLater();
   }
 
-  private async takeFrames(): Promise<void> {
-    const { context } = this;
-    for (const { from, cursor, records } of this.frames.splice(0)) {
-      if (records && from === context.cursor) await receive(context, records, cursor);
-      else if (!this.hasReached(cursor)) context.behind = true;
-    }
+  private get isIncomplete(): boolean {
+    return this.puller.isMidway || this.context.gaps.backlog !== null;
   }
 
-  private hasReached(cursor: string): boolean {
-    const [own, other] = [readCursor(this.context.cursor ?? ''), readCursor(cursor)];
-    return own.epoch === other.epoch && own.position >= other.position;
+  private lacksWantedDraft(): boolean {
+    const { gaps, openDrafts } = this.context;
+    return gaps.drafts.some((id) => this.wantsDrafts || openDrafts.includes(id));
+  }
+
+  /** One page of whatever is most needed, if anything is. */
+  private async pullPage(): Promise<void> {
+    const { context, puller } = this;
+    if (context.behind || puller.isMidway) await puller.changes();
+    else if (this.lacksWantedDraft()) await puller.drafts();
+    else if (context.gaps.backlog) await puller.older(context.gaps.backlog);
+    else return;
+    const isBack = this.isIncomplete || this.status.getState().phase === 'offline';
+    this.board.show({ fetched: shareFetched(context.gaps), ...(isBack && { phase: 'syncing' }) });
+  }
+
+  private fetchDrafts(): void {
+    this.wantsDrafts = true;
+    if (this.state === 'started') void this.sync();
+  }
+
+  private tryRefusedAgain(): void {
+    this.reconsider = true;
+    if (this.state === 'started') void this.sync();
   }
 
   private async finish(): Promise<void> {
@@ -155,16 +218,20 @@ export class Engine implements Sync {
     }
     this.board.showFiles(null);
     if (this.socket.isReady) this.failures = 0;
-    if (!this.context.behind) this.board.show({ phase: 'synced', problem: null });
+    if (!this.context.behind && !this.hasMore && !this.isIncomplete)
+      this.board.show({ phase: 'synced', problem: null });
   }
 
-  private async attempt(work: () => Promise<void>): Promise<boolean> {
+  private async attempt(work: () => Promise<void>, of: 'records' | 'files' = 'records'): Promise<boolean> {
     if (this.state === 'stopped') return false;
     try {
       await work();
       return true;
     } catch (error) {
-      await this.failed(error);
+      // If records cannot get through either, the retry's pull finds that out.
+      if (of === 'files' && !endsSession(error)) this.retryLater();
+      else await this.failed(error);
+      if (of === 'records') this.puller.abandon();
       return false;
     }
   }
@@ -174,10 +241,11 @@ export class Engine implements Sync {
     const { context } = this;
     // Pulling first finds out what became of a lost reply, and keeps autosaves coalescing while there is no signal.
     context.behind = true;
+    if (error instanceof NoSignal) context.api.link.lost();
     if (isRefusal(error, 'unconfirmed')) {
       await context.standing.save({ ...context.standing.getState(), unconfirmed: true }).catch(() => undefined);
     }
-    const signedOut = error instanceof Unauthorised || isRefusal(error, 'noCompany');
+    const signedOut = endsSession(error);
     if (signedOut) this.stop();
     else this.retryLater();
     this.board.showFailure(signedOut ? new Unauthorised() : error);
@@ -200,6 +268,7 @@ export class Engine implements Sync {
 
   private hear(frame: ServerFrame): void {
     if (frame.type === 'presence') this.presence.setState(new Set(frame.online), true);
+    if (frame.type === 'closed') this.typedDrafts.set(CLOSED_DRAFT_MS);
     if (frame.type === 'ready' || frame.type === 'standing') {
       this.context.standing.save(frame.standing).catch((error: unknown) => this.failed(error));
     }

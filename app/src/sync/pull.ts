@@ -1,42 +1,135 @@
-import type { PullReply } from '@hvac/core/protocol/records';
+import type { ChangeFrame } from '@hvac/core/protocol/frames';
+import { LIMITS } from '@hvac/core/protocol/limits';
+import type { PullQuery, PullReply } from '@hvac/core/protocol/records';
 import { readCursor, type Cursor } from '@hvac/core/protocol/wire';
 import { call } from '../api/client';
-import { SETTINGS, type Context } from './context';
 import { createReader } from '../data/reader';
+import { SETTINGS, type Context } from './context';
+import { backlogAfter, backlogOf, draftsAfter, type Backlog } from './gaps';
 import { receive } from './receive';
 import { resendAll } from './resend';
+
+/** Storing a page holds the database, and a phone takes seconds over a thousand certificates. */
+const HISTORY_RECORDS = 200;
+/** A page this large that takes this long was sized for a better signal than there now is. */
+const OVERDUE = { bytes: 64 * 1024, ms: 30_000 };
 
 export function epochOf(cursor: Cursor | null): number | null {
   return cursor === null ? null : readCursor(cursor).epoch;
 }
 
-function fetchPage({ api }: Context, since: Cursor | null): Promise<PullReply> {
-  const page = call(api, 'GET /sync/pull', { query: { since: since ?? undefined } });
-  // A page fetched ahead is abandoned if the one before it cannot be stored.
-  page.catch(() => undefined);
-  return page;
+function backlogQuery({ since, until, part }: Backlog): PullQuery {
+  return { since, until, part, limit: part === 'history' ? HISTORY_RECORDS : undefined };
 }
 
-export async function pull(context: Context): Promise<void> {
-  let page = await fetchPage(context, context.cursor);
-  await context.standing.save(page.standing);
+/** Fetches a page at a time, so that work to send never waits for more than one, and a cut loses no more. */
+export class Puller {
+  /** The next page of changes, and of the backlog: each is on its way while the one before is stored. */
+  private nextChanges: Promise<PullReply> | null = null;
+  private nextOlder: Promise<PullReply> | null = null;
+  private readonly requests = new Set<AbortController>();
 
-  const isNewEpoch = (epochOf(context.cursor) ?? 1) !== epochOf(page.cursor);
-  // Nothing may be sealed with a key that the server has lost.
-  if (isNewEpoch) await context.keys.catchUp();
-  const restored = isNewEpoch && context.cursor !== null;
-  if (restored || (await context.store.read((sql) => createReader(sql).setting(SETTINGS.resend)))) {
-    await resendAll(context);
-    page = await fetchPage(context, null);
-    context.resentThrough = 0;
+  constructor(private readonly context: Context) {}
+
+  /** The last page of changes said that there are more. */
+  get isMidway(): boolean {
+    return this.nextChanges !== null;
   }
 
-  while (page.more) {
-    const next = fetchPage(context, page.cursor);
-    await receive(context, page.records, page.cursor);
-    page = await next;
+  /** After a failure, the pages on their way are asked for again at a size that suits. */
+  abandon(): void {
+    for (const request of this.requests) request.abort();
+    this.nextChanges = this.nextOlder = null;
+  }
+
+  async takeFrame({ from, cursor, records, typed }: ChangeFrame): Promise<void> {
+    const { context } = this;
+    if (records && from === context.cursor) {
+      return receive(context, records, cursor, draftsAfter(context.gaps, records, typed));
+    }
+    const [own, other] = [readCursor(context.cursor ?? ''), readCursor(cursor)];
+    if (!(own.epoch === other.epoch && own.position >= other.position)) context.behind = true;
+  }
+
+  /** One page of what has changed since the cursor. */
+  async changes(): Promise<void> {
+    const { context } = this;
+    const ahead = await this.nextChanges;
+    this.nextChanges = null;
     // Restored between two pages: what the device has must go back before it takes any more.
-    if (epochOf(page.cursor) !== epochOf(context.cursor)) return pull(context);
+    if (ahead && epochOf(ahead.cursor) === epochOf(context.cursor)) return this.takeChanges(ahead);
+
+    let page = await this.fetchChanges(context.cursor);
+    await context.standing.save(page.standing);
+    let isNew = context.cursor === null;
+
+    const isNewEpoch = (epochOf(context.cursor) ?? 1) !== epochOf(page.cursor);
+    // Nothing may be sealed with a key that the server has lost.
+    if (isNewEpoch) await context.keys.catchUp();
+    const restored = isNewEpoch && context.cursor !== null;
+    if (restored || (await context.store.read((sql) => createReader(sql).setting(SETTINGS.resend)))) {
+      await resendAll(context);
+      page = await this.fetchChanges(null);
+      context.resentThrough = 0;
+      isNew ||= context.gaps.backlog !== null;
+    }
+    if (!isNew) return this.takeChanges(page);
+
+    // A new device goes straight to the present, so that it can work and hear of changes while the rest follows.
+    this.nextOlder = null;
+    await receive(context, page.records, page.rest?.cursor ?? page.cursor, { backlog: backlogOf(page), drafts: [] });
   }
-  await receive(context, page.records, page.cursor);
+
+  /** One page of a new device's backlog. */
+  async older(backlog: Backlog): Promise<void> {
+    const { context } = this;
+    const page = await (this.nextOlder ?? this.fetch(backlogQuery(backlog)));
+    this.nextOlder = null;
+    if (this.isFromAnotherEpoch(page)) return;
+    const left = backlogAfter(backlog, page);
+    this.nextOlder = left && this.fetch(backlogQuery(left));
+    await receive(context, page.records, null, { ...context.gaps, backlog: left });
+  }
+
+  /** One page of the drafts that were only announced. */
+  async drafts(): Promise<void> {
+    const { context } = this;
+    const ids = context.gaps.drafts.slice(0, LIMITS.openDrafts);
+    const page = await this.fetch({ ids: ids.join() });
+    if (this.isFromAnotherEpoch(page)) return;
+    const settled = page.more ? page.records : ids.map((id) => ({ id }));
+    await receive(context, page.records, null, draftsAfter(context.gaps, settled));
+  }
+
+  private isFromAnotherEpoch({ cursor }: PullReply): boolean {
+    const restored = epochOf(cursor) !== epochOf(this.context.cursor);
+    this.context.behind ||= restored;
+    return restored;
+  }
+
+  private takeChanges({ records, cursor, more }: PullReply): Promise<void> {
+    if (more) this.nextChanges = this.fetchChanges(cursor);
+    return receive(this.context, records, cursor, draftsAfter(this.context.gaps, records));
+  }
+
+  private fetchChanges(since: Cursor | null): Promise<PullReply> {
+    this.context.behind = false;
+    return this.fetch({ since: since ?? undefined });
+  }
+
+  private fetch(query: PullQuery): Promise<PullReply> {
+    const { api } = this.context;
+    const bytes = Math.min(LIMITS.batchBytes, api.link.fit('down'));
+    const request = new AbortController();
+    const timer = bytes > OVERDUE.bytes ? setTimeout(() => request.abort(), OVERDUE.ms) : undefined;
+    this.requests.add(request);
+    const page = call(api, 'GET /sync/pull', { query: { ...query, bytes }, signal: request.signal });
+    const ended = (): void => {
+      clearTimeout(timer);
+      this.requests.delete(request);
+    };
+    // A page fetched ahead may never be awaited.
+    page.then(ended, ended);
+    return page;
+  }
 }

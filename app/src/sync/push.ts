@@ -1,4 +1,4 @@
-import type { Envelope, PushReply, ServerRecord } from '@hvac/core/protocol/records';
+import type { PushReply, ServerRecord } from '@hvac/core/protocol/records';
 import type { Id } from '@hvac/core/records/common';
 import { call } from '../api/client';
 import { isRefusal, NoSignal } from '../api/failures';
@@ -10,6 +10,7 @@ import { commit, ensureKey, refreshKey, type Context } from './context';
 import { epochOf } from './pull';
 import { openAll, storeAll } from './receive';
 import type { Socket } from './socket';
+import { onlyTyped } from './typing';
 
 const MESSAGE_ATTEMPTS = 5;
 const CANNOT_MERGE =
@@ -33,20 +34,23 @@ export class Pusher {
   constructor(
     private readonly context: Context,
     private readonly socket: Socket,
+    /** Called when a record was refused for its size, which something on the way may stop doing. */
+    private readonly onTooLarge: () => void,
   ) {}
 
   /**
    * One pass. Says whether it left the outbox with something new to send. While the server works on one batch, the
    * device stores the answer to the last and seals the next.
    */
-  async push(): Promise<boolean> {
+  async push(upToDate: boolean): Promise<boolean> {
     const { context } = this;
     await ensureKey(context, context.standing.getState().keyVersion);
     this.stopped.clear();
     try {
-      for (let batch: Batch | null = await takeBatch(context, 0); batch;) {
+      for (let batch: Batch | null = await takeBatch(context, 0, upToDate); batch;) {
         const after: number | null = batch.next;
-        const following: Promise<Batch> | null = after === null ? null : afterSending(() => takeBatch(context, after));
+        const following: Promise<Batch> | null =
+          after === null ? null : afterSending(() => takeBatch(context, after, upToDate));
         for (const request of requestsOf(batch.outgoing)) {
           await this.send(request, following !== null && request.length === batch.outgoing.length);
           // After a change of key the pass starts again, so that nothing overtakes what was refused for the old one.
@@ -72,14 +76,14 @@ export class Pusher {
     if (!first) return;
     let reply: PushReply;
     try {
-      reply = await this.deliver(
-        first.envelope,
-        batch.map(({ envelope }) => envelope),
-      );
+      reply = await this.deliver(first, batch);
     } catch (error) {
       if (error instanceof NoSignal) await this.countFailure(batch);
       if (!isRefusal(error, 'invalid', 'tooLarge')) throw error;
-      if (batch.length === 1) return this.refuse(first.entry, error.message);
+      if (batch.length === 1) {
+        if (error.code === 'tooLarge') this.onTooLarge();
+        return this.refuse(first.entry, error.message);
+      }
       // The request was refused whole, so halve it until the record at fault is alone.
       await this.send(batch.slice(0, batch.length >> 1));
       return this.send(batch.slice(batch.length >> 1));
@@ -90,13 +94,19 @@ export class Pusher {
     } else await this.settle(batch, reply);
   }
 
-  private deliver(first: Envelope, records: Envelope[]): Promise<PushReply> {
+  private async deliver({ envelope: first }: Outgoing, batch: readonly Outgoing[]): Promise<PushReply> {
     const { api, cursor } = this.context;
     const epoch = epochOf(cursor);
     if (first.status === 'issued') {
       return call(api, 'POST /certificates/:id/issue', { params: { id: first.id }, body: { epoch, record: first } });
     }
-    return this.socket.push(epoch, records) ?? call(api, 'POST /sync/push', { body: { epoch, records } });
+    const typed = await onlyTyped(
+      this.context,
+      batch.map(({ entry }) => entry),
+    );
+    const body = { epoch, records: batch.map(({ envelope }) => envelope), typed: typed.length > 0 ? typed : undefined };
+    // A frame shows no progress, so it must be answered well within the socket's deadline.
+    return this.socket.push(body, api.link.fit('up') / 2) ?? call(api, 'POST /sync/push', { body });
   }
 
   private async settle(batch: readonly Outgoing[], { results, from, cursor }: PushReply): Promise<void> {

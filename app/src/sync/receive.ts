@@ -8,6 +8,7 @@ import type { Transaction } from '../data/transaction';
 import { AMONG } from '../data/versions';
 import type { Accepted } from './accept';
 import { commit, ensureKey, type Context } from './context';
+import type { Gaps } from './gaps';
 import { reconcile, type SetAside } from './reconcile';
 import { openVersion } from './seal';
 
@@ -77,10 +78,11 @@ export async function receive(
   context: Context,
   records: readonly ServerRecord[],
   cursor: Cursor | null,
+  gaps: Gaps = context.gaps,
 ): Promise<void> {
-  if (records.length === 0 && (cursor === null || cursor === context.cursor)) return;
+  if (records.length === 0 && gaps === context.gaps && (cursor === null || cursor === context.cursor)) return;
   const opened = await openAll(context, records);
-  await commit(context, cursor, async (tx) => void (await storeAll(tx, opened)));
+  await commit(context, cursor, async (tx) => void (await storeAll(tx, opened)), gaps);
 }
 
 /** A new key or a new release may read what was set aside. */

@@ -1,4 +1,5 @@
 import { associatedData } from '@hvac/core/protocol/binding';
+import { deflated, inflated } from '@hvac/core/protocol/deflation';
 import type { Envelope, Header } from '@hvac/core/protocol/records';
 import { isErasure, RECORD_FORMAT } from '@hvac/core/protocol/wire';
 import { readPayload, toStore } from '@hvac/core/records/bodies';
@@ -77,7 +78,9 @@ export async function sealVersion(
     media: mediaIn(body),
     ...claimsOf(kind, id, body),
   };
-  const sealed = await cipher.seal(keyOf(keys, header.keyVersion), encoder.encode(text), associatedData(header));
+  // Other kinds are too small to repay it.
+  const plain = kind === 'certificate' ? deflated(encoder.encode(text)) : encoder.encode(text);
+  const sealed = await cipher.seal(keyOf(keys, header.keyVersion), plain, associatedData(header));
   return { ...header, sealed };
 }
 
@@ -87,7 +90,7 @@ export async function openVersion(cipher: Cipher, keys: Keys, envelope: Envelope
   try {
     const text = isErasure(envelope)
       ? JSON.stringify({ ...toStore(kind, null), edits: {} })
-      : decoder.decode(await cipher.open(keyOf(keys, keyVersion), sealed, associatedData(envelope)));
+      : decoder.decode(inflated(await cipher.open(keyOf(keys, keyVersion), sealed, associatedData(envelope))));
     const payload: unknown = JSON.parse(text);
     if (isPayload(payload) && keepsClaims(envelope, payload.body)) {
       const version = { kind, id, op, author, text, ...readPayload(kind, payload) };

@@ -28,7 +28,7 @@ it('pings a quiet line, and gives it up when a ping goes unanswered', () => {
 });
 
 it('fails a push that is not answered, so that the queue moves on', async () => {
-  const push = connected().socket.push(1, []);
+  const push = connected().socket.push({ epoch: 1, records: [] }, 1_000);
   vi.advanceTimersByTime(10_000);
   await expect(push).rejects.toBeInstanceOf(NoSignal);
 });

@@ -1,7 +1,8 @@
 import type { ClientFrame, ServerFrame } from '@hvac/core/protocol/frames';
 import { LIMITS } from '@hvac/core/protocol/limits';
-import type { Envelope, PushReply } from '@hvac/core/protocol/records';
+import type { PushReply, PushRequest } from '@hvac/core/protocol/records';
 import { pack, unpack } from '@hvac/core/protocol/wire';
+import type { Id } from '@hvac/core/records/common';
 import { failureOf, NoSignal } from '../api/failures';
 
 const PING_MS = 25_000;
@@ -20,6 +21,7 @@ export class Socket {
   private socket: WebSocket | null = null;
   private ready = false;
   private lastRef = 0;
+  private drafts: Id[] = [];
   private readonly waiting = new Map<number, { resolve(reply: PushReply): void; reject(error: Error): void }>();
   private pinger?: Timer;
   private deadline?: Timer;
@@ -40,7 +42,7 @@ export class Socket {
     if (this.socket) return;
     const socket = (this.socket = this.connect());
     socket.binaryType = 'arraybuffer';
-    socket.onopen = () => this.send({ type: 'auth', token: this.token });
+    socket.onopen = () => this.send({ type: 'auth', token: this.token, drafts: [] });
     socket.onmessage = ({ data }) => this.hear(data as ArrayBuffer);
     socket.onclose = socket.onerror = () => this.lose();
     this.expectAnswer();
@@ -58,22 +60,34 @@ export class Socket {
     socket.close();
   }
 
+  /** Tells the server which drafts are open, now and on each later connection. */
+  watch(drafts: readonly Id[]): void {
+    this.drafts = [...new Set(drafts)].slice(-LIMITS.openDrafts);
+    // It has no answer to wait for.
+    if (this.ready) this.write({ type: 'watch', drafts: this.drafts });
+  }
+
   /** Null when the socket is not ready or owes an answer, or the records are better sent as a request. */
-  push(epoch: number | null, records: Envelope[]): Promise<PushReply> | null {
+  push(request: PushRequest, mostBytes: number): Promise<PushReply> | null {
+    const { records, ...fields } = request;
     const bytes = records.reduce((sum, { sealed, media }) => sum + sealed.length + 40 * media.length + 500, 0);
-    if (!this.ready || this.deadline !== undefined || bytes > LIMITS.frameBytes / 8) return null;
+    if (!this.ready || this.deadline !== undefined || bytes > Math.min(mostBytes, LIMITS.frameBytes / 8)) return null;
     const ref = ++this.lastRef;
     const record = records.length === 1 ? records[0] : undefined;
     return new Promise((resolve, reject) => {
       this.waiting.set(ref, { resolve, reject });
-      if (record?.kind === 'message') this.send({ type: 'message.send', ref, epoch, record });
-      else if (record?.kind === 'readMarker') this.send({ type: 'message.read', ref, epoch, record });
-      else this.send({ type: 'push', ref, epoch, records });
+      if (record?.kind === 'message') this.send({ type: 'message.send', ref, ...fields, record });
+      else if (record?.kind === 'readMarker') this.send({ type: 'message.read', ref, ...fields, record });
+      else this.send({ type: 'push', ref, ...request });
     });
   }
 
-  private send(frame: ClientFrame): void {
+  private write(frame: ClientFrame): void {
     this.socket?.send(pack(frame) as Uint8Array<ArrayBuffer>);
+  }
+
+  private send(frame: ClientFrame): void {
+    this.write(frame);
     this.expectAnswer();
   }
 
@@ -84,7 +98,10 @@ export class Socket {
     } catch {
       return this.lose();
     }
-    if (frame.type === 'ready') this.ready = true;
+    if (frame.type === 'ready') {
+      this.ready = true;
+      if (this.drafts.length > 0) this.watch(this.drafts);
+    }
     if (frame.type === 'ack' || frame.type === 'refused') {
       const request = this.waiting.get(frame.ref);
       this.waiting.delete(frame.ref);

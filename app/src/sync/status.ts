@@ -13,6 +13,7 @@ export class StatusBoard {
     needsAttention: 0,
     problem: null,
     filesProblem: null,
+    fetched: null,
   }));
   private counting: Promise<Counts> | null = null;
 

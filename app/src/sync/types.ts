@@ -21,6 +21,8 @@ export interface SyncStatus {
   needsAttention: number;
   /** Why the last round failed, when it was not for lack of signal. */
   problem: string | null;
+  /** On a new device, the share of the company's records that it has so far. Null once it has them all. */
+  fetched: number | null;
   /** Why files are waiting while records go on. */
   filesProblem: string | null;
 }
@@ -33,6 +35,10 @@ export interface Sync {
   start(): void;
   /** One full round now. Resolves when it ends, with whether the server was reached. */
   run(): Promise<boolean>;
+  /** The same after the signal has come, gone or changed network: it does not wait on what was sent before. */
+  reconnect(): Promise<boolean>;
+  /** Has each of a colleague's autosaves of this draft arrive, until the function that it returns is called. */
+  watch(draftId: Id): () => void;
 }
 
 /** The company's keys, one a version. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Id } from '../records/common';
 import type { CompanyStanding } from './standing';
 import type { RefusalBody } from './errors';
-import { envelope, epoch, pushRequest, type PushReply, type ServerRecord } from './records';
+import { draftIds, envelope, epoch, pushRequest, type PushReply, type ServerRecord } from './records';
 import type { Cursor } from './wire';
 
 /** Comes back in the `ack` or `refused` that answers the frame. */
@@ -10,8 +10,10 @@ const ref = z.int();
 
 /** Binary MessagePack frames on `/ws`. The server closes with 4000 plus an HTTP status: 4401 ends the session. */
 export const clientFrame = z.discriminatedUnion('type', [
-  /** The first frame. */
-  z.object({ type: z.literal('auth'), token: z.string().max(256) }),
+  /** The first frame. A device that gives `drafts`, those that it has open, may be sent `typed` in place of others. */
+  z.object({ type: z.literal('auth'), token: z.string().max(256), drafts: draftIds.optional() }),
+  /** The drafts that it has open now. */
+  z.object({ type: z.literal('watch'), drafts: draftIds }),
   z.object({ type: z.literal('message.send'), ref, epoch, record: envelope }),
   z.object({ type: z.literal('message.read'), ref, epoch, record: envelope }),
   /** `POST /sync/push` without the cost of a request. */
@@ -30,6 +32,8 @@ export interface ChangeFrame {
   from: Cursor;
   cursor: Cursor;
   records: ServerRecord[] | null;
+  /** Drafts that changed and are left out of `records`. The device fetches them by id when it wants them. */
+  typed?: Id[];
 }
 
 export type ServerFrame =
@@ -42,4 +46,6 @@ export type ServerFrame =
   | { type: 'presence'; online: Id[] }
   /** The plan, a role, the members or the key version changed. */
   | { type: 'standing'; standing: CompanyStanding }
+  /** Someone has closed a draft, so those that were only announced are worth fetching. */
+  | { type: 'closed' }
   | { type: 'pong' };

@@ -10,6 +10,8 @@ export const LIMITS = {
   batchRecords: 1_000,
   /** A batch stops growing at about this many sealed bytes. */
   batchBytes: 4 * MIB,
+  /** Drafts that one device has open, or asks for by id. */
+  openDrafts: 20,
   /** One request body, other than a file. */
   bodyBytes: 16 * MIB,
   /** One encrypted file, or one part of a backup archive. */

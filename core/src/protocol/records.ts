@@ -56,8 +56,15 @@ export function listOf<Item extends z.ZodType>(item: Item, most: number): z.ZodT
 /** The epoch of the device's cursor, or null if it has none yet. A different one is refused as `restored`. */
 export const epoch = z.int().min(1).nullable();
 
+export const draftIds = listOf(id, LIMITS.openDrafts);
+
 /** Applied in order, so one batch may hold several versions of a record, each based on the one before. */
-export const pushRequest = z.object({ epoch, records: listOf(envelope, LIMITS.batchRecords) });
+export const pushRequest = z.object({
+  epoch,
+  records: listOf(envelope, LIMITS.batchRecords),
+  /** Drafts among them that are still being typed, which need only be announced to devices that do not have them open. */
+  typed: draftIds.optional(),
+});
 export type PushRequest = z.infer<typeof pushRequest>;
 
 export type DenialReason = 'invalid' | 'notYours' | 'masterOnly' | 'transition' | 'immutable' | 'plan' | 'expired';
@@ -82,6 +89,10 @@ export interface PushReply {
 export const issueRequest = z.object({ epoch, record: envelope });
 export type IssueRequest = z.infer<typeof issueRequest>;
 
+/** The order in which a new device wants its records: what Submit needs, what a day's work needs, and the rest. */
+export const PARTS = ['people', 'working', 'history'] as const;
+export type Part = (typeof PARTS)[number];
+
 export const pullQuery = z.object({
   /** Left out, or from another epoch, it starts from the beginning. */
   since: z
@@ -89,6 +100,16 @@ export const pullQuery = z.object({
     .regex(/^\d{1,10}\.\d{1,16}$/)
     .optional(),
   limit: z.coerce.number<number>().int().min(1).max(LIMITS.batchRecords).optional(),
+  /** The page stops before it passes this size, though it always holds one record. */
+  bytes: z.coerce.number<number>().int().min(1).max(LIMITS.batchBytes).optional(),
+  /** The last position wanted. */
+  until: z.coerce.number<number>().int().min(0).optional(),
+  part: z.enum(PARTS).optional(),
+  /** Only these records, separated by commas. */
+  ids: z
+    .string()
+    .refine((ids) => draftIds.safeParse(ids.split(',')).success, `Expected up to ${LIMITS.openDrafts} ids`)
+    .optional(),
 });
 export type PullQuery = z.infer<typeof pullQuery>;
 
@@ -96,6 +117,8 @@ export interface PullReply {
   records: ServerRecord[];
   cursor: Cursor;
   more: boolean;
+  /** On the first of several pages: the company's own cursor, and how many records lie between. */
+  rest?: { cursor: Cursor; count: number };
   standing: CompanyStanding;
 }
 

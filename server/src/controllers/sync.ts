@@ -13,6 +13,7 @@ import { cursorAt, readCursor } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
 import { getCompany, standingOf } from '../models/companies';
+import { inPart } from '../models/records';
 import type { Caller, Seat } from '../models/sessions';
 import { asMember, type Work } from '../models/work';
 import { Refusal } from '../refusal';
@@ -23,12 +24,13 @@ const londonYear = new Intl.DateTimeFormat('en-GB', { timeZone: 'Europe/London',
 function writeAll(
   context: Context,
   caller: Caller,
-  { epoch, records }: PushRequest,
+  { epoch, records, typed }: PushRequest,
   write: (work: Work, record: Envelope, seat: Seat) => WriteResult,
 ): Promise<PushReply> {
   return asMember(context, caller, {}, async (work, seat) => {
     const { company, ledger } = work;
     if (epoch !== null && epoch !== company.epoch) throw new Refusal('restored');
+    work.typed = typed;
     await ledger.load(records);
     const results = records.map((record) => write(work, record, seat));
     return { results, from: cursorAt(company.epoch, work.from), cursor: cursorAt(company.epoch, company.position) };
@@ -75,15 +77,16 @@ export type PackedPage = Omit<PullReply, 'records'> & { packed: Uint8Array[] };
 export async function pull(
   { db }: Context,
   caller: Caller,
-  { since, limit = LIMITS.batchRecords }: PullQuery,
+  { since, limit = LIMITS.batchRecords, bytes: most = LIMITS.batchBytes, until = Infinity, part, ids }: PullQuery,
 ): Promise<PackedPage> {
   // The company is read first: every write up to its position has committed, so the page can have no gap.
   const company = await getCompany(db, caller.companyId);
   if (company.unconfirmed) throw new Refusal('unconfirmed');
   const cursor = since ? readCursor(since) : null;
   const after = cursor?.epoch === company.epoch && cursor.position <= company.position ? cursor.position : 0;
+  const last = Math.min(until, company.position);
 
-  const readable = db
+  let readable = db
     .selectFrom('records')
     .where('company_id', '=', company.id)
     .where('position', '>', after)
@@ -98,24 +101,33 @@ export async function pull(
             .where('member_id', '=', caller.memberId),
         ),
       ]),
-    )
-    .orderBy('position');
+    );
+  if (part) readable = readable.where(inPart(part));
+  if (ids) readable = readable.where('id', 'in', ids.split(','));
 
   const sizes = await readable
     .select(({ fn }) => ['position', fn<number>('length', ['packed']).as('bytes')])
-    .where('position', '<=', company.position)
+    .where('position', '<=', last)
+    .orderBy('position')
     .limit(limit + 1)
     .execute();
   let bytes = 0;
-  const firstLeftOut = sizes.find(
-    (size, index) => index === limit || ((bytes += size.bytes) > LIMITS.batchBytes && index > 0),
-  );
-  const end = firstLeftOut ? firstLeftOut.position - 1 : company.position;
-  const rows = sizes.length > 0 ? await readable.select('packed').where('position', '<=', end).execute() : [];
+  const firstLeftOut = sizes.find((size, index) => index === limit || ((bytes += size.bytes) > most && index > 0));
+  const end = firstLeftOut ? firstLeftOut.position - 1 : last;
+  const page = readable.select('packed').where('position', '<=', end).orderBy('position');
+  const rows = sizes.length > 0 ? await page.execute() : [];
+  const left =
+    firstLeftOut && !since && !ids
+      ? await readable
+          .select(({ fn }) => fn.countAll().as('count'))
+          .where('position', '>', end)
+          .executeTakeFirstOrThrow()
+      : undefined;
 
   return {
     cursor: cursorAt(company.epoch, end),
     more: firstLeftOut !== undefined,
+    rest: left && { cursor: cursorAt(company.epoch, last), count: Number(left.count) },
     standing: standingOf(company, caller.role),
     packed: rows.map((row) => row.packed),
   };

@@ -1,9 +1,10 @@
-import type { ServerRecord } from '@hvac/core/protocol/records';
+import type { Part, ServerRecord } from '@hvac/core/protocol/records';
 import { unpack } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
+import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
 import { inChunks } from './batch';
-import type { Db, RecordRow } from './schema';
+import type { Db, RecordRow, Tables } from './schema';
 
 /** Each epoch has its own range of `seq`, so a `seq` tells in which epoch its write was made. */
 const EPOCH_SPAN = 100_000_000;
@@ -33,6 +34,21 @@ export function rowsWithIds(db: Db, companyId: Id, ids: readonly Id[]): Promise<
 export async function findRecord(db: Db, companyId: Id, id: Id): Promise<ServerRecord | null> {
   const [row] = await rowsWithIds(db, companyId, [id]);
   return row ? recordIn(row) : null;
+}
+
+const PEOPLE: Kind[] = ['company', 'member', 'keyRotation'];
+const HISTORY: Kind[] = ['certificateEvent', 'message'];
+
+/** Each record is in exactly one part. */
+export function inPart(
+  part: Part,
+): (where: ExpressionBuilder<Tables, 'records'>) => ExpressionWrapper<Tables, 'records', SqlBool> {
+  return ({ eb, and, or }) => {
+    if (part === 'people') return eb('kind', 'in', PEOPLE);
+    if (part === 'history') return or([eb('kind', 'in', HISTORY), eb('status', '=', 'issued')]);
+    const isOpen = or([eb('status', 'is', null), eb('status', '!=', 'issued')]);
+    return and([eb('kind', 'not in', [...PEOPLE, ...HISTORY]), isOpen]);
+  };
 }
 
 /** The members of each of these conversations that exists. */

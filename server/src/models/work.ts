@@ -23,6 +23,8 @@ export class Work {
   readonly from: number;
   readonly chores: ChoreRow[] = [];
   standingChanged: boolean = false;
+  /** Drafts that the writer is still typing in. */
+  typed?: Id[];
   private readonly original: string;
 
   constructor(db: Db, company: CompanyRow, now: Instant) {
@@ -86,7 +88,10 @@ export async function commit<Result>(
   if (work.standingChanged) context.hub.publish({ type: 'standing', companyId });
   if (records.length > 0) {
     const origin = scope.sessionId ?? null;
-    context.hub.publish({ type: 'change', companyId, epoch, from: work.from, to: position, origin }, records);
+    context.hub.publish(
+      { type: 'change', companyId, epoch, from: work.from, to: position, origin, typed: work.typed },
+      records,
+    );
   }
   await doChores(context, work.chores);
   return result;

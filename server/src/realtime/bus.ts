@@ -13,9 +13,11 @@ export interface ChangeEvent {
   to: number;
   /** The session that made it. */
   origin: Id | null;
+  /** Drafts that it is still typing in. */
+  typed?: Id[];
 }
 
-export type CompanyEvent = ChangeEvent | { type: 'standing'; companyId: Id };
+export type CompanyEvent = ChangeEvent | { type: 'standing' | 'closed'; companyId: Id };
 
 /** Who is connected to one instance. `ask` wants the other instances to answer with their own. */
 export interface PresenceEvent {

@@ -1,5 +1,6 @@
 import { clientFrame, type ServerFrame } from '@hvac/core/protocol/frames';
 import { pack } from '@hvac/core/protocol/wire';
+import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
 import { MINUTE_MS } from '../time';
 import { push } from '../controllers/sync';
@@ -71,14 +72,15 @@ export class Connection {
   private async handle(bytes: Buffer): Promise<void> {
     if (!this.member && bytes.length > AUTH_FRAME_BYTES) throw new Refusal('tooLarge');
     const frame = check(clientFrame, unpackUntrusted(bytes));
-    if (frame.type === 'auth' && !this.member) return this.admit(frame.token);
+    if (frame.type === 'auth' && !this.member) return this.admit(frame.token, frame.drafts);
     if (frame.type === 'auth' || !this.member) throw new Refusal('invalid');
     if (frame.type === 'ping') return this.send({ type: 'pong' });
+    if (frame.type === 'watch') return this.watch(this.member, frame.drafts);
 
-    const { ref, epoch } = frame;
-    const records = frame.type === 'push' ? frame.records : [frame.record];
+    const request = frame.type === 'push' ? frame : { ...frame, records: [frame.record] };
+    const { ref } = frame;
     try {
-      this.send({ type: 'ack', ref, ...(await push(this.context, this.member.caller, { epoch, records })) });
+      this.send({ type: 'ack', ref, ...(await push(this.context, this.member.caller, request)) });
     } catch (error) {
       const refusal = asRefusal(this.context.log, 'A socket push', error);
       if (refusal.code === 'unauthorised') throw refusal;
@@ -86,7 +88,13 @@ export class Connection {
     }
   }
 
-  private async admit(token: string): Promise<void> {
+  private watch({ caller: { companyId }, peer }: { caller: Caller; peer: Peer }, drafts: Id[]): void {
+    const closedOne = peer.drafts?.some((id) => !drafts.includes(id));
+    peer.drafts = drafts;
+    if (closedOne) this.context.hub.publish({ type: 'closed', companyId });
+  }
+
+  private async admit(token: string, drafts?: Id[]): Promise<void> {
     const { session, seat } = await authenticate(this.context, token);
     if (!seat) throw new Refusal('noCompany');
     if (this.isClosed) return;
@@ -94,6 +102,7 @@ export class Connection {
     const peer: Peer = {
       sessionId: session.sessionId,
       memberId: seat.memberId,
+      drafts,
       send: (frame) => (this.isClosed ? undefined : this.line.send(frame)),
       close: (code) => void this.close(code),
     };

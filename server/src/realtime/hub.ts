@@ -68,9 +68,10 @@ export class Hub {
   private deliver(event: CompanyEvent, records?: ServerRecord[]): void {
     const room = this.rooms.get(event.companyId);
     if (!room) return;
-    this.enqueue(room, () =>
-      event.type === 'change' ? room.showChange(event, records) : room.review([...room.peers], 'standing'),
-    );
+    this.enqueue(room, async () => {
+      if (event.type === 'change') return room.showChange(event, records);
+      return event.type === 'closed' ? room.showClosed() : room.review([...room.peers], 'standing');
+    });
   }
 
   /** If an event cannot be delivered, the devices connect again and catch up by pulling. */

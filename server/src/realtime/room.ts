@@ -19,13 +19,15 @@ export interface Line {
 export interface Peer extends Line {
   sessionId: Id;
   memberId: Id;
+  /** The drafts that it has open. Undefined for a device that wants every change whole. */
+  drafts?: Id[];
 }
 
 export const closeCodeFor = (status: number): number => 4000 + status;
 
-/** A larger commit is announced without its records, and devices pull it. */
+/** A larger commit is announced without its records, and devices pull it: on a weak signal it would look like silence. */
 const CARRIED_RECORDS = 100;
-const CARRIED_BYTES = 256 * 1024;
+const CARRIED_BYTES = 24 * 1024;
 
 const FRAME_TYPES: [Kind, ChangeFrame['type']][] = [
   ['message', 'message.new'],
@@ -33,16 +35,19 @@ const FRAME_TYPES: [Kind, ChangeFrame['type']][] = [
   ['certificate', 'cert.changed'],
 ];
 
-function changeFrame({ epoch, from, to }: ChangeEvent, records: ServerRecord[] | null): Uint8Array {
+function changeFrame({ epoch, from, to }: ChangeEvent, records: ServerRecord[] | null, typed?: Id[]): Uint8Array {
   const isLight =
     records &&
     records.length <= CARRIED_RECORDS &&
     records.reduce((sum, { sealed }) => sum + sealed.length, 0) <= CARRIED_BYTES;
   const frame: ChangeFrame = {
-    type: FRAME_TYPES.find(([kind]) => records?.some((record) => record.kind === kind))?.[1] ?? 'record.changed',
+    type:
+      FRAME_TYPES.find(([kind]) => records?.some((record) => record.kind === kind))?.[1] ??
+      (typed ? 'cert.changed' : 'record.changed'),
     from: cursorAt(epoch, from),
     cursor: cursorAt(epoch, to),
     records: isLight ? records : null,
+    typed,
   };
   return pack(frame);
 }
@@ -107,13 +112,24 @@ export class Room {
       this.companyId,
       records?.map(({ conversationId }) => conversationId) ?? [],
     );
+    const typing = records?.filter(
+      ({ id, status, deleted }) => status === 'draft' && !deleted && event.typed?.includes(id),
+    );
     let whole: Uint8Array | undefined;
     for (const peer of this.peers) {
       if (peer.sessionId === event.origin) continue;
       const readable = records?.filter(({ conversationId }) => mayRead(audiences, conversationId, peer.memberId));
-      if (readable?.length === records?.length) peer.send((whole ??= changeFrame(event, records)));
+      const typed = typing?.map(({ id }) => id).filter((id) => peer.drafts && !peer.drafts.includes(id)) ?? [];
+      if (typed.length > 0)
+        peer.send(changeFrame(event, readable?.filter(({ id }) => !typed.includes(id)) ?? null, typed));
+      else if (readable?.length === records?.length) peer.send((whole ??= changeFrame(event, records)));
       else if (readable?.length) peer.send(changeFrame(event, readable));
     }
+  }
+
+  showClosed(): void {
+    const frame = pack({ type: 'closed' } satisfies ServerFrame);
+    for (const peer of this.peers) if (peer.drafts) peer.send(frame);
   }
 
   /** Another instance's commit. A record that was written again since is left to the later event. */

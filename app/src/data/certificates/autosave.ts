@@ -95,8 +95,10 @@ export class Autosave {
     const stop = this.client.records.subscribe(({ ids, source }) => {
       if (source === 'server' && ids.has(this.id)) look().catch(this.events.failed);
     });
+    const unwatch = this.client.sync.watch(this.id);
     return () => {
       stop();
+      unwatch();
       this.saveSoon();
     };
   }
