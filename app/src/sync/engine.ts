@@ -228,8 +228,8 @@ export class Engine implements Sync {
       await work();
       return true;
     } catch (error) {
-      // If records cannot get through either, the retry's pull finds that out.
-      if (of === 'files' && !endsSession(error)) this.retryLater();
+      const recordsGetThrough = error instanceof NoSignal ? this.socket.isReady : !endsSession(error);
+      if (of === 'files' && recordsGetThrough) this.retryLater();
       else await this.failed(error);
       if (of === 'records') this.puller.abandon();
       return false;
