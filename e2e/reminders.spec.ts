@@ -61,7 +61,8 @@ test('a firm imports its due dates and works through them', async ({ page, newCo
     await expectAccessible(page);
     await tap(page, 'Import');
     await expect(text(page, 'Added 4 customers and 5 units')).toBeVisible();
-    await expectCounts(page, [1, 2, 0, 1]);
+    await expectCounts(page, [2, 2, 0, 1]);
+    await expect(row(page, 'Serial G7, Due now, Charge not recorded, No leak check on record')).toBeVisible();
     await expect(text(page, 'A closed browser cannot remind you.')).toBeVisible();
     await expectAccessible(page);
   });
@@ -74,7 +75,7 @@ test('a firm imports its due dates and works through them', async ({ page, newCo
   });
 
   const before = await calendarFile(page);
-  expect(before.map((event) => `${event.startDate}`)).toEqual([-3, 2, 5, 200].map(inDays));
+  expect(before.map((event) => `${event.startDate}`)).toEqual([0, -3, 2, 5, 200].map(inDays));
 
   await test.step('a snooze leaves the leak check overdue', async () => {
     await row(page, 'Serial 0012345').click();
@@ -83,8 +84,8 @@ test('a firm imports its due dates and works through them', async ({ page, newCo
     await expect(text(page, 'The leak check cannot be snoozed')).toBeVisible();
     await row(page, '^2 weeks').click();
     await expect(row(page, `Leak check by ${formatDate(inDays(-3))}, Service ${formatDate(inDays(14))}`)).toBeVisible();
-    await expectCounts(page, [1, 2, 0, 1]);
-    const moved = (await calendarFile(page)).find(({ uid }) => uid === before[0].uid);
+    await expectCounts(page, [2, 2, 0, 1]);
+    const moved = (await calendarFile(page)).find(({ uid }) => uid === before[1].uid);
     expect(`${moved.startDate}`).toBe(inDays(14));
   });
 
@@ -112,7 +113,7 @@ test('a firm imports its due dates and works through them', async ({ page, newCo
     await tap(page, 'Stop reminding');
     await field(page, 'Reason').fill('Sold with the building');
     await tap(page, 'Stop reminders');
-    await expectCounts(page, [1, 1, 0, 1]);
+    await expectCounts(page, [2, 1, 0, 1]);
   });
 
   await test.step('the list exports, and the same file adds nothing again', async () => {
@@ -120,7 +121,7 @@ test('a firm imports its due dates and works through them', async ({ page, newCo
     await expect(text(page, 'Harbour Dental')).toBeHidden();
     const lines = (await download(page, 'Export as CSV')).bytes.toString().trim().split('\r\n');
     expect(lines.slice(1)).toEqual([
-      `Café Rouge,jo@example.com,07700900123,"3 Oak Street, Hull, HU1 1AA",Mitsubishi,MUZ-AP25,M1,,,${inDays(2)},,,${inDays(4)},`,
+      `Café Rouge,jo@example.com,07700900123,"3 Oak Street, Hull, HU1 1AA",Mitsubishi,MUZ-AP25,M1,,,${inDays(2)},${inDays(2)},,${inDays(4)},,,Charge not recorded. No leak check on record`,
     ]);
     await tap(page, 'Back');
     await openMore(page, 'Import customers');
@@ -129,7 +130,7 @@ test('a firm imports its due dates and works through them', async ({ page, newCo
     await expect(button(page, 'Import')).toBeDisabled();
     await tap(page, 'Back');
     await openTab(page, 'Home');
-    await expect(button(page, 'Due soon: 2')).toBeVisible();
+    await expect(button(page, 'Due soon: 3')).toBeVisible();
   });
 });
 
@@ -143,6 +144,7 @@ test('certificates set the dates, and a service without a leak check leaves that
   const id = await sam.draft({
     equipment: { refrigerant: 'R410A', factoryChargeGrams: 30_000 },
     visitDate,
+    leakCheck: { result: 'noLeak', method: 'electronic' },
     nextServiceDate: monthsAfter(visitDate, 12),
     unsigned: true,
   });

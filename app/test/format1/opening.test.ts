@@ -130,6 +130,12 @@ describe('a company stored with format 1', () => {
 
     const due = await dueUnits(office.records, { scope: null, period: null, remindedOn: null }, '2027-01-06');
     expect(due).toHaveLength(pinned('due').length);
-    expect(byId(due.map((row) => ({ ...row, serial: row.unit.serial })))).toMatchObject(byId(pinned('due')));
+    // Format 1 gave no date to a leak that was left unrepaired, or to a unit with no charge.
+    const nowOwed = {
+      'M2011-0457': { dueOn: '2026-11-24', repairOn: '2026-11-24' },
+      '3400917': { leakCheckOn: '2027-12-03', doubts: expect.arrayContaining(['noCharge']) },
+    };
+    const expected = pinned('due').map((row) => ({ ...row, ...nowOwed[row.serial] }));
+    expect(byId(due.map((row) => ({ ...row, serial: row.unit.serial })))).toMatchObject(byId(expected));
   });
 });

@@ -92,7 +92,7 @@ test('reminders follow a snooze and a stop, and a failure is shown until it is m
   await launch();
   const unitId = await issue();
   scheduleNotificationAsync.mockRejectedValueOnce(new Error('No room'));
-  await snooze(client.records, [unitId], 7, '2027-01-06');
+  await snooze(client.records, [unitId], { days: 7 }, client.clock.now());
   await settle();
   expect(useReminderHealth.getState().notificationFailure).toBe('No room');
 
@@ -100,7 +100,7 @@ test('reminders follow a snooze and a stop, and a failure is shown until it is m
   await settle();
   expect([days(), useReminderHealth.getState().notificationFailure]).toEqual([['2028-01-13'], null]);
 
-  await stopReminding(client.records, [unitId], 'Site closed', '2027-01-06');
+  await stopReminding(client.records, [unitId], 'Site closed', client.clock.now());
   await settle();
   expect(days()).toEqual([]);
 });

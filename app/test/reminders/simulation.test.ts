@@ -12,6 +12,7 @@ vi.mock('expo-notifications', () => import('./fakeNotifications'));
 
 const START = '2027-01-06';
 const DAYS = 3 * 365 + 1;
+const sooner = (a, b) => (a < b ? a : b);
 const CHARGES = [
   { grams: 1000, months: null },
   { grams: 6000, months: 12 },
@@ -36,7 +37,13 @@ test('three years of 500 units miss, repeat and leave stale no reminder', async 
   const model = units.map((unit, index) => ({
     unit,
     months: CHARGES[index % 3].months,
-    dates: { service: unit.body.importedDue.dueOn, leak: null, recheck: null },
+    dates: {
+      service: unit.body.importedDue.dueOn,
+      leak:
+        CHARGES[index % 3].months && sooner(unit.body.importedDue.dueOn, monthsAfter(START, CHARGES[index % 3].months)),
+      recheck: null,
+    },
+    everChecked: false,
     last: null,
     retired: false,
   }));
@@ -47,13 +54,17 @@ test('three years of 500 units miss, repeat and leave stale no reminder', async 
     const repaired = checked && roll(12) === 0;
     const before = corrects ? entry.last.before : entry.dates;
     const leakFromNow = entry.months && monthsAfter(on, entry.months);
+    const checkedBefore = corrects ? entry.last.checkedBefore : entry.everChecked;
+    // Until a check is on record, one is due by the next service.
+    const standing = before.leak && !checkedBefore ? sooner(before.leak, monthsAfter(on, months)) : before.leak;
+    entry.everChecked = checkedBefore || checked;
     entry.dates = {
       service: monthsAfter(on, months),
-      leak: checked ? leakFromNow : (before.leak ?? leakFromNow),
+      leak: checked ? leakFromNow : standing,
       recheck: repaired ? monthsAfter(on, 1) : checked ? null : before.recheck,
     };
     const certificate = serviceOf(client, entry.unit, on, { checked, repaired, months, corrects });
-    entry.last = { id: certificate.id, on, before, checked };
+    entry.last = { id: certificate.id, on, before, checked, checkedBefore };
     return certificate;
   }
 

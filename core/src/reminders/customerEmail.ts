@@ -2,7 +2,7 @@ import { formatDate } from '../dates/dates';
 import type { IsoDate } from '../records/common';
 import type { Company } from '../team/records';
 import type { DueUnit } from './dueUnit';
-import { dutiesByDay, dutiesOf, dutyNames } from './duties';
+import { dueAtOnce, dutiesByDay, dutyNames, mayBeExempt } from './duties';
 import { counted, oneLine, unitDetail, unitName } from './wording';
 
 /** Mail apps cut a long `mailto:` link short. */
@@ -10,9 +10,11 @@ const UNITS_LISTED = 8;
 
 function describe(due: DueUnit, today: IsoDate): string {
   const detail = unitDetail(due.unit);
-  const dates = dutiesByDay(due).map(
-    (duties) => `  ${dutyNames(duties)} ${duties[0].on < today ? 'was due' : 'due'} ${formatDate(duties[0].on)}`,
-  );
+  const dates = dutiesByDay(due).map((duties) => {
+    const [{ on }] = duties;
+    const when = dueAtOnce(duties) ? 'due now' : `${on < today ? 'was due' : 'due'} ${formatDate(on)}`;
+    return `  ${dutyNames(duties)} ${when}`;
+  });
   return [`${unitName(due.unit)}${detail && ` (${detail})`}`, ...dates].join('\n');
 }
 
@@ -27,14 +29,16 @@ export function customerEmail(
   // A snooze is the firm's own business: the customer is told the real date.
   const told = units.map((due) => ({ ...due, serviceOn: due.snoozedFrom ?? due.serviceOn }));
   const booked = bookedFor && bookedFor >= today && units.every((due) => due.bookedFor === bookedFor);
+  const checked = units.filter((due) => due.leakCheckOn);
   const contact = `reply to this email${company.phone && ` or call ${company.phone}`}`;
   const paragraphs = [
     `Dear ${customer.name},`,
     `Your air conditioning${place} is due a visit.`,
     ...told.slice(0, UNITS_LISTED).map((due) => describe(due, today)),
     told.length > UNITS_LISTED && `And ${counted(told.length - UNITS_LISTED, 'more unit')}.`,
-    told.some((due) => dutiesOf(due).some(({ legal }) => legal)) &&
-      'The F-Gas regulations require the operator of this equipment to have it checked for leaks by the date shown.',
+    told.some((due) => due.repairOn) && 'The F-Gas regulations require a leak to be repaired without undue delay.',
+    checked.length > 0 &&
+      `The F-Gas regulations ${checked.every(mayBeExempt) ? 'may require' : 'require'} the operator of this equipment to have it checked for leaks by the date shown.`,
     booked
       ? `We have you booked for ${formatDate(bookedFor)}. To change that, please ${contact}.`
       : `To book, please ${contact}.`,

@@ -1,9 +1,12 @@
+import type { IsoDate } from '../records/common';
 import { writeCsv, type CsvCell } from '../text/csv';
 import type { DueUnit } from './dueUnit';
+import { alertsOf } from './duties';
+import { dayOf } from './periods';
 import { oneLine } from './wording';
 
 /** Named as the customer import reads them. */
-const COLUMNS: Record<string, (due: DueUnit) => CsvCell> = {
+const COLUMNS: Record<string, (due: DueUnit, today: IsoDate) => CsvCell> = {
   Customer: (due) => due.customer.name,
   Email: (due) => due.customer.email,
   Phone: (due) => due.customer.phone,
@@ -14,13 +17,15 @@ const COLUMNS: Record<string, (due: DueUnit) => CsvCell> = {
   'Unit location': (due) => due.unit.location,
   Refrigerant: (due) => due.unit.refrigerant,
   'Next service': (due) => due.snoozedFrom ?? due.serviceOn,
-  'Next leak check': (due) => due.leakCheckOn,
+  'Next leak check': (due, today) => due.leakCheckOn && dayOf(due.leakCheckOn, today),
   'Repair recheck': (due) => due.recheckOn,
   'Booked for': (due) => due.bookedFor,
   'Snoozed until': (due) => due.snoozedFrom && due.serviceOn,
+  'Asset reference': (due) => due.unit.assetRef ?? null,
+  'F-Gas status': (due) => alertsOf(due).join('. '),
 };
 
-export function writeDueCsv(units: readonly DueUnit[]): Uint8Array {
+export function writeDueCsv(units: readonly DueUnit[], today: IsoDate): Uint8Array {
   const cells = Object.values(COLUMNS);
-  return writeCsv([Object.keys(COLUMNS), ...units.map((due) => cells.map((cell) => cell(due)))]);
+  return writeCsv([Object.keys(COLUMNS), ...units.map((due) => cells.map((cell) => cell(due, today)))]);
 }

@@ -1,95 +1,105 @@
+import type { LeakCheckNeed } from '../certificates/fgas/duty';
+import type { Unit } from '../customers/records';
 import { daysAfter, monthsAfter } from '../dates/dates';
 import type { Id, IsoDate } from '../records/common';
-import type { ImportedDate, Unit } from '../customers/records';
+import { standingImport } from './imported';
+import { legalDates, type LegalDates } from './legalDates';
+import { earliest } from './periods';
 import type { Visit } from './visits';
 
-/** A visit this soon before an imported date is the visit that the date asked for, whenever it was certified. */
-const EARLY_VISIT_DAYS = 30;
+export type UnitPlans = Partial<
+  Pick<Unit, 'importedDue' | 'importedLeakCheck' | 'booking' | 'snooze' | 'retired' | 'replacedBy'>
+>;
 
-export type UnitPlans = Pick<Unit, 'importedDue' | 'importedLeakCheck' | 'booking' | 'snooze' | 'retired'>;
-
-export interface DueDates {
+export interface DueDates extends LegalDates {
   /** The service date, or the day that it was snoozed until. */
   serviceOn: IsoDate | null;
   /** The service date itself, while it is snoozed. */
   snoozedFrom: IsoDate | null;
-  leakCheckOn: IsoDate | null;
-  recheckOn: IsoDate | null;
   bookedFor: IsoDate | null;
 }
 
 export interface UnitDue extends DueDates {
   /** Whoever made the latest visit. */
   engineerId: Id | null;
-  /** A stopped unit keeps its dates for when it is resumed, and reminds of none. */
-  stopped: { why: 'retired' | 'decommissioned'; on: IsoDate; reason: string } | null;
+  /** A stopped unit reminds of nothing. A retired one keeps its dates for when it is resumed. */
+  stopped: { why: 'retired' | 'decommissioned' | 'replaced'; on: IsoDate; reason: string } | null;
 }
 
-export function earliest(...dates: (IsoDate | null)[]): IsoDate | null {
-  return dates.reduce((first, date) => (date !== null && (first === null || date < first) ? date : first), null);
+type Dates = Omit<DueDates, 'snoozedFrom' | 'bookedFor'>;
+
+const NO_DATES: Dates = { serviceOn: null, leakCheckOn: null, repairOn: null, recheckOn: null, doubts: [] };
+
+export function nextDueOn({ serviceOn, leakCheckOn, repairOn, recheckOn }: Omit<Dates, 'doubts'>): IsoDate | null {
+  return earliest(serviceOn, leakCheckOn, repairOn, recheckOn);
 }
 
-export function nextDueOn({ serviceOn, leakCheckOn, recheckOn }: DueDates): IsoDate | null {
-  return earliest(serviceOn, leakCheckOn, recheckOn);
-}
-
-/** The date that a booking is made against. Snoozing leaves it alone, and the visit replaces it. */
+/** The date that a booking is made against. Snoozing leaves it alone. */
 export function bookableDate(dates: DueDates): IsoDate | null {
-  return earliest(dates.snoozedFrom ?? dates.serviceOn, dates.leakCheckOn, dates.recheckOn);
+  return nextDueOn({ ...dates, serviceOn: dates.snoozedFrom ?? dates.serviceOn });
 }
 
-function unmet(imported: ImportedDate | null | undefined, latest: Visit | undefined): IsoDate | null {
-  if (!imported) return null;
-  const { dueOn, importedOn } = imported;
-  const met = latest && (latest.on >= importedOn || latest.on >= daysAfter(dueOn, -EARLY_VISIT_DAYS));
-  return met ? null : dueOn;
+export type SnoozeSpan = { days: number } | { months: number };
+
+/** From the service's date, or from today if it is late. */
+export function snoozedUntil(serviceOn: IsoDate, span: SnoozeSpan, today: IsoDate): IsoDate {
+  const from = serviceOn > today ? serviceOn : today;
+  return 'days' in span ? daysAfter(from, span.days) : monthsAfter(from, span.months);
 }
 
-function leakCheckDate(visits: readonly Visit[], imported: UnitPlans['importedLeakCheck']): IsoDate | null {
-  const lastCheck = visits.findLast((visit) => visit.leakChecked);
-  const brought = unmet(imported, lastCheck);
-  if (brought) return brought;
-  // A later visit may find a larger charge, and so a shorter interval. With no check on record, the interval runs from
-  // the first visit that found one to be needed: the latest that the law could allow.
-  const since = lastCheck ? visits.slice(visits.indexOf(lastCheck) + 1) : visits;
-  const limits = since.map(({ on, leakCheckMonths }) =>
-    leakCheckMonths === null ? null : monthsAfter(lastCheck?.on ?? on, leakCheckMonths),
-  );
-  return earliest(lastCheck?.nextLeakCheckOn ?? null, ...limits);
-}
-
-/** Only a check on a later day shows that a repair has held. */
-function recheckDate(visits: readonly Visit[]): IsoDate | null {
-  const checkedOn = visits.findLast((visit) => visit.leakChecked)?.on ?? '';
-  return earliest(...visits.filter(({ on }) => on >= checkedOn).map(({ recheckOn }) => recheckOn));
-}
-
-function stoppage(latest: Visit | undefined, retired: UnitPlans['retired']): UnitDue['stopped'] {
-  if (latest?.decommissioned) return { why: 'decommissioned', on: latest.on, reason: '' };
-  // A customer who comes back is reminded again without anyone having to remember the switch.
-  return retired && !(latest && latest.on > retired.on) ? { why: 'retired', ...retired } : null;
-}
-
-/** From one of `histories`, so it depends on when each visit took place and never on when its certificate arrived. */
-export function dueDates(history: readonly Visit[], plans: UnitPlans): UnitDue {
-  const latest = history.at(-1);
+function datesOf(need: LeakCheckNeed, history: readonly Visit[], plans: UnitPlans): Dates {
   const removedAt = history.findLastIndex((visit) => visit.decommissioned);
   const visits = history.slice(removedAt + 1);
-  const everRemoved = removedAt >= 0;
+  if (removedAt >= 0 && visits.length === 0) return NO_DATES;
+  const imports = removedAt >= 0 ? {} : plans;
+  const latest = visits.findLast((visit) => !visit.misdated);
+  const serviceOn =
+    standingImport(imports.importedDue, latest?.on, latest?.nextServiceOn ?? null)?.dueOn ??
+    (latest ?? visits.at(-1))?.nextServiceOn ??
+    null;
+  return { serviceOn, ...legalDates(need, visits, imports, serviceOn) };
+}
 
-  const service = (everRemoved ? null : unmet(plans.importedDue, latest)) ?? visits.at(-1)?.nextServiceOn ?? null;
-  const snoozedUntil = plans.snooze?.dueOn === service ? plans.snooze.until : null;
-  const dates: DueDates = {
-    serviceOn: snoozedUntil ?? service,
-    snoozedFrom: snoozedUntil && service,
-    leakCheckOn: leakCheckDate(visits, everRemoved ? null : plans.importedLeakCheck),
-    recheckOn: recheckDate(visits),
-    bookedFor: null,
-  };
+/** It ends with a visit on the day, or with an earlier one that moves the dates. An edit to the unit does not end it. */
+function bookedFor(need: LeakCheckNeed, history: readonly Visit[], plans: UnitPlans, dates: Dates): IsoDate | null {
+  if (!plans.booking) return null;
+  const { at, dueOn, bookedFor: day } = plans.booking;
+  // Format 1 kept no time, so there a visit since shows only in the dates.
+  const since = ({ finishedAt }: Visit): boolean => !at || finishedAt >= at;
+  if (history.some((visit) => visit.on > day || (visit.on === day && since(visit)))) return null;
+  if (!at) return [dates.serviceOn, dates.leakCheckOn, dates.recheckOn].includes(dueOn) ? day : null;
+  const before = datesOf(
+    need,
+    history.filter((visit) => !since(visit)),
+    plans,
+  );
+  const moved = (['serviceOn', 'leakCheckOn', 'repairOn', 'recheckOn'] as const).some(
+    (date) => before[date] !== null && before[date] !== dates[date],
+  );
+  return moved ? null : day;
+}
+
+function stoppage(history: readonly Visit[], { retired, replacedBy }: UnitPlans): UnitDue['stopped'] {
+  const latest = history.at(-1);
+  if (latest?.decommissioned) return { why: 'decommissioned', on: latest.on, reason: '' };
+  if (replacedBy) return { why: 'replaced', on: replacedBy.on, reason: '' };
+  if (!retired) return null;
+  // A customer who comes back is reminded again without anyone having to remember the switch.
+  const { on, at, reason } = retired;
+  const back = history.some((visit) => visit.on > on || (visit.on === on && (!at || visit.finishedAt >= at)));
+  return back ? null : { why: 'retired', on, reason };
+}
+
+/** From the unit as it is now and one of `histories`, so never from the order in which anything was entered. */
+export function dueDates(need: LeakCheckNeed, history: readonly Visit[], plans: UnitPlans): UnitDue {
+  const dates = plans.replacedBy ? NO_DATES : datesOf(need, history, plans);
+  const until = plans.snooze?.dueOn === dates.serviceOn ? plans.snooze.until : null;
   return {
     ...dates,
-    bookedFor: plans.booking?.dueOn === bookableDate(dates) ? plans.booking.bookedFor : null,
-    engineerId: latest?.engineerId ?? null,
-    stopped: stoppage(latest, plans.retired),
+    serviceOn: until ?? dates.serviceOn,
+    snoozedFrom: until && dates.serviceOn,
+    bookedFor: bookedFor(need, history, plans, dates),
+    engineerId: history.at(-1)?.engineerId ?? null,
+    stopped: stoppage(history, plans),
   };
 }

@@ -2,7 +2,8 @@ import { formatDate } from '../dates/dates';
 import type { Id, Instant, IsoDate } from '../records/common';
 import type { Job } from '../jobs/records';
 import type { DueUnit } from './dueUnit';
-import { dutiesByDay, dutyNames } from './duties';
+import { alertsOf, dutiesByDay, dutyNames, mayBeExempt } from './duties';
+import { dayOf } from './periods';
 import { oneLine, unitDetail, unitName } from './wording';
 
 const JOB_MS = 60 * 60_000;
@@ -19,7 +20,7 @@ export interface CalendarEvent {
 const lines = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join('\n');
 
 /** One for each day on which the unit is due for something. */
-export function dueEvents(due: DueUnit): CalendarEvent[] {
+export function dueEvents(due: DueUnit, today: IsoDate): CalendarEvent[] {
   return dutiesByDay(due).map((duties) => ({
     key: `${duties[0].kind}-${due.id}`,
     title: `${dutyNames(duties)} due: ${due.customer.name}`,
@@ -28,10 +29,11 @@ export function dueEvents(due: DueUnit): CalendarEvent[] {
       unitName(due.unit),
       unitDetail(due.unit),
       due.customer.phone,
-      duties.some(({ legal }) => legal) && 'Legal deadline under the F-Gas regulations.',
+      ...alertsOf(due),
+      duties.some(({ legal }) => legal) && !mayBeExempt(due) && 'Legal deadline under the F-Gas regulations.',
       duties[0].on === due.dueOn && due.bookedFor && `Booked for ${formatDate(due.bookedFor)}.`,
     ),
-    when: { day: duties[0].on },
+    when: { day: dayOf(duties[0].on, today) },
   }));
 }
 

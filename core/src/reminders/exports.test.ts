@@ -5,6 +5,7 @@ import { customerEmail } from './customerEmail';
 import { writeDueCsv } from './dueCsv';
 import { dueEvents, jobEvents } from './events';
 import { writeIcs } from './ics';
+import { AT_ONCE } from './periods';
 
 const due = {
   id: 'unit-1',
@@ -12,7 +13,9 @@ const due = {
   serviceOn: '2027-12-01',
   snoozedFrom: null,
   leakCheckOn: '2027-06-01',
+  repairOn: null,
   recheckOn: null,
+  doubts: [],
   bookedFor: null,
   unit: { manufacturer: 'Daikin', model: 'RXM35', serial: '007', location: 'Roof', refrigerant: 'R32' },
   address: '12 Mill Lane\nLeeds',
@@ -86,4 +89,26 @@ test('the email gives each date, and mentions the law only when it applies', () 
   const booked = customerEmail([{ ...due, leakCheckOn: null, bookedFor: '2027-11-30' }], company, '2027-06-10').body;
   expect(booked).not.toContain('F-Gas');
   expect(booked).toContain('booked for 30 Nov 2027');
+});
+
+test('a leak and a missing record reach the list, the calendar and the email', () => {
+  const today = '2027-01-08';
+  const unit = { ...due, leakCheckOn: AT_ONCE, repairOn: '2027-01-06', doubts: ['noCharge', 'noCheck'] };
+  const alerts = ['Leaking since 6 Jan 2027', 'Charge not recorded', 'No leak check on record'];
+  const csv = new TextDecoder().decode(writeDueCsv([unit], today));
+  expect(csv).toContain(`2027-12-01,${today},`);
+  expect(csv).toContain(alerts.join('. '));
+  const [check, repair] = parsed(dueEvents(unit, today));
+  expect([`${check.startDate}`, repair.summary]).toEqual([today, 'Leak repair due: Harbour Dental']);
+  expect(check.description).toContain(alerts.join('\n'));
+  const { body } = customerEmail([unit], { name: 'Pennine Air', phone: '' }, today);
+  expect(body).toContain('Leak check due now\n  Leak repair due now');
+  expect(body).toContain('may require');
+});
+
+test('a recheck is a legal deadline only where leak checks are needed', () => {
+  const small = { ...due, leakCheckOn: null, recheckOn: '2027-02-06' };
+  expect(dueEvents(small)[0].notes).not.toContain('Legal');
+  expect(dueEvents({ ...small, leakCheckOn: '2027-06-01' })[0].notes).toContain('Legal');
+  expect(customerEmail([small], { name: 'Pennine Air', phone: '' }, '2027-01-06').body).not.toContain('F-Gas');
 });

@@ -12,6 +12,16 @@ export interface DateRange {
 
 export const ALL_TIME: DateRange = { from: '0000-01-01', to: '9999-12-31' };
 
+/** The date of something that is due now and has no day to count from. It sorts first, and is never shown as a date. */
+export const AT_ONCE: IsoDate = ALL_TIME.from;
+
+export function earliest(...dates: (IsoDate | null)[]): IsoDate | null {
+  return dates.reduce((first, date) => (date !== null && (first === null || date < first) ? date : first), null);
+}
+
+/** For files and calendars, which need a real day. */
+export const dayOf = (on: IsoDate, today: IsoDate): IsoDate => (on === AT_ONCE ? today : on);
+
 /** Week and month roll with today, so that neither is empty on a Sunday or the 31st. */
 export function periodRanges(today: IsoDate): Record<Period, DateRange> {
   return {

@@ -39,7 +39,7 @@ test('agrees with listing every reminder and keeping the first sixty', () => {
 });
 
 test('a snoozed service reminds only when the snooze ends', () => {
-  const plan = planReminders([{ id: 'a', dueOn: '2027-03-01', snoozed: true }], NOON);
+  const plan = planReminders([{ id: 'a', dueOn: '2027-03-01', noNotice: true }], NOON);
   expect(plan.map(({ at }) => localDate(at))).toEqual(['2027-03-01']);
 });
 
@@ -75,6 +75,6 @@ test('workload repeats at each interval, and counts a shared month once', () => 
     recheckIn: '2027-02',
   };
   const months = workload([rhythm], '2027-01-06');
-  expect(months.map(({ visits }) => visits)).toEqual([2, 2, 0, 0, 0, 0, 2, 0, 0, 0, 0, 0, 2]);
-  expect(months.at(-1).month).toBe('2028-01-01');
+  expect(months.map(({ visits }) => visits)).toEqual([2, 2, 0, 0, 0, 0, 2, 0, 0, 0, 0, 0]);
+  expect(months.at(-1).month).toBe('2027-12-01');
 });

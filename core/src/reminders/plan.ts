@@ -2,6 +2,8 @@ import { daysAfter, localDate, localMoment } from '../dates/dates';
 import type { Id, IsoDate } from '../records/common';
 
 export const NOTICE_DAYS = 14;
+/** A leak is due on the day that it is found, so it reminds this many days afterwards. */
+export const LEAK_REMINDER_DAYS: readonly number[] = [1, 7, 14];
 export const REMINDER_HOUR = 9;
 /** iOS keeps 64 pending notifications and drops the rest without a word. */
 export const WINDOW = 60;
@@ -9,8 +11,8 @@ export const WINDOW = 60;
 export interface DueItem {
   id: Id;
   dueOn: IsoDate | null;
-  /** A snoozed service has had its notice, and reminds only on the day. */
-  snoozed?: boolean;
+  /** Reminds only on the day, as a snoozed service or a leak does. */
+  noNotice?: boolean;
 }
 
 export interface Reminder {
@@ -27,10 +29,10 @@ export function planReminders(items: readonly DueItem[], now: Date, limit: numbe
   const firstDay = localMoment(today, REMINDER_HOUR) > now ? today : daysAfter(today, 1);
   const noticeDays = new Map<IsoDate, IsoDate>();
   const days = new Set<IsoDate>();
-  for (const { dueOn, snoozed } of items) {
+  for (const { dueOn, noNotice } of items) {
     if (!dueOn || dueOn < firstDay) continue;
     days.add(dueOn);
-    if (snoozed || noticeDays.has(dueOn)) continue;
+    if (noNotice || noticeDays.has(dueOn)) continue;
     const noticeDay = daysAfter(dueOn, -NOTICE_DAYS);
     noticeDays.set(dueOn, noticeDay);
     if (noticeDay >= firstDay) days.add(noticeDay);
@@ -38,12 +40,12 @@ export function planReminders(items: readonly DueItem[], now: Date, limit: numbe
 
   const soonest = [...days].sort().slice(0, limit);
   const plan = new Map(soonest.map((day) => [day, { all: new Set<Id>(), due: new Set<Id>() }]));
-  for (const { id, dueOn, snoozed } of items) {
+  for (const { id, dueOn, noNotice } of items) {
     if (!dueOn) continue;
     const onTheDay = plan.get(dueOn);
     onTheDay?.all.add(id);
     onTheDay?.due.add(id);
-    if (!snoozed) plan.get(noticeDays.get(dueOn) ?? '')?.all.add(id);
+    if (!noNotice) plan.get(noticeDays.get(dueOn) ?? '')?.all.add(id);
   }
   return [...plan].map(([day, { all, due }]) => ({
     at: localMoment(day, REMINDER_HOUR),

@@ -1,6 +1,8 @@
 import { daysBetween } from '../dates/dates';
 import type { IsoDate } from '../records/common';
+import { serialText } from '../customers/naming';
 import type { Equipment } from '../customers/records';
+import { AT_ONCE } from './periods';
 
 /** "1 unit", "5,000 units" */
 export function counted(count: number, noun: string): string {
@@ -8,7 +10,8 @@ export function counted(count: number, noun: string): string {
 }
 
 /** "3 days late", "Today", "In 5 months" */
-export function howSoon(on: IsoDate, today: IsoDate): string {
+export function howSoon({ dueOn: on, repairOn }: { dueOn: IsoDate; repairOn: IsoDate | null }, today: IsoDate): string {
+  if (repairOn || on === AT_ONCE) return 'Due now';
   const days = daysBetween(today, on);
   if (days === 0) return 'Today';
   if (days === 1) return 'Tomorrow';
@@ -17,16 +20,19 @@ export function howSoon(on: IsoDate, today: IsoDate): string {
   return days < 0 ? `${span} late` : `In ${span}`;
 }
 
-export type NamedUnit = Pick<Equipment, 'manufacturer' | 'model' | 'serial' | 'location'>;
+export type NamedUnit = Pick<Equipment, 'manufacturer' | 'model' | 'serial' | 'location'> &
+  Partial<Pick<Equipment, 'assetRef' | 'plateUnreadable'>>;
 
 /** An imported unit may have nothing but a date. */
 export function unitName({ manufacturer, model }: NamedUnit): string {
   return `${manufacturer} ${model}`.trim() || 'Air conditioning';
 }
 
-/** "Roof · Serial E012345" */
-export function unitDetail({ location, serial }: NamedUnit): string {
-  return [location, serial && `Serial ${serial}`].filter(Boolean).join(' · ');
+/** "AC-07 · Roof · Serial E012345" */
+export function unitDetail(unit: NamedUnit): string {
+  return [unit.assetRef, unit.location, `${unit.serial.trim() && 'Serial '}${serialText(unit)}`]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function oneLine(address: string): string {

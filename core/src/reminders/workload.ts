@@ -1,8 +1,8 @@
 import { dateParts, monthsAfter } from '../dates/dates';
 import type { IsoDate } from '../records/common';
 
-/** This month and the twelve after it, so that a unit serviced today shows again at the far end. */
-const MONTHS_SHOWN = 13;
+/** This month and the eleven after it. */
+const MONTHS_SHOWN = 12;
 
 /** A number of units whose coming dates fall in the same months (`YYYY-MM`) and repeat alike. */
 export interface Rhythm {
@@ -11,6 +11,7 @@ export interface Rhythm {
   serviceMonths: number | null;
   leakCheckIn: string | null;
   leakCheckMonths: number | null;
+  repairIn: string | null;
   recheckIn: string | null;
 }
 
@@ -38,6 +39,7 @@ export function workload(rhythms: readonly Rhythm[], today: IsoDate): MonthLoad[
     const months = new Set([
       ...offsets(rhythm.serviceIn, rhythm.serviceMonths),
       ...offsets(rhythm.leakCheckIn, rhythm.leakCheckMonths),
+      ...offsets(rhythm.repairIn, null),
       ...offsets(rhythm.recheckIn, null),
     ]);
     for (const offset of months) visits[offset] = (visits[offset] ?? 0) + rhythm.units;

@@ -1,6 +1,7 @@
 import { moveDenial, type Move } from '@hvac/core/certificates/access';
 import { blankCertificate } from '@hvac/core/certificates/blank';
 import { anotherSystem, correction, correctionId, duplicateAsService } from '@hvac/core/certificates/copies';
+import { requireVisitMade } from '@hvac/core/certificates/futureVisit';
 import { canonicalJson } from '@hvac/core/text/canonicalJson';
 import { requireSubmittable, submit, tidy } from '@hvac/core/certificates/submit';
 import { approve, CertificateRefusal, reject, reopen, requireStatus } from '@hvac/core/certificates/transitions';
@@ -86,6 +87,7 @@ export function submitCertificate(client: Client, id: Id): Promise<Certificate> 
     const stored = await held(writer, id);
     const body = await lessErased(writer, stored.body);
     requireSubmittable(body);
+    requireVisitMade(body, client.clock.now().toISOString());
     if (body.corrects) await requireSoleCorrection(writer, body.corrects);
     await requireSoleVersion(writer, id);
     const [gasProblem] = Object.values(await gasLineProblems(writer, id, body));
@@ -129,6 +131,7 @@ function decide(client: Client, id: Id, readOp: Id | undefined, decision: typeof
     const { body, op } = await held(writer, id);
     const next = decision(body, await actorOf(client, writer));
     if (!mayMove(client, body, next.status)) throw new CertificateRefusal('Only a master can approve or reject.');
+    if (next.status === 'issued') requireVisitMade(body, client.clock.now().toISOString());
     if (next.status === 'issued') await requireSoleVersion(writer, id, { unlessPending: true });
     if (readOp && readOp !== op)
       throw new CertificateRefusal('This certificate has just changed. Read it again first.');

@@ -1,9 +1,9 @@
 import { localDate, monthsAfter } from '@hvac/core/dates/dates';
 import { DEFAULT_SERVICE_MONTHS, blankEquipment } from '@hvac/core/certificates/blank';
+import { inNorthernIreland } from '@hvac/core/certificates/fgas/region';
 import type { CsvProblem, CustomerRow } from '@hvac/core/imports/customers';
 import type { Id, IsoDate } from '@hvac/core/records/common';
 import type { Customer, Site, Unit } from '@hvac/core/customers/records';
-import type { Visit } from '@hvac/core/reminders/visits';
 import type { Client } from '../../sync/types';
 import { newUnit } from '../customers/newUnit';
 import type { Reader } from '../types';
@@ -28,8 +28,6 @@ interface UnitRow {
   unit?: Known<Unit>;
 }
 
-const NORTHERN_IRELAND = /\bBT\d{1,2} ?\d[A-Z]{2}\b|northern ireland/i;
-
 const NAMELESS =
   'It matches a customer whose name was erased, so it was left out. If it is someone else, add them by hand.';
 
@@ -40,14 +38,6 @@ export function serviceDateOf({ nextServiceOn, lastServiceOn, serviceMonths }: C
 
 const describesUnit = (row: CustomerRow): boolean =>
   Boolean(row.serial || row.model || row.manufacturer || row.refrigerant || row.chargeGrams);
-
-/** The units that have a certificate, whose dates a file never overrides. */
-async function certified(records: Reader): Promise<Map<Id, Pick<Visit, 'leakChecked'>>> {
-  const rows = await records.query<{ unitId: Id; leakChecked: number }>(
-    `SELECT unitId, max(visit ->> 'leakChecked') AS leakChecked FROM due_visits GROUP BY unitId`,
-  );
-  return new Map(rows.map(({ unitId, leakChecked }) => [unitId, { leakChecked: leakChecked === 1 }]));
-}
 
 async function loadDirectory(records: Reader): Promise<[Directory, UnitPool, Set<Id>]> {
   const [directory, pool] = [new Directory(), new UnitPool()];
@@ -75,7 +65,6 @@ async function loadDirectory(records: Reader): Promise<[Directory, UnitPool, Set
 /** Works out what importing those rows would write. It fills blanks, and changes nothing that was entered in the app. */
 export async function planImport(records: Reader, client: Importer, rows: readonly CustomerRow[]): Promise<ImportPlan> {
   const [directory, pool, erased] = await loadDirectory(records);
-  const visited = await certified(records);
   const importedOn = localDate(client.clock.now());
   const [customers, sites, units] = [new Set<Known<Customer>>(), new Set<Known<Site>>(), new Set<Known<Unit>>()];
   const created = new Set<Known<unknown>>();
@@ -95,7 +84,7 @@ export async function planImport(records: Reader, client: Importer, rows: readon
   }
 
   function siteOf(customerId: Id, address: string): Known<Site> {
-    const region = NORTHERN_IRELAND.test(address) ? 'NI' : 'GB';
+    const region = inNorthernIreland(address) ? 'NI' : 'GB';
     const site = directory.site(customerId, address) ?? create(sites, { customerId, address, region });
     directory.addSite(site);
     return site;
@@ -150,14 +139,16 @@ export async function planImport(records: Reader, client: Importer, rows: readon
     const unit = known ?? create(units, newUnit(client, siteOf(customerId, row.address).id, blankEquipment()));
     const { manufacturer, model, serial, location, refrigerant, serviceMonths, chargeGrams } = row;
     fill(units, unit, { manufacturer, model, serial, location, refrigerant, serviceMonths });
-    if (!visited.has(unit.id)) fill(units, unit, { factoryChargeGrams: chargeGrams });
+    // A file's charge is the total, so it would count what was added twice.
+    if (!unit.body.additionalChargeGrams) fill(units, unit, { factoryChargeGrams: chargeGrams });
     directory.addSerial(customerId, unit);
     firstLines.set(unit, row.line);
     if (bare) firstLines.set(bare, row.line);
 
+    // Kept even beside a certificate's dates. `standingImport` chooses between them, whichever came first.
     const offers = [
-      ['importedDue', visited.has(unit.id) ? null : serviceDateOf(row)],
-      ['importedLeakCheck', visited.get(unit.id)?.leakChecked ? null : row.nextLeakCheckOn],
+      ['importedDue', serviceDateOf(row)],
+      ['importedLeakCheck', row.nextLeakCheckOn],
     ] as const;
     for (const [field, dueOn] of offers) {
       if (!dueOn || unit.body[field]?.dueOn === dueOn) continue;

@@ -1,38 +1,48 @@
-import { daysAfter } from '@hvac/core/dates/dates';
-import type { Id, IsoDate } from '@hvac/core/records/common';
+import { localDate } from '@hvac/core/dates/dates';
+import type { Id, Instant, IsoDate } from '@hvac/core/records/common';
 import type { Unit } from '@hvac/core/customers/records';
-import { bookableDate } from '@hvac/core/reminders/dueDates';
+import { bookableDate, snoozedUntil, type SnoozeSpan } from '@hvac/core/reminders/dueDates';
 import type { DueUnit } from '@hvac/core/reminders/dueUnit';
 import type { Records } from '../types';
 import { dueUnitsById } from './queries';
+import { issuedVisits } from './units';
 
 /** Works from the dates as they are when it commits, not as a screen last showed them. */
-function change(records: Records, ids: readonly Id[], fields: (due: DueUnit) => Partial<Unit>): Promise<void> {
+function change(
+  records: Records,
+  ids: readonly Id[],
+  now: Date,
+  fields: (due: DueUnit, at: Instant) => Partial<Unit>,
+): Promise<void> {
   return records.transaction(async (writer) => {
-    for (const due of await dueUnitsById(writer, ids)) await writer.patch('unit', due.id, fields(due));
+    // It comes after the visits that this device knows of, even if a colleague's clock is ahead.
+    const finished = (await issuedVisits(writer.query, ids)).map(({ finishedAt }) => Date.parse(finishedAt) + 1);
+    const at = new Date(Math.max(now.getTime(), ...finished));
+    for (const due of await dueUnitsById(writer, ids))
+      await writer.patch('unit', due.id, fields(due, at.toISOString()));
   });
 }
 
 /** Null takes the booking off. */
-export function book(records: Records, ids: readonly Id[], bookedFor: IsoDate | null): Promise<void> {
-  return change(records, ids, (due) => {
+export function book(records: Records, ids: readonly Id[], bookedFor: IsoDate | null, now: Date): Promise<void> {
+  return change(records, ids, now, (due, at) => {
     const dueOn = bookableDate(due);
-    return { booking: bookedFor && dueOn ? { dueOn, bookedFor } : null };
+    return { booking: bookedFor && dueOn ? { dueOn, bookedFor, at } : null };
   });
 }
 
-/** Puts each service back by that many days from its date, or from today if it is late. Null undoes it. */
-export function snooze(records: Records, ids: readonly Id[], days: number | null, today: IsoDate): Promise<void> {
-  return change(records, ids, ({ serviceOn, snoozedFrom }) => ({
+/** Puts each service back. Null undoes it. */
+export function snooze(records: Records, ids: readonly Id[], span: SnoozeSpan | null, now: Date): Promise<void> {
+  return change(records, ids, now, ({ serviceOn, snoozedFrom }) => ({
     snooze:
-      days && serviceOn
-        ? { dueOn: snoozedFrom ?? serviceOn, until: daysAfter(serviceOn > today ? serviceOn : today, days) }
+      span && serviceOn
+        ? { dueOn: snoozedFrom ?? serviceOn, until: snoozedUntil(serviceOn, span, localDate(now)) }
         : null,
   }));
 }
 
-export function stopReminding(records: Records, ids: readonly Id[], reason: string, today: IsoDate): Promise<void> {
-  return change(records, ids, () => ({ retired: { on: today, reason } }));
+export function stopReminding(records: Records, ids: readonly Id[], reason: string, now: Date): Promise<void> {
+  return change(records, ids, now, (_, at) => ({ retired: { on: localDate(now), reason, at } }));
 }
 
 export function resumeReminding(records: Records, id: Id): Promise<void> {

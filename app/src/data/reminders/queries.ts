@@ -3,13 +3,12 @@ import type { Id, IsoDate } from '@hvac/core/records/common';
 import type { DueUnit } from '@hvac/core/reminders/dueUnit';
 import { dueEvents, jobEvents, type CalendarEvent } from '@hvac/core/reminders/events';
 import { ALL_TIME, PERIODS, periodOf, periodRanges, type Period } from '@hvac/core/reminders/periods';
-import { NOTICE_DAYS, type DueItem } from '@hvac/core/reminders/plan';
-import type { Visit } from '@hvac/core/reminders/visits';
+import { LEAK_REMINDER_DAYS, NOTICE_DAYS, type DueItem } from '@hvac/core/reminders/plan';
 import { workload, type MonthLoad, type Rhythm } from '@hvac/core/reminders/workload';
 import type { SqlValue } from '../ports';
 import type { Reader } from '../types';
 import { IN_SCOPE, type Scope } from './counts';
-import { IN_LIST, VISITS_OF_UNITS } from './projection';
+import { IN_LIST } from './units';
 
 export interface DueFilter {
   scope: Scope;
@@ -29,13 +28,15 @@ export interface DueOverview {
   months: MonthLoad[];
 }
 
-type DueRow = Omit<DueUnit, 'unit' | 'customer'> & DueUnit['customer'] & { siteId: Id; unit: string };
+type DueRow = Omit<DueUnit, 'unit' | 'customer' | 'doubts'> &
+  DueUnit['customer'] & { siteId: Id; unit: string; doubts: string };
 
 function matching({ scope, period, remindedOn }: DueFilter, today: IsoDate): [where: string, params: SqlValue[]] {
   const { from, to } = period ? periodRanges(today)[period] : ALL_TIME;
   return [
     `${IN_SCOPE} AND dueOn BETWEEN ?2 AND ?3 AND (?4 IS NULL OR serviceOn = ?4
-      OR (serviceOn = ?5 AND snoozedFrom IS NULL) OR leakCheckOn IN (?4, ?5) OR recheckOn IN (?4, ?5))`,
+      OR (serviceOn = ?5 AND snoozedFrom IS NULL) OR leakCheckOn IN (?4, ?5) OR recheckOn IN (?4, ?5)
+      OR julianday(?4) - julianday(repairOn) IN (${LEAK_REMINDER_DAYS.join()}))`,
     [scope, from, to, remindedOn, remindedOn && daysAfter(remindedOn, NOTICE_DAYS)],
   ];
 }
@@ -43,15 +44,16 @@ function matching({ scope, period, remindedOn }: DueFilter, today: IsoDate): [wh
 /** Soonest first. Records sync one by one, and a date must show even before its site and customer have arrived. */
 async function select(records: Reader, where: string, params: SqlValue[]): Promise<(DueUnit & { siteId: Id })[]> {
   const rows = await records.query<DueRow>(
-    `SELECT due.id, siteId, dueOn, serviceOn, snoozedFrom, leakCheckOn, recheckOn, bookedFor, unit,
+    `SELECT due.id, siteId, dueOn, serviceOn, snoozedFrom, leakCheckOn, repairOn, recheckOn, bookedFor, doubts, unit,
        ifnull(address, '') AS address, ifnull(name, 'Unknown customer') AS name,
        ifnull(email, '') AS email, ifnull(phone, '') AS phone
      FROM due_units due LEFT JOIN sites ON sites.id = siteId LEFT JOIN customers ON customers.id = customerId
      WHERE ${where} ORDER BY +dueOn, siteId, unit, due.id`,
     params,
   );
-  return rows.map(({ name, email, phone, unit, ...row }) => ({
+  return rows.map(({ name, email, phone, unit, doubts, ...row }) => ({
     ...row,
+    doubts: (doubts ? doubts.split(',') : []) as DueUnit['doubts'],
     unit: JSON.parse(unit) as DueUnit['unit'],
     customer: { name, email, phone },
   }));
@@ -103,8 +105,8 @@ export async function dueOverview(records: Reader, scope: Scope, today: IsoDate)
   const monthOf = (column: string): string => `substr(max(${column}, ?2), 1, 7)`;
   const rhythms = await records.query<Rhythm>(
     `SELECT ${monthOf('serviceOn')} AS serviceIn, serviceMonths, ${monthOf('leakCheckOn')} AS leakCheckIn,
-       leakCheckMonths, ${monthOf('recheckOn')} AS recheckIn, count(*) AS units
-     FROM due_units WHERE ${IN_SCOPE} GROUP BY 1, 2, 3, 4, 5`,
+       leakCheckMonths, ${monthOf('repairOn')} AS repairIn, ${monthOf('recheckOn')} AS recheckIn, count(*) AS units
+     FROM due_units WHERE ${IN_SCOPE} GROUP BY 1, 2, 3, 4, 5, 6`,
     [scope, today],
   );
   return { counts, months: workload(rhythms, today) };
@@ -113,23 +115,21 @@ export async function dueOverview(records: Reader, scope: Scope, today: IsoDate)
 /** Every date from today on. One row, because thousands would each cross the bridge. */
 export async function dueItems(records: Reader, scope: Scope, today: IsoDate): Promise<DueItem[]> {
   const [row] = await records.query<{ units: string }>(
-    `SELECT json_group_array(json_array(id, serviceOn, snoozedFrom, leakCheckOn, recheckOn)) AS units
-     FROM due_units WHERE ${IN_SCOPE} AND (serviceOn >= ?2 OR leakCheckOn >= ?2 OR recheckOn >= ?2)`,
+    `SELECT json_group_array(json_array(id, serviceOn, snoozedFrom, leakCheckOn, recheckOn, repairOn)) AS units
+     FROM due_units WHERE ${IN_SCOPE} AND (serviceOn >= ?2 OR leakCheckOn >= ?2 OR recheckOn >= ?2 OR repairOn IS NOT NULL)`,
     [scope, today],
   );
   type Dated = IsoDate | null;
-  const units = JSON.parse(row?.units ?? '[]') as [Id, Dated, Dated, Dated, Dated][];
-  return units.flatMap(([id, serviceOn, snoozedFrom, leakCheckOn, recheckOn]) => [
-    { id, dueOn: serviceOn, snoozed: snoozedFrom !== null },
-    { id, dueOn: leakCheckOn },
-    { id, dueOn: recheckOn },
-  ]);
-}
-
-/** What `histories` needs for that unit. */
-export async function issuedVisits(records: Reader, unitId: Id): Promise<Visit[]> {
-  const rows = await records.query<{ visit: string }>(VISITS_OF_UNITS, [JSON.stringify([unitId])]);
-  return rows.map(({ visit }) => JSON.parse(visit) as Visit);
+  const units = JSON.parse(row?.units ?? '[]') as [Id, Dated, Dated, Dated, Dated, Dated][];
+  const items: DueItem[] = [];
+  for (const [id, serviceOn, snoozedFrom, leakCheckOn, recheckOn, repairOn] of units) {
+    if (serviceOn) items.push({ id, dueOn: serviceOn, noNotice: snoozedFrom !== null });
+    if (leakCheckOn && (snoozedFrom || leakCheckOn !== serviceOn)) items.push({ id, dueOn: leakCheckOn });
+    if (recheckOn) items.push({ id, dueOn: recheckOn });
+    if (repairOn)
+      items.push(...LEAK_REMINDER_DAYS.map((days) => ({ id, dueOn: daysAfter(repairOn, days), noNotice: true })));
+  }
+  return items;
 }
 
 /** The due dates in scope, and the company's scheduled jobs. */
@@ -139,7 +139,7 @@ export async function calendarEvents(records: Reader, scope: Scope, today: IsoDa
   const owners = await records.getMany('customer', [...new Set(jobs.map(({ body }) => body.customerId))]);
   const customers = new Map(owners.map(({ id, body }) => [id, body]));
   return [
-    ...units.flatMap(dueEvents),
+    ...units.flatMap((due) => dueEvents(due, today)),
     ...jobs.flatMap(({ id, body }) => jobEvents(id, body, customers.get(body.customerId))),
   ];
 }

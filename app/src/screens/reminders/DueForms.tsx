@@ -1,6 +1,8 @@
-import { daysAfter, formatDate } from '@hvac/core/dates/dates';
+import { formatDate } from '@hvac/core/dates/dates';
 import type { IsoDate } from '@hvac/core/records/common';
-import { earliest } from '@hvac/core/reminders/dueDates';
+import { snoozedUntil, type SnoozeSpan } from '@hvac/core/reminders/dueDates';
+import { byWhen, legalDeadline } from '@hvac/core/reminders/duties';
+import { earliest } from '@hvac/core/reminders/periods';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
@@ -20,11 +22,22 @@ export interface DueFormProps {
   onClose: () => void;
 }
 
-const SNOOZES = { '1 week': 7, '2 weeks': 14, '1 month': 30, '3 months': 91 };
+const SNOOZES: Record<string, SnoozeSpan> = {
+  '1 week': { days: 7 },
+  '2 weeks': { days: 14 },
+  '1 month': { months: 1 },
+  '3 months': { months: 3 },
+};
 const REASONS: readonly string[] = ['Unit removed', 'Customer left', 'Serviced by another firm', 'Site closed'];
 
-const legalDate = (units: Units): IsoDate | null =>
-  earliest(...units.map(({ leakCheckOn, recheckOn }) => earliest(leakCheckOn, recheckOn)));
+/** The soonest duty that the law sets: "leak check", due "by 6 Jan 2027". */
+function legalDuty(units: Units): { on: IsoDate; what: string; when: string } | null {
+  const on = legalDeadline(units);
+  if (!on) return null;
+  return units.some((due) => due.repairOn)
+    ? { on, what: 'leak repair', when: 'now' }
+    : { on, what: 'leak check', when: byWhen(on) };
+}
 
 async function finish(saving: Promise<void>, message: string, onClose: () => void): Promise<void> {
   await saving;
@@ -42,7 +55,7 @@ export function BookingForm({ units, today, onClose }: DueFormProps): ReactEleme
     name: 'on',
     rules: { validate: (on) => (on !== null && on >= today) || 'Choose today or a later date.' },
   });
-  const deadline = legalDate(units);
+  const deadline = legalDuty(units);
   const save = handleSubmit(({ on }) => finish(bookUnits(units, on), `Booked for ${on && formatDate(on)}`, onClose));
   return (
     <Sheet
@@ -68,30 +81,30 @@ export function BookingForm({ units, today, onClose }: DueFormProps): ReactEleme
         onChange={field.onChange}
         error={fieldState.error?.message}
       />
-      {deadline && field.value && field.value > deadline && (
-        <Notice tone="warning">{`That is after the legal date for its leak check, ${formatDate(deadline)}.`}</Notice>
+      {deadline && field.value && field.value > deadline.on && (
+        <Notice tone="warning">{`That is after the legal date for its ${deadline.what}, which is due ${deadline.when}.`}</Notice>
       )}
     </Sheet>
   );
 }
 
 export function SnoozeForm({ units, today, onClose }: DueFormProps): ReactElement {
-  const deadline = legalDate(units);
+  const deadline = legalDuty(units);
   const serviceOn = earliest(...units.map((due) => due.serviceOn)) ?? today;
-  const until = (days: number): string => formatDate(daysAfter(serviceOn > today ? serviceOn : today, days));
+  const until = (span: SnoozeSpan): string => formatDate(snoozedUntil(serviceOn, span, today));
   return (
     <Sheet title="Snooze the service" onClose={onClose}>
       {deadline && (
-        <Notice tone="warning">{`The leak check cannot be snoozed. It stays due by ${formatDate(deadline)}.`}</Notice>
+        <Notice tone="warning">{`The ${deadline.what} cannot be snoozed. It stays due ${deadline.when}.`}</Notice>
       )}
       <MenuGroup>
-        {Object.entries(SNOOZES).map(([label, days]) => (
+        {Object.entries(SNOOZES).map(([label, span]) => (
           <MenuRow
             key={label}
             icon="snooze"
             label={label}
-            detail={`Until ${until(days)}`}
-            onPress={() => finish(snoozeUnits(units, days), `Snoozed until ${until(days)}`, onClose)}
+            detail={`Until ${until(span)}`}
+            onPress={() => finish(snoozeUnits(units, span), `Snoozed until ${until(span)}`, onClose)}
           />
         ))}
         {units.some((due) => due.snoozedFrom) && (
@@ -109,7 +122,7 @@ export function SnoozeForm({ units, today, onClose }: DueFormProps): ReactElemen
 export function StopForm({ units, onClose }: DueFormProps): ReactElement {
   const { control, handleSubmit, setValue, watch } = useForm({ defaultValues: { reason: '' } });
   const reason = watch('reason');
-  const deadline = legalDate(units);
+  const deadline = legalDuty(units);
   const save = handleSubmit((form) => finish(stopUnits(units, form.reason.trim()), 'Reminders stopped', onClose));
 
   async function leave(): Promise<void> {
@@ -140,7 +153,7 @@ export function StopForm({ units, onClose }: DueFormProps): ReactElement {
         rules={required('Choose or type a reason.')}
       />
       {deadline && (
-        <Notice tone="warning">{`This also stops reminders of the leak check due by ${formatDate(deadline)}.`}</Notice>
+        <Notice tone="warning">{`This also stops reminders of the ${deadline.what} due ${deadline.when}.`}</Notice>
       )}
     </Sheet>
   );

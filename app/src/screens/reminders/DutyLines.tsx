@@ -1,12 +1,12 @@
 import { formatDate } from '@hvac/core/dates/dates';
 import type { IsoDate } from '@hvac/core/records/common';
 import type { DueDates } from '@hvac/core/reminders/dueDates';
-import { dutiesByDay, dutyNames } from '@hvac/core/reminders/duties';
+import { alertsOf, dueAtOnce, dutiesByDay, dutyNames } from '@hvac/core/reminders/duties';
 import type { ReactElement } from 'react';
 import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { colours } from '../../constants/theme';
+import { colours, tones } from '../../constants/theme';
 
 interface Line {
   icon: IconName;
@@ -15,14 +15,21 @@ interface Line {
 }
 
 export function dutyLines(due: DueDates, today: IsoDate): Line[] {
-  const lines = dutiesByDay(due).map((duties): Line => {
+  const alerts = alertsOf(due).map((text, index): Line => {
+    const leak = index === 0 && due.repairOn !== null;
+    return { icon: leak ? 'error' : 'warning', text, colour: leak ? colours.danger : tones.warning.text };
+  });
+  const dates = dutiesByDay(due).map((duties): Line => {
     const legal = duties.some((duty) => duty.legal);
+    const now = dueAtOnce(duties);
+    const when = now ? 'due now' : `${legal ? 'by ' : ''}${formatDate(duties[0].on)}`;
     return {
       icon: legal ? 'gavel' : 'event',
-      text: `${dutyNames(duties)} ${legal ? 'by ' : ''}${formatDate(duties[0].on)}`,
-      colour: duties[0].on < today ? colours.danger : colours.text,
+      text: `${dutyNames(duties)} ${when}`,
+      colour: now || duties[0].on < today ? colours.danger : colours.text,
     };
   });
+  const lines = [...alerts, ...dates];
   if (due.snoozedFrom) {
     lines.push({ icon: 'snooze', text: `Service snoozed from ${formatDate(due.snoozedFrom)}`, colour: colours.muted });
   }
@@ -44,7 +51,7 @@ export function DutyLines({ due, today }: { due: DueDates; today: IsoDate }): Re
       {dutyLines(due, today).map(({ icon, text, colour }) => (
         <Row key={text}>
           <Icon name={icon} size={16} colour={colour} />
-          <Text variant="muted" colour={colour}>
+          <Text variant="muted" colour={colour} style={{ flexShrink: 1 }}>
             {text}
           </Text>
         </Row>

@@ -1,3 +1,4 @@
+import { needText } from '@hvac/core/certificates/fgas/duty';
 import { formatDate, monthsAfter } from '@hvac/core/dates/dates';
 import type { Certificate } from '@hvac/core/certificates/records';
 import type { IsoDate } from '@hvac/core/records/common';
@@ -21,9 +22,10 @@ interface Props {
 const QUICK_MONTHS: readonly number[] = [3, 6, 12];
 
 function Advice({ outlook, certificate, onChange }: Props & { outlook: Outlook }): ReactElement {
-  const { after, backDated, uncheckedForLeaks } = outlook;
+  const { after, backDated, need } = outlook;
   const { nextServiceDate, visitDate } = certificate;
   const { leakCheckOn } = after;
+  const uncheckedForLeaks = need.months !== null && !certificate.leakCheck.result;
   if (backDated) {
     return <Notice>A later visit to this unit is already certified, so its next service stays as it is.</Notice>;
   }
@@ -37,7 +39,7 @@ function Advice({ outlook, certificate, onChange }: Props & { outlook: Outlook }
         <Notice tone={ahead ? 'info' : 'warning'} title="No leak check on this visit">
           {ahead
             ? `One is still due by ${formatDate(ahead)}.`
-            : `One was due by ${formatDate(leakCheckOn)}. Record it now if you made one.`}
+            : `One ${leakCheckOn === visitDate ? 'is due now' : `was due by ${formatDate(leakCheckOn)}`}. Record it if you made one.`}
         </Notice>
       )}
       {ahead && nextServiceDate && ahead < nextServiceDate && (
@@ -49,7 +51,7 @@ function Advice({ outlook, certificate, onChange }: Props & { outlook: Outlook }
             onPress: () => onChange({ nextServiceDate: ahead, serviceMonths: null }),
           }}
         >
-          {`The law asks for it by ${formatDate(ahead)}. You will be reminded of both.`}
+          {`${need.unknown ? 'The law may ask' : 'The law asks'} for it by ${formatDate(ahead)}. You will be reminded of both.`}
         </Notice>
       )}
     </>
@@ -68,7 +70,7 @@ export function NextServiceFields(props: Props): ReactElement {
   }
 
   // A call-out between services should not have to push the regular one back.
-  const standing = outlook && (outlook.before.snoozedFrom ?? outlook.before.serviceOn);
+  const standing = outlook?.before && (outlook.before.snoozedFrom ?? outlook.before.serviceOn);
   const kept = standing && visitDate && standing > visitDate && !certificate.corrects ? standing : null;
   const intervals = [...new Set([...QUICK_MONTHS, serviceMonths ?? 12])].sort((a, b) => a - b);
   const options: Option<number | 'keep' | 'date' | 'none'>[] = [
@@ -87,8 +89,7 @@ export function NextServiceFields(props: Props): ReactElement {
     onChange({ serviceMonths: value, nextServiceDate: visitDate && monthsAfter(visitDate, value) });
   }
 
-  const { leakCheckOn, recheckOn } = outlook?.after ?? {};
-  const noDate = outlook?.chargeKnown ? 'No set interval' : 'Needs the gas and its charge';
+  const { leakCheckOn, repairOn, recheckOn } = outlook?.after ?? {};
   return (
     <Stack>
       <Chips bare label="Next service" options={options} value={chosen} onChange={choose} />
@@ -108,7 +109,9 @@ export function NextServiceFields(props: Props): ReactElement {
         <Facts
           facts={[
             ['Service due', nextServiceDate ? formatDate(nextServiceDate) : 'No reminder'],
-            ['Statutory leak check', outlook && (leakCheckOn ? formatDate(leakCheckOn) : noDate)],
+            ['Statutory leak check', outlook && (leakCheckOn ? formatDate(leakCheckOn) : needText(outlook.need))],
+            ['Interval', outlook?.need.unknown && needText(outlook.need)],
+            ['Leak repair', repairOn && 'Due now'],
             ['Repair recheck', recheckOn && formatDate(recheckOn)],
           ]}
         />

@@ -24,7 +24,7 @@ interface Props {
 }
 
 function UnitRow({ due, tone, today, onOpen }: Omit<Props, 'group'> & { due: DueUnit; tone: Tone }): ReactElement {
-  const [name, detail, when] = [unitName(due.unit), unitDetail(due.unit), howSoon(due.dueOn, today)];
+  const [name, detail, when] = [unitName(due.unit), unitDetail(due.unit), howSoon(due, today)];
   const spoken = [name, detail, when, ...dutyLines(due, today).map(({ text }) => text)].filter(Boolean).join(', ');
   return (
     <Touchable label={spoken} onPress={() => onOpen([due])}>
@@ -40,7 +40,7 @@ function UnitRow({ due, tone, today, onOpen }: Omit<Props, 'group'> & { due: Due
               </Text>
             ) : null}
           </Stack>
-          <Badge label={when} tone={tone} />
+          <Badge label={when} tone={due.repairOn ? 'danger' : tone} />
         </Row>
         <DutyLines due={due} today={today} />
       </Inset>

@@ -2,6 +2,7 @@ import { formatDate } from '@hvac/core/dates/dates';
 import type { Id, IsoDate } from '@hvac/core/records/common';
 import type { UnitDue } from '@hvac/core/reminders/dueDates';
 import type { DueUnit } from '@hvac/core/reminders/dueUnit';
+import { alertsOf } from '@hvac/core/reminders/duties';
 import { periodOf } from '@hvac/core/reminders/periods';
 import { howSoon } from '@hvac/core/reminders/wording';
 import { useState, type ReactElement } from 'react';
@@ -21,8 +22,9 @@ import { PERIOD_LOOKS } from './periodLooks';
 
 function Stopped({ unitId, stopped }: { unitId: Id; stopped: NonNullable<UnitDue['stopped']> }): ReactElement {
   const readOnly = useReadOnly();
-  if (stopped.why === 'decommissioned') {
-    return <Notice tone="neutral">{`Decommissioned on ${formatDate(stopped.on)}, so nothing is due.`}</Notice>;
+  if (stopped.why !== 'retired') {
+    const what = stopped.why === 'replaced' ? 'Replaced' : 'Decommissioned';
+    return <Notice tone="neutral">{`${what} on ${formatDate(stopped.on)}, so nothing is due.`}</Notice>;
   }
   return (
     <Notice
@@ -57,13 +59,22 @@ function Dates({ due, today }: { due: DueUnit | undefined; today: IsoDate }): Re
 export function UnitDueDates({ unitId }: { unitId: Id }): ReactElement {
   const today = useToday();
   const live = useUnitDue(unitId);
-  const dueOn = live.data?.listed?.dueOn;
-  const badge = dueOn && <Badge label={howSoon(dueOn, today)} tone={PERIOD_LOOKS[periodOf(dueOn, today)].tone} />;
+  const row = live.data?.listed;
+  const badge = row && (
+    <Badge label={howSoon(row, today)} tone={row.repairOn ? 'danger' : PERIOD_LOOKS[periodOf(row.dueOn, today)].tone} />
+  );
   return (
     <Section title="Due dates" aside={badge}>
-      <Loaded live={live}>
-        {({ due: { stopped }, listed }) =>
-          stopped ? <Stopped unitId={unitId} stopped={stopped} /> : <Dates due={listed} today={today} />
+      <Loaded live={live} what="unit">
+        {({ id, due, listed }) =>
+          due.stopped ? (
+            <>
+              {due.repairOn && <Notice tone="danger">{alertsOf(due).join('. ')}</Notice>}
+              <Stopped unitId={id} stopped={due.stopped} />
+            </>
+          ) : (
+            <Dates due={listed} today={today} />
+          )
         }
       </Loaded>
     </Section>

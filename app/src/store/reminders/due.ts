@@ -1,5 +1,6 @@
 import type { Id, IsoDate } from '@hvac/core/records/common';
 import { customerEmail } from '@hvac/core/reminders/customerEmail';
+import type { SnoozeSpan } from '@hvac/core/reminders/dueDates';
 import type { DueUnit } from '@hvac/core/reminders/dueUnit';
 import { Linking } from 'react-native';
 import { book, resumeReminding, snooze, stopReminding } from '../../data/reminders/commands';
@@ -34,13 +35,13 @@ export function useDueList(filter: DueFilter, day: IsoDate, sites: number): Live
 }
 
 export const bookUnits = (units: Units, on: IsoDate | null): Promise<void> =>
-  book(getClient().records, idsOf(units), on);
+  book(getClient().records, idsOf(units), on, getClient().clock.now());
 
-export const snoozeUnits = (units: Units, days: number | null): Promise<void> =>
-  snooze(getClient().records, idsOf(units), days, today());
+export const snoozeUnits = (units: Units, span: SnoozeSpan | null): Promise<void> =>
+  snooze(getClient().records, idsOf(units), span, getClient().clock.now());
 
 export const stopUnits = (units: Units, reason: string): Promise<void> =>
-  stopReminding(getClient().records, idsOf(units), reason, today());
+  stopReminding(getClient().records, idsOf(units), reason, getClient().clock.now());
 
 export const resumeUnit = (id: Id): Promise<void> => resumeReminding(getClient().records, id);
 

@@ -8,7 +8,7 @@ import { getClient } from '../client';
 import { today } from '../today';
 
 export async function saveDueList(filter: DueFilter): Promise<void> {
-  const bytes = writeDueCsv(await dueUnits(getClient().records, filter, today()));
+  const bytes = writeDueCsv(await dueUnits(getClient().records, filter, today()), today());
   await saveFile({ name: `Due visits ${today()}.csv`, mime: CSV_MIME, bytes });
 }
 

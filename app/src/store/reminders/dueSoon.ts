@@ -9,10 +9,11 @@ import { useToday } from '../today';
 export function useDueSoonCount(): number | undefined {
   const today = useToday();
   const { role } = useStanding();
-  return useLive(['certificate', 'unit'], (client) => countDue(client.records, scopeOf(client), dueSoonRange(today)), [
-    today,
-    role,
-  ]).data;
+  return useLive(
+    ['certificate', 'unit', 'site'],
+    (client) => countDue(client.records, scopeOf(client), dueSoonRange(today)),
+    [today, role],
+  ).data;
 }
 
 export interface ReminderHealth {

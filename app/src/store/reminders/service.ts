@@ -109,7 +109,7 @@ export function keepRemindersTrue(client: Client, openDue: (date: string) => voi
   const requestAll = (regardless: boolean): void => chores.forEach((each) => each.request(regardless));
   const stops = [
     client.records.subscribe(({ kinds }) => {
-      if (kinds.has('certificate') || kinds.has('unit')) requestAll(false);
+      if (kinds.has('certificate') || kinds.has('unit') || kinds.has('site')) requestAll(false);
       if (kinds.has('setting')) calendar.request();
       if (kinds.has('customer') || kinds.has('site') || kinds.has('job')) calendar.request(true);
     }),

@@ -1,10 +1,11 @@
 import type { Equipment, Region } from '../../customers/records';
-import { formatInterval, formatKg, formatTonnes } from './format';
+import { leakCheckNeed, needText } from './duty';
+import { formatKg, formatTonnes } from './format';
 import { equipmentStatus, totalChargeGrams } from './status';
 
 /** A system's gas, as its page and its log state it. What is not known is null. */
 export function fgasFacts(equipment: Equipment, region: Region): (readonly [label: string, value: string | null])[] {
-  const { gwp, tonnesCo2e, leakCheckMonths } = equipmentStatus(equipment, region);
+  const { gwp, tonnesCo2e } = equipmentStatus(equipment, region);
   const kg = (grams: number | null): string | null => (grams === null ? null : formatKg(grams));
   return [
     ['Refrigerant', gwp === null ? equipment.refrigerant : `${equipment.refrigerant} (GWP ${gwp})`],
@@ -12,7 +13,7 @@ export function fgasFacts(equipment: Equipment, region: Region): (readonly [labe
     ['Added at installation', kg(equipment.additionalChargeGrams)],
     ['Total charge', kg(totalChargeGrams(equipment))],
     ['CO₂ equivalent', tonnesCo2e === null ? null : `${formatTonnes(tonnesCo2e)} t`],
-    ['Leak checks', tonnesCo2e === null ? null : formatInterval(leakCheckMonths)],
+    ['Leak checks', needText(leakCheckNeed(equipment, region))],
     ['Hermetically sealed', equipment.hermetic ? 'Yes' : null],
     ['Fixed leak detection', equipment.leakDetection ? 'Yes' : null],
   ];

@@ -15,10 +15,10 @@ export function repairedLeak({ leakCheck, gasLines }: FgasVisit): boolean {
   return gasLines.some((line) => line.direction === 'added' && line.reason === 'leakRepair');
 }
 
-/** A visit that made no leak check gives no next date, so the date from the last check stands. */
+/** A visit that made no leak check gives no next date, even if it commissioned the system. */
 export function fgasSummary(visit: FgasVisit): Snapshot['fgas'] {
   const { gwp, tonnesCo2e, leakCheckMonths } = equipmentStatus(visit.equipment, visit.site.region);
-  const checked = visit.type === 'commissioning' || visit.leakCheck.result !== null;
+  const checked = visit.leakCheck.result !== null;
   const dueAfter = (months: number | null): IsoDate | null =>
     months !== null && visit.visitDate && !visit.decommissioned ? monthsAfter(visit.visitDate, months) : null;
   return {

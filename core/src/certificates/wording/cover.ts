@@ -1,4 +1,5 @@
 import { formatDate } from '../../dates/dates';
+import { leakCheckNeed, recheckIsLaw } from '../fgas/duty';
 import { formatInterval } from '../fgas/format';
 import type { Certificate, Snapshot } from '../records';
 import { failedTests } from '../sections/tests';
@@ -7,11 +8,13 @@ import type { Wording } from './schema';
 
 export const NOT_RECORDED = 'Not recorded';
 
-function nextLeakCheck({ decommissioned }: Certificate, fgas: Snapshot['fgas']): string {
+function nextLeakCheck({ type, decommissioned, equipment, site }: Certificate, fgas: Snapshot['fgas']): string {
   if (fgas.nextLeakCheckOn) return formatDate(fgas.nextLeakCheckOn);
   if (decommissioned) return 'Out of service';
-  if (fgas.tonnesCo2e === null) return 'Not worked out';
-  return fgas.leakCheckMonths === null ? formatInterval(null) : 'See last check';
+  const need = leakCheckNeed(equipment, site.region);
+  if (need.unknown) return 'Not worked out';
+  if (need.months === null) return formatInterval(null);
+  return type === 'commissioning' ? 'Due now' : 'See last check';
 }
 
 function glance(certificate: Certificate, fgas: Snapshot['fgas']): Wording['glance'] {
@@ -25,8 +28,8 @@ function glance(certificate: Certificate, fgas: Snapshot['fgas']): Wording['glan
 }
 
 function notices(certificate: Certificate, fgas: Snapshot['fgas']): Wording['notices'] {
-  const { corrects, leakCheck, decommissioned } = certificate;
-  const { recheckOn, leakCheckMonths, nextLeakCheckOn } = fgas;
+  const { type, corrects, leakCheck, decommissioned, equipment, site } = certificate;
+  const { recheckOn, leakCheckMonths } = fgas;
   const failed = failedTests(certificate);
   const unchecked = leakCheckMonths !== null && leakCheck.result === null && !decommissioned;
   const leaking = leakCheck.result === 'leakFound' && !leakCheck.repaired;
@@ -37,11 +40,15 @@ function notices(certificate: Certificate, fgas: Snapshot['fgas']): Wording['not
     vacuumFailed: failed.includes('vacuum') && 'The vacuum test failed.',
     noLeakCheck:
       unchecked &&
-      (nextLeakCheckOn
-        ? 'No start-up leak check is recorded on this certificate.'
+      (type === 'commissioning'
+        ? 'No start-up leak check is recorded on this certificate, so one is due now.'
         : 'No leak check is recorded for this visit, so any date set by the last check still stands.'),
     leaking: leaking && 'A refrigerant leak was found and has not been repaired.',
-    recheck: recheckOn && `A leak was repaired. The repair must be rechecked by ${formatDate(recheckOn)}.`,
+    recheck:
+      recheckOn &&
+      (recheckIsLaw(equipment, site.region)
+        ? `A leak was repaired. The repair must be rechecked by ${formatDate(recheckOn)}.`
+        : `A leak was repaired. It is good practice to recheck the repair by ${formatDate(recheckOn)}.`),
   };
   return Object.entries(byKey).flatMap(([key, text]) => (text ? { key, text } : []));
 }

@@ -156,7 +156,7 @@ test('a leak, a correction and an approval are told', () => {
   });
   const pages = certificatePages(source).map(textOf);
   expect(pages[0]).toContain('corrects and replaces PA-2026-00412');
-  expect(pages[0]).toContain('must be rechecked by 6 Feb 2027');
+  expect(pages[0]).toContain('good practice to recheck the repair by 6 Feb 2027');
   expect(pages.at(-1)).toContain('Approved by Jo Marsh on 6 Jan 2027, 15:30.');
 });
 

@@ -10,10 +10,12 @@ export function LeakCheckDue(): ReactElement | null {
   const outlook = useOutlook(draft);
   const { visitDate, nextServiceDate } = draft;
   if (!outlook || !visitDate || draft.leakCheck.result || draft.type === 'commissioning') return null;
-  const { leakCheckOn, recheckOn } = outlook.after;
+  const { leakCheckOn, repairOn, recheckOn } = outlook.after;
   const due = (date: string): string => `${date < visitDate ? 'was' : 'is'} due by ${formatDate(date)}.`;
   const lines = [
-    recheckOn && recheckOn === outlook.before.recheckOn && `The recheck of a repaired leak ${due(recheckOn)}`,
+    repairOn &&
+      `This unit has been leaking since ${formatDate(repairOn)}. Record the leak, and whether it is repaired.`,
+    recheckOn && recheckOn === outlook.before?.recheckOn && `The recheck of a repaired leak ${due(recheckOn)}`,
     leakCheckOn && !(nextServiceDate && nextServiceDate <= leakCheckOn) && `A leak check ${due(leakCheckOn)}`,
   ].filter(Boolean);
   return lines.length > 0 ? <Notice tone="warning">{lines.join(' ')}</Notice> : null;
