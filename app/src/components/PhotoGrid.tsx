@@ -43,12 +43,10 @@ function AddTile({ icon, label, onPress }: { icon: IconName; label: string; onPr
 }
 
 function Caption({ photo, onCaption }: Pick<Props, 'onCaption'> & { photo: Photo }): ReactElement {
-  const [caption, setCaption] = useState(photo.caption);
   function type(text: string): void {
-    setCaption(text);
     Promise.resolve(onCaption(photo.image.id, text)).catch(showError);
   }
-  return <TextField label="Caption" value={caption} onChangeText={type} maxLength={200} />;
+  return <TextField label="Caption" defaultValue={photo.caption} onChangeText={type} maxLength={200} />;
 }
 
 interface ThumbProps {

@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { colours, radius, size, space } from '../../../constants/theme';
 import { InputHolder } from '../../../platform/InputHolder';
-import { useBoxRef, useEditor, useLatest } from './context';
+import { useBox, useEditor } from './context';
 import { labelOf, type Entry } from './entries';
 import { EntryMessage, useSettled } from './EntryMessage';
 
@@ -22,28 +22,25 @@ function extraKey(field: FigureField): { face: string; label: string; mark: stri
     : null;
 }
 
-/** The only part of a row that is drawn again at each keystroke. The rest follows at the next pause. */
+/** The only part of a row that follows each keystroke. The rest follows at the next pause. */
 function FigureInput({
   field,
   name,
   error,
   onType,
 }: Entry<FigureField> & { onType(text: string): void }): ReactElement {
-  const text = useLatest(field.path, (draft) => typedText(draft, field));
+  const box = useBox(field.path, (draft) => typedText(draft, field), onType);
   const { focus } = useEditor();
   const { fontScale } = useWindowDimensions();
-  const ref = useBoxRef(field.path);
   const unit = unitOf(field);
   const whole = QUANTITIES[field.quantity].whole && (field.typedIn ?? 'microns') === 'microns';
   return (
     <InputHolder>
       <TextInput
-        ref={ref}
+        {...box}
         aria-label={name}
         aria-invalid={Boolean(error)}
         accessibilityHint={unit}
-        value={text}
-        onChangeText={onType}
         onSubmitEditing={() => focus.next(field.path)}
         inputMode={whole ? 'numeric' : 'decimal'}
         enterKeyHint="next"

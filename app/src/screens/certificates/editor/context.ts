@@ -1,7 +1,7 @@
 import type { Path } from '@hvac/core/certificates/paths';
 import type { Certificate } from '@hvac/core/certificates/records';
-import { createContext, useCallback, useContext, useSyncExternalStore, type RefCallback } from 'react';
-import type { TextInput } from 'react-native';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
+import { useBoxText, type BoxProps, type TextSource } from '../../../platform/boxText';
 import type { Editing } from '../../../store/certificates/draft';
 import type { Checked } from '../../../store/certificates/draftForm';
 import type { Focus } from './focus';
@@ -19,15 +19,21 @@ export const useChecked = (): Checked => useContext(CheckedContext) as Checked;
 
 export const useDraft = (): Certificate => useChecked().draft;
 
-/** The text at one path as it is this instant, which is what a box that is being typed in must show. */
-export function useLatest<T extends string>(path: Path, read: (draft: Certificate) => T): T {
-  const { get, subscribe } = useEditor();
-  const follow = useCallback((listener: () => void) => subscribe(listener, path), [subscribe, path]);
-  return useSyncExternalStore(follow, () => read(get()));
+function useChanges(path: Path): TextSource['subscribe'] {
+  const { subscribe } = useEditor();
+  return useCallback((listener) => subscribe(listener, path), [subscribe, path]);
 }
 
-/** A text box's `ref`. It stays the same from key to key, or the box would be attached afresh at each. */
-export function useBoxRef(path: Path): RefCallback<TextInput> {
-  const { focus } = useEditor();
-  return useCallback((input) => focus.register(path, input), [focus, path]);
+/** The text at one path as it is this instant, not as it was last validated. */
+export function useLatest<T extends string>(path: Path, read: (draft: Certificate) => T): T {
+  const { get } = useEditor();
+  return useSyncExternalStore(useChanges(path), () => read(get()));
+}
+
+/** The props of the box that shows that text and types into it. */
+export function useBox(path: Path, read: (draft: Certificate) => string, write: (text: string) => unknown): BoxProps {
+  const { get, focus } = useEditor();
+  // It stays the same from key to key, or the box would be attached afresh at each.
+  const ref = useCallback<BoxProps['ref']>((input) => focus.register(path, input), [focus, path]);
+  return useBoxText({ read: () => read(get()), write, subscribe: useChanges(path) }, ref);
 }
