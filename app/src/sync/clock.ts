@@ -18,6 +18,8 @@ export interface HeardTime {
 
 /** The server's time once it has been heard, and the device's until then. */
 export interface TrustedClock extends Clock {
+  /** For alarms, which go off by the device's own clock however wrong it is. */
+  device: Clock;
   heard(serverMs: number): void;
   /** Whether the device has slept, or had its clock set, since this was last asked. Only the server can say which. */
   jumped(): boolean;
@@ -53,6 +55,7 @@ export function trustedClock({ device, kept, keep, ticks = () => performance.now
 
   return {
     now: () => new Date(nowMs()),
+    device,
     heard(serverMs) {
       const moved = Math.abs(serverMs - nowMs()) >= CLOSE_MS;
       const offset = serverMs - device.now().getTime();

@@ -64,7 +64,8 @@ function chore({ delayMs, inputs, work, report }: ChoreSteps): Chore {
 }
 
 function notificationChore(client: Client): Chore {
-  const { records, clock } = client;
+  const { records } = client;
+  const clock = client.clock.device;
   let launching = true;
   return chore({
     delayMs: NOTIFICATION_DELAY_MS,
