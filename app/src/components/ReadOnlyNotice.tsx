@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useNav } from '../navigation/useNav';
-import { useStanding } from '../store/client';
+import { leaveDetached } from '../store/account/opening';
+import { getClient, useStanding } from '../store/client';
 import { useReadOnly } from '../store/team/readOnly';
 import { Notice } from './Notice';
 
@@ -9,6 +10,17 @@ export function ReadOnlyNotice(): ReactElement | null {
   const nav = useNav();
   const { role } = useStanding();
   if (!useReadOnly()) return null;
+  if (getClient().detached) {
+    return (
+      <Notice
+        tone="warning"
+        title="You are not signed in"
+        action={{ label: 'Back to Sign-in', onPress: leaveDetached }}
+      >
+        These are the records on this device. You can read and export them, but not make changes.
+      </Notice>
+    );
+  }
   const label = role === 'master' ? 'Choose a plan' : 'See the plan';
   return (
     <Notice tone="warning" title="Your trial has ended" action={{ label, onPress: () => nav.go('Plan') }}>

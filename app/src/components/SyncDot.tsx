@@ -5,24 +5,24 @@ import { useShallow } from 'zustand/react/shallow';
 import { colours } from '../constants/theme';
 import { useOpenClient } from '../store/client';
 import { useReadOnly } from '../store/team/readOnly';
-import type { Client, SyncStatus } from '../sync/types';
+import { captionOf, type SyncState } from '../sync/caption';
+import type { Client } from '../sync/types';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-function describe({ phase, unsent, needsAttention, problem }: SyncStatus): [caption: string, colour: string] {
-  if (needsAttention > 0) return ['Needs attention', colours.danger];
-  if (phase === 'unauthorised') return ['Signed out', colours.danger];
-  if (phase === 'offline' && problem) return ['Sync paused', colours.accent];
-  if (phase === 'offline') return [unsent > 0 ? `Offline · ${unsent} to send` : 'Offline', colours.inputBorder];
-  return phase === 'syncing' || unsent > 0 ? ['Syncing', colours.accent] : ['Synced', colours.success];
-}
+const COLOURS: Record<SyncState, string> = {
+  synced: colours.success,
+  busy: colours.accent,
+  offline: colours.inputBorder,
+  trouble: colours.danger,
+};
 
 function Status({ client }: { client: Client }): ReactElement {
-  const [caption, colour] = useStore(client.sync.status, useShallow(describe));
+  const [caption, state] = useStore(client.sync.status, useShallow(captionOf));
   const readOnly = useReadOnly();
   return (
     <Row gap="xs">
-      <View style={[styles.dot, { backgroundColor: colour }]} />
+      <View style={[styles.dot, { backgroundColor: COLOURS[state] }]} />
       <Text variant="small" numberOfLines={1} testID="sync-status">
         {caption}
       </Text>

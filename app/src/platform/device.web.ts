@@ -2,6 +2,7 @@ import { OpenInAnotherTab } from '../data/errors';
 import type { Device, FileStore } from '../data/ports';
 import { cipher } from './storage/cipher';
 import { deleteDatabase, openDatabase } from './storage/database';
+import { whenPoolIsFree } from './storage/pool.web';
 
 /** After a reload, the page that is going may hold the lock for a moment. */
 const LOCK_WAIT_MS = 2_000;
@@ -59,12 +60,12 @@ async function openFiles(scope: string): Promise<FileStore> {
 export const device: Device = {
   async openDatabase(scope) {
     await claimStorage();
-    return openDatabase(scope);
+    return whenPoolIsFree(() => openDatabase(scope));
   },
   openFiles,
   async wipe(scope) {
     await claimStorage();
-    await deleteDatabase(scope);
+    await whenPoolIsFree(() => deleteDatabase(scope));
     await (await accountsFolder()).removeEntry(scope, { recursive: true }).catch(nullIfMissing);
   },
   secrets: {

@@ -12,6 +12,7 @@ const AFTER_FIRST_SCREEN_MS = 250;
 export function useServices(openDue: (date: string) => void): void {
   useEffect(() => {
     const client = getClient();
+    if (client.detached) return;
     let open = true;
     let stopWork: (() => void) | undefined;
     async function start(): Promise<void> {

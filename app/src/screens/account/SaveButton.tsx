@@ -10,6 +10,7 @@ import { counted } from './wording';
 const FILES = {
   saveCopy: { label: 'Save a copy', icon: 'save-alt' },
   exportCompany: { label: 'Export all records', icon: 'folder-zip' },
+  exportUnsent: { label: 'Export unsent work', icon: 'outbox' },
   exportMyData: { label: 'Export my data', icon: 'download' },
 } satisfies Record<string, { label: string; icon: IconName }>;
 

@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { deferred } from '../../components/deferred';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import type { CertificateCounts } from '../../data/certificates/list';
 import { useNav } from '../../navigation/useNav';
+import { onDemand } from '../../onDemand';
 import { getClient } from '../../store/client';
 import { RestoredNotice } from '../team/RestoredNotice';
 import { ReminderNotice } from '../reminders/ReminderNotice';
 import { TrialNotice } from '../team/TrialNotice';
+import { SyncNotices } from './SyncNotices';
+
+const loadDetached = onDemand(() => import('./DetachedNotice'));
+const DetachedNotice = deferred(loadDetached, (code) => code.DetachedNotice);
 
 /** Whatever waits on this member, beyond the three counts. */
 export function HomeNotices({ counts }: { counts: CertificateCounts | undefined }): ReactElement {
@@ -38,9 +44,11 @@ export function HomeNotices({ counts }: { counts: CertificateCounts | undefined 
   const rows = waiting.flatMap(({ count, tone, ...row }) =>
     count ? <MenuRow key={row.label} {...row} badge={{ label: String(count), tone }} /> : [],
   );
+  if (getClient().detached) return <DetachedNotice />;
   return (
     <>
       <RestoredNotice />
+      <SyncNotices />
       {rows.length > 0 && <MenuGroup>{rows}</MenuGroup>}
       <ReminderNotice />
       <TrialNotice />

@@ -4,7 +4,8 @@ import { Section } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Screen } from '../../components/Screen';
 import { useNav } from '../../navigation/useNav';
-import { useStanding } from '../../store/client';
+import { leaveDetached } from '../../store/account/opening';
+import { getClient, useStanding } from '../../store/client';
 import { useCompany, useProfile } from '../../store/team/company';
 import { signOut } from '../../store/account/signOut';
 import { menu, type MenuItem } from './menu';
@@ -14,8 +15,9 @@ export default function MoreScreen(): ReactElement {
   const { role, plan } = useStanding();
   const company = useCompany().data;
   const profile = useProfile().data;
-  const offered = ({ masterOnly, teamOnly }: MenuItem): boolean =>
-    (!masterOnly || role === 'master') && (!teamOnly || plan !== 'solo');
+  const { detached } = getClient();
+  const offered = ({ masterOnly, teamOnly, needsSession }: MenuItem): boolean =>
+    (!masterOnly || role === 'master') && (!teamOnly || plan !== 'solo') && !(needsSession && detached);
 
   return (
     <Screen title="More">
@@ -28,22 +30,29 @@ export default function MoreScreen(): ReactElement {
           onPress={() => nav.go('Profile')}
         />
       </MenuGroup>
-      {menu.map(({ title, items }) => (
-        <Section key={title} title={title}>
-          <MenuGroup>
-            {items.filter(offered).map(({ route, icon, label }) => (
-              <MenuRow
-                key={route}
-                icon={icon}
-                label={label}
-                danger={route === 'DeleteAccount'}
-                onPress={() => nav.go(route)}
-              />
-            ))}
-          </MenuGroup>
-        </Section>
-      ))}
-      <Button variant="outline" icon="logout" label="Sign out" onPress={signOut} />
+      {menu
+        .filter(({ items }) => items.some(offered))
+        .map(({ title, items }) => (
+          <Section key={title} title={title}>
+            <MenuGroup>
+              {items.filter(offered).map(({ route, icon, label }) => (
+                <MenuRow
+                  key={route}
+                  icon={icon}
+                  label={label}
+                  danger={route === 'DeleteAccount'}
+                  onPress={() => nav.go(route)}
+                />
+              ))}
+            </MenuGroup>
+          </Section>
+        ))}
+      <Button
+        variant="outline"
+        icon="logout"
+        label={detached ? 'Back to Sign-in' : 'Sign out'}
+        onPress={detached ? leaveDetached : signOut}
+      />
     </Screen>
   );
 }

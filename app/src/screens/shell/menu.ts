@@ -9,6 +9,8 @@ export interface MenuItem {
   label: string;
   masterOnly?: boolean;
   teamOnly?: boolean;
+  /** Left out while the records are open with no session. */
+  needsSession?: boolean;
 }
 
 export const menu: readonly { title: string; items: readonly MenuItem[] }[] = [
@@ -17,7 +19,7 @@ export const menu: readonly { title: string; items: readonly MenuItem[] }[] = [
     items: [
       { route: 'Approvals', icon: 'fact-check', label: 'Approval queue', masterOnly: true, teamOnly: true },
       { route: 'Due', icon: 'event-repeat', label: 'Due visits' },
-      { route: 'CalendarConnection', icon: 'calendar-month', label: 'Calendar' },
+      { route: 'CalendarConnection', icon: 'calendar-month', label: 'Calendar', needsSession: true },
       { route: 'LabelPrinter', icon: 'print', label: 'Label printer' },
     ],
   },
@@ -28,8 +30,8 @@ export const menu: readonly { title: string; items: readonly MenuItem[] }[] = [
       { route: 'Branding', icon: 'palette', label: 'Branding', masterOnly: true },
       { route: 'Numbering', icon: 'tag', label: 'Certificate numbers', masterOnly: true },
       { route: 'EmailTemplate', icon: 'mail', label: 'Email template', masterOnly: true },
-      { route: 'Team', icon: 'group-add', label: 'Team and invites', masterOnly: true },
-      { route: 'Plan', icon: 'workspace-premium', label: 'Plan and trial' },
+      { route: 'Team', icon: 'group-add', label: 'Team and invites', masterOnly: true, needsSession: true },
+      { route: 'Plan', icon: 'workspace-premium', label: 'Plan and trial', needsSession: true },
     ],
   },
   {
@@ -37,17 +39,17 @@ export const menu: readonly { title: string; items: readonly MenuItem[] }[] = [
     items: [
       { route: 'Backup', icon: 'backup', label: 'Backup and restore' },
       { route: 'ExportCertificates', icon: 'folder-zip', label: 'Export certificates' },
-      { route: 'ImportCustomers', icon: 'upload-file', label: 'Import customers' },
-      { route: 'NeedsAttention', icon: 'sync-problem', label: 'Needs attention' },
+      { route: 'ImportCustomers', icon: 'upload-file', label: 'Import customers', needsSession: true },
+      { route: 'NeedsAttention', icon: 'sync-problem', label: 'Needs attention', needsSession: true },
     ],
   },
   {
     title: 'Account',
     items: [
       { route: 'RecoveryCode', icon: 'key', label: 'Recovery code' },
-      { route: 'Devices', icon: 'devices', label: 'Signed-in devices' },
+      { route: 'Devices', icon: 'devices', label: 'Signed-in devices', needsSession: true },
       { route: 'Privacy', icon: 'privacy-tip', label: 'Privacy' },
-      { route: 'DeleteAccount', icon: 'delete-forever', label: 'Delete account' },
+      { route: 'DeleteAccount', icon: 'delete-forever', label: 'Delete account', needsSession: true },
     ],
   },
 ];

@@ -27,6 +27,7 @@ export async function closeAccount(): Promise<Dormant | null> {
   await new Promise((resolve) => setTimeout(resolve));
   const { client } = stage.account;
   useOpenClient.setState({ client: null });
+  const member = await client.records.get('member', client.memberId).catch(() => null);
   await client.close();
   resetAddress();
   return {
@@ -34,16 +35,19 @@ export async function closeAccount(): Promise<Dormant | null> {
     companyId: client.companyId,
     memberId: client.memberId,
     unsent: client.sync.status.getState().unsent,
+    role: client.standing.getState().role,
+    name: member?.body.displayName.slice(0, 40),
   };
 }
 
 /** Closes the account and keeps its database, outbox and keys. */
 async function suspend(): Promise<void> {
-  const unsent = (await closeAccount())?.unsent ?? 0;
+  const closed = await closeAccount();
   await keepSession(({ session, dormant }) => {
     if (!session?.seat) return {};
-    const { companyId, memberId } = session.seat;
-    return { session: { ...session, seat: null }, dormant: [...dormant, { serverUrl, companyId, memberId, unsent }] };
+    const { companyId, memberId, standing } = session.seat;
+    const account = closed ?? { serverUrl: session.serverUrl, companyId, memberId, unsent: 0, role: standing.role };
+    return { session: { ...session, seat: null }, dormant: [...dormant, account] };
   });
 }
 

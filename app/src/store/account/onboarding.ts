@@ -23,6 +23,7 @@ import { toast } from '../feedback';
 import { addFirstLogo } from '../team/firstLogo';
 import { keepImage } from '../images';
 import { explainingFailure, sessionEnded } from './closing';
+import { unlockDormant } from './dormant';
 import { followSignIn, takeSeat } from './opening';
 import { useSession } from './session';
 
@@ -60,8 +61,20 @@ export async function setUpCompany(login: Login, details: NewCompany, logo: Imag
   if (logo) await addLogo(logo).catch(() => toast("The logo wasn't saved. Add it under More, Branding.", 'warning'));
 }
 
-export function findInvite(login: Login, invite: Invite): Promise<Invitation> {
-  return signedIn(lookUpInvite(login, invite));
+/** Someone whose records are on this device, and whom the server has lost, is offered their old place. */
+export async function findInvite(login: Login, invite: Invite, { asNewcomer = false } = {}): Promise<Invitation> {
+  const found = await signedIn(lookUpInvite(login, invite));
+  const held = useSession
+    .getState()
+    .dormant.findLast((account) => account.serverUrl === serverUrl && account.companyId === found.details.companyId);
+  if (!held || asNewcomer || held.memberId === found.details.memberId) return found;
+  const returning = await signedIn(lookUpInvite(login, invite, held.memberId));
+  if (!returning.rejoins) return found;
+  const account = await unlockDormant(held);
+  if (!account) throw new Error('Unlock this device to rejoin with the work that it holds.');
+  const { records, close } = account.client;
+  const own = await records.get('member', held.memberId).finally(close);
+  return { ...returning, member: own?.body ?? returning.member };
 }
 
 export async function join(login: Login, invitation: Invitation, profile: Profile): Promise<void> {

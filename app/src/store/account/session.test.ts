@@ -99,7 +99,7 @@ it('warns of unsent work before signing out, then wipes the device and ends the 
 it('erases an account whose session has ended as thoroughly as a sign-out does', async () => {
   const app = await launch();
   await app.sessionEnded();
-  const done = app.eraseDormant();
+  const done = app.eraseDormant(app.useSession.getState().dormant[0]);
   (await vi.waitUntil(() => app.useFeedback.getState().question, { timeout: 30_000 })).settle(0);
   await done;
   expect(await readVault(phone.device.secrets, scopeOf({ ...phone, ...phone.client }))).toBeNull();

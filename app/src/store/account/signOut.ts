@@ -4,12 +4,14 @@ import { device } from '../../platform/device';
 import { clearScratch } from '../../platform/scratch';
 import { unsavedTextOf } from '../../platform/unsavedText';
 import { wipeAccount } from '../../sync/account/open';
+import type { Dormant } from '../../sync/account/remembered';
+import { scopeOf } from '../../sync/scope';
 import type { Client } from '../../sync/types';
 import { useOpenClient } from '../client';
 import { confirm, showError } from '../feedback';
 import { loadBackgroundWork } from '../services';
 import { closeAccount, explainingFailure, stopWatchingSession, watchSession } from './closing';
-import { getAccount, keepSession, showStage, useSession } from './session';
+import { getAccount, keepSession, showStage } from './session';
 
 /** A calendar that cannot be cleared must not keep an account on the device. */
 function forgetReminders(): Promise<void> {
@@ -78,12 +80,10 @@ function wipe(account: Parameters<typeof wipeAccount>[1]): Promise<void> {
   return wipeAccount(device, account);
 }
 
-export async function eraseDormant(): Promise<void> {
-  const { dormant } = useSession.getState();
-  const unsent = dormant.reduce((sum, account) => sum + account.unsent, 0);
-  const message = `${unsentWarning(unsent)}The earlier account's records and keys are removed from this device.`;
+export async function eraseDormant(account: Dormant): Promise<void> {
+  const message = `${unsentWarning(account.unsent)}The account's records and keys are removed from this device. If the server no longer has them, open them and save a copy first.`;
   if (!(await confirm({ title: 'Erase what is on this device?', message, label: 'Erase', danger: true }))) return;
   await forgetReminders();
-  for (const account of dormant) await wipe(account);
-  await keepSession(() => ({ dormant: [] }));
+  await wipe(account);
+  await keepSession(({ dormant }) => ({ dormant: dormant.filter((other) => scopeOf(other) !== scopeOf(account)) }));
 }

@@ -8,7 +8,7 @@ import type { Id } from '@hvac/core/records/common';
 import type { Company, Member } from '@hvac/core/team/records';
 import { call, createApi, type Api } from '../../api/client';
 import { Refused } from '../../api/failures';
-import { writeVault } from '../keys/vault';
+import { readVault, writeVault } from '../keys/vault';
 import { loadIdentity, unwrapRing, wrapRing, type Ring } from '../keys/wrap';
 import { scopeOf } from '../scope';
 import type { Login } from './open';
@@ -35,6 +35,8 @@ export interface Invitation {
   companyName: string | null;
   /** The record of the member who is being re-invited. */
   member: Member | null;
+  /** They keep the id that they had before the server lost them, and with it this device's records. */
+  rejoins: boolean;
 }
 
 const PLAIN_BRANDING = {
@@ -86,18 +88,27 @@ export async function createCompany(login: Login, { company, profile, ...terms }
   return enrolling(login, (api) => call(api, 'POST /company', { body: { ...ids, ...terms, wrappedRing, records } }));
 }
 
-export async function lookUpInvite({ device, serverUrl, token }: Login, invite: Invite): Promise<Invitation> {
+/** `formerly` is the joiner's earlier id in that company, if this device holds one. */
+export async function lookUpInvite(
+  { device, serverUrl, token }: Login,
+  invite: Invite,
+  formerly?: Id,
+): Promise<Invitation> {
   const { cipher } = device;
-  const body = { code: invite.code, proof: inviteProof(invite.secret) };
+  const body = { code: invite.code, proof: inviteProof(invite.secret), formerly };
   const details = await call(createApi(serverUrl, token), 'POST /invites/look-up', { body });
   const { companyId, memberId } = details;
   const ring = await unwrapRing(cipher, { use: 'invite', secret: invite.secret, companyId }, details.wrappedRing);
   if (!ring) throw new Error("That invite doesn't open this company's records. Ask for a new one.");
+  const rejoins = memberId === formerly;
+  const vault = rejoins ? await readVault(device.secrets, scopeOf({ serverUrl, companyId, memberId })) : null;
   return {
     invite,
+    rejoins,
     details,
     ring,
-    code: cipher.randomBytes(SECRET_BYTES),
+    // Their saved copies open with the code that they had.
+    code: vault?.code ?? cipher.randomBytes(SECRET_BYTES),
     companyName: (await openDirect({ cipher, ring }, 'company', companyId, details.company))?.name ?? null,
     member: await openDirect({ cipher, ring }, 'member', memberId, details.member),
   };
@@ -107,6 +118,7 @@ export async function joinCompany(login: Login, invitation: Invitation, profile:
   const { invite, details, ring, code, member } = invitation;
   const sealer = { cipher: login.device.cipher, ring, companyId: details.companyId, memberId: details.memberId };
   const keys = await keepKeys(login, sealer, code, { ...member, ...profile }, details.member?.op ?? null);
-  const body = { code: invite.code, proof: inviteProof(invite.secret), ...keys };
+  const formerly = invitation.rejoins ? details.memberId : undefined;
+  const body = { code: invite.code, proof: inviteProof(invite.secret), formerly, ...keys };
   return enrolling(login, (api) => call(api, 'POST /invites/redeem', { body }));
 }

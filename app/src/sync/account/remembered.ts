@@ -1,3 +1,4 @@
+import type { Role } from '@hvac/core/team/plans';
 import type { SecretStore } from '../../data/ports';
 import type { Account } from '../scope';
 import type { Seat } from './open';
@@ -5,6 +6,9 @@ import type { Seat } from './open';
 /** An account whose session has ended. Its records and unsent work wait on the device for its owner to sign in again. */
 export interface Dormant extends Account {
   unsent: number;
+  /** Left out by format 1. */
+  role?: Role;
+  name?: string;
 }
 
 /** What the keychain holds between launches, beside each account's keys. */

@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
+import { backupEngine } from '../../../store/account/backups';
 import { dropInviteLink } from '../../../store/account/onboarding';
 import { sessionEnded } from '../../../store/account/closing';
 import { startSession } from '../../../store/account/opening';
 import { useSession, type SignedIn, type Stage } from '../../../store/account/session';
+import type { Founding } from '../../../sync/backup/revive';
 import { FromCopyScreen } from './FromCopyScreen';
+import { FromDeviceScreen } from './FromDeviceScreen';
 import { JoinScreen } from './JoinScreen';
 import { RecoverScreen } from './RecoverScreen';
 import { SaveCodeScreen } from './SaveCodeScreen';
@@ -16,6 +19,7 @@ function WithoutKeys({ stage }: { stage: SignedIn }): ReactElement {
   const link = useSession((session) => session.inviteLink);
   const [joining, setJoining] = useState(false);
   const [fromCopy, setFromCopy] = useState(false);
+  const [founding, setFounding] = useState<Founding | null>(null);
   if (link || joining) {
     const back = (): void => {
       dropInviteLink();
@@ -25,7 +29,15 @@ function WithoutKeys({ stage }: { stage: SignedIn }): ReactElement {
   }
   if (stage.name === 'needsKeys') return <RecoverScreen stage={stage} onJoin={() => setJoining(true)} />;
   if (fromCopy) return <FromCopyScreen stage={stage} onBack={() => setFromCopy(false)} />;
-  return <SetupScreen stage={stage} onJoin={() => setJoining(true)} onCopy={() => setFromCopy(true)} />;
+  if (founding) return <FromDeviceScreen stage={stage} founding={founding} onBack={() => setFounding(null)} />;
+  return (
+    <SetupScreen
+      stage={stage}
+      onJoin={() => setJoining(true)}
+      onCopy={() => setFromCopy(true)}
+      onBringBack={async (account) => setFounding(await (await backupEngine()).readDevice(account))}
+    />
+  );
 }
 
 export default function Entrance({ stage }: { stage: Stage }): ReactElement {

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { findInvite, join } from '../../../store/account/onboarding';
@@ -19,11 +20,18 @@ interface Props {
   onBack: () => void;
 }
 
-function Accept({ stage, invitation, onBack }: Props & { invitation: Invitation }): ReactElement {
+interface Accepting extends Props {
+  invitation: Invitation;
+  onFound: (found: Invitation) => void;
+}
+
+function Accept({ stage, invitation, onBack, onFound }: Accepting): ReactElement {
   const { member, companyName, details } = invitation;
   const { displayName = stage.personName, fgasOperativeNo = '', category = null } = member ?? {};
   const form = useForm<ProfileValues>({ defaultValues: { displayName, fgasOperativeNo, category } });
   const back = useWayBack(form.formState.isDirty, onBack);
+  const asNewcomer = (): Promise<void> =>
+    findInvite(stage.login, invitation.invite, { asNewcomer: true }).then(onFound);
   const submit = form.handleSubmit((profile) => join(stage.login, invitation, trimmed(profile)));
   return (
     <Screen
@@ -33,6 +41,14 @@ function Accept({ stage, invitation, onBack }: Props & { invitation: Invitation 
       footer={<Button variant="accent" label="Join company" onPress={submit} />}
     >
       <Text variant="title">{companyName ?? 'Your company'}</Text>
+      {invitation.rejoins && (
+        <Notice
+          title={`You rejoin as ${displayName || 'before'}`}
+          action={{ label: 'That is not me', onPress: asNewcomer }}
+        >
+          This device then sends the work that it holds.
+        </Notice>
+      )}
       <Text>These details print on the certificates that you sign.</Text>
       <Card>
         <FormProvider {...form}>
@@ -61,5 +77,9 @@ function Enter({ stage, link, onBack, onFound }: Props & { onFound: (found: Invi
 
 export function JoinScreen(props: Props): ReactElement {
   const [invitation, setInvitation] = useState<Invitation | null>(null);
-  return invitation ? <Accept {...props} invitation={invitation} /> : <Enter {...props} onFound={setInvitation} />;
+  return invitation ? (
+    <Accept key={invitation.details.memberId} {...props} invitation={invitation} onFound={setInvitation} />
+  ) : (
+    <Enter {...props} onFound={setInvitation} />
+  );
 }

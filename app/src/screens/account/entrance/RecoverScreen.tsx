@@ -6,6 +6,7 @@ import { Text } from '../../../components/Text';
 import { recover, switchAccount } from '../../../store/account/onboarding';
 import type { SignedIn } from '../../../store/account/session';
 import { CodeEntry } from './CodeEntry';
+import { DormantNotice } from './DormantNotice';
 import { useWayBack } from './useWayBack';
 
 export function RecoverScreen({ stage, onJoin }: { stage: SignedIn; onJoin: () => void }): ReactElement {
@@ -27,6 +28,7 @@ export function RecoverScreen({ stage, onJoin }: { stage: SignedIn; onJoin: () =
       >
         A master in your company can re-invite you. With no other master, nobody can open the records.
       </Notice>
+      <DormantNotice place="recover" />
     </Screen>
   );
 }

@@ -15,6 +15,8 @@ import type { ImageBytes } from '../../../platform/images';
 import { setUpCompany, switchAccount } from '../../../store/account/onboarding';
 import type { SignedIn } from '../../../store/account/session';
 import { setupNotes } from '../../../store/account/setupNotes';
+import { useServerInfo } from '../../../store/request';
+import type { Dormant } from '../../../sync/account/remembered';
 import { CompanyFields, type CompanyValues } from '../../team/CompanyFields';
 import { ProfileFields, type ProfileValues } from '../../team/ProfileFields';
 import { DormantNotice } from './DormantNotice';
@@ -62,9 +64,10 @@ interface Props {
   stage: SignedIn;
   onJoin: () => void;
   onCopy: () => void;
+  onBringBack: (account: Dormant) => Promise<void>;
 }
 
-export function SetupScreen({ stage, onJoin, onCopy }: Props): ReactElement {
+export function SetupScreen({ stage, onJoin, onCopy, onBringBack }: Props): ReactElement {
   const [notes] = useState(() => setupNotes<Values>(stage.identityId));
   const blank = { ...BLANK, displayName: stage.personName, category: null, firstNumber: '1', plan: 'solo' } as const;
   const form = useForm<Values>({ defaultValues: { ...blank, ...notes.typed } });
@@ -81,6 +84,8 @@ export function SetupScreen({ stage, onJoin, onCopy }: Props): ReactElement {
   }, [form, notes]);
   const back = useWayBack(isDirty, () => switchAccount(stage.login));
 
+  const server = useServerInfo().data;
+
   function submit(values: Values): Promise<void> {
     const { displayName, fgasOperativeNo, category, prefix, firstNumber, plan, ...company } = trimmed(values);
     const numbering = {
@@ -91,6 +96,17 @@ export function SetupScreen({ stage, onJoin, onCopy }: Props): ReactElement {
     return setUpCompany(stage.login, { company, profile, plan, ...numbering }, logo);
   }
 
+  if (server?.signUp === false) {
+    const contact = server.supportContact ?? 'its operator';
+    return (
+      <Screen title="Join your team" subtitle="With an invite from your master" onBack={back}>
+        <DormantNotice place="setup" />
+        <Text>{`This server is not taking new companies. To set one up or bring one back, contact ${contact}.`}</Text>
+        <Button variant="accent" label="Join with an invite" onPress={onJoin} />
+        <SignInId id={stage.identityId} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="Company Setup"
@@ -98,9 +114,7 @@ export function SetupScreen({ stage, onJoin, onCopy }: Props): ReactElement {
       onBack={back}
       footer={<Button variant="accent" label="Start free trial" onPress={form.handleSubmit(submit)} />}
     >
-      <DormantNotice title="This sign-in has no company">
-        The device still holds work from an earlier session. If it is yours, go back and use the same sign-in as before.
-      </DormantNotice>
+      <DormantNotice place="setup" dirty={isDirty} onBringBack={onBringBack} />
       <Notice action={{ label: 'Join with an invite', onPress: askingFirst(isDirty, onJoin) }}>
         Does your company already use this app?
       </Notice>

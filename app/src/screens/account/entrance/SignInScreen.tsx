@@ -35,9 +35,7 @@ export function SignInScreen(): ReactElement {
           : 'Commissioning and service certificates, signed on site. No signal needed.'
       }
     >
-      <DormantNotice title="Your session has ended">
-        Your work is still on this device. Sign in again to carry on and send it.
-      </DormantNotice>
+      <DormantNotice />
       {failure && <Notice tone="danger">{failure}</Notice>}
       {server.error && (
         <>

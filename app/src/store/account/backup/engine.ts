@@ -1,5 +1,15 @@
 /** What `backupEngine` loads on demand. */
 export { listBackups } from '../../../sync/backup/stored';
-export { exportCompany, exportMyData } from './exporting';
+export { exportCompany, exportMyData, exportUnsent } from './exporting';
 export { backUp, saveCopy } from './making';
-export { bringBack, checkOwnBackup, mergeBackup, pickCopy, readRevival, storedBackup, unlock } from './restoring';
+export {
+  bringBack,
+  checkOwnBackup,
+  mergeBackup,
+  pickCopy,
+  readDevice,
+  readRevival,
+  setUpAgain,
+  storedBackup,
+  unlock,
+} from './restoring';

@@ -2,8 +2,10 @@ import { toJson, type OnProgress } from '@hvac/core/account/backup/format';
 import type { Contents } from '@hvac/core/account/backup/readable';
 import { shownIn } from '@hvac/core/account/backup/records';
 import type { Stored } from '@hvac/core/records/kinds';
+import { mediaIn } from '@hvac/core/records/payload';
 import { call } from '../../../api/client';
 import { saveStream } from '../../../platform/share';
+import { namedFiles } from '../../../sync/backup/contents';
 import { concerns } from '../../../sync/backup/personal';
 import { reachOf } from '../../../sync/backup/reach';
 import { getClient } from '../../client';
@@ -41,6 +43,16 @@ async function saveZip({ name, includes, pdfMaker, account }: Export, onProgress
 export async function exportCompany(onProgress: OnProgress): Promise<number> {
   const { pdfMaker } = await documentEngine();
   return saveZip({ name: 'Company records', pdfMaker, includes: ({ kind }) => kind !== 'keyRotation' }, onProgress);
+}
+
+/** Each record that the server lacks, or that names a file which it lacks, with the details that explain it. */
+export async function exportUnsent(onProgress: OnProgress): Promise<number> {
+  const client = getClient();
+  const { pdfMaker } = await documentEngine();
+  const files = new Set(await client.media.unsent(await namedFiles(client)));
+  const includes = ({ kind, unsent, body }: Stored): boolean =>
+    unsent || kind === 'company' || kind === 'member' || mediaIn(body).some((id) => files.has(id));
+  return saveZip({ name: 'Unsent work', pdfMaker, includes }, onProgress);
 }
 
 export async function exportMyData(onProgress: OnProgress): Promise<number> {

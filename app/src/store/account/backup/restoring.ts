@@ -5,12 +5,20 @@ import { Unauthorised } from '../../../api/failures';
 import { device } from '../../../platform/device';
 import { pickFile } from '../../../platform/documents';
 import type { Login } from '../../../sync/account/open';
+import type { Dormant } from '../../../sync/account/remembered';
 import { check, merge, withoutPdfs, type Restored } from '../../../sync/backup/restore';
-import { prepareRevival, reviveCompany, type Revival } from '../../../sync/backup/revive';
+import {
+  foundingOnDevice,
+  prepareRevival,
+  reviveCompany,
+  type Founding,
+  type Revival,
+} from '../../../sync/backup/revive';
 import { openStored } from '../../../sync/backup/stored';
 import { getClient, useOpenClient } from '../../client';
 import { toast } from '../../feedback';
 import { explainingFailure, sessionEnded } from '../closing';
+import { unlockDormant } from '../dormant';
 import { takeSeat } from '../opening';
 import { getAccount } from '../session';
 
@@ -51,13 +59,23 @@ export async function readRevival(locked: Locked, code: Uint8Array, onProgress: 
   return prepareRevival(await locked.open(code), code, onProgress);
 }
 
-/** The app opens as soon as the company exists, and its records fill in. */
-export async function bringBack(login: Login, revival: Revival, lastNumber: number): Promise<void> {
-  const membership = await reviveCompany(login, revival, lastNumber).catch(async (error: unknown) => {
+/** Null if the device's owner does not unlock it. */
+export async function readDevice(dormant: Dormant): Promise<Founding | null> {
+  const account = await unlockDormant(dormant);
+  return account && foundingOnDevice(account).finally(() => account.client.close());
+}
+
+/** The app opens as soon as the company exists. Sync then sends whatever this device holds of it. */
+export async function setUpAgain(login: Login, founding: Founding, lastNumber: number): Promise<void> {
+  const membership = await reviveCompany(login, founding, lastNumber).catch(async (error: unknown) => {
     if (error instanceof Unauthorised) await sessionEnded();
     throw error;
   });
   await explainingFailure(() => takeSeat(login, membership));
+}
+
+export async function bringBack(login: Login, revival: Revival, lastNumber: number): Promise<void> {
+  await setUpAgain(login, revival, lastNumber);
   const { client } = useOpenClient.getState();
   if (!client) return;
   try {

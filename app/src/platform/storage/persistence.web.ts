@@ -1,0 +1,3 @@
+import type * as Phone from './persistence';
+
+export const isStoragePersistent: typeof Phone.isStoragePersistent = () => navigator.storage.persisted();
