@@ -116,10 +116,10 @@ test('seats, invites, roles, removal and the end of the trial @check-9', async (
   await tap(page, 'Remove from company');
   await tap(page, 'Remove');
   await expect(text(page, '1 of 5 seats taken')).toBeVisible();
-  await expect(text(joiner, 'Your session has ended')).toBeVisible();
+  await expect(text(joiner, 'You were removed from the company')).toBeVisible();
   await tap(joiner, 'Erase it from this device');
   await tap(joiner, 'Erase');
-  await expect(text(joiner, 'Your session has ended')).toBeHidden();
+  await expect(text(joiner, 'You were removed from the company')).toBeHidden();
 
   // The server says that eight days have passed, and the browser's clock does not.
   await page.route('**', async (route) => {

@@ -93,6 +93,10 @@ test('an operator lists, sets a plan and backs up beside the running server, rel
   for (const id of [master.companyId, master.memberId, newcomer.identityId]) expect(stdout).toContain(id);
   expect(run('plan', master.companyId, 'team', '--data', data).status).toBe(0);
   expect((await master.pull()).standing).toMatchObject({ plan: 'team', trialEndsAt: null });
+  expect(run('suspend', master.companyId, '--data', data).status).toBe(0);
+  expect(await outcome(master.issue())).toBe('suspended');
+  expect(run('resume', master.companyId, '--data', data).status).toBe(0);
+  expect(run('delete', master.companyId, '--data', data).stderr).toContain('Add --yes');
   expect(run('backup', '--out', out, '--data', data).status).toBe(0);
   await master.issue();
   expect(run('relink', master.companyId, master.memberId, newcomer.identityId, '--data', data).status).toBe(0);

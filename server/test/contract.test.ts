@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { accessContract } from './contract/access';
 import { mediaContract } from './contract/media';
+import { operatorContract } from './contract/operator';
 import { realtimeContract } from './contract/realtime';
 import { restoreContract } from './contract/restore';
 import { syncContract } from './contract/sync';
@@ -18,6 +19,7 @@ function contract(backend: Backend) {
   describe('media', () => mediaContract(backend));
   describe('realtime', () => realtimeContract(backend));
   describe('access', () => accessContract(backend));
+  describe('operator', () => operatorContract(backend));
   describe('restore', () => restoreContract(backend));
   test('nothing failed inside the server', () => [backend.shared, backend.second].forEach(expectNoFailures));
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sendFile, setFreeMb } from './contract/operator';
 import { bytes, newCompany, outcome } from './support/device';
 import { expectNoFailures, keysOf, ownServer, scratchFolder } from './support/servers';
 import { startPostgres, startS3 } from './support/services';
@@ -55,6 +56,15 @@ test('pieces sent through two instances are joined in the bucket, even after one
   expect(Buffer.compare(await master.download(id), content)).toBe(0);
   expect(await keysOf(one.context.media, master.companyId)).toHaveLength(1);
   [one, two].forEach(expectNoFailures);
+});
+
+test("files in a bucket are bounded by the day, and not by the database's disk", async () => {
+  const master = await newCompany(
+    (await ownServer({ ...s3.settings, DATA_DIR: scratchFolder(), DAILY_FILES_MB: '1' })).url,
+  );
+  setFreeMb(1_000);
+  expect([await sendFile(master, 1_000_000), await sendFile(master)]).toEqual(['ok', 'noRoom']);
+  await master.call('DELETE /company');
 });
 
 test('an upload that is cut short stores nothing', async () => {

@@ -93,6 +93,12 @@ const TABLE: [Route, string, Attempt, string[], fresh?: 'fresh'][] = [
     ANYONE,
   ],
   ['POST /auth/session', '', (who) => who.another(), ANYONE],
+  [
+    'POST /auth/fate',
+    '',
+    call('POST /auth/fate', ({ master: { companyId, memberId } }) => ({ body: { companyId, memberId } })),
+    ANYONE,
+  ],
   ['DELETE /auth/session', '', onSpareSession(call('DELETE /auth/session')), SIGNED_IN],
   ['GET /auth/sessions', '', call('GET /auth/sessions'), SIGNED_IN],
   ['DELETE /auth/sessions', '', call('DELETE /auth/sessions'), SIGNED_IN],

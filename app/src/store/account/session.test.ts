@@ -23,8 +23,15 @@ async function launch(serverUrl = server.url) {
   vi.doMock('../../platform/unsavedText', () => ({ unsavedTextOf: () => unsavedText }));
   vi.doMock('../../platform/unlock', () => ({ unlock }));
   vi.doMock('../services', () => ({ loadBackgroundWork: async () => ({ forgetReminders }) }));
+  vi.doMock('../request', () => ({}));
   vi.doMock('../../platform/scratch', () => ({ clearScratch }));
-  const parts = [import('./session'), import('./opening'), import('./closing'), import('./signOut')];
+  const parts = [
+    import('./session'),
+    import('./opening'),
+    import('./closing'),
+    import('./signOut'),
+    import('./dormant'),
+  ];
   const app = Object.assign({}, ...(await Promise.all([...parts, import('../feedback')])));
   await app.startSession();
   return { ...app, stage: () => app.useSession.getState().stage.name };
@@ -63,7 +70,9 @@ it('asks for the recovery code when the keychain has lost the keys', async () =>
 
 it("does not use one server's session in a build for another", async () => {
   const other = await testServer();
-  expect((await launch(other.url)).stage()).toBe('signedOut');
+  const app = await launch(other.url);
+  expect(app.stage()).toBe('signedOut');
+  expect(app.useSession.getState().dormant).toMatchObject([{ serverUrl: server.url }]);
   await other.close();
 });
 
@@ -94,6 +103,20 @@ it('warns of unsent work before signing out, then wipes the device and ends the 
   const useToken = () => call(createApi(server.url, phone.token), 'GET /account');
   await vi.waitFor(() => expect(useToken()).rejects.toBeInstanceOf(Unauthorised), { timeout: 30_000 });
   expect((await launch()).stage()).toBe('signedOut');
+});
+
+it('opens the records of an ended session only for the owner, and keeps them on leaving', async () => {
+  const app = await launch();
+  await app.sessionEnded();
+  const { dormant } = app.useSession.getState();
+  unlock.mockResolvedValueOnce(false);
+  await app.viewDormant(dormant[0]);
+  expect(app.stage()).toBe('signedOut');
+  await app.viewDormant(dormant[0]);
+  expect(app.getAccount().client.isReadOnly()).toBe(true);
+  expect(await app.getAccount().client.records.list('company')).toHaveLength(1);
+  await app.leaveDetached();
+  expect([app.stage(), app.useSession.getState().dormant]).toEqual(['signedOut', dormant]);
 });
 
 it('erases an account whose session has ended as thoroughly as a sign-out does', async () => {
