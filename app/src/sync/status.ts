@@ -29,9 +29,11 @@ export class StatusBoard {
     else this.show({ phase: 'offline', problem: error instanceof NoSignal ? null : (error as Error).message });
   }
 
-  /** After an upload, with its failure if it had one. Records go on meanwhile. */
+  /** After an upload, with its failure if it had one. The records before it got through. */
   showFiles(error: unknown): void {
-    if (!(error instanceof NoSignal)) this.show({ filesProblem: error instanceof Error ? error.message : null });
+    if (error instanceof Error && !(error instanceof NoSignal))
+      this.show({ problem: null, filesProblem: error.message });
+    else if (!error) this.show({ filesProblem: null });
   }
 
   /** Calls made while a count waits its turn share it. */

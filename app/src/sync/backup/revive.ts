@@ -20,6 +20,8 @@ export interface Founding extends Pick<Manifest, 'companyId' | 'memberId' | 'sta
   lastNumber: number;
   /** The old server's, where it is known. */
   receiptKey?: string;
+  /** The device had not finished fetching the company's history. */
+  partial?: boolean;
 }
 
 /** From a master's saved copy, verified. */
@@ -38,7 +40,8 @@ export async function foundingOnDevice({ client, keys }: OpenAccount): Promise<F
   const issued = await records.query<{ number: string }>('SELECT number FROM certificates WHERE number IS NOT NULL');
   const lastNumber = issued.reduce((last, { number }) => Math.max(last, countOf(number)), standing.nextNumber - 1);
   const receiptKey = (await receiptKeyOf(client)) ?? undefined;
-  return { companyId, memberId, standing, code: keys.vault().code, company, member, lastNumber, receiptKey };
+  const partial = client.sync.status.getState().fetched !== null;
+  return { companyId, memberId, standing, code: keys.vault().code, company, member, lastNumber, receiptKey, partial };
 }
 
 export async function prepareRevival(backup: Backup, code: Uint8Array, onProgress?: OnProgress): Promise<Revival> {

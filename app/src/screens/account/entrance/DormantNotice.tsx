@@ -60,16 +60,16 @@ function wordsFor(fate: Fate | null, { role, unsent }: Dormant, place: Place): [
 function Held({ account, place = 'signIn', dirty = false, onBringBack }: Props & { account: Dormant }): ReactElement {
   const fate = useFate(account);
   const [title, text] = wordsFor(fate, account, place);
-  const open = { label: 'Open my records', onPress: askingFirst(dirty, () => viewDormant(account)) };
   const several = useSession((session) => session.dormant.length > 1);
   return (
-    <Stack gap="xs">
-      <Notice tone="warning" title={several && account.name ? `${account.name}: ${title}` : title} action={open}>
+    <Stack gap="sm">
+      <Notice tone="warning" title={several && account.name ? `${account.name}: ${title}` : title}>
         {text}
       </Notice>
       {onBringBack && fate === 'companyUnknown' && account.role !== 'engineer' && (
         <Button label="Bring it back from this device" onPress={askingFirst(dirty, () => onBringBack(account))} />
       )}
+      <Button variant="outline" label="Open my records" onPress={askingFirst(dirty, () => viewDormant(account))} />
       <Button variant="link" label="Erase it from this device" onPress={() => eraseDormant(account)} />
     </Stack>
   );

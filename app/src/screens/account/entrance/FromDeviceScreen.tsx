@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { backupEngine } from '../../../store/account/backups';
@@ -20,6 +21,12 @@ export function FromDeviceScreen({ stage, founding, onBack }: Props): ReactEleme
       <Text>
         Ask the server's operator first: if they have a backup, restoring it keeps your team and all its photos.
       </Text>
+      {founding.partial && (
+        <Notice tone="warning">
+          This device had not finished fetching your older records. Use another master's device or a saved copy if there
+          is one.
+        </Notice>
+      )}
       <BringBack
         founding={founding}
         about="This device sends every record that it holds, and the photos that it has taken or opened."
