@@ -57,15 +57,18 @@ export async function setUpCompany(
   return synced(await seat(session, login, await createCompany(session, terms)));
 }
 
-export async function addMember(
+/** Has joined, and has not synced yet. */
+export async function newMember(
   master: Seated,
   { role = 'engineer', name = 'Alex Reid', device = nodeDevice() }: Options & { role?: Role } = {},
 ): Promise<Seated> {
   const login = randomUUID();
   const session = await signInLocally({ device, serverUrl: master.serverUrl }, login);
   const invitation = await lookUpInvite(session, await createInvite(master, role));
-  return synced(await seat(session, login, await joinCompany(session, invitation, profileOf(name))));
+  return seat(session, login, await joinCompany(session, invitation, profileOf(name)));
 }
+
+export const addMember: typeof newMember = async (master, options) => synced(await newMember(master, options));
 
 /** The same member on an empty device, by sign-in and recovery code. It has not synced yet. */
 export async function anotherDevice(member: Seated, device: Device = nodeDevice()): Promise<Seated> {
