@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { colours } from '../constants/theme';
 import { useOpenClient } from '../store/client';
 import { useReadOnly } from '../store/team/readOnly';
-import { captionOf, type SyncState } from '../sync/caption';
+import { captionOf, type SyncState } from '../store/syncCaption';
 import type { Client } from '../sync/types';
 import { Row } from './Layout';
 import { Text } from './Text';

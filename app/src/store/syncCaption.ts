@@ -1,4 +1,4 @@
-import type { SyncStatus } from './types';
+import type { SyncStatus } from '../sync/types';
 
 export type SyncState = 'synced' | 'busy' | 'offline' | 'trouble';
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { captionOf } from './caption';
+import { captionOf } from './syncCaption';
 
 it.each([
   [{}, 'Synced'],
