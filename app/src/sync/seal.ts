@@ -23,6 +23,9 @@ export class Unreadable extends Error {
   }
 }
 
+/** Other kinds are too small to repay it. */
+const DEFLATED_KINDS: readonly Kind[] = ['certificate', 'unit'];
+
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();
 
@@ -78,8 +81,7 @@ export async function sealVersion(
     media: mediaIn(body),
     ...claimsOf(kind, id, body),
   };
-  // Other kinds are too small to repay it.
-  const plain = kind === 'certificate' ? deflated(encoder.encode(text)) : encoder.encode(text);
+  const plain = DEFLATED_KINDS.includes(kind) ? deflated(encoder.encode(text)) : encoder.encode(text);
   const sealed = await cipher.seal(keyOf(keys, header.keyVersion), plain, associatedData(header));
   return { ...header, sealed };
 }

@@ -22,6 +22,8 @@ export interface ThrottledLink {
   cut(): void;
   /** Carries nothing, and closes nothing. */
   stall(): void;
+  /** Whether something that a device sent is still waiting to cross. */
+  isHolding(): boolean;
   /** As on a change of network: new connections work, idle ones are closed and those that were in use stay dead. */
   resume(): void;
   close(): Promise<void>;
@@ -139,6 +141,7 @@ export async function throttledLink(serverUrl: string, initial: LinkOptions = {}
     set: (next) => void ([options, lastCut] = [next, performance.now()]),
     cut,
     stall: () => void (stalled = true),
+    isHolding: () => [...connections].some(({ up }) => up.waiting.length > 0),
     resume() {
       stalled = false;
       for (const { up, down } of connections) {

@@ -44,7 +44,7 @@ export async function typeVisit(client: Client, serial: string, saved?: (id: Id)
   for (let save = 1; save <= AUTOSAVES; save++) {
     const filled = SECTIONS.slice(0, Math.ceil(save / 3)).map((section) => [section, done[section]]);
     await editDraft(client, id, (draft) => {
-      const next: Certificate = { ...draft, ...Object.fromEntries(filled), notes: `Reading ${save} taken.` };
+      const next: Certificate = { ...draft, ...Object.fromEntries(filled), recommendations: `Reading ${save} taken.` };
       return save === AUTOSAVES ? signed(next) : next;
     });
     await saved?.(id);
