@@ -36,6 +36,12 @@ export function typedText(certificate: Certificate, field: FigureField): string 
   return certificate.typed[field.path] ?? fromStored;
 }
 
+/** The figure in a duration's box, in each unit that it may mean. A phone's keypad has no letters to say which. */
+export function durationChoices(text: string): { options: string[]; chosen: string } | null {
+  const [, figure, unit = 'min'] = /^\s*(\d[\d.,]*)\s*(min|h)?\s*$/.exec(text) ?? [];
+  return figure ? { options: [`${figure} min`, `${figure} h`], chosen: `${figure} ${unit}` } : null;
+}
+
 export function readTyped(field: FigureField, text: string): ParsedReading {
   return parseReading(text, field.quantity, field.typedIn);
 }

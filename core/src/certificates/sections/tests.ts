@@ -76,7 +76,13 @@ function correction(run: PressureRun): Worked[] {
   ];
 }
 
-function runGroup(run: PressureRun, key: 'tightness' | 'strength'): Group {
+/** A bare figure is in minutes, but nobody holds a test for 2 or 24 of them. */
+function hoursDoubt(typed: string = ''): string | false {
+  const figure = /^\s*\d+\s*$/.test(typed) ? Number(typed) : 0;
+  return figure > 0 && figure <= 96 && figure % 5 !== 0 && `Is that ${figure} min or ${figure} h? Choose one`;
+}
+
+function runGroup({ typed }: Certificate, run: PressureRun, key: 'tightness' | 'strength'): Group {
   const at = `pressure.${key}` as const;
   const quantity = key === 'strength' ? 'strengthBar' : 'bar';
   const [minutes, drop] = [minutesOf(run), dropOf(run)];
@@ -92,7 +98,10 @@ function runGroup(run: PressureRun, key: 'tightness' | 'strength'): Group {
         required: true,
         usual: [1, 20_160],
         ask:
-          minutes !== null && minutes !== run.durationMin && `The times are ${formatFigure(minutes, 'minutes')} apart`,
+          (minutes !== null &&
+            minutes !== run.durationMin &&
+            `The times are ${formatFigure(minutes, 'minutes')} apart`) ||
+          hoursDoubt(typed[`${at}.durationMin`]),
       }),
       figure(`${at}.dropBar`, 'Pressure drop', quantity, {
         required: true,
@@ -119,11 +128,14 @@ export function pressureSection(certificate: Certificate): Section {
   const { tightness, strength } = certificate.pressure;
   const title = 'Pressure test';
   const strengthGroup: Group = strength
-    ? { ...runGroup(strength, 'strength'), remove: setting('Remove the strength test', 'pressure.strength', null) }
+    ? {
+        ...runGroup(certificate, strength, 'strength'),
+        remove: setting('Remove the strength test', 'pressure.strength', null),
+      }
     : { key: 'add', fields: [], adds: [setting('Add a strength test', 'pressure.strength', blankPressureRun())] };
   return testSection(certificate, 'pressure', title, {
     title,
-    groups: [runGroup(tightness, 'tightness'), strengthGroup],
+    groups: [runGroup(certificate, tightness, 'tightness'), strengthGroup],
     failed: failedTests(certificate).includes('pressure'),
   });
 }
@@ -138,7 +150,11 @@ export function vacuumSection(certificate: Certificate): Section {
   const fields = [
     choice('vacuum.unit', 'Gauge reads in', units, { clearable: false, printed: '' }),
     depth('vacuum.micronsReached', 'Vacuum reached', { required: true, usual: [20, 5000] }),
-    figure('vacuum.holdMin', 'Held for', 'minutes', { required: true, usual: [1, 4320] }),
+    figure('vacuum.holdMin', 'Held for', 'minutes', {
+      required: true,
+      usual: [1, 4320],
+      ask: hoursDoubt(certificate.typed['vacuum.holdMin']),
+    }),
     depth('vacuum.riseMicrons', 'Rise while held', { required: true, usual: [0, 2000] }),
     depth('vacuum.targetMicrons', "Maker's target", { more: true, usual: [100, 5000] }),
     plain('flag', 'vacuum.tripleEvacuation', 'Triple evacuation', { more: true }),

@@ -1,9 +1,10 @@
 import type { FigureField } from '@hvac/core/certificates/fields';
-import { typeable, typedText, unitOf, withTypedFigure } from '@hvac/core/certificates/figures';
+import { durationChoices, typeable, typedText, unitOf, withTypedFigure } from '@hvac/core/certificates/figures';
 import { QUANTITIES } from '@hvac/core/certificates/quantities';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Chips } from '../../../components/Choice';
 import { inputStyles } from '../../../components/Field';
 import { Row, Stack } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -13,6 +14,8 @@ import { InputHolder } from '../../../platform/InputHolder';
 import { useBox, useEditor } from './context';
 import { labelOf, type Entry } from './entries';
 import { EntryMessage, useSettled } from './EntryMessage';
+
+const isDuration = ({ quantity }: FigureField): boolean => quantity === 'minutes';
 
 /** Number pads have no minus sign and no ">". */
 function extraKey(field: FigureField): { face: string; label: string; mark: string; marked: RegExp } | null {
@@ -33,7 +36,7 @@ function FigureInput({
   const { focus } = useEditor();
   const { fontScale } = useWindowDimensions();
   const unit = unitOf(field);
-  const whole = QUANTITIES[field.quantity].whole && (field.typedIn ?? 'microns') === 'microns';
+  const whole = QUANTITIES[field.quantity].whole && !isDuration(field) && (field.typedIn ?? 'microns') === 'microns';
   return (
     <InputHolder>
       <TextInput
@@ -73,6 +76,7 @@ export function FigureRow(props: Entry<FigureField>): ReactElement {
   const type = (typed: string): unknown => editor.type((draft) => withTypedFigure(draft, field, typed));
   const key = extraKey(field);
   const unit = unitOf(field);
+  const durations = isDuration(field) ? durationChoices(text) : null;
   const suggestion = field.suggested === undefined ? text : typeable(field, field.suggested);
 
   return (
@@ -99,11 +103,20 @@ export function FigureRow(props: Entry<FigureField>): ReactElement {
         <View style={[styles.box, { width: 148 * Math.min(fontScale, 1.5) }]}>
           <FigureInput {...entry} onType={type} />
           <Text variant="muted" maxFontSizeMultiplier={1.5} style={styles.unit}>
-            {unit}
+            {/[a-z]/i.test(text) ? '' : unit}
           </Text>
         </View>
       </Row>
       <EntryMessage {...entry} />
+      {durations && (
+        <Chips
+          bare
+          label={`Unit of ${name}`}
+          options={durations.options.map((value) => ({ value, label: value }))}
+          value={entry.question ? null : durations.chosen}
+          onChange={type}
+        />
+      )}
       {suggestion !== text && Number(suggestion) !== Number(text || NaN) && (
         <Button
           variant="outline"
