@@ -15,7 +15,7 @@ import {
   tap,
   text,
 } from './support/actions';
-import { chooseType, fill, step, submitCertificate } from './support/editor';
+import { chooseType, draftCertificate, fill, pick, step, submitCertificate } from './support/editor';
 import { downloadPdf } from './support/pdf';
 import { expect, test, wide } from './support/test';
 
@@ -102,11 +102,11 @@ test('gas and parts on a draft come off the van @check-8', async ({ page, newCom
   await tap(page, 'Discard, gas was used');
   await tap(page, 'Adjust stock');
   await saveSheet(page, { 'Quantity in the van': 6, Note: 'Delivery' });
-  await expect(text(page, 'Adjusted: +4')).toBeVisible();
+  await expect(text(page, 'Counted: +4')).toBeVisible();
   await tap(page, 'Back');
   await choose(page, 'Refrigerant');
   await tap(page, 'BOC-1, R32, Supply, 0.8 kg');
-  await expect(text(page, 'From a discarded draft for serial J012345')).toBeVisible();
+  await expect(text(page, /J012345 · Harbour Dental\s+From a discarded draft/)).toBeVisible();
 });
 
 test('a leak repair leaves the charge unchanged, both cylinders right and a recheck due', async ({
@@ -208,6 +208,54 @@ test('a leak repair leaves the charge unchanged, both cylinders right and a rech
   await saveSheet(page, { 'Consignment note number': 'PENNIN/00042' });
   expect((await downloadPdf(page)).text).toContain('Consignment note PENNIN/00042');
   expect((await csvOf(page)).map((line) => line['Balance (kg)'])).toEqual(['0', '3.8', '0', '0.05', '0']);
+});
+
+test('a charge is drawn from the van as it is typed, and finished from a second cylinder', async ({
+  page,
+  newCompany,
+}) => {
+  const sam = await newCompany();
+  const first = await sam.cylinder('ONE', 10_000, { gas: 'R410A' });
+  await sam.unit({ serial: 'K-77', refrigerant: 'R410A' });
+  await sam.open(page);
+  await draftCertificate(page, { customer: 'Mill Bakery', refrigerant: 'R410A', factoryKg: '11.5' });
+  await pick(page, 'Pressure test', 'Performed');
+  await fill(page, { 'Tightness test: Duration': '24' });
+  await expect(text(page, 'Is that 24 min or 24 h? Choose one')).toBeVisible();
+  await choose(page, '24 h');
+  await expect(text(page, '1,440 min (24 h)')).toBeVisible();
+
+  await step(page, 'Pipework');
+  await fill(page, { 'Additional charge': '14' });
+  await step(page, 'F-Gas');
+  await expect(text(page, 'Only 10.0 kg remains in cylinder ONE')).toBeVisible();
+  await fill(page, { 'Gas added: Quantity': '10' });
+  await expect(text(page, /^The additional charge is 14.0 kg, but/)).toBeVisible();
+  await tap(page, 'Gas added');
+  await tap(page, 'Use 4 kg');
+  await tap(page, 'Add cylinder');
+  await tap(page, 'Maximum weight and delivery');
+  await saveSheet(page, { 'Cylinder number': 'TWO', 'Gas in it now (kg)': '10', Supplier: 'BOC' });
+  await expect(page.getByRole('radio', { name: 'TWO, 6.0 kg left' }).last()).toBeChecked();
+  await expect(text(page, '25.5 kg')).toBeVisible();
+  await expect(text(page, 'Every 6 months')).toBeVisible();
+
+  await goTo(page, 'Cylinder', { id: first });
+  await tap(page, 'Weigh in');
+  await fill(page, { 'Gas in it now (kg)': '400' });
+  await tap(page, 'Save');
+  await tap(page, 'Change it');
+  await tap(page, 'Save');
+  await tap(page, 'It is right');
+  await tap(page, 'Use gas');
+  await fill(page, { 'Added to a system (kg)': '0.2', Unit: 'k77' });
+  await choose(page, /K-77/);
+  await choose(page, 'Top-up');
+  await saveSheet(page);
+  await row(page, /^Weighed/).click();
+  await tap(page, 'Void');
+  await expect(text(page, 'Entered as 400.0 kg. Voided by')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('job files added with no signal open on a colleague’s device', async ({

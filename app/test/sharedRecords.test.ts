@@ -1,11 +1,13 @@
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { blankEquipment } from '../../core/src/certificates/blank';
+import { submitCertificate } from '../src/data/certificates/commands';
 import { newUnit } from '../src/data/customers/newUnit';
 import { removeWithChildren } from '../src/data/customers/removal';
-import { addCylinder, deleteCylinder, moveGas } from '../src/data/stock/commands';
+import { addCylinder, addItem, deleteCylinder, moveGas } from '../src/data/stock/commands';
 import { listCylinders } from '../src/data/stock/ledger';
 import { addMember, setUpCompany, testServer } from './support/company';
 import { interfereOnce, syncAll } from './support/network';
+import { cylinder as addTo, gasLine, gramsIn, qtyOf, service } from './support/van';
 
 let server;
 beforeAll(async () => void (server = await testServer()));
@@ -109,6 +111,26 @@ describe('work beneath a record that someone deleted meanwhile', () => {
     await syncAll(office, van);
     expect(await notesOf(van)).toEqual(['revived customer']);
   });
+
+  it.each(['deleterFirst', 'deleterSecond'])(
+    'brings back the cylinder and part that a certificate names, and then lets the part go (%s)',
+    async (order) => {
+      const { office, van } = await team();
+      const can = await addTo(van, 'A', 9000);
+      const pump = await addItem(van, { memberId: van.memberId, name: 'Pump', sku: '', minQty: 0 }, 3);
+      await syncAll(van, office);
+      await deleteCylinder(office, can);
+      await office.records.remove('stockItem', pump);
+      const parts = [{ id: van.newId(), stockItemId: pump, description: 'Pump', qty: 1 }];
+      await submitCertificate(van, await service(van, { gasLines: [gasLine(van, 'added', can, 500)], parts }));
+      await ORDERS[order](office, van);
+      expect([await gramsIn(office, can), await qtyOf(office, pump)]).toEqual([8500, 2]);
+
+      await office.records.remove('stockItem', pump);
+      await syncAll(office, van);
+      expect(await bodyOf(van, 'stockItem', pump)).toBeUndefined();
+    },
+  );
 
   it.each(['deleterFirst', 'deleterSecond'])(
     'brings back a cylinder that was used, and no other (%s)',

@@ -25,7 +25,7 @@ afterAll(async () => {
 });
 
 async function stockedVan(grams, qty) {
-  const can = await cylinder(phone, 'A1', grams);
+  const can = await cylinder(phone, phone.newId(), grams);
   const item = await addItem(phone, { memberId: phone.memberId, name: 'Pump', sku: '', minQty: 0 }, qty);
   const using = (client, usedGrams, usedQty) => ({
     gasLines: [gasLine(client, 'added', can, usedGrams)],
@@ -199,6 +199,27 @@ test('gas is not lost unasked when two offline devices each discard a different 
   await commands.discardDraft(tablet, (await copies())[0].id, { gasUsed: false });
   await syncAll(...devices);
   for (const device of devices) expect(await drawn(device)).toEqual([0, 0]);
+});
+
+test('the log and the statement name who did the work and who corrected it', async () => {
+  const { can, using } = await stockedVan(2000, 5);
+  const first = await service(phone, using(phone, 900, 1));
+  await save(phone, first, ({ equipment }) => ({ equipment: { ...equipment, serial: 'TWO-PEOPLE' } }));
+  const { unitId } = await commands.submitCertificate(phone, first);
+  await syncAll(phone, office);
+  await commands.approveCertificate(office, first);
+  await syncAll(office);
+  const correction = await commands.correctCertificate(office, first);
+  await save(office, correction, withAmounts(800, 1));
+  await commands.submitCertificate(office, correction);
+  await commands.approveCertificate(office, correction);
+  await syncAll(office);
+
+  for (const { csv, report } of [await logOf(office, unitId), await statementOf(office, can)]) {
+    const cell = (heading) => csv.at(-1)[csv[0].indexOf(heading)];
+    expect([cell('Engineer'), cell('Corrected by')]).toEqual(['Alex Reid', 'Sam Carter']);
+    expect(report.tables[0].rows.flat().join()).toContain('Alex Reid\nFG-104422, category I\nCorrected by Sam Carter');
+  }
 });
 
 test('the lines that a correction drops go back into stock and leave the log', async () => {

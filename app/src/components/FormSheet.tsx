@@ -8,7 +8,7 @@ import { Sheet } from './Sheet';
 interface Props<Values> {
   title: string;
   values: Values;
-  /** As for `FormScreen`. What it throws is shown, and the sheet stays open. */
+  /** As for `FormScreen`. What it throws is shown, and the sheet stays open, as it does for `false`. */
   onSave(changed: Partial<Values>, all: Values): Promise<unknown>;
   onClose(): void;
   /** Fields that read `useFormContext`. */
@@ -22,8 +22,7 @@ export function FormSheet<Values extends FieldValues>(props: Props<Values>): Rea
   const { isDirty, dirtyFields } = form.formState;
 
   async function save(entered: Values): Promise<void> {
-    await onSave(...changedAndAll(entered, dirtyFields));
-    onClose();
+    if ((await onSave(...changedAndAll(entered, dirtyFields))) !== false) onClose();
   }
 
   async function close(): Promise<void> {

@@ -32,6 +32,8 @@ function gasLine(world: World, client: Client): GasLine {
     id: client.newId(),
     cylinderId: world.cylinderId,
     grams: 1 + world.dice.below(500),
+    // Any other reason would have to agree with the additional charge.
+    reason: 'leakRepair' as const,
   };
   world.promises.gasLines.set(line.id, line.grams);
   return line;
@@ -99,6 +101,7 @@ export const ACTIONS: Record<string, [weight: number, Action]> = {
       };
       await client.records.put('certificate', client.newId(), {
         ...TEMPLATE,
+        equipment: { ...TEMPLATE.equipment, additionalChargeGrams: null },
         ...fields,
         updatedAt: actorOf(client).at,
       });

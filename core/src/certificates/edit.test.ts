@@ -69,9 +69,11 @@ describe('the additional charge and the gas added at installation', () => {
   test('are typed once, in either place', () => {
     const draft = enter(blank(), { 'Additional charge': '0,08' });
     expect(draft.gasLines).toMatchObject([{ direction: 'added', reason: 'installation', grams: 80 }]);
-    expect(boxOf(enter(draft, { 'Gas added: Quantity': '120 g' }), 'equipment.additionalChargeGrams')).toBe('0.12');
     expect(enter(draft, { 'Additional charge': '' }).gasLines).toEqual([]);
-    expect(press(draft, 'Remove gas added').equipment.additionalChargeGrams).toBeNull();
+
+    const weighed = enter(press(blank(), 'Gas added'), { 'Gas added: Quantity': '120 g' });
+    expect(boxOf(weighed, 'equipment.additionalChargeGrams')).toBe('0.12');
+    expect(press(weighed, 'Remove gas added').equipment.additionalChargeGrams).toBeNull();
   });
 
   test('add up over two cylinders', () => {

@@ -2,6 +2,7 @@ import { monthsAfter } from '../dates/dates';
 import type { Id } from '../records/common';
 import { withAuditEntry } from './audit';
 import { blankComponent, blankElectrical, blankGasLine, blankPipeRun } from './blank';
+import { chargedGrams, chargeLines } from './charge';
 import { withTypedFigure } from './figures';
 import { canonicalJson } from '../text/canonicalJson';
 import { idFrom } from './fingerprint';
@@ -88,27 +89,33 @@ const followGaugeUnit: FollowOn = (before, after) => {
   }, after);
 };
 
-const installationLines = ({ gasLines }: Certificate): GasLine[] =>
-  gasLines.filter(({ direction, reason }) => direction === 'added' && reason === 'installation');
+const CHARGE = 'equipment.additionalChargeGrams';
 
-const gramsOf = (lines: readonly GasLine[]): number => lines.reduce((sum, { grams }) => sum + (grams ?? 0), 0);
+/** Any other line is for the engineer to settle. */
+const isInstalling = ({ direction, reason }: GasLine): boolean =>
+  direction === 'added' && (reason === null || reason === 'installation');
 
-/** At commissioning the additional charge is the gas added at installation, so it is typed in either place, once. */
+/**
+ * At commissioning the additional charge is typed in either place, once. One that was typed as the charge stays when its
+ * line is cut, since the rest may be in another cylinder.
+ */
 const followCharge: FollowOn = (before, after, newId) => {
   if (after.type !== 'commissioning' || before.unitId !== after.unitId) return after;
   const grams = after.equipment.additionalChargeGrams;
-  const lines = installationLines(after);
   if (grams === before.equipment.additionalChargeGrams) {
-    const changed = gramsOf(lines) !== gramsOf(installationLines(before));
-    return changed ? withStored(after, 'equipment.additionalChargeGrams', gramsOf(lines) || null) : after;
+    const follows = !after.typed[CHARGE] && (grams ?? 0) === chargedGrams(before) && after.gasLines.every(isInstalling);
+    const charged = chargedGrams(after);
+    return follows && charged !== (grams ?? 0) ? withStored(after, CHARGE, charged || null) : after;
   }
-  const [line, ...others] = lines;
-  if (others.length > 0) return after;
+  const [line, ...others] = chargeLines(after);
   if (!line) {
     const added: GasLine = { ...blankGasLine(newId(), 'added'), reason: 'installation', grams };
     return grams ? { ...after, gasLines: [added, ...after.gasLines] } : after;
   }
   const untouched = line.origin === null && line.cylinderId === null && line.cylinderNo === '';
+  // A line that was weighed at another figure is a fact of its own.
+  const inStep = !after.typed[`gasLines.${line.id}.grams`] || line.grams === before.equipment.additionalChargeGrams;
+  if (others.length > 0 || !inStep || !after.gasLines.every(isInstalling)) return after;
   if (!grams && untouched) return { ...after, gasLines: after.gasLines.filter((other) => other !== line) };
   return withStored(after, `gasLines.${line.id}.grams`, grams);
 };
@@ -126,11 +133,14 @@ export function followThrough(before: Certificate, after: Certificate, newId: ()
 export function signedContent(certificate: Certificate): string {
   const unsigned = { nextServiceDate: null, serviceMonths: null, updatedAt: null, copiedIn: null, typed: null };
   const workflow = { offers: null, audit: null, conflictOf: null, rejectReason: null };
+  // What prints is the details that were copied in, whichever records they are filed under.
+  const links = { customerId: null, siteId: null, unitId: null };
   const signatures = { engineerSignature: null, customerSignature: null };
   return canonicalJson({
     ...certificate,
     ...unsigned,
     ...workflow,
+    ...links,
     ...signatures,
     customer: certificate.customer.name,
     site: certificate.site.address,

@@ -124,7 +124,14 @@ export const gasLine = group({
 });
 export type GasLine = z.infer<typeof gasLine>;
 
-export const partLine = group({ id, stockItemId: maybe(id), description: text, qty: figure });
+export const partLine = group({
+  id,
+  stockItemId: maybe(id),
+  description: text,
+  qty: figure,
+  /** When it first named a part in stock. A later count already includes it. */
+  at: maybe(instant),
+});
 export type PartLine = z.infer<typeof partLine>;
 
 const leakCheck = group({
@@ -132,6 +139,7 @@ const leakCheck = group({
   result: maybe(oneOf('noLeak', 'leakFound')),
   method: maybe(oneOf('electronic', 'bubble', 'dye', 'pressure', 'indirect')),
   location: text,
+  cause: text,
   repaired: flag,
   repair: text,
 });

@@ -54,7 +54,7 @@ it('takes the upgrade steps from the stored version on, in order', () => {
 });
 
 it('stores only changed kinds above the version that the first release edits', () => {
-  expect(toStore('customer', { name: 'Ada' }).schema).toBe(1);
+  expect(toStore('stockItem', { name: 'Pump' }).schema).toBe(1);
   expect(toStore('certificate', splitCertificate()).schema).toBeGreaterThan(1);
   expect(toStore('certificate', issued(splitCertificate())).body).not.toHaveProperty('offers');
 });

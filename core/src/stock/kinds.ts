@@ -30,7 +30,7 @@ export const stockItemKind = defineKind({
 export const stockMovementKind = defineKind({
   kind: 'stockMovement',
   schema: stockMovement,
-  version: 1,
+  version: 2,
   upgrades: {},
   parent: { field: 'stockItemId', of: stockItemKind },
   label: 'Stock movement',
@@ -46,6 +46,7 @@ export const stockMovementKind = defineKind({
       Change: body.change,
       Note: body.note,
       By: memberName(lookup, author),
+      Counted: body.count,
     }),
   },
 });
@@ -53,7 +54,7 @@ export const stockMovementKind = defineKind({
 export const cylinderKind = defineKind({
   kind: 'cylinder',
   schema: cylinder,
-  version: 1,
+  version: 2,
   upgrades: {},
   parent: { field: 'memberId', of: memberKind },
   label: 'Cylinder',
@@ -68,6 +69,10 @@ export const cylinderKind = defineKind({
       Gas: body.gas,
       Use: CYLINDER_USES[body.use],
       Van: memberName(lookup, body.memberId),
+      'Maximum (kg)': kgCell(body.maxGrams),
+      Received: body.receivedOn,
+      Supplier: body.supplier,
+      'Delivery note': body.deliveryNote,
     }),
   },
 });
@@ -75,7 +80,7 @@ export const cylinderKind = defineKind({
 export const gasMovementKind = defineKind({
   kind: 'gasMovement',
   schema: gasMovement,
-  version: 1,
+  version: 2,
   upgrades: {},
   parent: { field: 'cylinderId', of: cylinderKind },
   label: 'Gas movement',
@@ -87,12 +92,18 @@ export const gasMovementKind = defineKind({
     name: 'Cylinder movements',
     row: ({ body, author }, lookup) => ({
       Cylinder: lookup.body(cylinderKind, body.cylinderId)?.cylinderNo,
-      Time: timeCell(body.at),
+      Time: timeCell(body.happenedAt ?? body.at),
       Movement: ENTRY_LABELS[body.kind],
       'Amount (kg)': kgCell(body.grams),
       'Consignment note': body.consignmentNote,
       Note: body.note,
       By: memberName(lookup, author),
+      Supplier: body.supplier,
+      'Delivery note': body.deliveryNote,
+      Customer: body.work?.customer,
+      'Serial number': body.work?.serial,
+      Reason: body.work?.reason,
+      Voided: body.voided && timeCell(body.voided.at),
     }),
   },
 });

@@ -23,7 +23,7 @@ export function lineTime(line: Line, { visitDate, updatedAt }: Certificate): Ins
 
 /** Dates each line the first time that it moves stock. One that was prepared before the visit is dated again on the day. */
 export function stampLines(certificate: Certificate, now: Instant): Certificate {
-  const { gasLines, visitDate } = certificate;
+  const { gasLines, parts, visitDate } = certificate;
   const early = (at: Instant): boolean => visitDate !== null && at < startOf(visitDate);
   function stamped<L extends Line>(lines: L[], moves: (line: L) => Id | number | null): L[] {
     const due = (line: L): boolean => Boolean(moves(line)) && (!line.at || (early(line.at) && !early(now)));
@@ -32,5 +32,6 @@ export function stampLines(certificate: Certificate, now: Instant): Certificate 
   return {
     ...certificate,
     gasLines: stamped(gasLines, ({ cylinderId, grams }) => cylinderId && grams),
+    parts: stamped(parts, ({ stockItemId, qty }) => stockItemId && qty),
   };
 }

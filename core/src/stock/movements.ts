@@ -1,23 +1,26 @@
-import { localDate } from '../dates/dates';
+import type { People } from '../certificates/people';
 import { STATE_LABELS } from '../certificates/state';
-import type { GasLine, Snapshot } from '../certificates/records';
+import { formatDate, localDate } from '../dates/dates';
 import type { Id, Instant, IsoDate } from '../records/common';
 import type { Stored } from '../records/kinds';
 import type { EntryKind } from './entries';
+import type { GasMovement, GasWork } from './records';
+
+type Papers = Pick<GasMovement, 'consignmentNote' | 'supplier' | 'deliveryNote' | 'note' | 'voided'>;
 
 /** A change to a cylinder or a stock item, with what explains it. */
-export interface Movement {
+export interface Movement extends Papers, People {
   id: Id;
   kind: EntryKind;
   at: Instant;
-  /** Grams or pieces. */
+  /** Grams or pieces, as entered. */
+  amount: number;
   change: number;
   balance: number;
   certificate: Stored<'certificate'> | null;
-  gasLine: GasLine | null;
-  engineer: Snapshot['engineer'] | null;
-  consignmentNote: string;
-  note: string;
+  /** The gas movement that holds it, if voiding that would undo it. */
+  voidableId: Id | null;
+  work: GasWork | null;
 }
 
 export function movementDate({ certificate, at }: Movement): IsoDate {
@@ -31,4 +34,20 @@ export function certificateReference({ body, issue }: Stored<'certificate'>): st
 
 export function signed(change: number, format: (amount: number) => string): string {
   return (change > 0 ? '+' : '') + format(change);
+}
+
+export function voidText({ voided, amount }: Movement, format: (amount: number) => string): string {
+  if (!voided) return '';
+  const by = voided.by && ` by ${voided.by}`;
+  return `Entered as ${format(Math.abs(amount))}. Voided${by} on ${formatDate(localDate(new Date(voided.at)))}`;
+}
+
+/** Its supplier, notes and their numbers, a line each. */
+export function paperLines({ supplier, deliveryNote, consignmentNote, note }: Papers): string[] {
+  return [
+    supplier && `From ${supplier}`,
+    deliveryNote && `Delivery note ${deliveryNote}`,
+    consignmentNote && `Consignment note ${consignmentNote}`,
+    note,
+  ].filter(Boolean);
 }

@@ -1,6 +1,8 @@
 import { formatNumber } from '../certificates/quantities';
 import { GAS_ORIGINS, GAS_REASONS } from '../certificates/sections/refrigerant';
-import type { GasLine, Snapshot } from '../certificates/records';
+import type { People } from '../certificates/people';
+import type { GasLine } from '../certificates/records';
+import type { Company } from '../team/records';
 import type { CsvCell } from '../text/csv';
 import type { Report } from '../documents/report';
 import { oneLine } from '../reminders/wording';
@@ -32,45 +34,44 @@ export function factsOf(facts: readonly (readonly [string, Part])[]): Report['fa
   return facts.flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }
 
-type Engineer = Snapshot['engineer'] | null | undefined;
+export type Firm = Pick<Company, 'name' | 'fgasCertNo'>;
 
-export function gasLineColumns<Row>(lineOf: (row: Row) => GasLine | null | undefined): Column<Row>[] {
-  const of = (cell: (line: GasLine) => CsvCell) => (row: Row) => {
-    const line = lineOf(row);
-    return line && cell(line);
-  };
+/** Why gas was moved, and where it came from. */
+export type Why = Pick<GasLine, 'reason' | 'origin' | 'facility'>;
+
+export function gasLineColumns<Row>(whyOf: (row: Row) => Partial<Why> | null | undefined): Column<Row>[] {
+  const of = (cell: (why: Partial<Why>) => CsvCell | undefined) => (row: Row) => cell(whyOf(row) ?? {});
   return [
     ['Reason', of(({ reason }) => reason && GAS_REASONS[reason])],
     ['Origin', of(({ origin }) => origin && GAS_ORIGINS[origin])],
-    ['Facility', of(({ facility }) => facility.name)],
-    ['Facility address', of(({ facility }) => facility.address)],
-    ['Facility certificate number', of(({ facility }) => facility.certNo)],
+    ['Facility', of(({ facility }) => facility?.name)],
+    ['Facility address', of(({ facility }) => facility?.address)],
+    ['Facility certificate number', of(({ facility }) => facility?.certNo)],
   ];
 }
 
-export function engineerColumns<Row>(engineerOf: (row: Row) => Engineer): Column<Row>[] {
+export function peopleColumns<Row>(peopleOf: (row: Row) => People): Column<Row>[] {
   return [
-    ['Engineer', (row) => engineerOf(row)?.displayName],
-    ['Engineer certificate number', (row) => engineerOf(row)?.fgasOperativeNo],
-    ['Engineer category', (row) => engineerOf(row)?.category],
+    ['Engineer', (row) => peopleOf(row).workedBy?.displayName],
+    ['Engineer certificate number', (row) => peopleOf(row).workedBy?.fgasOperativeNo],
+    ['Engineer category', (row) => peopleOf(row).workedBy?.category],
+    ['Corrected by', (row) => peopleOf(row).correctedBy?.displayName],
   ];
 }
 
-export function gasLineText({ reason, origin, facility }: GasLine): string {
-  const handledBy = phrase(
-    facility.name,
-    oneLine(facility.address),
-    facility.certNo && `certificate ${facility.certNo}`,
-  );
+export function gasLineText({ reason, origin, facility }: Partial<Why>): string {
+  const handledBy =
+    facility && phrase(facility.name, oneLine(facility.address), facility.certNo && `certificate ${facility.certNo}`);
   return lines(
     phrase(reason && GAS_REASONS[reason], origin && `${GAS_ORIGINS[origin].toLowerCase()} gas`),
     handledBy && `Facility: ${handledBy}`,
   );
 }
 
-export function engineerText(engineer: Engineer): string {
+export function peopleText({ workedBy, correctedBy }: People): string {
   return lines(
-    engineer?.displayName,
-    phrase(engineer?.fgasOperativeNo, engineer?.category && `category ${engineer.category}`),
+    workedBy?.displayName,
+    phrase(workedBy?.fgasOperativeNo, workedBy?.category && `category ${workedBy.category}`),
+    correctedBy && `Corrected by ${correctedBy.displayName}`,
   );
 }

@@ -1,22 +1,22 @@
 import { formatDate } from '../dates/dates';
 import { formatKg } from '../certificates/fgas/format';
 import type { IsoDate } from '../records/common';
-import type { Company } from '../team/records';
 import type { Cylinder } from './records';
 import { oneLine } from '../reminders/wording';
 import type { EntryKind } from './entries';
 import { CYLINDER_USES, ENTRY_LABELS } from './labels';
-import { certificateReference, movementDate, signed, type Movement } from './movements';
+import { certificateReference, movementDate, paperLines, signed, voidText, type Movement } from './movements';
 import {
   csvOf,
-  engineerColumns,
-  engineerText,
   factsOf,
   gasLineColumns,
   gasLineText,
   kgCell,
   lines,
+  peopleColumns,
+  peopleText,
   phrase,
+  type Firm,
   type RecordSheet,
 } from './recordSheet';
 
@@ -24,7 +24,7 @@ interface Subject {
   cylinder: Cylinder;
   /** Oldest first. */
   movements: readonly Movement[];
-  company: Pick<Company, 'name' | 'fgasCertNo'>;
+  company: Firm;
   today: IsoDate;
 }
 
@@ -36,21 +36,21 @@ const TOTALS: readonly (readonly [EntryKind, string])[] = [
   ['weighed', 'Weigh-in corrections'],
 ];
 
-function details({ certificate, gasLine, consignmentNote, note }: Movement): string {
-  const body = certificate?.body;
+function details(movement: Movement): string {
+  const { work } = movement;
   return lines(
-    body && phrase(body.customer.name, oneLine(body.site.address)),
-    body?.equipment.serial && `Serial ${body.equipment.serial}`,
-    gasLine && gasLineText(gasLine),
-    consignmentNote && `Consignment note ${consignmentNote}`,
-    note,
+    voidText(movement, formatKg),
+    work && phrase(work.customer, oneLine(work.site)),
+    work?.serial && `Serial ${work.serial}`,
+    work && gasLineText(work),
+    ...paperLines(movement),
   );
 }
 
 export function cylinderStatement({ cylinder, movements, company, today }: Subject): RecordSheet {
-  const { cylinderNo, gas, use } = cylinder;
+  const { cylinderNo, gas, use, maxGrams } = cylinder;
   const balance = movements.at(-1)?.balance ?? 0;
-  const firmOf = ({ certificate }: Movement): Subject['company'] => certificate?.body.snapshot?.company ?? company;
+  const firmOf = ({ certificate }: Movement): Firm => certificate?.body.snapshot?.company ?? company;
   const totals = TOTALS.map(([kind, label]) => {
     const grams = movements.reduce((sum, movement) => sum + (movement.kind === kind ? movement.change : 0), 0);
     return [label, grams !== 0 && signed(grams, formatKg)] as const;
@@ -63,6 +63,7 @@ export function cylinderStatement({ cylinder, movements, company, today }: Subje
       facts: factsOf([
         ['Cylinder', `${cylinderNo} (${CYLINDER_USES[use].toLowerCase()})`],
         ['Refrigerant', gas],
+        ['Maximum weight', maxGrams !== null && formatKg(maxGrams)],
         ...totals,
         ['Balance', formatKg(balance) + (balance < 0 ? ' (shortfall)' : '')],
       ]),
@@ -75,7 +76,7 @@ export function cylinderStatement({ cylinder, movements, company, today }: Subje
             formatDate(movementDate(movement)),
             lines(ENTRY_LABELS[movement.kind], movement.certificate && certificateReference(movement.certificate)),
             details(movement),
-            engineerText(movement.engineer),
+            peopleText(movement),
             signed(movement.change, kgCell),
             kgCell(movement.balance),
           ]),
@@ -92,15 +93,18 @@ export function cylinderStatement({ cylinder, movements, company, today }: Subje
         ['Change (kg)', ({ change }) => change / 1000],
         ['Balance (kg)', (movement) => movement.balance / 1000],
         ['Certificate', ({ certificate }) => certificate && certificateReference(certificate)],
-        ['Customer', ({ certificate }) => certificate?.body.customer.name],
-        ['Site', ({ certificate }) => certificate?.body.site.address],
-        ['Serial number', ({ certificate }) => certificate?.body.equipment.serial],
-        ...gasLineColumns<Movement>(({ gasLine }) => gasLine),
+        ['Customer', ({ work }) => work?.customer],
+        ['Site', ({ work }) => work?.site],
+        ['Serial number', ({ work }) => work?.serial],
+        ...gasLineColumns<Movement>(({ work }) => work),
         ['Consignment note', ({ consignmentNote }) => consignmentNote],
         ['Note', ({ note }) => note],
         ['Company', (movement) => firmOf(movement).name],
         ['Company certificate number', (movement) => firmOf(movement).fgasCertNo],
-        ...engineerColumns<Movement>(({ engineer }) => engineer),
+        ...peopleColumns<Movement>((movement) => movement),
+        ['Supplier', ({ supplier }) => supplier],
+        ['Delivery note', ({ deliveryNote }) => deliveryNote],
+        ['Voided', (movement) => voidText(movement, formatKg)],
       ],
       movements,
     ),

@@ -1,172 +1,249 @@
-import { formatDate } from '../dates/dates';
+import { formatKg, formatTonnes } from '../certificates/fgas/format';
+import type { People } from '../certificates/people';
+import type { Certificate, GasLine, LeakCheck } from '../certificates/records';
 import { LEAK_METHODS, LEAK_RESULTS } from '../certificates/sections/refrigerant';
 import { TYPE_LABELS } from '../certificates/state';
-import type { Certificate, GasLine, LeakCheck } from '../certificates/records';
-import { fgasFacts } from '../certificates/fgas/facts';
-import { formatKg, formatTonnes } from '../certificates/fgas/format';
-import type { Grams, IsoDate } from '../records/common';
-import type { Equipment, Site } from '../customers/records';
+import { serialText } from '../customers/naming';
+import type { Equipment } from '../customers/records';
+import { formatDate } from '../dates/dates';
+import type { Grams, Id, IsoDate } from '../records/common';
 import type { Stored } from '../records/kinds';
 import { oneLine } from '../reminders/wording';
-import { certificateReference } from './movements';
+import { certificateReference, movementDate, type Movement } from './movements';
+import type { Cylinder } from './records';
 import {
   csvOf,
-  engineerColumns,
-  engineerText,
   factsOf,
   gasLineColumns,
   gasLineText,
   kgCell,
   lines,
+  peopleColumns,
+  peopleText,
   phrase,
+  type Firm,
   type RecordSheet,
+  type Why,
 } from './recordSheet';
+
+type Visit = Stored<'certificate'> & { people: People };
 
 interface Subject {
   unit: Equipment;
-  site: Pick<Site, 'address' | 'region'>;
-  customerName: string;
-  /** Any of the unit's certificates. Those that are issued and not superseded are logged. */
-  certificates: readonly Stored<'certificate'>[];
+  siteAddress: string;
+  operator: { name: string; address: string; phone: string };
+  /** Its gas and duties today, as its page states them. */
+  gasFacts: Parameters<typeof factsOf>[0];
+  /** Its certificates that no numbered correction has replaced. */
+  certificates: readonly Visit[];
+  /** Its gas that is on no certificate. */
+  movements: readonly (Movement & { cylinder: Cylinder })[];
+  /** By line id, the return that took recovered gas away. */
+  returns: ReadonlyMap<Id, Movement>;
+  company: Firm;
   today: IsoDate;
 }
 
-interface LogEntry {
-  visit: Certificate;
-  reference: string;
-  /** Opens its visit, so it names the firm and the engineer for the entries that follow. */
-  opens?: boolean;
+interface Recorded {
   record: string;
   grams?: Grams | null;
   details: string;
-  gasLine?: GasLine;
+  gas?: Gas & { returned: string };
   leakCheck?: LeakCheck;
 }
 
-function standing(certificates: Subject['certificates']): Stored<'certificate'>[] {
+type Gas = Partial<Why> & Pick<GasLine, 'id' | 'direction' | 'grams' | 'cylinderNo' | 'consignmentNote'>;
+
+/** One visit, or one movement. */
+interface Occasion {
+  date: IsoDate | null;
+  reference: string;
+  visit?: Certificate;
+  system: { customer: string; site: string; serial: string; refrigerant: string };
+  firm?: Firm;
+  people: People;
+  records: Recorded[];
+}
+
+type Row = Occasion & Recorded & { opens: boolean };
+
+function standing(certificates: Subject['certificates']): Visit[] {
   const issued = certificates.filter(({ body }) => body.status === 'issued');
-  const order = ({ body, issue }: Stored<'certificate'>): string =>
-    `${issue?.issuedAt ?? '~'}${issue?.number ?? body.updatedAt}`;
-  // Of two corrections of one certificate, the later stands.
-  const latest = new Map(
-    [...issued].sort((a, b) => (order(a) < order(b) ? -1 : 1)).map((each) => [each.body.corrects?.id, each.id]),
-  );
-  return issued
-    .filter(({ id, body }) => !latest.has(id) && (!body.corrects || latest.get(body.corrects.id) === id))
-    .sort((a, b) => (`${a.body.visitDate}${order(a)}` < `${b.body.visitDate}${order(b)}` ? -1 : 1));
+  const order = ({ body, issue }: Visit): string => `${issue?.issuedAt ?? '~'}${issue?.number ?? body.updatedAt}`;
+  // A correction stands from the moment that it is issued, though it awaits its number.
+  const corrected = new Set(issued.map(({ body }) => body.corrects?.id));
+  return issued.filter(({ id }) => !corrected.has(id)).sort((a, b) => (order(a) < order(b) ? -1 : 1));
 }
 
 function leakCheckText({ leakCheck, snapshot }: Certificate): string {
-  const { result, method, location, repaired, repair } = leakCheck;
+  const { result, method, location, cause, repaired, repair } = leakCheck;
   const { recheckOn, nextLeakCheckOn } = snapshot?.fgas ?? {};
   return lines(
     [result && LEAK_RESULTS[result], method && `(${LEAK_METHODS[method]})`].filter(Boolean).join(' '),
     location && `Location: ${location}`,
+    cause && `Cause: ${cause}`,
     result === 'leakFound' && (repaired ? `Repaired${repair && `: ${repair}`}` : 'Not repaired'),
     recheckOn && `Recheck by ${formatDate(recheckOn)}`,
     nextLeakCheckOn && `Next check by ${formatDate(nextLeakCheckOn)}`,
   );
 }
 
-function entriesOf(certificate: Stored<'certificate'>): LogEntry[] {
-  const visit = certificate.body;
-  const { type, gasLines, leakCheck, decommissioned, corrects, equipment } = visit;
+function returnText(movement: Movement): string {
+  const { note, consignmentNote } = movement;
+  const when = `Cylinder returned ${formatDate(movementDate(movement))}`;
+  return phrase(when, note, consignmentNote && `consignment note ${consignmentNote}`);
+}
+
+function gasRecord(gas: Gas, refrigerant: string, { returns }: Subject): Recorded {
+  const taken = returns.get(gas.id);
+  const returned = taken ? returnText(taken) : '';
+  return {
+    record: `Gas ${gas.direction}`,
+    grams: gas.grams,
+    gas: { ...gas, returned, consignmentNote: gas.consignmentNote || (taken?.consignmentNote ?? '') },
+    details: lines(
+      gasLineText(gas),
+      phrase(refrigerant, gas.cylinderNo && `cylinder ${gas.cylinderNo}`),
+      gas.consignmentNote && `Consignment note ${gas.consignmentNote}`,
+      returned,
+    ),
+  };
+}
+
+function ofVisit(certificate: Visit, subject: Subject): Occasion {
+  const { body: visit, people } = certificate;
+  const { type, gasLines, leakCheck, decommissioned, corrects, equipment, customer, site } = visit;
+  const { refrigerant } = equipment;
   const installed = type === 'commissioning' ? visit.snapshot?.fgas.totalChargeGrams : null;
-  const gas = (direction: GasLine['direction']): Omit<LogEntry, 'visit' | 'reference'>[] =>
-    gasLines
-      .filter((line) => line.direction === direction)
-      .map((gasLine) => ({
-        record: `Gas ${direction}`,
-        grams: gasLine.grams,
-        gasLine,
-        details: lines(
-          gasLineText(gasLine),
-          gasLine.cylinderNo && `Cylinder ${gasLine.cylinderNo}`,
-          gasLine.consignmentNote && `Consignment note ${gasLine.consignmentNote}`,
-        ),
-      }));
+  const gas = (direction: GasLine['direction']): Recorded[] =>
+    gasLines.filter((line) => line.direction === direction).map((line) => gasRecord(line, refrigerant, subject));
   const opening = lines(
-    installed ? `Installed with ${formatKg(installed)} of ${equipment.refrigerant} in all` : null,
+    installed ? `Installed with ${formatKg(installed)} of ${refrigerant} in all` : null,
     corrects && `Corrects ${corrects.number}`,
     leakCheck.result === null && 'No leak check recorded',
   );
-  return [
-    { opens: true, record: TYPE_LABELS[type], details: opening },
-    ...(leakCheck.result ? [{ record: 'Leak check', details: leakCheckText(visit), leakCheck }] : []),
-    ...gas('recovered'),
-    ...gas('added'),
-    ...(decommissioned ? [{ record: 'Decommissioned', details: decommissioned.disposal }] : []),
-  ].map((entry) => ({ ...entry, visit, reference: certificateReference(certificate) }));
+  return {
+    date: visit.visitDate,
+    reference: certificateReference(certificate),
+    visit,
+    system: { customer: customer.name, site: site.address, serial: serialText(equipment), refrigerant },
+    firm: visit.snapshot?.company,
+    people,
+    records: [
+      { record: TYPE_LABELS[type], details: opening },
+      ...(leakCheck.result ? [{ record: 'Leak check', details: leakCheckText(visit), leakCheck }] : []),
+      ...gas('recovered'),
+      ...gas('added'),
+      ...(decommissioned ? [{ record: 'Decommissioned', details: decommissioned.disposal }] : []),
+    ],
+  };
 }
 
-function reportRow({ visit, reference, opens, record, grams, details }: LogEntry): string[] {
-  const { company, engineer } = visit.snapshot ?? {};
+function ofMovement(movement: Subject['movements'][number], subject: Subject): Occasion {
+  const { id, kind, amount, work, cylinder, consignmentNote, note } = movement;
+  const { customer = '', site = '', serial = '' } = work ?? {};
+  const direction = kind === 'added' ? kind : 'recovered';
+  const gas = {
+    ...work,
+    id,
+    direction,
+    grams: Math.abs(amount),
+    cylinderNo: cylinder.cylinderNo,
+    consignmentNote,
+  } as const;
+  const record = gasRecord(gas, cylinder.gas, subject);
+  return {
+    date: movementDate(movement),
+    reference: 'No certificate',
+    system: { customer, site, serial, refrigerant: cylinder.gas },
+    firm: subject.company,
+    people: movement,
+    records: [{ ...record, details: lines(record.details, note) }],
+  };
+}
+
+function reportRow({ date, reference, opens, record, grams, details, firm, people }: Row): string[] {
   return [
-    lines(visit.visitDate && formatDate(visit.visitDate), opens && reference),
+    lines(date && formatDate(date), opens && reference),
     record,
     typeof grams === 'number' ? kgCell(grams) : '',
     details,
-    opens ? lines(phrase(company?.name, company?.fgasCertNo), engineerText(engineer)) : '',
+    opens ? lines(phrase(firm?.name, firm?.fgasCertNo), peopleText(people)) : '',
   ];
 }
 
-function csvRows(entries: readonly LogEntry[]): RecordSheet['csv'] {
+function csvRows(rows: readonly Row[], { operator, unit }: Subject): RecordSheet['csv'] {
   const kg = (grams: Grams | null | undefined): number | null => (typeof grams === 'number' ? grams / 1000 : null);
   const tonnes = (value: number | null | undefined): number | null =>
     typeof value === 'number' ? Number(formatTonnes(value)) : null;
-  return csvOf<LogEntry>(
+  return csvOf<Row>(
     [
-      ['Date', ({ visit }) => visit.visitDate],
+      ['Date', ({ date }) => date],
       ['Certificate', ({ reference }) => reference],
       ['Record', ({ record }) => record],
       ['Quantity (kg)', ({ grams }) => kg(grams)],
-      ...gasLineColumns<LogEntry>(({ gasLine }) => gasLine),
-      ['Cylinder', ({ gasLine }) => gasLine?.cylinderNo],
-      ['Consignment note', ({ gasLine }) => gasLine?.consignmentNote],
+      ...gasLineColumns<Row>(({ gas }) => gas),
+      ['Cylinder', ({ gas }) => gas?.cylinderNo],
+      ['Consignment note', ({ gas }) => gas?.consignmentNote],
       ['Leak check result', ({ leakCheck }) => leakCheck?.result && LEAK_RESULTS[leakCheck.result]],
-      ['Details', ({ gasLine, details }) => (gasLine ? null : details)],
-      ['Customer', ({ visit }) => visit.customer.name],
-      ['Site', ({ visit }) => visit.site.address],
-      ['Manufacturer', ({ visit }) => visit.equipment.manufacturer],
-      ['Model', ({ visit }) => visit.equipment.model],
-      ['Serial number', ({ visit }) => visit.equipment.serial],
-      ['Refrigerant', ({ visit }) => visit.equipment.refrigerant],
-      ['GWP', ({ visit }) => visit.snapshot?.fgas.gwp],
-      ['Total charge (kg)', ({ visit }) => kg(visit.snapshot?.fgas.totalChargeGrams)],
-      ['Tonnes CO2e', ({ visit }) => tonnes(visit.snapshot?.fgas.tonnesCo2e)],
-      ['Company', ({ visit }) => visit.snapshot?.company.name],
-      ['Company certificate number', ({ visit }) => visit.snapshot?.company.fgasCertNo],
-      ...engineerColumns<LogEntry>(({ visit }) => visit.snapshot?.engineer),
+      ['Details', ({ gas, details }) => (gas ? null : details)],
+      ['Customer', ({ system }) => system.customer],
+      ['Site', ({ system }) => system.site],
+      ['Manufacturer', ({ visit }) => (visit?.equipment ?? unit).manufacturer],
+      ['Model', ({ visit }) => (visit?.equipment ?? unit).model],
+      ['Serial number', ({ system }) => system.serial],
+      ['Refrigerant', ({ system }) => system.refrigerant],
+      ['GWP', ({ visit }) => visit?.snapshot?.fgas.gwp],
+      ['Total charge (kg)', ({ visit }) => kg(visit?.snapshot?.fgas.totalChargeGrams)],
+      ['Tonnes CO2e', ({ visit }) => tonnes(visit?.snapshot?.fgas.tonnesCo2e)],
+      ['Company', ({ firm }) => firm?.name],
+      ['Company certificate number', ({ firm }) => firm?.fgasCertNo],
+      ...peopleColumns<Row>(({ people }) => people),
+      ['Leak cause', ({ leakCheck }) => leakCheck?.cause],
+      ['Disposal', ({ gas }) => gas?.returned],
+      ['Asset reference', () => unit.assetRef],
+      ['Operator', () => operator.name],
+      ['Operator address', () => operator.address],
+      ['Operator telephone', () => operator.phone],
     ],
-    entries,
+    rows,
   );
 }
 
-export function unitLog({ unit, site, customerName, certificates, today }: Subject): RecordSheet {
-  const entries = standing(certificates).flatMap(entriesOf);
+export function unitLog(subject: Subject): RecordSheet {
+  const { unit, siteAddress, operator, gasFacts, certificates, movements, today } = subject;
+  const rows = [
+    ...standing(certificates).map((visit) => ofVisit(visit, subject)),
+    ...movements.map((movement) => ofMovement(movement, subject)),
+  ]
+    .sort((a, b) => (a.date ?? '').localeCompare(b.date ?? ''))
+    .flatMap((occasion) => occasion.records.map((record, index) => ({ ...occasion, ...record, opens: index === 0 })));
   return {
-    name: ['F-Gas log', customerName, unit.serial],
+    name: ['F-Gas log', operator.name, unit.serial || unit.assetRef],
     report: {
       title: 'F-Gas log',
-      subtitle: phrase(unit.serial && `Serial ${unit.serial}`, `as at ${formatDate(today)}`),
+      subtitle: phrase(unit.assetRef, unit.serial && `Serial ${unit.serial}`, `as at ${formatDate(today)}`),
       facts: factsOf([
-        ['Customer', customerName],
-        ['Site', oneLine(site.address)],
+        ['Operator', operator.name],
+        ['Operator’s address', oneLine(operator.address)],
+        ['Operator’s telephone', operator.phone || 'Not recorded'],
+        ['Site', oneLine(siteAddress)],
         ['Equipment', phrase(`${unit.manufacturer} ${unit.model}`.trim(), unit.location)],
-        ['Serial number', phrase(unit.serial, ...unit.modules.map(({ serial }) => serial))],
-        ...fgasFacts(unit, site.region),
+        ['Asset reference', unit.assetRef],
+        ['Serial number', phrase(serialText(unit), ...unit.modules.map(({ serial }) => serial))],
+        ...gasFacts,
       ]),
       tables: [
         {
           title: 'Visits, leak checks and gas',
           columns: ['Date', 'Record', 'kg', 'Details', 'Company and engineer'],
           figures: [2],
-          rows: entries.map(reportRow),
+          rows: rows.map(reportRow),
           empty: 'No certificate has been issued for this unit.',
         },
       ],
-      note: 'Keep this record for five years. It is drawn from the unit’s issued certificates, leaving out any that a correction has replaced.',
+      note: 'Keep this record for five years. It is drawn from the unit’s issued certificates, leaving out any that a correction has replaced, and from gas recorded for it on a cylinder.',
     },
-    csv: csvRows(entries),
+    csv: csvRows(rows, subject),
   };
 }

@@ -113,9 +113,11 @@ test('any run of movements leaves the exact sum, even with a clock that runs bac
   });
   await fc.assert(
     fc.asyncProperty(fc.array(movement, { maxLength: 10 }), async (movements) => {
-      const can = await cylinder(client, 'A1', 300);
+      const can = await cylinder(client, client.newId(), 300, { use: 'recovery' });
       let grams = 300;
       for (const move of movements) {
+        const [{ returned }] = await listCylinders(client.records, { ids: [can] });
+        if (returned && move.kind !== 'received') continue;
         const moved = moveGas(client, can, move);
         if (move.kind === 'added' && move.grams > grams) await expect(moved).rejects.toThrow(/remains|empty/);
         else

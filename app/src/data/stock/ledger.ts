@@ -1,39 +1,71 @@
 import type { Grams, Id, Instant } from '@hvac/core/records/common';
+import { balanceOf, inOrder, isFlow, returnedAt, withBalances, type LedgerLine } from '@hvac/core/stock/balances';
+import type { Entry } from '@hvac/core/stock/entries';
+import { cylinderLedger } from '@hvac/core/stock/gasLines';
 import type { Cylinder, StockItem } from '@hvac/core/stock/records';
-import { withBalances, type Entry } from '@hvac/core/stock/entries';
+import { searchKey } from '@hvac/core/text/keys';
 import type { SqlValue } from '../ports';
 import type { Reader } from '../types';
+import { IS_CHECKPOINT } from './projection';
 
-export type LedgerLine = Entry & { change: number; balance: number };
 export type ItemRow = StockItem & { id: Id; qty: number };
-export type CylinderRow = Cylinder & { id: Id; grams: Grams; weighedAt: Instant | null; returned: boolean };
+
+export interface CylinderRow extends Cylinder {
+  id: Id;
+  grams: Grams;
+  returned: boolean;
+  returnedAt: Instant | null;
+  /** Its weigh-ins, refills and returns, oldest first. */
+  events: Pick<Entry, 'kind' | 'at'>[];
+}
 
 /** A superseded certificate's lines stop counting, so a line that its correction dropped goes back into stock. */
 const stands = (entry: string): string =>
-  `NOT EXISTS (SELECT 1 FROM stock_corrections WHERE correctsId = ${entry}.holderId)`;
+  `NOT EXISTS (SELECT 1 FROM stock_corrections WHERE correctsId = ${entry}.holderId)
+   AND NOT EXISTS (SELECT 1 FROM certificates WHERE id = ${entry}.holderId AND supersededBy IS NOT NULL)`;
 
 const COUNTS = `${stands('e')} AND NOT EXISTS (
   SELECT 1 FROM stock_entries other
   WHERE other.lineId = e.lineId AND (other.precedence, other.holderId) > (e.precedence, e.holderId) AND ${stands('other')})`;
 
-/** A weigh-in includes whatever happened at the same instant. */
-const IN_TIME_ORDER = `e.at, e.kind = 'weighed', e.amount < 0, e.lineId`;
-
 const inList = (column: string): string => `${column} IN (SELECT value FROM json_each(?))`;
 
-/** The entries that count for each cylinder or item, oldest first. */
-export async function countedEntries(reader: Reader, targetIds: readonly Id[]): Promise<Map<Id, Entry[]>> {
+const lastCheckpoint = (column: string, targetId: string): string =>
+  `(SELECT ${column} FROM stock_entries WHERE targetId = ${targetId} AND ${IS_CHECKPOINT}
+    ORDER BY at DESC, enteredAt DESC, lineId DESC LIMIT 1)`;
+
+/** All that today's balance depends on. */
+const RECENT = `(e.kind NOT IN ('added', 'recovered') OR e.at > coalesce(${lastCheckpoint('at', 'e.targetId')}, ''))`;
+
+/** The version of each line that counts, by cylinder or item. */
+export async function countedEntries(
+  reader: Reader,
+  targetIds: readonly Id[],
+  { recent = false } = {},
+): Promise<Map<Id, Entry[]>> {
   const byTarget = new Map<Id, Entry[]>(targetIds.map((id) => [id, []]));
   const entries = await reader.query<Entry & { targetId: Id }>(
-    `SELECT * FROM stock_entries e WHERE ${inList('e.targetId')} AND ${COUNTS} ORDER BY ${IN_TIME_ORDER}`,
+    `SELECT * FROM stock_entries e WHERE ${inList('e.targetId')} AND ${recent ? RECENT : 1} AND ${COUNTS}`,
     [JSON.stringify(targetIds)],
   );
   for (const entry of entries) byTarget.get(entry.targetId)?.push(entry);
   return byTarget;
 }
 
+export async function entriesFor(reader: Reader, targetId: Id): Promise<Entry[]> {
+  return (await countedEntries(reader, [targetId])).get(targetId) ?? [];
+}
+
 export async function ledgerOf(reader: Reader, targetId: Id): Promise<LedgerLine[]> {
-  return withBalances((await countedEntries(reader, [targetId])).get(targetId) ?? []);
+  const [entries, cylinder] = [await entriesFor(reader, targetId), await reader.get('cylinder', targetId)];
+  return cylinder ? cylinderLedger(cylinder.body, entries).lines : withBalances(inOrder(entries));
+}
+
+/** The gas that went into or out of those units on no certificate. */
+export function entriesOfUnits(reader: Reader, unitIds: readonly Id[]): Promise<(Entry & { targetId: Id })[]> {
+  return reader.query(`SELECT * FROM stock_entries e WHERE ${inList('unitId')} AND ${COUNTS}`, [
+    JSON.stringify(unitIds),
+  ]);
 }
 
 /** Which of those lines another certificate or movement also holds. */
@@ -46,6 +78,16 @@ export async function linesHeldElsewhere(reader: Reader, holderId: Id, lineIds: 
   return new Set(rows.map(({ lineId }) => lineId));
 }
 
+/** From then on a cylinder is part of the five-year record. Any version of a line will do, counted or not. */
+export async function hasBeenUsed(reader: Reader, cylinderId: Id): Promise<boolean> {
+  const uses = await reader.query(
+    `SELECT 1 FROM stock_entries
+     WHERE targetId = ? AND kind NOT IN ('received', 'weighed') AND standing <> 'voided' LIMIT 1`,
+    [cylinderId],
+  );
+  return uses.length > 0;
+}
+
 /** One van's, or those with these ids, or both. */
 interface Filter {
   memberId?: Id;
@@ -55,37 +97,39 @@ interface Filter {
 const CHOSEN = `memberId = ? OR ${inList('id')}`;
 const paramsOf = ({ memberId, ids = [] }: Filter): SqlValue[] => [memberId ?? null, JSON.stringify(ids)];
 
+/** Summed by the database, since a van's parts have many more lines than its cylinders. */
 export function listItems(reader: Reader, filter: Filter): Promise<ItemRow[]> {
   return reader.query<ItemRow>(
-    `SELECT *, (SELECT coalesce(sum(amount), 0) FROM stock_entries e WHERE e.targetId = item.id AND ${COUNTS}) AS qty
+    `SELECT *, coalesce(${lastCheckpoint('amount', 'item.id')}, 0) + (
+       SELECT coalesce(sum(amount), 0) FROM stock_entries e
+       WHERE e.targetId = item.id AND e.at > coalesce(${lastCheckpoint('at', 'item.id')}, '') AND ${COUNTS}) AS qty
      FROM stock_items item WHERE ${CHOSEN} ORDER BY name COLLATE NOCASE, id`,
     paramsOf(filter),
   );
 }
 
-/** Whether another cylinder with that number is in any van now. A supplier may send one back after it was returned. */
-export async function cylinderNumberTaken(reader: Reader, cylinderNo: string, exceptId: Id | null): Promise<boolean> {
-  const namesakes = await reader.query<{ id: Id }>(
-    'SELECT id FROM cylinders WHERE cylinderNo = ? COLLATE NOCASE AND id IS NOT ?',
-    [cylinderNo.trim(), exceptId],
-  );
-  return (await listCylinders(reader, { ids: namesakes.map(({ id }) => id) })).some(({ returned }) => !returned);
-}
-
 export async function listCylinders(reader: Reader, filter: Filter): Promise<CylinderRow[]> {
-  const lastWeighIn = (column: string): string =>
-    `(SELECT ${column} FROM stock_entries WHERE targetId = cylinder.id AND kind = 'weighed'
-      ORDER BY at DESC, lineId DESC LIMIT 1)`;
-  const rows = await reader.query<Omit<CylinderRow, 'returned'> & { lastKind: string | null }>(
-    `SELECT *, ${lastWeighIn('at')} AS weighedAt,
-       coalesce(${lastWeighIn('amount')}, 0) + (
-         SELECT coalesce(sum(amount), 0) FROM stock_entries e
-         WHERE e.targetId = cylinder.id AND e.at > coalesce(${lastWeighIn('at')}, '') AND ${COUNTS}) AS grams,
-       (SELECT kind FROM stock_entries WHERE targetId = cylinder.id AND kind IN ('received', 'returned')
-        ORDER BY at DESC LIMIT 1) AS lastKind
-     FROM cylinders cylinder WHERE ${CHOSEN} ORDER BY gas, cylinderNo COLLATE NOCASE, id`,
+  const cylinders = await reader.query<Cylinder & { id: Id }>(
+    `SELECT * FROM cylinders WHERE ${CHOSEN} ORDER BY gas, cylinderNo COLLATE NOCASE, id`,
     paramsOf(filter),
   );
-  // One that a late draw has left with a balance comes back into view, to be put right.
-  return rows.map(({ lastKind, ...row }) => ({ ...row, returned: lastKind === 'returned' && row.grams === 0 }));
+  const ids = cylinders.map(({ id }) => id);
+  const entries = await countedEntries(reader, ids, { recent: true });
+  return cylinders.map((cylinder) => {
+    const { lines } = cylinderLedger(cylinder, entries.get(cylinder.id) ?? []);
+    const events = inOrder(entries.get(cylinder.id) ?? [])
+      .filter((entry) => !isFlow(entry) && !entry.opening && entry.standing === 'firm')
+      .map(({ kind, at }) => ({ kind, at }));
+    const at = returnedAt(lines);
+    return { ...cylinder, grams: balanceOf(lines), returned: at !== null, returnedAt: at, events };
+  });
+}
+
+/** Whether another cylinder with that number is in any van now. A supplier may send one back after it was returned. */
+export async function cylinderNumberTaken(reader: Reader, cylinderNo: string, exceptId: Id | null): Promise<boolean> {
+  const namesakes = await reader.query<{ id: Id }>('SELECT id FROM cylinders WHERE numberKey = ? AND id IS NOT ?', [
+    searchKey(cylinderNo),
+    exceptId,
+  ]);
+  return (await listCylinders(reader, { ids: namesakes.map(({ id }) => id) })).some(({ returned }) => !returned);
 }

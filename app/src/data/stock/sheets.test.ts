@@ -46,6 +46,7 @@ beforeAll(async () => {
       result: 'leakFound',
       method: 'bubble',
       location: 'Liquid flare',
+      cause: 'Vibration',
       repaired: true,
       repair: '=Flare remade',
     },
@@ -70,8 +71,12 @@ beforeAll(async () => {
 test("a unit's log holds everything that must be kept, as PDF and as CSV", async () => {
   const { text, rows } = await readBack(await logOf(client, unitId));
   for (const words of [
-    'Harbour Dental',
-    'R32 (GWP 675)',
+    'Operator Harbour Dental',
+    'Operator’s address 12 Wharf Street',
+    'Operator’s telephone 0113',
+    'Refrigerant R32',
+    'Decommissioned 10 Feb 2028',
+    'R32, cylinder REC-7',
     'Installed with 0.84 kg of R32',
     'Gas added 0.080 Installation, virgin gas',
     'Gas added 0.840 Leak repair, reclaimed gas',
@@ -81,13 +86,13 @@ test("a unit's log holds everything that must be kept, as PDF and as CSV", async
     'Sam Okafor FG-204518, category I',
     '16 Apr 2027',
     'No leak (Electronic detector)',
-    'Leak found (Bubble solution) Location: Liquid flare Repaired: =Flare remade Recheck by 16 May 2027',
+    'Leak found (Bubble solution) Location: Liquid flare Cause: Vibration Repaired: =Flare remade Recheck by 16 May 2027',
     'Consignment note PENNIN/00042',
     'Decommissioned Pumped down, sent for destruction',
   ]) {
     expect(text).toContain(words);
   }
-  expect(text).not.toContain('0.999');
+  expect(text).not.toMatch(/0\.999|Total charge|Leak checks /);
 
   expect(rows.map((row) => [row.Date, row.Record, row['Quantity (kg)']].join())).toEqual([
     '2027-01-06,Commissioning,',
@@ -114,6 +119,10 @@ test("a unit's log holds everything that must be kept, as PDF and as CSV", async
     'Engineer certificate number': 'FG-204518',
   });
   expect(rows[4]['Leak check result']).toBe('Leak found');
+  expect(rows[5]).toMatchObject({
+    'Consignment note': 'PENNIN/00043',
+    Disposal: 'Cylinder returned 10 Feb 2028, Aire Reclaim, consignment note PENNIN/00043',
+  });
   expect(rows[8]['Consignment note']).toBe('PENNIN/00042');
   expect(rows[9].Details).toBe('Pumped down, sent for destruction');
 });

@@ -1,16 +1,18 @@
-import { formatInstant } from '@hvac/core/dates/dates';
+import { formatDate, formatInstant, localDate } from '@hvac/core/dates/dates';
 import type { Certificate, GasLine } from '@hvac/core/certificates/records';
 import { formatKg } from '@hvac/core/certificates/fgas/format';
-import { refrigerantName, sameGas } from '@hvac/core/certificates/fgas/refrigerants';
-import { weighedSince } from '@hvac/core/stock/entries';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { refrigerantName } from '@hvac/core/certificates/fgas/refrigerants';
+import { lineTime } from '@hvac/core/stock/lineTimes';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Chips } from '../../components/Choice';
 import { Stack } from '../../components/Layout';
 import type { CylinderRow } from '../../data/stock/ledger';
+import { suits } from '../../data/stock/obvious';
 import { getClient } from '../../store/client';
 import { useCylinders } from '../../store/stock/stock';
 import { NewCylinderForm } from './CylinderForm';
+import { LineTime } from './LineTime';
 
 const NO_CYLINDER = 'none';
 
@@ -18,10 +20,11 @@ interface Props {
   certificate: Certificate;
   line: GasLine;
   /** Fields to merge into the line. */
-  onChange(fields: Pick<GasLine, 'cylinderId' | 'cylinderNo'>): unknown;
+  onChange(fields: Partial<GasLine>): unknown;
 }
 
-function labelOf({ cylinderNo, use, grams }: CylinderRow): string {
+function labelOf({ cylinderNo, use, grams, returnedAt }: CylinderRow): string {
+  if (returnedAt) return `${cylinderNo}, returned ${formatDate(localDate(new Date(returnedAt)))}`;
   if (grams < 0) return `${cylinderNo}, ${formatKg(-grams)} short`;
   return use === 'recovery'
     ? `${cylinderNo} (recovery), holds ${formatKg(grams)}`
@@ -34,32 +37,22 @@ export function CylinderPicker({ certificate, line, onChange }: Props): ReactEle
   const { memberId } = getClient();
   const [adding, setAdding] = useState(false);
   const recovering = line.direction === 'recovered';
-  const suits = ({ gas, use, returned }: CylinderRow): boolean =>
-    !returned && (!refrigerant.trim() || sameGas(gas, refrigerant)) && (!recovering || use === 'recovery');
-  const van = useCylinders(memberId, line.cylinderId).data;
-  const cylinders = (van ?? []).filter((cylinder) => cylinder.id === line.cylinderId || suits(cylinder));
+  const van = useCylinders(memberId, line.cylinderId).data ?? [];
+  const cylinders = van.filter((cylinder) => cylinder.id === line.cylinderId || suits(cylinder, line, certificate));
+  const chosen = cylinders.find(({ id }) => id === line.cylinderId);
   const choose = (cylinder?: Pick<CylinderRow, 'id' | 'cylinderNo'>): unknown =>
     onChange({ cylinderId: cylinder?.id ?? null, cylinderNo: cylinder?.cylinderNo ?? '' });
 
-  // A new line starts on the van's one obvious cylinder, so that its gas is not left undrawn by oversight.
-  const [isNew] = useState(line.grams === null && line.cylinderNo === '');
-  const chooseObvious = useEffectEvent(() => {
-    const obvious = cylinders.filter(({ use, grams }) => recovering || (use === 'supply' && grams > 0));
-    if (isNew && line.cylinderId === null && refrigerant.trim() && obvious.length === 1) choose(obvious[0]);
-  });
-  const loaded = van !== undefined;
-  useEffect(() => {
-    if (loaded) chooseObvious();
-  }, [loaded]);
-
-  const weighedAt = cylinders.find(({ id }) => id === line.cylinderId)?.weighedAt;
-  const hint =
-    weighedAt && weighedSince(line, certificate, weighedAt)
-      ? `The weigh-in of ${formatInstant(weighedAt)} came after this, so the balance includes it already.`
+  const weighed = chosen?.events.findLast(({ kind }) => kind === 'weighed');
+  const included = line.at && weighed && lineTime(line, certificate) <= weighed.at;
+  const hint = included
+    ? `The weigh-in of ${formatInstant(weighed.at)} came after this, so the balance includes it already.`
+    : !chosen && cylinders.length > 0
+      ? 'Your stock changes only if you choose a cylinder.'
       : undefined;
 
   return (
-    <Stack gap="none">
+    <Stack gap="xs">
       <Chips
         label={recovering ? 'Into cylinder' : 'From cylinder'}
         options={[
@@ -70,6 +63,7 @@ export function CylinderPicker({ certificate, line, onChange }: Props): ReactEle
         onChange={(id) => choose(cylinders.find((cylinder) => cylinder.id === id))}
         hint={hint}
       />
+      {chosen && <LineTime {...{ certificate, line }} cylinder={chosen} onChange={(at) => onChange({ at })} />}
       <Button
         variant="link"
         icon="add"

@@ -2,7 +2,6 @@ import { formatKg, formatTonnes } from '@hvac/core/certificates/fgas/format';
 import { tonnesHeld } from '@hvac/core/stock/levels';
 import type { GasMovement } from '@hvac/core/stock/records';
 import { CYLINDER_USES } from '@hvac/core/stock/labels';
-import { hasBeenUsed } from '@hvac/core/stock/entries';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/Button';
 import { DeleteButton } from '../../components/DeleteButton';
@@ -14,7 +13,7 @@ import { ActionTile } from '../../components/Tiles';
 import type { CylinderRow } from '../../data/stock/ledger';
 import { useParams } from '../../navigation/useNav';
 import { useReadOnly } from '../../store/team/readOnly';
-import { deleteCylinder, useCylinder } from '../../store/stock/stock';
+import { deleteCylinder, useCylinder, voidMovement } from '../../store/stock/stock';
 import { EditCylinderForm } from './CylinderForm';
 import { FigureCard } from './FigureCard';
 import { GAS_ACTIONS, GasMovementForm } from './GasMovementForm';
@@ -24,12 +23,12 @@ import { RecordExport } from './RecordExport';
 type Kind = GasMovement['kind'];
 
 function actionsFor({ use, returned }: CylinderRow): Kind[] {
-  if (returned) return ['received', 'weighed'];
+  if (returned) return ['received'];
   return ['weighed', 'added', use === 'recovery' ? 'recovered' : 'received', 'returned'];
 }
 
 function Contents({ cylinder }: { cylinder: CylinderRow }): ReactElement {
-  const { gas, use, grams, returned } = cylinder;
+  const { gas, use, grams, maxGrams, returned } = cylinder;
   const tonnes = tonnesHeld(cylinder);
   return (
     <FigureCard
@@ -37,6 +36,7 @@ function Contents({ cylinder }: { cylinder: CylinderRow }): ReactElement {
       icon="propane-tank"
       figures={[
         { label: returned ? 'Returned' : use === 'recovery' ? 'Held' : 'Remaining', value: formatKg(grams) },
+        ...(maxGrams === null ? [] : [{ label: 'Maximum', value: formatKg(maxGrams) }]),
         ...(tonnes === null ? [] : [{ label: 'CO₂ equivalent', value: `${formatTonnes(tonnes)} t` }]),
       ]}
     />
@@ -48,7 +48,6 @@ export default function CylinderScreen(): ReactElement {
   const [form, open] = useState<Kind | 'edit' | null>(null);
   const live = useCylinder(id);
   const editable = !useReadOnly() && Boolean(live.data);
-  const used = hasBeenUsed(live.data?.movements ?? []);
 
   return (
     <Screen
@@ -64,6 +63,11 @@ export default function CylinderScreen(): ReactElement {
                 More gas has been entered than this cylinder held. Check the movements below, or weigh it in.
               </Notice>
             )}
+            {cylinder.twinned && (
+              <Notice tone="warning" title="Another cylinder in stock has this number">
+                Renumber one of them. If they are the same cylinder, weigh in this one and return the other as empty.
+              </Notice>
+            )}
             {editable && (
               <Row wrap>
                 {actionsFor(cylinder).map((kind) => (
@@ -76,16 +80,20 @@ export default function CylinderScreen(): ReactElement {
                 ))}
               </Row>
             )}
-            <MovementTimeline movements={cylinder.movements} format={formatKg} />
+            <MovementTimeline
+              movements={cylinder.movements}
+              format={formatKg}
+              onVoid={editable ? voidMovement : undefined}
+            />
             <RecordExport record="statement" id={id} />
-            {!used && (
+            {!cylinder.used && (
               <DeleteButton
                 what="cylinder"
                 message="No gas has been used from it."
                 onDelete={() => deleteCylinder(id)}
               />
             )}
-            {form === 'edit' && <EditCylinderForm cylinder={cylinder} used={used} onClose={() => open(null)} />}
+            {form === 'edit' && <EditCylinderForm cylinder={cylinder} onClose={() => open(null)} />}
             {form && form !== 'edit' && <GasMovementForm cylinder={cylinder} kind={form} onClose={() => open(null)} />}
           </>
         )}

@@ -1,13 +1,19 @@
 import { kgText } from '@hvac/core/certificates/fgas/format';
+import { isFlow } from '@hvac/core/stock/balances';
 import type { GasMovement } from '@hvac/core/stock/records';
-import { overdrawMessage } from '@hvac/core/stock/gasLines';
 import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { DateTimeField } from '../../components/DateField';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
 import { Text } from '../../components/Text';
+import type { NewGasMovement } from '../../data/stock/commands';
 import type { CylinderRow } from '../../data/stock/ledger';
-import { moveGas } from '../../store/stock/stock';
+import { believes, gasProblem, moveGas } from '../../store/stock/stock';
+import { DeliveryFields } from './DeliveryFields';
 import { figure, gramsOf, toGrams } from './figures';
+import { Folded } from './Folded';
+import { WorkFields } from './WorkFields';
 
 type Kind = GasMovement['kind'];
 
@@ -36,32 +42,72 @@ interface Props {
   onClose(): void;
 }
 
+type Values = Required<Omit<NewGasMovement, 'kind' | 'grams' | 'work'> & NonNullable<NewGasMovement['work']>> & {
+  kg: string;
+};
+
+const BLANK: Values = {
+  kg: '',
+  consignmentNote: '',
+  supplier: '',
+  deliveryNote: '',
+  note: '',
+  happenedAt: null,
+  unitId: null,
+  reason: null,
+  origin: null,
+  facility: { name: '', address: '', certNo: '' },
+};
+
+function WhenField(): ReactElement {
+  const { value, onChange } = useController({ name: 'happenedAt' }).field;
+  return <DateTimeField label="When" value={value} onChange={onChange} clearable />;
+}
+
 export function GasMovementForm({ cylinder, kind, onClose }: Props): ReactElement {
   const { title, field, about } = GAS_ACTIONS[kind];
   const returning = kind === 'returned';
 
-  function problemWith(kg: number): string | null {
-    if (kind === 'weighed' || returning) return null;
-    if (toGrams(kg) === 0) return 'Enter a weight above zero';
-    return kind === 'added' && toGrams(kg) > cylinder.grams
-      ? overdrawMessage(cylinder.grams, cylinder.cylinderNo)
-      : null;
+  function movementOf({ kg, unitId, reason, origin, facility, ...papers }: Values): NewGasMovement {
+    return {
+      ...papers,
+      kind,
+      grams: gramsOf(kg) ?? 0,
+      ...(unitId ? { work: { unitId, reason, origin, facility } } : {}),
+    };
   }
+
+  const weight = {
+    validate: {
+      given: figure('kg', (kg) =>
+        kind === 'weighed' || returning || toGrams(kg) > 0 ? null : 'Enter a weight above zero',
+      ).validate,
+      fits: async (_: string, values: FieldValues) =>
+        (isFlow({ kind }) && (await gasProblem(cylinder.id, movementOf(values as Values)))) || true,
+    },
+  };
 
   function needsNote(text: string, values: Record<string, string>): true | string {
     const waste = cylinder.use === 'recovery' && Boolean(gramsOf(values.kg ?? ''));
     return !waste || text.trim() !== '' || 'Recovered gas travels with a consignment note. Enter its number.';
   }
 
+  async function save(_: unknown, values: Values): Promise<false | void> {
+    const movement = movementOf(values);
+    return (await believes(cylinder, movement)) && moveGas(cylinder.id, movement);
+  }
+
   return (
     <FormSheet
       title={title}
-      values={{ kg: returning ? kgText(Math.max(0, cylinder.grams)) : '', consignmentNote: '', note: '' }}
-      onSave={(_, { kg, ...notes }) => moveGas(cylinder.id, { kind, grams: gramsOf(kg) ?? 0, ...notes })}
+      values={{ ...BLANK, kg: returning ? kgText(Math.max(0, cylinder.grams)) : '' }}
+      onSave={save}
       onClose={onClose}
     >
       <Text variant="muted">{about}</Text>
-      <FormText name="kg" label={field} entry="decimal" rules={figure('kg', problemWith)} />
+      <FormText name="kg" label={field} entry="decimal" rules={weight} />
+      {(kind === 'added' || kind === 'recovered') && <WorkFields direction={kind} />}
+      {kind === 'received' && <DeliveryFields />}
       {returning && (
         <FormText
           name="consignmentNote"
@@ -72,6 +118,9 @@ export function GasMovementForm({ cylinder, kind, onClose }: Props): ReactElemen
         />
       )}
       <FormText name="note" label={returning ? 'Returned to' : 'Note'} maxLength={200} />
+      <Folded label="It happened earlier">
+        <WhenField />
+      </Folded>
     </FormSheet>
   );
 }

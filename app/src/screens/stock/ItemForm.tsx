@@ -76,7 +76,12 @@ export function AdjustItemForm({ item, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <QuantityField />
-      <FormText name="note" label="Note" hint="For example, a delivery or a stock count." maxLength={200} />
+      <FormText
+        name="note"
+        label="Note"
+        hint="This count replaces the balance. Say why, such as a delivery."
+        maxLength={200}
+      />
     </FormSheet>
   );
 }

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { saveFgasRecord } from '../../store/stock/fgasExport';
 
 const RECORDS = {
-  log: { title: 'F-Gas log', about: 'Every charge, recovery and leak check on this unit’s issued certificates.' },
+  log: { title: 'F-Gas log', about: 'Every charge, recovery and leak check recorded for this unit.' },
   statement: { title: 'Cylinder statement', about: 'Every movement of gas in and out of this cylinder.' },
 };
 

@@ -12,6 +12,7 @@ import { unsavedTextOf } from '../../platform/unsavedText';
 import { getClient } from '../client';
 import { confirm } from '../feedback';
 import { useLive, type Live } from '../live';
+import { cylinderChooser } from '../stock/obviousCylinders';
 import { createDraftForm, type DraftForm } from './draftForm';
 import { recovered } from './unsavedDrafts';
 
@@ -61,8 +62,12 @@ function createEditing(id: Id, { get, set, subscribe, settle }: DraftForm, autos
   function apply(draft: Certificate, typing?: boolean): undefined {
     set(autosave.change(stampLines(draft, client.clock.now().toISOString())), typing);
   }
-  const edited = (edit: Edit, before: Certificate): Certificate =>
-    followThrough(before, edit(before, client.newId), client.newId);
+  const cylinders = cylinderChooser(client, get, apply);
+  function edited(edit: Edit, before: Certificate): Certificate {
+    const after = followThrough(before, edit(before, client.newId), client.newId);
+    cylinders.follow(before, after);
+    return after;
+  }
 
   async function clearAndApply(edit: Edit): Promise<void> {
     if (!(await confirm(CLEAR_SIGNATURES))) return;
@@ -84,6 +89,7 @@ function createEditing(id: Id, { get, set, subscribe, settle }: DraftForm, autos
     type: (edit) => change(edit, true),
     link: async (ids) => change(await subjectEdit(client.records, ids)),
     async saved() {
+      await cylinders.settled();
       await Promise.all([settle(), autosave.flush()]);
     },
   };

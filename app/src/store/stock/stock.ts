@@ -3,12 +3,21 @@ import { formatKg } from '@hvac/core/certificates/fgas/format';
 import type { Grams, Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
 import type { Cylinder, StockItem } from '@hvac/core/stock/records';
+import { weightDoubt } from '@hvac/core/stock/doubts';
 import { levelWarning } from '@hvac/core/stock/levels';
 import type { Movement } from '@hvac/core/stock/movements';
 import { gasLineProblems, gasOnlyOn, partWarnings } from '../../data/stock/certificateLines';
 import * as commands from '../../data/stock/commands';
 import { movementsOf } from '../../data/stock/history';
-import { cylinderNumberTaken, listCylinders, listItems, type CylinderRow, type ItemRow } from '../../data/stock/ledger';
+import {
+  cylinderNumberTaken,
+  hasBeenUsed,
+  listCylinders,
+  listItems,
+  type CylinderRow,
+  type ItemRow,
+} from '../../data/stock/ledger';
+import { findSystems } from '../../data/stock/systems';
 import { getClient } from '../client';
 import { choose, confirm, toast } from '../feedback';
 import { useLive, type Live } from '../live';
@@ -25,12 +34,21 @@ export function useStockItems(memberId: Id, alsoId: Id | null = null): Live<Item
   return useLive(PART_KINDS, ({ records }) => listItems(records, { memberId, ids: [alsoId] }), [memberId, alsoId]);
 }
 
-export function useCylinder(id: Id): Live<(CylinderRow & { movements: Movement[] }) | null> {
+export interface CylinderDetail extends CylinderRow {
+  movements: Movement[];
+  used: boolean;
+  /** Another with its number is in stock too, as when each was added with no signal. */
+  twinned: boolean;
+}
+
+export function useCylinder(id: Id): Live<CylinderDetail | null> {
   return useLive(
     GAS_KINDS,
     async ({ records }) => {
       const [cylinder] = await listCylinders(records, { ids: [id] });
-      return cylinder ? { ...cylinder, movements: await movementsOf(records, id) } : null;
+      if (!cylinder) return null;
+      const twinned = !cylinder.returned && (await cylinderNumberTaken(records, cylinder.cylinderNo, id));
+      return { ...cylinder, movements: await movementsOf(records, id), used: await hasBeenUsed(records, id), twinned };
     },
     [id],
   );
@@ -56,6 +74,10 @@ export function useVans(): { value: Id; label: string }[] {
   return [...(vans.data ?? [])].sort((a, b) => a.label.localeCompare(b.label));
 }
 
+export function useSystems(search: string): { value: Id; label: string }[] {
+  return useLive(['unit', 'site', 'customer'], ({ records }) => findSystems(records, search), [search]).data ?? [];
+}
+
 const NONE: Record<Id, string> = {};
 
 /** By line id, as the engineer types. Submit must run `gasLineProblems` itself. */
@@ -66,7 +88,7 @@ export function useGasLineProblems(id: Id, certificate: Certificate): Record<Id,
 }
 
 export function usePartWarnings(id: Id, certificate: Certificate): Record<Id, string> {
-  const inputs = [id, certificate.parts];
+  const inputs = [id, certificate.visitDate, certificate.parts];
   return useLive(PART_KINDS, ({ records }) => partWarnings(records, id, certificate), inputs).data ?? NONE;
 }
 
@@ -85,8 +107,10 @@ export async function askToDiscard(id: Id, certificate: Certificate): Promise<{ 
     });
     return sure ? { gasUsed: false } : null;
   }
-  const moved = lines.map(({ grams, direction, cylinderNo }) => {
-    return `${formatKg(grams ?? 0)} ${direction === 'added' ? 'added from' : 'recovered into'} cylinder ${cylinderNo}`;
+  const refused = await gasLineProblems(getClient().records, id, certificate);
+  const moved = lines.map(({ id: lineId, grams, direction, cylinderNo }) => {
+    const doubt = refused[lineId] ? ` (${refused[lineId]})` : '';
+    return `${formatKg(grams ?? 0)} ${direction === 'added' ? 'added from' : 'recovered into'} cylinder ${cylinderNo}${doubt}`;
   });
   return choose({
     title: 'Was this gas really used?',
@@ -102,16 +126,34 @@ export async function askToDiscard(id: Id, certificate: Certificate): Promise<{ 
 export const isCylinderNumberTaken = (cylinderNo: string, exceptId: Id | null): Promise<boolean> =>
   cylinderNumberTaken(getClient().records, cylinderNo, exceptId);
 
-export const addCylinder = (cylinder: Cylinder, grams: Grams): Promise<Id> =>
+export const addCylinder = (cylinder: commands.NewCylinder, grams: Grams): Promise<Id> =>
   commands.addCylinder(getClient(), cylinder, grams);
 
 export const editCylinder = (id: Id, fields: Partial<Cylinder>): Promise<void> =>
-  getClient().records.patch('cylinder', id, fields);
+  commands.editCylinder(getClient(), id, fields);
 
 export const deleteCylinder = (id: Id): Promise<void> => commands.deleteCylinder(getClient(), id);
 
+export const gasProblem = (id: Id, movement: commands.NewGasMovement): Promise<string | null> =>
+  commands.gasProblem(getClient(), id, movement);
+
 export const moveGas = (id: Id, movement: commands.NewGasMovement): Promise<void> =>
   commands.moveGas(getClient(), id, movement);
+
+/** Asks about a weight that is unlikely. False when the answer is to change it. */
+export async function believes(...weighing: Parameters<typeof weightDoubt>): Promise<boolean> {
+  const message = weightDoubt(...weighing);
+  return (
+    !message || confirm({ title: 'Is this weight right?', message, label: 'It is right', cancelLabel: 'Change it' })
+  );
+}
+
+export async function voidMovement(id: Id, what: string): Promise<void> {
+  const message = `${what}. It stays on the statement, marked as void, and no longer counts.`;
+  if (await confirm({ title: 'Void this movement?', message, label: 'Void', danger: true })) {
+    await commands.voidMovement(getClient(), id);
+  }
+}
 
 export const addItem = (item: StockItem, qty: number): Promise<Id> => commands.addItem(getClient(), item, qty);
 

@@ -4,6 +4,7 @@ import { PIPE_SIZES, pipeSizeLabel } from '../fgas/pipeSizes';
 import { roomAdvice } from '../fgas/roomSize';
 import { totalChargeGrams } from '../fgas/status';
 import { blankPipeRun } from '../blank';
+import { chargeDisagreement, chargeLines } from '../charge';
 import { adding, choice, figure, removing, when, type Group, type Section } from '../fields';
 import type { Certificate, PipeRun } from '../records';
 
@@ -49,7 +50,8 @@ export function pipeworkSection({ pipework }: Certificate): Section {
 const TWO_RATES =
   "With two rates, the charge depends on which pipe the factory charge covers. Take it from the unit's manual.";
 
-export function chargeSection({ pipework, equipment }: Certificate): Section {
+export function chargeSection(certificate: Certificate): Section {
+  const { pipework, equipment } = certificate;
   const calculated = additionalCharge(pipework);
   const added = equipment.additionalChargeGrams;
   const differs = calculated && Math.abs(calculated.grams - (added ?? 0)) > (added ? CHARGE_TOLERANCE_GRAMS : 0);
@@ -65,6 +67,8 @@ export function chargeSection({ pipework, equipment }: Certificate): Section {
       figure('equipment.additionalChargeGrams', 'Additional charge', 'kg', {
         usual: [0, 150],
         suggested: calculated?.grams,
+        // Once there is a gas line, it is said there.
+        problem: chargeLines(certificate).length === 0 && chargeDisagreement(certificate),
         ask: differs && `The pipework works out at ${formatKg(calculated.grams)}`,
       }),
     ],

@@ -1,12 +1,14 @@
 import { formatDate } from '../../dates/dates';
+import { recheckIsLaw } from '../fgas/duty';
 import { formatInterval, formatKg, formatTonnes } from '../fgas/format';
 import { intervalReasons } from '../fgas/intervalReasons';
-import { equipmentStatus } from '../fgas/status';
+import { equipmentStatus, totalChargeGrams } from '../fgas/status';
 import { fgasSummary } from '../fgas/summary';
 import { fgasWarnings } from '../fgas/warnings';
 import { blankGasLine } from '../blank';
-import { adding, choice, figure, optionsOf, plain, removing, text, when } from '../fields';
-import type { Group, Section, Worked } from '../fields';
+import { chargeDisagreement, chargedGrams, chargeLines, unaccountedGrams } from '../charge';
+import { adding, choice, figure, optionsOf, plain, removing, setting, text, when } from '../fields';
+import type { Change, FigureField, Group, Section, Worked } from '../fields';
 import type { Certificate, GasLine, LeakCheck } from '../records';
 
 export const GAS_REASONS: Record<NonNullable<GasLine['reason']>, string> = {
@@ -36,22 +38,52 @@ export const LEAK_METHODS: Record<NonNullable<LeakCheck['method']>, string> = {
   indirect: 'Indirect',
 };
 
-function lineGroup(line: GasLine, lines: readonly GasLine[]): Group {
+export function reasonsFor(direction: GasLine['direction']): Record<string, string> {
+  const impossible = direction === 'added' ? ['decommissioning'] : ['installation', 'topUp'];
+  return Object.fromEntries(Object.entries(GAS_REASONS).filter(([reason]) => !impossible.includes(reason)));
+}
+
+/** A system may have been overcharged, and hoses hold a little. */
+const mostMoved = (charge: number): number => charge * 1.1 + 100;
+
+/** What is said of a line's quantity. What concerns several lines together is said at the last of them. */
+function quantityChecks(line: GasLine, certificate: Certificate): Partial<FigureField> {
+  const alike = certificate.gasLines.filter(({ direction }) => direction === line.direction);
+  const moved = alike.reduce((sum, { grams }) => sum + (grams ?? 0), 0);
+  const charge = totalChargeGrams(certificate.equipment);
+  const excess = line === alike.at(-1) && charge !== null && moved > mostMoved(charge);
+  const settles = line === chargeLines(certificate).at(-1);
+  const rest = settles ? unaccountedGrams(certificate) : 0;
+  const settled = (line.grams ?? 0) + rest;
+  return {
+    ask:
+      excess &&
+      `${formatKg(moved)} ${line.direction} is more than the system’s charge of ${formatKg(charge)}. Is it right?`,
+    problem: settles && chargeDisagreement(certificate),
+    suggested: rest !== 0 && settled > 0 ? settled : undefined,
+  };
+}
+
+function lineGroup(line: GasLine, certificate: Certificate): Group {
   const at = `gasLines.${line.id}` as const;
   const added = line.direction === 'added';
-  const alike = lines.filter(({ direction }) => direction === line.direction);
+  const alike = certificate.gasLines.filter(({ direction }) => direction === line.direction);
   const title = `Gas ${line.direction}${alike.length > 1 ? ` ${alike.indexOf(line) + 1}` : ''}`;
-  const impossible = added ? ['decommissioning'] : ['installation', 'topUp'];
-  const reasons = Object.fromEntries(Object.entries(GAS_REASONS).filter(([reason]) => !impossible.includes(reason)));
   // Gas that is recovered and put back on the spot is recycled, and no facility has handled it.
   const required = line.origin === 'reclaimed';
   return {
     key: line.id,
     title,
     fields: [
-      figure(`${at}.grams`, 'Quantity', 'kg', { required: true, usual: [0.001, 150] }),
+      figure(`${at}.grams`, 'Quantity', 'kg', {
+        required: true,
+        usual: [0.001, 150],
+        ...quantityChecks(line, certificate),
+      }),
       text(`${at}.cylinderNo`, 'Cylinder', 'code'),
-      choice(`${at}.reason`, 'Reason', reasons, { ask: !line.reason && 'The F-Gas record needs a reason' }),
+      choice(`${at}.reason`, 'Reason', reasonsFor(line.direction), {
+        ask: !line.reason && 'The F-Gas record needs a reason',
+      }),
       ...when(
         added,
         choice(`${at}.origin`, 'Origin', GAS_ORIGINS, { ask: !line.origin && 'The F-Gas record needs its origin' }),
@@ -78,14 +110,22 @@ function lineGroup(line: GasLine, lines: readonly GasLine[]): Group {
   };
 }
 
-export function gasSection({ gasLines }: Certificate): Section {
+/** The other way to make the charge and the gas lines agree. */
+function settling(certificate: Certificate): Change[] {
+  const charged = chargedGrams(certificate);
+  const label = `Make the additional charge ${formatKg(charged)}`;
+  return when(unaccountedGrams(certificate), setting(label, 'equipment.additionalChargeGrams', charged || null));
+}
+
+export function gasSection(certificate: Certificate): Section {
   const adds = [
     adding('Gas added', 'gasLines', (id) => blankGasLine(id, 'added')),
     adding('Gas recovered', 'gasLines', (id) => blankGasLine(id, 'recovered')),
+    ...settling(certificate),
   ];
   return {
     title: 'Gas added or recovered',
-    groups: [...gasLines.map((line) => lineGroup(line, gasLines)), { key: 'add', fields: [], adds }],
+    groups: [...certificate.gasLines.map((line) => lineGroup(line, certificate)), { key: 'add', fields: [], adds }],
   };
 }
 
@@ -109,6 +149,7 @@ export function leakCheckSection({ leakCheck, type, equipment, site, checklist }
     ...(result === 'leakFound'
       ? [
           text('leakCheck.location', 'Where the leak was', 'text', { required: true }),
+          text('leakCheck.cause', 'Cause', 'text', { hint: 'If known' }),
           plain('flag', 'leakCheck.repaired', 'Repaired', { printed: repaired ? 'Yes' : 'No' }),
           ...when(repaired, text('leakCheck.repair', 'Repair made', 'long')),
         ]
@@ -119,11 +160,17 @@ export function leakCheckSection({ leakCheck, type, equipment, site, checklist }
 
 function fgasFigures(certificate: Certificate): Worked[] {
   const { factoryChargeGrams, additionalChargeGrams } = certificate.equipment;
-  const { gwp, totalChargeGrams, tonnesCo2e, leakCheckMonths, nextLeakCheckOn, recheckOn } =
-    certificate.snapshot?.fgas ?? fgasSummary(certificate);
+  const {
+    gwp,
+    totalChargeGrams: totalGrams,
+    tonnesCo2e,
+    leakCheckMonths,
+    nextLeakCheckOn,
+    recheckOn,
+  } = certificate.snapshot?.fgas ?? fgasSummary(certificate);
   const figures: Worked[] = [];
-  const total = formatKg(totalChargeGrams ?? 0);
-  if (totalChargeGrams !== null) {
+  const total = formatKg(totalGrams ?? 0);
+  if (totalGrams !== null) {
     const sum = `${formatKg(factoryChargeGrams ?? 0)} factory + ${formatKg(additionalChargeGrams ?? 0)} added`;
     figures.push({ label: 'Total charge', value: total, working: when(additionalChargeGrams, sum) });
   }
@@ -139,7 +186,10 @@ function fgasFigures(certificate: Certificate): Worked[] {
     );
   }
   if (nextLeakCheckOn) figures.push({ label: 'Next leak check', value: formatDate(nextLeakCheckOn) });
-  if (recheckOn) figures.push({ label: 'Recheck of the repair by', value: formatDate(recheckOn), alert: true });
+  if (recheckOn) {
+    const advice = recheckIsLaw(certificate.equipment, certificate.site.region) ? '' : ' (good practice)';
+    figures.push({ label: 'Recheck of the repair by', value: formatDate(recheckOn) + advice, alert: true });
+  }
   return figures;
 }
 

@@ -1,0 +1,33 @@
+import type { Grams } from '../records/common';
+import { formatKg } from './fgas/format';
+import type { Certificate, GasLine } from './records';
+
+/* At commissioning the additional charge is the gas that went in, so the two must agree. */
+
+/** Whatever its reason, gas that goes into a new system adds to its charge, unless it replaces what leaked. */
+export const chargeLines = ({ gasLines }: Certificate): GasLine[] =>
+  gasLines.filter(({ direction, reason }) => direction === 'added' && reason !== 'leakRepair');
+
+const gramsOf = (lines: readonly GasLine[]): Grams => lines.reduce((sum, { grams }) => sum + (grams ?? 0), 0);
+
+/** Less what was taken out again to work on it. */
+export function chargedGrams(certificate: Certificate): Grams {
+  const out = certificate.gasLines.filter(({ direction, reason }) => direction === 'recovered' && reason === 'service');
+  return Math.max(0, gramsOf(chargeLines(certificate)) - gramsOf(out));
+}
+
+/** How much of the additional charge no line accounts for. Negative when the lines come to more. */
+export function unaccountedGrams(certificate: Certificate): Grams {
+  const { type, unitId, equipment, copiedIn } = certificate;
+  const charge = equipment.additionalChargeGrams;
+  // A unit that is commissioned again may hold a charge from before.
+  const onRecord = unitId !== null && (copiedIn ?? certificate).equipment.additionalChargeGrams === charge;
+  if (type !== 'commissioning' || (onRecord && chargeLines(certificate).length === 0)) return 0;
+  return (charge ?? 0) - chargedGrams(certificate);
+}
+
+export function chargeDisagreement(certificate: Certificate): string | null {
+  if (unaccountedGrams(certificate) === 0) return null;
+  const [charge, charged] = [certificate.equipment.additionalChargeGrams ?? 0, chargedGrams(certificate)].map(formatKg);
+  return `The additional charge is ${charge}, but the gas added comes to ${charged}. Make them agree`;
+}
