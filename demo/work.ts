@@ -1,12 +1,21 @@
 import { localDate, monthsAfter } from '@hvac/core/dates/dates';
 import type { Certificate } from '@hvac/core/certificates/records';
-import type { Id } from '@hvac/core/records/common';
+import type { Id, Photo } from '@hvac/core/records/common';
 import { duplicateCertificate, editDraft, startCertificate } from '../app/src/data/certificates/commands';
 import type { Client } from '../app/src/sync/types';
 import { multiCertificate, signatureOf, splitCertificate, vrfCertificate } from '../core/test/certificates';
+import { photoOf } from '../core/test/photos';
 
 const TRADES = ['Dental', 'Bakery', 'Veterinary', 'Opticians', 'Gym', 'Library', 'Café', 'Pharmacy'];
 const PLACES = ['Harbour', 'Northgate', 'Mill Lane', 'Riverside', 'Oak Street'];
+const PHOTO_SIZE = { width: 800, height: 600 };
+let picture: Uint8Array | undefined;
+
+async function unitPhoto({ media, clock }: Client): Promise<Photo> {
+  picture ??= photoOf(0, PHOTO_SIZE.width, PHOTO_SIZE.height);
+  const image = { ...(await media.add(picture, 'image/jpeg')), ...PHOTO_SIZE };
+  return { image, caption: 'Outdoor unit (drawn, not photographed)', takenAt: clock.now().toISOString() };
+}
 
 function signedNow(client: Client, draft: Certificate, engineerName: string): Certificate {
   const signedAt = client.clock.now().toISOString();
@@ -22,6 +31,7 @@ export async function draftInstallation(client: Client, engineerName: string, nt
   const job = nth % 9 === 4 ? vrfCertificate() : nth % 4 === 2 ? multiCertificate() : splitCertificate();
   const place = PLACES[nth % PLACES.length];
   const id = await startCertificate(client, 'commissioning');
+  const photos = nth % 3 === 1 ? [await unitPhoto(client)] : [];
   const serviceMonths = nth % 3 === 0 ? 6 : 12;
   await editDraft(client, id, ({ audit, engineerId }) => {
     const visitDate = localDate(client.clock.now());
@@ -42,6 +52,7 @@ export async function draftInstallation(client: Client, engineerName: string, nt
       pressure: { ...job.pressure, tightness: { ...job.pressure.tightness, startedAt: null, endedAt: null } },
       gasLines: job.gasLines.map((line) => ({ ...line, id: client.newId() })),
       instruments: [],
+      photos,
     };
     return signedNow(client, draft, engineerName);
   });

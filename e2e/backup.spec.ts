@@ -35,6 +35,7 @@ test('backup, its failure, deleting accounts and the company, and coming back on
     await server.stop();
     await tile(page, '\\d').click();
     await expect(text(page, 'Backup failed – check cloud sign-in')).toBeVisible();
+    await expect(text(page, "Can't reach the server, try again. Your earlier backups")).toBeVisible();
     await expect(tile(page, 'Failed')).toBeVisible();
     await server.start();
     await openMore(page, 'Backup and restore');
@@ -60,6 +61,7 @@ test('backup, its failure, deleting accounts and the company, and coming back on
 
   await test.step('another device is signed out, after a warning', async () => {
     const office = await me.open(await newDevice());
+    await expect(tile(office, '\\d')).toBeVisible();
     await openMore(page, 'Signed-in devices');
     await expect(button(page, 'Sign out other devices')).toBeVisible();
     await tap(page, 'Sign out other devices');

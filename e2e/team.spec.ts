@@ -30,7 +30,7 @@ test('an offline certificate is rejected, mended and approved @check-5 @check-6'
 
   let sendPhotos;
   const held = new Promise((resolve) => (sendPhotos = resolve));
-  await page.context().route(/\/media\?id=/, (route) => held.then(() => route.continue()));
+  await page.context().route(/\/media(\/pieces)?\?id=/, (route) => held.then(() => route.continue()));
   await page.context().setOffline(false);
   // The ten seconds are the acceptance check's own.
   await expect(text(master, 'From Priya Shah')).toBeVisible({ timeout: 10_000 });

@@ -178,7 +178,7 @@ describe('Backup Now', () => {
 
     const earlier = new Set(stored());
     interfere(client, (path) => {
-      const id = path.replace('/media/', '');
+      const id = path.split('/')[2];
       if (stored().includes(id) && !earlier.has(id)) writeFileSync(pathOf(id), readFileSync(pathOf(id)).reverse());
       return 'none';
     });

@@ -1,4 +1,5 @@
 import { approve, reject } from '@hvac/core/certificates/transitions';
+import { LIMITS } from '@hvac/core/protocol/limits';
 import { unpack } from '@hvac/core/protocol/wire';
 import { randomUUID as uuid } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -253,7 +254,7 @@ describe('refusals', () => {
     await van.records.patch('company', van.companyId, { name: 'Mine now' });
     await van.records.put('certificate', uuid(), issued(draftBy(van)));
     await van.records.put('customer', 'not-a-uuid', customer('Bad id'));
-    await van.records.put('customer', uuid(), customer('Too large', { notes: 'x'.repeat(2_200_000) }));
+    await van.records.put('customer', uuid(), customer('Too large', { notes: 'x'.repeat(LIMITS.recordBytes) }));
     const id = await shared(van, office, 'customer', customer('Ada'));
     expect((await office.records.list('customer')).map((record) => record.id)).toEqual([id]);
     expect(van.sync.status.getState()).toMatchObject({ phase: 'synced', unsent: 4, needsAttention: 4 });

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { encode as encodePng } from 'fast-png';
-import jpeg from 'jpeg-js';
 import { shortFingerprint } from '../src/certificates/fingerprint';
 import { fieldsOf, sectionsOf } from '../src/certificates/form';
 import { printedValue } from '../src/certificates/report';
@@ -8,6 +7,7 @@ import { submit } from '../src/certificates/submit';
 import { certificatePages } from '../src/documents/certificate/pages';
 import { toPdf } from '../src/documents/render/direct';
 import { actor, company, engineer } from './certificates';
+import { photoOf } from './photos';
 
 const font = (name) => readFileSync(new URL(`../fonts/${name}.ttf`, import.meta.url), 'base64');
 export const fonts = { regular: font('Inter-Regular'), bold: font('Inter-Bold') };
@@ -19,19 +19,8 @@ export function sourceOf(draft, brand = {}) {
   return { certificate, issue, supersededBy: null };
 }
 
-/** `grain` makes it weigh what a photograph does. */
-export function jpegOf(seed, width = 64, height = 48, grain = 0) {
-  const data = Buffer.alloc(width * height * 4, 255);
-  let noise = seed + 1;
-  for (let at = 0; at < width * height; at++) {
-    noise = (noise * 48271) % 2147483647;
-    const speck = grain ? noise % grain : 0;
-    data[at * 4] = ((seed * 37) % 200) + speck;
-    data[at * 4 + 1] = ((at % width) / width) * 200 + speck;
-    data[at * 4 + 2] = (at / width / height) * 200 + speck;
-  }
-  return new Uint8Array(jpeg.encode({ data, width, height }, 80).data);
-}
+/** A photo that is small enough to be quick. */
+export const jpegOf = (seed) => photoOf(seed, 64, 48);
 
 /** Blue stripes on a transparent ground. */
 export function pngOf(width, height) {

@@ -26,6 +26,7 @@ export interface Cipher {
   randomBytes(length: number): Uint8Array;
   seal(key: Uint8Array, plain: Uint8Array, associated: Uint8Array): Promise<Uint8Array>;
   open(key: Uint8Array, sealed: Uint8Array, associated: Uint8Array): Promise<Uint8Array>;
+  sha256(bytes: Uint8Array): Promise<Uint8Array>;
 }
 
 /** Files under one account's folder, by relative name. */

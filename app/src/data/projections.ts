@@ -2,6 +2,7 @@ import { certificatesProjection } from './certificates/projection';
 import { customersProjection } from './customers/projection';
 import { stockProjection } from './stock/projection';
 import { dueProjection } from './reminders/projection';
+import { logosProjection } from './logos';
 import { messagesProjection } from './messages/projection';
 import type { Projection } from './types';
 
@@ -12,4 +13,5 @@ export const projections: readonly Projection[] = [
   stockProjection,
   dueProjection,
   messagesProjection,
+  logosProjection,
 ];

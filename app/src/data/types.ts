@@ -70,6 +70,10 @@ export interface Media {
   add(bytes: Uint8Array, mime: string): Promise<MediaRef>;
   /** From this device, or else from the server. Null when neither has it now. */
   read(id: Id): Promise<Uint8Array | null>;
+  /** The same, but it rejects as `call` does. */
+  load(id: Id): Promise<Uint8Array>;
+  /** From this device alone, without making it any less likely to be evicted. */
+  peek(id: Id): Promise<Uint8Array | null>;
   /** From the server, without keeping it. Rejects as `call` does. */
   fetch(id: Id): Promise<Uint8Array>;
   isOnDevice(id: Id): Promise<boolean>;

@@ -111,6 +111,7 @@ export async function openClient(options: ClientOptions): Promise<Client> {
     async close() {
       engine.stop();
       requests.abort();
+      await media.close();
       await store.close();
     },
   };

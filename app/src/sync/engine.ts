@@ -208,6 +208,7 @@ export class Engine implements Sync {
   }
 
   private async finish(): Promise<void> {
+    const logos = this.media.fetchLogos();
     if ((await this.board.recount()).owedFiles > 0) {
       this.board.show({ phase: 'syncing' });
       await this.media.upload().catch((error: unknown) => {
@@ -220,6 +221,7 @@ export class Engine implements Sync {
     if (this.socket.isReady) this.failures = 0;
     if (!this.context.behind && !this.hasMore && !this.isIncomplete)
       this.board.show({ phase: 'synced', problem: null });
+    await logos;
   }
 
   private async attempt(work: () => Promise<void>, of: 'records' | 'files' = 'records'): Promise<boolean> {

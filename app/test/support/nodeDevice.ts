@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { createCipheriv, createDecipheriv, randomFillSync } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, randomFillSync } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -40,6 +40,8 @@ export const nodeCipher: Cipher = {
     decipher.final();
     return plainBytes(plain);
   },
+
+  sha256: async (bytes) => plainBytes(createHash('sha256').update(bytes).digest()),
 };
 
 const plainBytes = ({ buffer, byteOffset, length }: Buffer): Uint8Array => new Uint8Array(buffer, byteOffset, length);

@@ -6,6 +6,7 @@ import { blankElectrical, blankPipework, blankPressureTest, blankVacuumTest } fr
 import { fieldsOf, hasSection, sectionsOf } from './form';
 import { valueAt, withValue } from './paths';
 import { blocks, isBlank, problemsOf } from './problems';
+import { requireSendable } from './size';
 import { CertificateRefusal, requireStatus } from './transitions';
 import type { Actor, Certificate, GasLine, LeakCheck, Person, RunningData, Snapshot } from './records';
 import { currentWording } from './wording/current';
@@ -136,5 +137,5 @@ export function submit(
     copiedIn: null,
     snapshot: snapshotOf(content, company, engineer, workedBy),
   };
-  return withAuditEntry(locked, needsApproval ? 'submitted' : 'issued', actor);
+  return requireSendable(withAuditEntry(locked, needsApproval ? 'submitted' : 'issued', actor));
 }

@@ -2,12 +2,13 @@ import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { expect, test, vi } from 'vitest';
 import { multiCertificate, splitCertificate, vrfCertificate } from '../../test/certificates';
-import { faultsIn, mediaStore, sourceOf } from '../../test/documents';
+import { faultsIn, mediaStore, pngOf, sourceOf } from '../../test/documents';
 import { readPdf } from '../../test/readPdf';
 import { writeArchive } from './certificate/archive';
 import { certificateParts } from './certificate/pages';
 import { fileStem } from './fileName';
 import { MAX_PDF_BYTES, makePdf, splitIntoFiles, withPictures } from './files';
+import { toHtml } from './render/html';
 import { reportPages } from './report';
 
 const pdfOf = (source, pdfMaker) => makePdf(certificateParts(source)[0], pdfMaker);
@@ -172,4 +173,21 @@ test('a file name is safe on every system', () => {
   expect(Buffer.byteLength(`${fileStem(...Array(3).fill('空👍'.repeat(200)))} - Photo annex 99 (2).pdf`)).toBeLessThan(
     255,
   );
+});
+
+test('strokes print as curves with no picture, beside a format 1 signature that is still its picture', async () => {
+  const draft = splitCertificate();
+  const { strokes: _strokes, ...signer } = draft.customerSignature;
+  const customerSignature = {
+    ...signer,
+    png: Buffer.from(pngOf(420, 120)).toString('base64'),
+    width: 420,
+    height: 120,
+  };
+  const source = sourceOf({ ...draft, customerSignature });
+  const { pdfMaker } = mediaStore();
+  expect(readPdf((await pdfOf(source, pdfMaker)).bytes).images).toEqual([{ page: 2, width: 420, height: 120 }]);
+  const html = toHtml(await withPictures(certificateParts(source)[0], pdfMaker), { regular: '', bold: '' });
+  expect(html.match(/<path d="M[\d,]+C/g)).toHaveLength(draft.engineerSignature.strokes.match(/M/g).length);
+  expect(html).toContain(customerSignature.png);
 });

@@ -3,6 +3,7 @@ import type { Id } from '../records/common';
 import type { ImageMark, Page } from './layout/marks';
 import { PRINT_LIMITS, printSized } from './printSize';
 import { imagesOn, pictureKey, type Bitmap, type Printable } from './render/printable';
+import { whileTicking } from './waiting';
 
 export const PDF_MIME = 'application/pdf';
 export const MAX_PDF_BYTES = 10_000_000;
@@ -99,14 +100,17 @@ export async function withPictures(
   const marks = pages.flatMap(imagesOn);
   const bitmaps = new Map<string, Bitmap>();
   for (let done = 0; done < marks.length; done += AT_ONCE) {
-    onProgress?.(done / marks.length);
-    await Promise.all(
+    const report = (): void => onProgress?.(done / marks.length);
+    report();
+    const reading = Promise.all(
       marks.slice(done, done + AT_ONCE).map(async (mark) => {
         const bitmap = await sized(mark, source, photoBytes);
         if (bitmap) bitmaps.set(pictureKey(mark.picture), bitmap);
       }),
     );
+    await whileTicking(reading, report);
   }
+  onProgress?.(1);
   const missing = marks.filter(({ picture }) => !bitmaps.has(pictureKey(picture))).map(({ name }) => name);
   return { title, pages, bitmaps, missing };
 }
@@ -115,7 +119,6 @@ export async function withPictures(
 export async function makePdf(part: PdfPart, pdfMaker: PdfMaker, onProgress?: OnProgress): Promise<Pdf> {
   for (const photoBytes of [PHOTO_BYTES, PHOTO_BYTES / 3, 0]) {
     const printable = await withPictures(part, pdfMaker, (fraction) => onProgress?.(fraction * 0.85), photoBytes);
-    onProgress?.(0.85);
     const bytes = await pdfMaker.print(printable);
     if (bytes.length < MAX_PDF_BYTES || !pdfMaker.shrink) {
       return { name: part.fileName, mime: PDF_MIME, bytes, missing: printable.missing };

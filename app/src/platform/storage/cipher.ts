@@ -1,4 +1,12 @@
-import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData, getRandomValues } from 'expo-crypto';
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  CryptoDigestAlgorithm,
+  digest,
+  getRandomValues,
+} from 'expo-crypto';
 import type { Cipher } from '../../data/ports';
 
 /** The nonce and the tag. */
@@ -25,4 +33,6 @@ export const cipher: Cipher = {
     // Android hands back the whole buffer that its cipher asked for, which may be longer than what was written to it.
     return plain.subarray(0, sealed.length - OVERHEAD);
   },
+
+  sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>)),
 };

@@ -7,20 +7,14 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ProgressBar } from '../../components/States';
 import { Text } from '../../components/Text';
-import {
-  BACKUP_FAILED,
-  backUpNow,
-  finishBackupSoon,
-  useBackupRun,
-  useBackups,
-  useLastBackup,
-} from '../../store/account/backups';
+import { backUpNow, finishBackupSoon, useBackupRun, useBackups, useLastBackup } from '../../store/account/backups';
 import { SaveButton } from './SaveButton';
 import { useRestore, type Restore } from './useRestore';
+import { BackupFailure } from './BackupFailure';
 import { counted } from './wording';
 
 function BackupNow(): ReactElement {
-  const { fraction, failure, finishing } = useBackupRun();
+  const { fraction, finishing } = useBackupRun();
   const last = useLastBackup().data;
   return (
     <Card gap="sm">
@@ -28,11 +22,7 @@ function BackupNow(): ReactElement {
       <Text variant="muted">
         Your records, unsent work and PDFs, encrypted with your recovery code. The server keeps your last three.
       </Text>
-      {failure && (
-        <Notice tone="danger" title={BACKUP_FAILED}>
-          {`${failure.replace(/\.$/, '')}. Your earlier backups are unchanged.`}
-        </Notice>
-      )}
+      <BackupFailure />
       {fraction === null ? (
         <Button variant="accent" icon="backup" label="Backup Now" onPress={backUpNow} />
       ) : (

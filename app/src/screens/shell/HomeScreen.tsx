@@ -14,6 +14,7 @@ import { useCompany, useProfile } from '../../store/team/company';
 import { useDueSoonCount } from '../../store/reminders/dueSoon';
 import { useReadOnly } from '../../store/team/readOnly';
 import { useToday } from '../../store/today';
+import { BackupFailure } from '../account/BackupFailure';
 import { CertificateCard } from '../certificates/CertificateCard';
 import { NoCertificates } from '../certificates/NoCertificates';
 import { BackupTile } from './BackupTile';
@@ -83,6 +84,7 @@ export default function HomeScreen(): ReactElement {
           <ActionTile icon="qr-code-scanner" label="Scan QR" detail="Open a unit" onPress={() => nav.go('ScanQr')} />
           <BackupTile />
         </Row>
+        <BackupFailure />
       </Stack>
       <HomeNotices counts={counts} />
       <Recent />

@@ -1,5 +1,6 @@
 import type { BackupInfo } from '@hvac/core/protocol/account';
 import { create } from 'zustand';
+import { call } from '../../api/client';
 import { onDemand } from '../../onDemand';
 import type { BackupResult } from '../../sync/backup/upload';
 import type { Client } from '../../sync/types';
@@ -41,10 +42,11 @@ export function useBackups(): Live<BackupInfo[]> {
   const at = useLastBackup().data?.at;
   return useRequest(async () => {
     const client = getClient();
-    const backups = await (await backupEngine()).listBackups(client);
+    const { backups } = await call(client.api, 'GET /backups');
     const last = await client.records.setting<BackupResult>(LAST);
     const newest = backups[0]?.createdAt;
-    if (newest !== last?.at && useRun.getState().fraction === null) {
+    // A backup that was made while the server was being asked is newer than its answer.
+    if (newest !== last?.at && last?.at === at && useRun.getState().fraction === null) {
       await client.records.setSetting(LAST, newest ? { at: newest, pdfsLeft: 0 } : null);
     }
     return backups;

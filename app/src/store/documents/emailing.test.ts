@@ -13,7 +13,9 @@ import { sendEmail } from './emailing';
 vi.mock('../../platform/mail', () => ({ composeMail: vi.fn() }));
 vi.mock('../../platform/share', () => ({}));
 vi.mock('../feedback', () => ({ confirm: vi.fn() }));
-vi.mock('./pdfMaker', () => ({ pdfMaker: { readMedia: async () => null, print: () => new Uint8Array([1]) } }));
+vi.mock('./pdfMaker', () => ({
+  newPdfMaker: () => ({ readMedia: async () => null, print: () => new Uint8Array([1]) }),
+}));
 
 let me;
 beforeAll(async () => {

@@ -9,7 +9,7 @@ import { composeMail, type MailOutcome } from '../../platform/mail';
 import { saveFile } from '../../platform/share';
 import { getClient } from '../client';
 import { confirm } from '../feedback';
-import { pdfMaker } from './pdfMaker';
+import { newPdfMaker } from './pdfMaker';
 
 /** After the trial, certificates can still be sent, but nothing can be written. */
 const writable = (): boolean => !getClient().isReadOnly();
@@ -21,6 +21,7 @@ export async function noteEvent(ids: readonly Id[], action: CertificateEvent['ac
 /** Null when a picture is missing and the user would sooner wait for it. */
 async function attachmentsFor({ files }: PlannedEmail, onProgress: OnProgress): Promise<Pdf[] | null> {
   const pdfs: Pdf[] = [];
+  const pdfMaker = newPdfMaker();
   for (const [done, { certificateId, part }] of files.entries()) {
     const parts = certificateParts(await certificateSource(getClient(), certificateId));
     pdfs.push(

@@ -6,5 +6,5 @@ export { planEmails } from '../../data/documents/emails';
 export { mailRoute } from '../../platform/mail';
 export { sendEmail } from './emailing';
 export { exportCertificates, printPdf, savePdf, saveReport, sharePdf } from './outputs';
-export { pdfMaker } from './pdfMaker';
+export { newPdfMaker } from './pdfMaker';
 export { brandingPreview, previewOf } from './previews';

@@ -14,7 +14,7 @@ import { saveFile, saveStream, shareFile } from '../../platform/share';
 import { getClient } from '../client';
 import { choose, toast } from '../feedback';
 import { noteEvent } from './emailing';
-import { pdfMaker } from './pdfMaker';
+import { newPdfMaker } from './pdfMaker';
 
 function warnOfMissing(count: number): void {
   if (count === 0) return;
@@ -27,7 +27,7 @@ function warnOfMissing(count: number): void {
 
 export async function saveReport(report: Report, name: string): Promise<void> {
   const [part] = splitIntoFiles(fileStem(name), report.title, reportPages(report, await companyOf(getClient())));
-  await saveFile(await makePdf(part, pdfMaker));
+  await saveFile(await makePdf(part, newPdfMaker()));
 }
 
 /** `name` has no extension. */
@@ -36,7 +36,7 @@ export async function exportCertificates(ids: readonly Id[], name: string, onPro
   const client = getClient();
   let missing = 0;
   await saveStream({ name: `${name}.zip`, mime: 'application/zip' }, async (write) => {
-    missing = await writeArchive(ids, (id) => certificateSource(client, id), pdfMaker, write, onProgress);
+    missing = await writeArchive(ids, (id) => certificateSource(client, id), newPdfMaker(), write, onProgress);
   });
   warnOfMissing(missing);
 }
@@ -46,7 +46,7 @@ export async function savePdf(id: Id, onProgress: OnProgress): Promise<void> {
   const source = await certificateSource(getClient(), id);
   const [part, ...annexes] = certificateParts(source);
   if (annexes.length > 0) return exportCertificates([id], stemOf(source), onProgress);
-  const pdf = await makePdf(part, pdfMaker, onProgress);
+  const pdf = await makePdf(part, newPdfMaker(), onProgress);
   await saveFile(pdf);
   warnOfMissing(pdf.missing.length);
 }
@@ -65,7 +65,7 @@ export async function sharePdf(id: Id, onProgress: OnProgress): Promise<void> {
   const parts = certificateParts(source);
   const part = await whichPart(parts);
   if (!part) return;
-  const pdf = await makePdf(part, pdfMaker, onProgress);
+  const pdf = await makePdf(part, newPdfMaker(), onProgress);
   await shareFile(pdf);
   warnOfMissing(pdf.missing.length);
   // A browser may only have downloaded it.
@@ -75,7 +75,7 @@ export async function sharePdf(id: Id, onProgress: OnProgress): Promise<void> {
 export async function printPdf(id: Id, onProgress: OnProgress): Promise<void> {
   const part = await whichPart(certificateParts(await certificateSource(getClient(), id)));
   if (!part) return;
-  const printable = await withPictures(part, pdfMaker, onProgress);
+  const printable = await withPictures(part, newPdfMaker(), onProgress);
   warnOfMissing(printable.missing.length);
   await printPages(printable, await loadFonts());
 }

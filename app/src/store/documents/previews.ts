@@ -10,7 +10,7 @@ import { listCertificates } from '../../data/certificates/list';
 import { certificateSource, snapshotNow } from '../../data/documents/source';
 import { loadFonts } from '../../platform/fonts';
 import { getClient } from '../client';
-import { pdfMaker } from './pdfMaker';
+import { newPdfMaker } from './pdfMaker';
 
 const PHOTOS_SHOWN = 12;
 
@@ -25,7 +25,7 @@ export interface Preview {
 }
 
 async function shown(pages: Page[]): Promise<Pick<Preview, 'html' | 'missing'>> {
-  const [printable, fonts] = await Promise.all([withPictures({ title: 'Preview', pages }, pdfMaker), loadFonts()]);
+  const [printable, fonts] = await Promise.all([withPictures({ title: 'Preview', pages }, newPdfMaker()), loadFonts()]);
   return { html: toHtml(printable, fonts), missing: printable.missing };
 }
 

@@ -1,6 +1,7 @@
 import { closing, opening } from '@hvac/core/account/backup/file';
 import { partsBySubject, toJson, type OnProgress, type Part } from '@hvac/core/account/backup/format';
 import { filesIn } from '@hvac/core/account/backup/records';
+import { whileTicking } from '@hvac/core/documents/waiting';
 import type { Id } from '@hvac/core/records/common';
 import type { OpenAccount } from '../account/open';
 import { currentLock, manifestOf, PDFS_A_RUN, recordGroups, wantedPdfs, type PrintPdfs } from './contents';
@@ -23,8 +24,10 @@ const [RECORDS_END, FILES_END] = [0.15, 0.8];
  */
 export async function writeCopy(account: OpenAccount, { print, write, onProgress }: CopyOptions): Promise<number> {
   const { client } = account;
-  const reach = reachOf(client);
-  await client.sync.run();
+  let fraction = 0;
+  const report = (): void => onProgress?.(fraction);
+  const reach = reachOf(client, report);
+  await whileTicking(client.sync.run(), report);
   const lock = currentLock(account);
   const parts: Part[] = [];
   async function add(type: Part['type'], of: string, plain: Uint8Array): Promise<void> {
@@ -35,7 +38,8 @@ export async function writeCopy(account: OpenAccount, { print, write, onProgress
   }
   function* stage<T>(items: readonly T[], from: number, to: number): Generator<T> {
     for (const [n, item] of items.entries()) {
-      onProgress?.(from + ((to - from) * n) / items.length);
+      fraction = from + ((to - from) * n) / items.length;
+      report();
       yield item;
     }
   }

@@ -1,11 +1,19 @@
 import { closing, opening } from '@hvac/core/account/backup/file';
-import { partsBySubject, toJson, type Lock, type OnProgress, type Part } from '@hvac/core/account/backup/format';
+import {
+  BadBackup,
+  partsBySubject,
+  toJson,
+  type Lock,
+  type OnProgress,
+  type Part,
+} from '@hvac/core/account/backup/format';
 import { filesIn } from '@hvac/core/account/backup/records';
 import type { Id, Instant } from '@hvac/core/records/common';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { call } from '../../api/client';
 import { NoSignal } from '../../api/failures';
 import type { OpenAccount } from '../account/open';
+import { sendFile } from '../files/send';
 import type { Client } from '../types';
 import { currentLock, manifestOf, namedFiles, PDFS_A_RUN, recordGroups, wantedPdfs, type PrintPdfs } from './contents';
 import { damagedParts, openLatest, openStored, readPart, unlessBad } from './stored';
@@ -50,30 +58,41 @@ async function reusable(client: Client, lock: Lock, memory: Memory): Promise<Par
   return parts.filter(({ of }) => !lost.has(of));
 }
 
-/** Uploads a part, and reads it back. As a backup of its own, it lasts for as long as any kept backup names it. */
-async function send(client: Client, lock: Lock, type: Part['type'], of: string, plain: Uint8Array): Promise<Part> {
+/**
+ * Uploads a part, and checks it against what the server then reads from its storage. As a backup of its own, it lasts for
+ * as long as any kept backup names it.
+ */
+async function send(
+  account: OpenAccount,
+  lock: Lock,
+  type: Part['type'],
+  of: string,
+  plain: Uint8Array,
+): Promise<Part> {
+  const { client, device } = account;
   const id = client.newId();
   const sealed = await lock.seal(id, plain);
-  await call(client.api, 'POST /media', { query: { id, backup: id }, body: sealed });
-  await readPart(client, lock, id);
+  await sendFile(client.api, { id, backup: id }, sealed);
+  const { sha256 } = await call(client.api, 'GET /media/:key/sha256', { params: { key: id } });
+  if (sha256 !== bytesToHex(await device.cipher.sha256(sealed))) throw new BadBackup('damaged');
   return { id, type, of, bytes: sealed.length };
 }
 
-/** Only once all of it has been read back does the server keep it, and drop the oldest of the member's backups. */
+/** Only once all of it has been checked does the server keep it, and drop the oldest of the member's backups. */
 async function keep(client: Client, lock: Lock, parts: Part[], files: Id[]): Promise<Instant> {
   const [id, index] = [client.newId(), client.newId()];
   const body = concatBytes(opening(lock), await closing(lock, await manifestOf(client, parts)));
-  await call(client.api, 'POST /media', { query: { id: index, backup: id }, body });
+  await sendFile(client.api, { id: index, backup: id }, body);
   await openStored(client, { parts: [index] }, lock);
   const media = [...parts.map((part) => part.id), ...files];
   return (await call(client.api, 'POST /backups', { body: { id, parts: [index], media } })).createdAt;
 }
 
-async function sendPdf(client: Client, lock: Lock, of: string, pdfs: ReturnType<PrintPdfs>): Promise<Part[]> {
+async function sendPdf(account: OpenAccount, lock: Lock, of: string, pdfs: ReturnType<PrintPdfs>): Promise<Part[]> {
   const parts: Part[] = [];
   for await (const bytes of pdfs) {
     if (!bytes) return [];
-    parts.push(await send(client, lock, 'pdf', of, bytes));
+    parts.push(await send(account, lock, 'pdf', of, bytes));
   }
   return parts;
 }
@@ -113,16 +132,16 @@ export async function backUp(account: OpenAccount, options: BackupOptions): Prom
     for (const { ids, of } of groups) {
       const records = oldRecords.has(of) ? [] : await client.archive.get(ids);
       for (const id of filesIn(records)) files.add(id);
-      parts.push(...(oldRecords.get(of) ?? sent([await send(client, lock, 'records', of, toJson(records))])));
+      parts.push(...(oldRecords.get(of) ?? sent([await send(account, lock, 'records', of, toJson(records))])));
     }
     // The server keeps the files that it has for as long as the backup. Those of refused work are on this device alone.
     for (const id of await client.media.missingOnServer(await client.media.unsent([...files]))) {
-      const bytes = oldFiles.has(id) ? null : await client.media.read(id);
-      parts.push(...(bytes ? sent([await send(client, lock, 'file', id, bytes)]) : (oldFiles.get(id) ?? [])));
+      const bytes = oldFiles.has(id) ? null : await client.media.peek(id);
+      parts.push(...(bytes ? sent([await send(account, lock, 'file', id, bytes)]) : (oldFiles.get(id) ?? [])));
     }
     let tried = 0;
     for (const { id, of } of pdfs) {
-      const made = oldPdfs.get(of) ?? (mayPrint(tried++) ? sent(await sendPdf(client, lock, of, print(id))) : []);
+      const made = oldPdfs.get(of) ?? (mayPrint(tried++) ? sent(await sendPdf(account, lock, of, print(id))) : []);
       if (made.length === 0) pdfsLeft += 1;
       parts.push(...made);
     }

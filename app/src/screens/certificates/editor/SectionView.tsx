@@ -1,3 +1,4 @@
+import { withPhoto } from '@hvac/core/certificates/size';
 import type { PlacedSection } from '@hvac/core/certificates/form';
 import type { Photo } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
@@ -20,7 +21,7 @@ function Photos(): ReactElement {
     <PhotoGrid
       ownerId={id}
       photos={useDraft().photos}
-      onAdd={(photo) => edit((photos) => [...photos, photo])}
+      onAdd={(photo) => edit((photos) => withPhoto(photos, photo))}
       onCaption={(imageId, caption) =>
         edit((photos) => photos.map((photo) => (photo.image.id === imageId ? { ...photo, caption } : photo)), type)
       }

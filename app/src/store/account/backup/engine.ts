@@ -1,5 +1,4 @@
 /** What `backupEngine` loads on demand. */
-export { listBackups } from '../../../sync/backup/stored';
 export { exportCompany, exportMyData, exportUnsent } from './exporting';
 export { backUp, saveCopy } from './making';
 export {

@@ -1,6 +1,7 @@
 import { toJson, type OnProgress } from '@hvac/core/account/backup/format';
 import type { Contents } from '@hvac/core/account/backup/readable';
 import { shownIn } from '@hvac/core/account/backup/records';
+import { whileTicking } from '@hvac/core/documents/waiting';
 import type { Stored } from '@hvac/core/records/kinds';
 import { mediaIn } from '@hvac/core/records/payload';
 import { call } from '../../../api/client';
@@ -25,7 +26,9 @@ interface Export extends Pick<Contents, 'pdfMaker'> {
 async function saveZip({ name, includes, pdfMaker, account }: Export, onProgress: OnProgress): Promise<number> {
   const client = getClient();
   const { writeReadable, zipWriter } = await documentEngine();
-  await client.sync.run();
+  let fraction = 0;
+  const report = (done: number = fraction): void => onProgress((fraction = done));
+  await whileTicking(client.sync.run(), report);
   async function* pages(): AsyncGenerator<Stored[]> {
     for await (const page of client.archive.read()) yield shownIn(page).filter(includes);
   }
@@ -33,7 +36,7 @@ async function saveZip({ name, includes, pdfMaker, account }: Export, onProgress
   await saveStream({ name: `${name} ${today()}.zip`, mime: 'application/zip' }, async (write) => {
     const zip = zipWriter(write, IF_FULL);
     if (account) await zip.add('Account.json', toJson(account));
-    missing = (await writeReadable({ pages, pdfMaker, readFile: reachOf(client).file }, zip.add, onProgress))
+    missing = (await writeReadable({ pages, pdfMaker, readFile: reachOf(client, report).file }, zip.add, report))
       .missingFiles;
     await zip.end();
   });
@@ -41,14 +44,14 @@ async function saveZip({ name, includes, pdfMaker, account }: Export, onProgress
 }
 
 export async function exportCompany(onProgress: OnProgress): Promise<number> {
-  const { pdfMaker } = await documentEngine();
+  const pdfMaker = (await documentEngine()).newPdfMaker();
   return saveZip({ name: 'Company records', pdfMaker, includes: ({ kind }) => kind !== 'keyRotation' }, onProgress);
 }
 
 /** Each record that the server lacks, or that names a file which it lacks, with the details that explain it. */
 export async function exportUnsent(onProgress: OnProgress): Promise<number> {
   const client = getClient();
-  const { pdfMaker } = await documentEngine();
+  const pdfMaker = (await documentEngine()).newPdfMaker();
   const files = new Set(await client.media.unsent(await namedFiles(client)));
   const includes = ({ kind, unsent, body }: Stored): boolean =>
     unsent || kind === 'company' || kind === 'member' || mediaIn(body).some((id) => files.has(id));

@@ -14,8 +14,8 @@ import { today } from '../../today';
 function printer(client: Client): PrintPdfs {
   const readMedia = reachOf(client).file;
   return async function* print(id) {
-    const { wholePdfs, pdfMaker } = await documentEngine();
-    yield* wholePdfs(client, id, { ...pdfMaker, readMedia });
+    const { wholePdfs, newPdfMaker } = await documentEngine();
+    yield* wholePdfs(client, id, { ...newPdfMaker(), readMedia });
   };
 }
 
