@@ -20,8 +20,8 @@ export function useServices(openDue: (date: string) => void): void {
       if (open) stopWork ??= startBackgroundWork(client, openDue);
     }
     const timer = setTimeout(() => start().catch(showError), AFTER_FIRST_SCREEN_MS);
-    const stopWatching = watchChancesToSync(() => {
-      void client.sync.run();
+    const stopWatching = watchChancesToSync((signalChanged) => {
+      void (signalChanged ? client.sync.reconnect() : client.sync.run());
       // In case its code could not be fetched before, which has been reported.
       start().catch(() => undefined);
     });

@@ -20,6 +20,28 @@ export function syncContract(backend: Backend) {
     expect(await outcome((await new Device(master.url).signIn()).call('POST /company', { body }))).toBe('invalid');
   });
 
+  test('a pull can be limited by size, position, part and id, and the parts hold each record once', async () => {
+    const master = await newCompany(backend.shared.url, 'solo');
+    const [draft, customer] = [master.record('certificate'), master.record('customer')];
+    const issued = master.record('certificate', { status: 'issued' });
+    await master.call('POST /certificates/:id/issue', { params: issued, body: { epoch: null, record: issued } });
+    await master.push(draft, customer);
+    const pull = (query) => master.call('GET /sync/pull', { query });
+    const ids = async (query) => (await pull(query)).records.map(({ id }) => id);
+
+    const [first, all] = [await pull({ bytes: 1 }), await pull({})];
+    expect(first.records).toHaveLength(1);
+    expect(first).toMatchObject({ more: true, rest: { cursor: all.cursor, count: 4 } });
+    expect((await pull({ part: 'people' })).records.map(({ kind }) => kind).sort()).toEqual(['company', 'member']);
+    expect(await ids({ part: 'working' })).toEqual([draft.id, customer.id]);
+    expect(await ids({ part: 'history' })).toEqual([issued.id]);
+    expect(await ids({ part: 'working', until: 4 })).toEqual([draft.id]);
+    expect(await ids({ ids: [customer.id, randomUUID()].join() })).toEqual([customer.id]);
+    expect(await outcome(pull({ ids: 'everything' }))).toBe('invalid');
+    const stranger = await newCompany(backend.shared.url);
+    expect((await stranger.call('GET /sync/pull', { query: { ids: customer.id } })).records).toEqual([]);
+  });
+
   test('each write in a batch gets its own answer, and a repeat gets its first', async () => {
     const master = await newCompany(backend.shared.url);
     const first = master.record('customer');

@@ -3,6 +3,7 @@ import type { Period } from '@hvac/core/reminders/periods';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/Button';
 import { Segmented } from '../../components/Choice';
+import { FetchingNotice } from '../../components/FetchingNotice';
 import { Section, Stack } from '../../components/Layout';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
@@ -73,6 +74,7 @@ export default function DueScreen(): ReactElement {
             ListEmptyComponent={empty}
             ListHeaderComponent={
               <Stack style={{ gap: 12 }}>
+                <FetchingNotice>This list is incomplete until they are all here.</FetchingNotice>
                 <ReminderNotice />
                 {role === 'engineer' && (
                   <Segmented label="Whose units" options={SCOPES} value={everyone} onChange={setEveryone} />

@@ -8,6 +8,7 @@ import { howSoon } from '@hvac/core/reminders/wording';
 import { useState, type ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { FetchingNotice } from '../../components/FetchingNotice';
 import { Card, Section } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Loaded } from '../../components/States';
@@ -65,6 +66,7 @@ export function UnitDueDates({ unitId }: { unitId: Id }): ReactElement {
   );
   return (
     <Section title="Due dates" aside={badge}>
+      <FetchingNotice>This unit’s dates and history are incomplete until they are all here.</FetchingNotice>
       <Loaded live={live} what="unit">
         {({ id, due, listed }) =>
           due.stopped ? (

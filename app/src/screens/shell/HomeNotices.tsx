@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { FetchingNotice } from '../../components/FetchingNotice';
 import { deferred } from '../../components/deferred';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import type { CertificateCounts } from '../../data/certificates/list';
@@ -48,6 +49,9 @@ export function HomeNotices({ counts }: { counts: CertificateCounts | undefined 
   return (
     <>
       <RestoredNotice />
+      <FetchingNotice>
+        You can work now. Due dates, stock balances and lists are incomplete until they are all here.
+      </FetchingNotice>
       <SyncNotices />
       {rows.length > 0 && <MenuGroup>{rows}</MenuGroup>}
       <ReminderNotice />

@@ -3,6 +3,7 @@ import { levelOf, levelWarning } from '@hvac/core/stock/levels';
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { DeleteButton } from '../../components/DeleteButton';
+import { FetchingNotice } from '../../components/FetchingNotice';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
@@ -32,6 +33,7 @@ export default function StockItemScreen(): ReactElement {
       <Loaded live={live} what="part">
         {(item) => (
           <>
+            <FetchingNotice>This balance is incomplete until they are all here.</FetchingNotice>
             <FigureCard
               title={item.sku || 'Van stock'}
               icon="inventory"

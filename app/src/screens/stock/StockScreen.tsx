@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/Button';
 import { Segmented } from '../../components/Choice';
+import { FetchingNotice } from '../../components/FetchingNotice';
 import { Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Select } from '../../components/Select';
@@ -30,6 +31,7 @@ export default function StockScreen(): ReactElement {
 
   const header = (
     <Stack>
+      <FetchingNotice>Balances are incomplete until they are all here.</FetchingNotice>
       <Segmented label="Kind of stock" options={VIEWS} value={view} onChange={setView} />
       {vans.length > 0 && (
         <Select
