@@ -1,10 +1,10 @@
+import { createHash } from 'node:crypto';
 import { formatRecoveryCode, parseRecoveryCode } from '@hvac/core/account/keys/codes';
 import { spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { jpegOf } from '../../core/test/documents';
 import { readPdf } from '../../core/test/readPdf';
 import { buildServer } from '../../scripts/build/server';
 import { root } from '../../scripts/run';
@@ -61,7 +61,11 @@ describe('hvac-cert open-backup', () => {
     expect(pdfText(/^Certificates.PC-2027-00001 - Harbour Dental/)).toMatch(/SUPERSEDED.*J012345.*Pictures: 3/s);
     expect(pdfText(/^Certificates.PC-2027-00002/)).toContain('Corrected');
     expect(pdfText(/^Not issued.DRAFT/)).toMatch(/not a valid certificate.*Unsent draft/s);
-    expect(new Uint8Array(read(/^Photos.PC-2027-00001.*Photo 1\.jpg$/))).toEqual(jpegOf(1));
+    expect(
+      createHash('sha256')
+        .update(read(/^Photos.PC-2027-00001.*Photo 1\.jpg$/))
+        .digest('hex'),
+    ).toBe('40742c9e0528d24153a08a73197080b8563e3debf443c07a6170fef2823eaa9f');
     expect(String(read(/^Jobs.*Risk assessment\.txt$/))).toBe('Roof access by ladder');
     expect(String(read(/^Customers\.csv/))).toBe(
       '\uFEFFCustomer,Email,Phone,Notes\r\nHarbour Dental,,,Typed with no signal\r\n',

@@ -247,6 +247,14 @@ const TABLE: [Route, string, Attempt, string[], fresh?: 'fresh'][] = [
     members('invalid', 'masterOnly', 'ok'),
   ],
   ['POST /media', '', (who, { awaited }) => who.upload(awaited), members('unreferenced', 'ok', 'ok')],
+  [
+    'POST /media/pieces',
+    '',
+    call('POST /media/pieces', ({ awaited }) => ({ query: { id: awaited, size: 9, start: 0, upload: 'a' }, body: Uint8Array.of(1) })),
+    members('unreferenced', 'ok', 'ok'),
+  ],
+  ['GET /media/:key/sha256', 'a photo', call('GET /media/:key/sha256', ({ photo }) => ({ params: { key: photo } })), members('notFound', 'ok', 'ok')],
+  ['GET /media/:key/sha256', "others' voice note", call('GET /media/:key/sha256', ({ voice }) => ({ params: { key: voice } })), members('notFound', 'notFound', 'notFound')],
   ['GET /media/:key', 'a photo', (who, { photo }) => who.download(photo), members('notFound', 'ok', 'ok')],
   [
     'GET /media/:key',
