@@ -58,7 +58,13 @@ export class StockModel {
     const onward = history.slice(history.findIndex(({ fact }) => fact === draw));
     if (onward[0].returned) return null;
     const end = onward.findIndex(({ fact }) => isCheckpoint(fact));
-    return onward.slice(0, end < 0 ? undefined : end).every(({ grams }) => grams >= 0);
+    const period = onward.slice(0, end < 0 ? undefined : end);
+    // Gas that is dated while the cylinder was away can only have come out before it went.
+    const later = onward.slice(period.length);
+    const back = later.findIndex(({ returned }) => !returned);
+    const away = later.slice(0, back < 0 ? undefined : back).filter(({ fact }) => fact.kind === 'draw');
+    const left = away.reduce((grams, { fact }) => grams - fact.grams, period.at(-1).grams);
+    return left >= 0 && period.every(({ grams }) => grams >= 0);
   }
 
   private firm(except?: Visit) {

@@ -23,6 +23,12 @@ test('a charge from two cylinders stays whole, and the second line offers the re
   expect(snapshot.fgas).toMatchObject({ totalChargeGrams: 25_500, leakCheckMonths: 6 });
 });
 
+test('where the charge follows its line, a second line offers the rest of what the pipework needs', () => {
+  const draft = press(enter(splitCertificate(), { 'Gas added: Quantity': '0.05' }), 'Gas added');
+  const path = `gasLines.${draft.gasLines[1].id}.grams`;
+  expect(fieldsOf(sectionsOf(draft)).find((field) => field.path === path)).toMatchObject({ suggested: 30 });
+});
+
 test('a charge that disagrees with its lines does not issue until it is settled', () => {
   const draft = cutShort();
   expect(() => issued(signed(draft))).toThrow('The additional charge is 14.0 kg, but the gas added comes to 10.0 kg');

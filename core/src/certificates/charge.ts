@@ -1,4 +1,5 @@
 import type { Grams } from '../records/common';
+import { additionalCharge } from './fgas/additionalCharge';
 import { formatKg } from './fgas/format';
 import type { Certificate, GasLine } from './records';
 
@@ -26,8 +27,16 @@ export function unaccountedGrams(certificate: Certificate): Grams {
   return (charge ?? 0) - chargedGrams(certificate);
 }
 
+/** What a further line should be: the rest of the charge, or else of what the pipework works out at. */
+export function remainderGrams(certificate: Certificate): Grams {
+  const calculated = certificate.type === 'commissioning' ? additionalCharge(certificate.pipework) : null;
+  return unaccountedGrams(certificate) || (calculated ? calculated.grams - chargedGrams(certificate) : 0);
+}
+
 export function chargeDisagreement(certificate: Certificate): string | null {
-  if (unaccountedGrams(certificate) === 0) return null;
+  const rest = unaccountedGrams(certificate);
+  if (rest === 0) return null;
+  const remedy = rest > 0 ? 'Add a line for the rest, or change the charge' : 'Change one of them';
   const [charge, charged] = [certificate.equipment.additionalChargeGrams ?? 0, chargedGrams(certificate)].map(formatKg);
-  return `The additional charge is ${charge}, but the gas added comes to ${charged}. Make them agree`;
+  return `The additional charge is ${charge}, but the gas added comes to ${charged}. ${remedy}`;
 }

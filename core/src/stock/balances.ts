@@ -24,9 +24,9 @@ function sortedBy<T>(items: readonly T[], key: (item: T) => string): T[] {
   return keyed.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ item }) => item);
 }
 
-/** At one instant, what comes in precedes what goes out, and a checkpoint includes both. */
+/** At one instant, gas is recovered before it is used, and a checkpoint includes both. A refill may follow a return. */
 function rankOf({ kind, amount }: Entry): number {
-  return CHECKPOINTS.includes(kind) ? 2 + CHECKPOINTS.indexOf(kind) : Number(amount < 0);
+  return CHECKPOINTS.includes(kind) || kind === 'received' ? 2 : Number(amount < 0);
 }
 
 /** What a cylinder started with comes first. Gas cannot move while it is away, so any that is dated then precedes the return. */

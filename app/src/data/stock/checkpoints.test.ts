@@ -47,6 +47,13 @@ describe('a returned cylinder', () => {
     expect(await rowOf(can)).toMatchObject({ grams: 0, returned: true });
   });
 
+  test('is back after a refill that is given the same minute', async () => {
+    const happenedAt = '2027-01-06T08:00:00.000Z';
+    await moveGas(client, can, { kind: 'returned', grams: 2000, happenedAt });
+    await moveGas(client, can, { kind: 'received', grams: 9000, happenedAt });
+    expect(await rowOf(can)).toMatchObject({ grams: 9000, returned: false });
+  });
+
   test('cannot come back while another has its number', async () => {
     const other = await cylinder(client, 'B2', 9000);
     await expect(editCylinder(client, other, { cylinderNo: 'a-1' })).rejects.toThrow('Another cylinder');
@@ -149,6 +156,16 @@ test('gas on no certificate reaches its unit’s log with its customer and reaso
   }));
   expect(rowsOf(await logOf(client, unitId)).slice(1)).toMatchObject(expected);
   expect(rowsOf(await statementOf(client, can)).slice(1, 3)).toMatchObject(expected);
+});
+
+test('a unit’s log has the gas of one that was merged into it', async () => {
+  const { unitId } = await submitCertificate(client, await service(client));
+  const twin = client.newId();
+  const { body } = await client.records.get('unit', unitId);
+  await client.records.put('unit', twin, body);
+  await moveGas(client, can, { kind: 'added', grams: 200, work: { unitId: twin } });
+  await client.records.patch('unit', twin, { mergedInto: unitId });
+  expect(rowsOf(await logOf(client, unitId)).at(-1)).toMatchObject({ Record: 'Gas added', 'Quantity (kg)': 0.2 });
 });
 
 test('a new line starts on the only cylinder that suits it, and on none of two', async () => {

@@ -6,7 +6,7 @@ import { equipmentStatus, totalChargeGrams } from '../fgas/status';
 import { fgasSummary } from '../fgas/summary';
 import { fgasWarnings } from '../fgas/warnings';
 import { blankGasLine } from '../blank';
-import { chargeDisagreement, chargedGrams, chargeLines, unaccountedGrams } from '../charge';
+import { chargeDisagreement, chargedGrams, chargeLines, remainderGrams, unaccountedGrams } from '../charge';
 import { adding, choice, figure, optionsOf, plain, removing, setting, text, when } from '../fields';
 import type { Change, FigureField, Group, Section, Worked } from '../fields';
 import type { Certificate, GasLine, LeakCheck } from '../records';
@@ -53,14 +53,13 @@ function quantityChecks(line: GasLine, certificate: Certificate): Partial<Figure
   const charge = totalChargeGrams(certificate.equipment);
   const excess = line === alike.at(-1) && charge !== null && moved > mostMoved(charge);
   const settles = line === chargeLines(certificate).at(-1);
-  const rest = settles ? unaccountedGrams(certificate) : 0;
-  const settled = (line.grams ?? 0) + rest;
+  const rest = settles && line.grams === null ? remainderGrams(certificate) : 0;
   return {
     ask:
       excess &&
       `${formatKg(moved)} ${line.direction} is more than the system’s charge of ${formatKg(charge)}. Is it right?`,
     problem: settles && chargeDisagreement(certificate),
-    suggested: rest !== 0 && settled > 0 ? settled : undefined,
+    suggested: rest > 0 ? rest : undefined,
   };
 }
 
