@@ -5,6 +5,7 @@ import { CYLINDER_USES } from '@hvac/core/stock/labels';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/Button';
 import { DeleteButton } from '../../components/DeleteButton';
+import { FetchingNotice } from '../../components/FetchingNotice';
 import { Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -57,6 +58,7 @@ export default function CylinderScreen(): ReactElement {
       <Loaded live={live} what="cylinder">
         {(cylinder) => (
           <>
+            <FetchingNotice>This balance is incomplete until they are all here.</FetchingNotice>
             <Contents cylinder={cylinder} />
             {cylinder.grams < 0 && (
               <Notice tone="danger" title={`Shortfall of ${formatKg(-cylinder.grams)}`}>
