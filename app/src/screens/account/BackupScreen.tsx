@@ -1,6 +1,7 @@
 import { formatInstant } from '@hvac/core/dates/dates';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { FetchingNotice } from '../../components/FetchingNotice';
 import { Card, Section } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Notice } from '../../components/Notice';
@@ -87,6 +88,7 @@ export default function BackupScreen(): ReactElement {
   const restore = useRestore();
   return (
     <Screen title="Backup and restore" footer={restore.status}>
+      <FetchingNotice>A copy or export made with no signal is incomplete until they are all here.</FetchingNotice>
       <BackupNow />
       <Section title="Your own copy">
         <Card gap="sm">
