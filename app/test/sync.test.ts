@@ -252,7 +252,7 @@ describe('refusals', () => {
   it('holds back only the refused record, which can be undone', async () => {
     const [office, van] = await team();
     await van.records.patch('company', van.companyId, { name: 'Mine now' });
-    await van.records.put('certificate', uuid(), issued(draftBy(van)));
+    await van.records.put('certificate', uuid(), { ...issued(draftBy(van)), status: 'rejected' });
     await van.records.put('customer', 'not-a-uuid', customer('Bad id'));
     await van.records.put('customer', uuid(), customer('Too large', { notes: 'x'.repeat(LIMITS.recordBytes) }));
     const id = await shared(van, office, 'customer', customer('Ada'));
