@@ -170,6 +170,7 @@ test('a leak repair leaves the charge unchanged, both cylinders right and a rech
   await page.getByRole('searchbox').fill('in778');
   await expectAccessible(page);
   await row(page, /^Harbour Dental/).click();
+  await tap(page, 'More for this customer');
   await tap(page, 'Delete customer');
   await expect(text(page, /has issued certificates, so it cannot be deleted/)).toBeVisible();
   await tap(page, 'Erase contact details');
@@ -329,11 +330,13 @@ test('job files added with no signal open on a colleague’s device', async ({
   await tap(office, 'Add site');
   await saveSheet(office, { 'Site address': 'The annexe' });
   await row(office, /^RXM35/).click();
-  await tap(office, 'Edit unit');
-  await choose(office, 'The annexe');
-  await saveSheet(office);
+  await tap(office, 'More for this unit');
+  await row(office, /^Move/).click();
+  await row(office, /^The annexe/).click();
+  await tap(office, 'Move');
+  await expect(row(office, /^Mill Lane Bakery, The annexe/)).toBeVisible();
   await tap(office, 'Back');
-  await tap(office, 'Edit site The annexe');
+  await tap(office, 'More for site The annexe');
   await remove(office, 'site');
   await expect(button(office, 'Edit site The annexe')).toBeHidden();
   await expect(row(office, /^RXM35/)).toBeHidden();

@@ -1,3 +1,4 @@
+import { customerKind } from '@hvac/core/customers/kinds';
 import { pack, unpack } from '@hvac/core/protocol/wire';
 import { randomUUID as uuid } from 'node:crypto';
 import { afterAll, beforeAll, expect, it } from 'vitest';
@@ -114,7 +115,7 @@ it('shows a newer schema without editing it, and holds an edit that it cannot me
   const [{ payload }] = await master.client.records.query('SELECT payload FROM records WHERE id = ?', [edited]);
   await master.client.records.patch('customer', edited, { phone: '111' });
   const newer = (name) => ({
-    schema: 2,
+    schema: customerKind.version + 1,
     edits: { ...JSON.parse(payload).edits, other: 1 },
     body: { ...customer(name), vatNo: 'GB1' },
   });

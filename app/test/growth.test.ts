@@ -2,6 +2,7 @@ import { shownIn } from '@hvac/core/account/backup/records';
 import { writeReadable } from '@hvac/core/account/backup/readable';
 import { auditProblem } from '@hvac/core/certificates/audit';
 import { contentFingerprint, shortFingerprint } from '@hvac/core/certificates/fingerprint';
+import { siteKind } from '@hvac/core/customers/kinds';
 import { certificateKind } from '@hvac/core/certificates/kinds';
 import { certificate, gasLine } from '@hvac/core/certificates/records';
 import { contentOf } from '@hvac/core/certificates/stored';
@@ -112,7 +113,7 @@ describe('records from a later release', () => {
     const master = await setUpCompany(server.url);
     const [customerId, siteId, draftId] = [uuid(), uuid(), uuid()];
     const payloads = {
-      [siteId]: later(2, { owner: customerId, address: ['12 Wharf Street', 'Leeds'] }),
+      [siteId]: later(siteKind.version + 1, { owner: customerId, address: ['12 Wharf Street', 'Leeds'] }),
       [draftId]: later(certificateKind.version + 1, { ...splitCertificate(), weather: 'wet' }),
     };
     await push(master.client, [

@@ -3,6 +3,7 @@ import { recordsOf } from '../../e2e/support/records';
 import { setSuspended } from '../../server/src/commands/accounts';
 import { call } from '../src/api/client';
 import { approveCertificate, rejectCertificate, submitCertificate } from '../src/data/certificates/commands';
+import { linkToRecords } from './support/certificates';
 import { addMember, setUpCompany, testServer } from './support/company';
 import { interfere, syncAll } from './support/network';
 import { nodeDevice } from './support/nodeDevice';
@@ -74,6 +75,7 @@ it('files wait with their reason and are not sent again at once, while numbers g
     const image = { ...(await client.media.add(new Uint8Array(size), 'image/jpeg')), width: 4, height: 3 };
     const [id, photos] = [client.newId(), [{ image, caption: '', takenAt: client.clock.now().toISOString() }]];
     await client.records.put('certificate', id, { ...splitCertificate(), engineerId: client.memberId, photos });
+    await linkToRecords(client, id);
     await submitCertificate(client, id);
     await client.sync.run();
     return (await client.records.get('certificate', id)).issue.number.slice(-5);

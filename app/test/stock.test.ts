@@ -204,7 +204,7 @@ test('gas is not lost unasked when two offline devices each discard a different 
 test('the log and the statement name who did the work and who corrected it', async () => {
   const { can, using } = await stockedVan(2000, 5);
   const first = await service(phone, using(phone, 900, 1));
-  await save(phone, first, ({ equipment }) => ({ equipment: { ...equipment, serial: 'TWO-PEOPLE' } }));
+  await save(phone, first, ({ equipment }) => ({ unitId: null, equipment: { ...equipment, serial: 'TWO-PEOPLE' } }));
   const { unitId } = await commands.submitCertificate(phone, first);
   await syncAll(phone, office);
   await commands.approveCertificate(office, first);
@@ -232,7 +232,7 @@ test('the lines that a correction drops go back into stock and leave the log', a
   }
   await syncAll(phone, office);
   const first = await service(office, using(office, 1900, 2));
-  await save(office, first, ({ equipment }) => ({ equipment: { ...equipment, serial: 'CORRECTED' } }));
+  await save(office, first, ({ equipment }) => ({ unitId: null, equipment: { ...equipment, serial: 'CORRECTED' } }));
   const unitId = await issue(first);
   const correction = await commands.correctCertificate(office, first);
   await save(office, correction, { ...using(office, 1200, 1), parts: [] });

@@ -44,7 +44,17 @@ export async function signBoth(page) {
 export async function submitCertificate(page) {
   await step(page, 'Finish');
   await tap(page, 'Submit');
-  await page.getByRole('button', { name: /^(Issue certificate|Send for approval)$/ }).click();
+  const send = page.getByRole('button', { name: /^(Issue certificate|Send for approval)$/, disabled: false });
+  const known = page
+    .getByRole('group', { name: /already on record/ })
+    .last()
+    .getByRole('button')
+    .first();
+  await expect(async () => {
+    if (await known.isVisible()) await known.click({ timeout: 1000 });
+    await expect(send).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await send.click();
   await expect(button(page, 'Duplicate as service')).toBeVisible();
 }
 

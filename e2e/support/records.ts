@@ -10,6 +10,7 @@ import {
 import { newUnit } from '../../app/src/data/customers/newUnit';
 import { addCylinder, addItem } from '../../app/src/data/stock/commands';
 import type { Client } from '../../app/src/sync/types';
+import { linkToRecords } from '../../app/test/support/certificates';
 import { syncAll } from '../../app/test/support/network';
 import { signed } from '../../core/test/certificates';
 import { picture } from './actions';
@@ -63,6 +64,7 @@ async function addDraft(client: Client, visit: Visit = {}) {
     const draft = overlay(least, fields);
     return unsigned ? draft : signed(draft, draft.customer.name);
   });
+  await linkToRecords(client, id);
   return id;
 }
 

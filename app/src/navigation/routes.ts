@@ -19,7 +19,7 @@ const routes = {
   Customers: takes(),
   Customer: takes<{ id: Id }>(),
   Unit: takes<{ id: Id }>(),
-  NewUnit: takes<{ siteId: Id }>(),
+  NewUnit: takes<{ siteId: Id } | { replaces: Id }>(),
   EditUnit: takes<{ id: Id }>(),
   Job: takes<{ id: Id }>(),
   ImportCustomers: takes(),

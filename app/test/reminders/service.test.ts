@@ -6,6 +6,7 @@ import { connectCalendar } from '../../src/store/reminders/calendarLink';
 import { useOpenClient } from '../../src/store/client';
 import { useReminderHealth } from '../../src/store/reminders/dueSoon';
 import { forgetReminders, keepRemindersTrue } from '../../src/store/reminders/service';
+import { linkToRecords } from '../support/certificates';
 import { localClient } from '../support/localClient';
 import { device } from './fakeCalendar';
 import { phone, requestPermissionsAsync, scheduleNotificationAsync } from './fakeNotifications';
@@ -39,6 +40,7 @@ async function issue() {
   await client.records.put('member', client.memberId, engineer);
   const id = client.newId();
   await client.records.put('certificate', id, { ...splitCertificate(), engineerId: client.memberId });
+  await linkToRecords(client, id);
   const { unitId } = await submitCertificate(client, id);
   await settle();
   return unitId;

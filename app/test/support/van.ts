@@ -4,6 +4,7 @@ import { company, engineer, signed, splitCertificate } from '../../../core/test/
 import { editDraft, startCertificate } from '../../src/data/certificates/commands';
 import { addCylinder } from '../../src/data/stock/commands';
 import { listCylinders, listItems } from '../../src/data/stock/ledger';
+import { linkToRecords } from './certificates';
 import { localClient } from './localClient';
 
 /** A clock that moves on a second each time that it is read, from the morning of 6 January 2027. */
@@ -47,5 +48,6 @@ export async function service(client, fields = {}) {
   const id = await startCertificate(client, 'serviceQuick');
   const { customer, site, equipment } = splitCertificate();
   await save(client, id, { customer, site, equipment, result: 'pass', ...fields });
+  await linkToRecords(client, id);
   return id;
 }

@@ -56,19 +56,22 @@ export function duplicateAsService(
   return { ...draft, unitId: source.unitId, equipment: source.equipment };
 }
 
-/** The next system of the same installation: its make-up and settings, but nothing that was read, checked or signed. */
+/** The next system on the site, dated today: its make-up and settings, but no rooms, readings or signatures. */
 export function anotherSystem(source: Certificate, actor: Actor, newId: () => Id): Certificate {
   const draft = atSameSite(source, source.type, actor, 'From another system on this site');
-  const { equipment, pipework, vacuum, visitDate, nextServiceDate, serviceMonths, instruments } = source;
-  const unnumbered = (component: Component): Component => ({ ...component, id: newId(), serial: '' });
+  const { equipment, pipework, vacuum, nextServiceDate, serviceMonths, instruments } = source;
+  const unnumbered = (component: Component): Component => ({ ...component, id: newId(), serial: '', location: '' });
+  const sameDay = source.visitDate === draft.visitDate && !source.decommissioned;
   return {
     ...draft,
-    ...(source.decommissioned ? {} : { nextServiceDate, serviceMonths }),
-    visitDate,
+    ...(sameDay && { nextServiceDate, serviceMonths }),
     instruments,
     equipment: {
       ...equipment,
       serial: '',
+      plateUnreadable: false,
+      assetRef: '',
+      location: '',
       additionalChargeGrams: null,
       modules: equipment.modules.map(unnumbered),
       indoorUnits: equipment.indoorUnits.map(unnumbered),

@@ -28,13 +28,16 @@ function changing({ first, second, ancestor }: Drafts, read: (draft: Certificate
 }
 
 /** Each record's details as they were copied in by the side whose link to it stays. */
-function copiedInOf(drafts: Drafts, merged: Certificate): Subject | null {
+function copiedInOf(drafts: Drafts, merged: Certificate): Certificate['copiedIn'] {
   if (!drafts.first.copiedIn && !drafts.second.copiedIn) return null;
   const parts = LINKS.map(([id, details]) => {
     const sides = [...changing(drafts, (draft) => draft.copiedIn?.[details]), drafts.first, drafts.second];
     return [details, (sides.find((side) => side.copiedIn && side[id] === merged[id])?.copiedIn ?? merged)[details]];
   });
-  return Object.fromEntries(parts) as Subject;
+  const given = changing(drafts, (draft) => draft.copiedIn?.answers ?? []).flatMap(
+    (side) => side.copiedIn?.answers ?? [],
+  );
+  return { ...(Object.fromEntries(parts) as Subject), ...(given.length > 0 && { answers: [...new Set(given)] }) };
 }
 
 /** A signature stays only on the content that it was given for. */

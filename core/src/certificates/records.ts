@@ -279,8 +279,11 @@ export const certificate = group({
 
   /** Figures exactly as typed, by field path, so that a half-typed one survives. Emptied at submit. */
   typed: byKey(z.string()),
-  /** The records' details as they were copied in, so that submit writes back only what the engineer changed. */
-  copiedIn: maybe(subject),
+  /**
+   * The records' details as they were copied in, so that submit writes back only what the engineer changed.
+   * `answers` are what they have said of who and what it is about.
+   */
+  copiedIn: maybe(group({ ...subject.shape, answers: z.optional(z.array(z.string())) })),
   /** Values that lost a merge. */
   offers: list(offerSchema),
   snapshot: maybe(snapshot),

@@ -149,6 +149,11 @@ describe('copies', () => {
       factoryChargeGrams: 2400,
       additionalChargeGrams: null,
     });
+    expect([draft.equipment, ...draft.equipment.indoorUnits].map(({ location }) => location).join('')).toBe('');
+    expect(anotherSystem(source, master, newId)).toMatchObject({
+      visitDate: '2027-02-01',
+      nextServiceDate: '2028-02-01',
+    });
     expect(draft.pipework.runs[0]).toMatchObject({ liquidMm: 6.35, gramsPerMetre: 20, lengthM: null });
     expect(
       sections(draft).filter((key) => ['pressure', 'running', 'electrical', 'checklist', 'findings'].includes(key)),

@@ -1,11 +1,19 @@
 import { kgCell } from '../records/cells';
-import { defineKind } from '../records/definition';
+import type { Id } from '../records/common';
+import { defineKind, type Lookup, type Row } from '../records/definition';
 import { byField } from '../records/merging';
 import { oneLine } from '../reminders/wording';
+import { titleOf, type Part } from './details';
 import { mergeCustomers } from './erasure';
 import { customer, site, unit } from './records';
 
 /* These spreadsheets use the headings that the customer import reads. */
+
+/** A merged record keeps its row, which names the one that stayed. */
+function mergedCell(kind: Part, id: Id, body: object, lookup: Lookup): Row {
+  const kept = lookup.body<object>({ kind, schema: { customer, site, unit }[kind] }, id);
+  return { 'Merged into': kept && kept !== body ? titleOf(kind, kept) : null };
+}
 
 export const customerKind = defineKind({
   kind: 'customer',
@@ -20,7 +28,14 @@ export const customerKind = defineKind({
   concerns: () => false,
   table: {
     name: 'Customers',
-    row: ({ body }) => ({ Customer: body.name, Email: body.email, Phone: body.phone, Notes: body.notes }),
+    row: ({ id, body }, lookup) => ({
+      Customer: body.name,
+      Email: body.email,
+      Phone: body.phone,
+      Notes: body.notes,
+      'Postal address': body.postalAddress,
+      ...mergedCell('customer', id, body, lookup),
+    }),
   },
 });
 
@@ -37,10 +52,11 @@ export const siteKind = defineKind({
   concerns: () => false,
   table: {
     name: 'Sites',
-    row: ({ body }, lookup) => ({
+    row: ({ id, body }, lookup) => ({
       Customer: lookup.body(customerKind, body.customerId)?.name,
       'Site address': oneLine(body.address),
       Region: body.region,
+      ...mergedCell('site', id, body, lookup),
     }),
   },
 });
@@ -52,13 +68,13 @@ export const unitKind = defineKind({
   upgrades: {},
   parent: { field: 'siteId', of: siteKind },
   label: 'Unit',
-  name: ({ model, serial }) => [model, serial],
+  name: ({ assetRef, model, serial }) => [assetRef, model, serial],
   merge: byField(),
   traits: ['referable'],
   concerns: () => false,
   table: {
     name: 'Units',
-    row({ body }, lookup) {
+    row({ id, body }, lookup) {
       const site = lookup.body(siteKind, body.siteId);
       return {
         Customer: lookup.body(customerKind, site?.customerId)?.name,
@@ -72,6 +88,10 @@ export const unitKind = defineKind({
         'Additional charge (kg)': kgCell(body.additionalChargeGrams),
         'Other serial numbers': [...body.modules, ...body.indoorUnits].flatMap(({ serial }) => serial || []).join('; '),
         Retired: body.retired?.on,
+        'Asset reference': body.assetRef,
+        'Plate unreadable': body.plateUnreadable ? 'Yes' : null,
+        Replaced: body.replacedBy?.on,
+        ...mergedCell('unit', id, body, lookup),
       };
     },
   },

@@ -24,7 +24,7 @@ export type NamedUnit = Pick<Equipment, 'manufacturer' | 'model' | 'serial' | 'l
   Partial<Pick<Equipment, 'assetRef' | 'plateUnreadable'>>;
 
 /** An imported unit may have nothing but a date. */
-export function unitName({ manufacturer, model }: NamedUnit): string {
+export function unitName({ manufacturer, model }: Pick<Equipment, 'manufacturer' | 'model'>): string {
   return `${manufacturer} ${model}`.trim() || 'Air conditioning';
 }
 

@@ -1,5 +1,6 @@
 import { stateOf, type CertificateState } from '@hvac/core/certificates/state';
 import type { CertificateEvent, CertificateType } from '@hvac/core/certificates/records';
+import { serialText } from '@hvac/core/customers/naming';
 import type { Id, IsoDate } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
 import { deleteRows, insertRows } from '../rows';
@@ -16,6 +17,7 @@ export interface CertificateRow {
   address: string;
   equipment: string;
   serial: string;
+  assetRef: string;
   visitDate: IsoDate | null;
   customerId: Id | null;
   siteId: Id | null;
@@ -51,7 +53,8 @@ function rowOf({ id, body, issue }: Stored<'certificate'>): CertificateRow {
     customer: customer.name,
     address: site.address,
     equipment: `${equipment.manufacturer} ${equipment.model}`.trim(),
-    serial: equipment.serial,
+    serial: serialText(equipment),
+    assetRef: equipment.assetRef,
     visitDate: body.visitDate,
     customerId: body.customerId,
     siteId: body.siteId,
@@ -62,7 +65,7 @@ function rowOf({ id, body, issue }: Stored<'certificate'>): CertificateRow {
     supersededBy: null,
     toEmail: 0,
     sortKey: `${body.updatedAt} ${id.slice(0, 8)}`,
-    search: searchText([issue?.number ?? '', customer.name, ...serials]),
+    search: searchText([issue?.number ?? '', customer.name, equipment.assetRef, ...serials]),
   };
 }
 
@@ -75,7 +78,7 @@ export const certificatesProjection: Projection = {
     CREATE TABLE certificates (
       id TEXT PRIMARY KEY, state TEXT, type TEXT, number TEXT, customer TEXT, address TEXT, equipment TEXT, serial TEXT,
       visitDate TEXT, customerId TEXT, siteId TEXT, unitId TEXT, engineerId TEXT, correctsId TEXT, conflictOf TEXT,
-      supersededBy TEXT, toEmail INTEGER, sortKey TEXT, search TEXT
+      supersededBy TEXT, toEmail INTEGER, sortKey TEXT, search TEXT, assetRef TEXT
     );
     CREATE INDEX certificates_order ON certificates (sortKey, search);
     CREATE INDEX certificates_open ON certificates (state, sortKey) WHERE state <> 'issued';

@@ -1,22 +1,16 @@
 import { afterErasure, erased } from '@hvac/core/customers/erasure';
 import type { Id } from '@hvac/core/records/common';
-import type { Kind } from '@hvac/core/records/kinds';
-import { kindsDeletedWith } from '@hvac/core/records/links';
+import { definitionOf, type Kind } from '@hvac/core/records/kinds';
+import { kindsDeletedWith, parentOf } from '@hvac/core/records/links';
+import { CERTIFICATES_OF } from '../certificates/list';
 import { RecordGone } from '../errors';
 import type { Reader, Records, Writer } from '../types';
-import { allIds } from './survivors';
+import { allIds, survivorId } from './survivors';
 
 export type Removable = 'customer' | 'site' | 'unit' | 'job';
 
-/** A certificate belongs to the customer and site that it names, and to those where its unit now stands. */
-const CERTIFICATES_OF: Record<Removable, string> = {
-  customer: `customerId = ?1 OR unitId IN (SELECT u.id FROM sites s JOIN units u ON u.siteId = s.id WHERE s.customerId = ?1)`,
-  site: `siteId = ?1 OR unitId IN (SELECT id FROM units WHERE siteId = ?1)`,
-  unit: 'unitId = ?1',
-  job: '?1 IS NULL',
-};
-
 async function certificateCounts(reader: Reader, kind: Removable, id: Id): Promise<{ issued: number; open: number }> {
+  if (kind === 'job') return { issued: 0, open: 0 };
   const rows = await reader.query<{ state: string }>(`SELECT state FROM certificates WHERE ${CERTIFICATES_OF[kind]}`, [
     id,
   ]);
@@ -45,11 +39,22 @@ export async function requireRemovable(reader: Reader, kind: Removable, id: Id):
   if (open > 0) throw unfinished(kind, open);
 }
 
+export const parentField = (kind: Kind): string => definitionOf(kind)?.parent?.field ?? '';
+
 async function removeTree(writer: Writer, kind: Kind, id: Id): Promise<void> {
+  const ids = await allIds(writer, id);
   for (const childKind of kindsDeletedWith(kind)) {
-    for (const child of await writer.list(childKind, { parentId: id })) await removeTree(writer, childKind, child.id);
+    for (const parentId of ids) {
+      for (const child of await writer.list(childKind, { parentId })) {
+        const survivor = await writer.get(childKind, await survivorId(writer, child.id));
+        const home = parentOf(childKind, survivor?.body);
+        // One that was merged into a record elsewhere lives on there, with its label and whatever names it.
+        if (home && !ids.includes(home)) await writer.patch(childKind, child.id, { [parentField(childKind)]: home });
+        else await removeTree(writer, childKind, child.id);
+      }
+    }
   }
-  await writer.remove(kind, id);
+  for (const each of ids.reverse()) await writer.remove(kind, each);
 }
 
 /** With everything beneath it. Refused while any certificate refers to one of them. */

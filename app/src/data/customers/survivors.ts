@@ -46,6 +46,12 @@ export async function getSurvivor<K extends Mergeable>(
   return id ? reader.get(kind, await survivorId(reader, id)) : null;
 }
 
+/** Each merged-away id with its survivor, for work on many records at once. */
+export async function mergedIds(reader: Reader): Promise<Map<Id, Id>> {
+  const rows = await reader.query<{ id: Id; survivor: Id }>('SELECT id, survivor FROM merged');
+  return new Map(rows.map(({ id, survivor }) => [id, survivor]));
+}
+
 /** For later projections: the units that the batch in hand merged, parted or put under another surviving site. */
 export async function regroupedUnits(sql: Sql): Promise<Id[]> {
   const rows = await sql.all<{ id: Id }>(

@@ -6,6 +6,7 @@ import type { Id, IsoDate } from '@hvac/core/records/common';
 import type { Customer, Site, Unit } from '@hvac/core/customers/records';
 import type { Client } from '../../sync/types';
 import { newUnit } from '../customers/newUnit';
+import { mergedIds } from '../customers/survivors';
 import type { Reader } from '../types';
 import { erasedAmong, namelessTest } from './erased';
 import { Directory, FITS, UnitPool, linkedRows, type Known } from './matching';
@@ -41,21 +42,36 @@ const describesUnit = (row: CustomerRow): boolean =>
 
 async function loadDirectory(records: Reader): Promise<[Directory, UnitPool, Set<Id>]> {
   const [directory, pool] = [new Directory(), new UnitPool()];
-  const customers = new Map((await records.list('customer')).map(({ id, body }) => [id, { id, body: { ...body } }]));
-  const sites = new Map((await records.list('site')).map(({ id, body }) => [id, { id, body }]));
-  for (const customer of customers.values()) directory.addCustomer(customer);
-  for (const site of sites.values()) {
-    const customer = customers.get(site.body.customerId);
-    if (customer) directory.addCustomer(customer, site.body.address);
-    directory.addSite(site);
+  const merged = await mergedIds(records);
+  const survivor = (id: Id = ''): Id => merged.get(id) ?? id;
+  const copies = <Body>(list: Known<Body>[]): Map<Id, Known<Body>> =>
+    new Map(list.map(({ id, body }) => [id, { id, body: { ...body } }]));
+  const customers = copies(await records.list('customer'));
+  const sites = copies(await records.list('site'));
+  const units = copies(await records.list('unit'));
+
+  // A file may still use a merged record's name, address or serial, and each of them leads to its survivor.
+  const former = new Map<Id, Customer[]>();
+  for (const { id, body } of customers.values()) {
+    if (!merged.has(id)) continue;
+    former.set(survivor(id), [...(former.get(survivor(id)) ?? []), body]);
+    customers.delete(id);
   }
-  for (const { id, body } of await records.list('unit')) {
-    const unit = { id, body: { ...body } };
-    const customer = customers.get(sites.get(body.siteId)?.body.customerId ?? '');
-    if (!customer) continue;
-    directory.addCustomer(customer, '', body.serial);
-    directory.addSerial(customer.id, unit);
-    pool.add(unit);
+  for (const customer of customers.values()) directory.addCustomer(customer, '', '', former.get(customer.id));
+  for (const { id, body } of sites.values()) {
+    const site = sites.get(survivor(id));
+    const customer = customers.get(survivor(body.customerId));
+    if (!site || !customer) continue;
+    directory.addCustomer(customer, body.address, '', former.get(customer.id));
+    directory.addSite(site, customer.id, body.address);
+  }
+  for (const { id, body } of units.values()) {
+    const unit = units.get(survivor(id));
+    const customer = customers.get(survivor(sites.get(survivor(body.siteId))?.body.customerId));
+    if (!unit || !customer) continue;
+    directory.addCustomer(customer, '', body.serial, former.get(customer.id));
+    directory.addSerial(customer.id, unit, body);
+    if (unit.id === id) pool.add(unit, survivor(body.siteId));
   }
   const erased = await erasedAmong(records, [...customers.values()]);
   for (const customer of customers.values()) if (erased.has(customer.id)) directory.addErased(customer);

@@ -57,9 +57,10 @@ export class Directory {
   private readonly sites = new Map<string, Known<Site>>();
   private readonly bySerial = new Map<string, Known<Unit>>();
 
-  /** Once for each address and serial number that the customer is known by. */
-  addCustomer(customer: Known<Customer>, address: string = '', serial: string = ''): void {
-    for (const mark of [nameKey(customer.body.name), ...marksOf(customer.body, address, serial)]) {
+  /** Once for each address and serial number that the customer is known by. `former` were merged into them. */
+  addCustomer(customer: Known<Customer>, address: string = '', serial: string = '', former: Customer[] = []): void {
+    const marks = [customer.body, ...former].flatMap((each) => [nameKey(each.name), ...marksOf(each, address, serial)]);
+    for (const mark of marks) {
       // Where namesakes share a mark, every import must settle on the same one.
       if (customer.id <= (this.customers.get(mark)?.id ?? customer.id)) this.customers.set(mark, customer);
     }
@@ -86,16 +87,16 @@ export class Directory {
     return rows.every(fits) ? namesake : rows.some(({ address }) => address) ? undefined : erased;
   }
 
-  addSite(site: Known<Site>): void {
-    this.sites.set(`${site.body.customerId} ${addressKey(site.body.address)}`, site);
+  addSite(site: Known<Site>, customerId: Id = site.body.customerId, address: string = site.body.address): void {
+    this.sites.set(`${customerId} ${addressKey(address)}`, site);
   }
 
   site(customerId: Id, address: string): Known<Site> | undefined {
     return this.sites.get(`${customerId} ${addressKey(address)}`);
   }
 
-  addSerial(customerId: Id, unit: Known<Unit>): void {
-    for (const { serial } of [unit.body, ...unit.body.modules, ...unit.body.indoorUnits]) {
+  addSerial(customerId: Id, unit: Known<Unit>, as: Unit = unit.body): void {
+    for (const { serial } of [as, ...as.modules, ...as.indoorUnits]) {
       if (searchKey(serial)) this.bySerial.set(`${customerId} ${searchKey(serial)}`, unit);
     }
   }
@@ -115,8 +116,8 @@ export class UnitPool {
   private readonly shelves = new Map<string, Map<Known<Unit>, Description>>();
   private readonly claimed = new Set<Known<Unit>>();
 
-  add(unit: Known<Unit>): void {
-    const { siteId, importedDue } = unit.body;
+  add(unit: Known<Unit>, siteId: Id): void {
+    const { importedDue } = unit.body;
     const description = describe(unit.body);
     const shelves = [`${description} ${importedDue?.dueOn ?? null}`, `${description}`, 'any'];
     if (!description[0]) shelves.push('unnumbered');

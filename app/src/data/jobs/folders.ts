@@ -1,6 +1,7 @@
 import type { Id, MediaRef, Photo } from '@hvac/core/records/common';
 import type { Job } from '@hvac/core/jobs/records';
 import type { Client } from '../../sync/types';
+import { allIds, getSurvivor } from '../customers/survivors';
 import type { Reader } from '../types';
 
 export interface JobFolder extends Job {
@@ -16,7 +17,10 @@ export const MOST_DOCUMENT_MB: number = 50;
 
 /** Unscheduled jobs first, then the latest. */
 export async function jobsOf(reader: Reader, customerId: Id): Promise<(Job & { id: Id })[]> {
-  const jobs = (await reader.list('job', { parentId: customerId })).map(({ id, body }) => ({ ...body, id }));
+  const jobs: (Job & { id: Id })[] = [];
+  for (const parentId of await allIds(reader, customerId)) {
+    for (const { id, body } of await reader.list('job', { parentId })) jobs.push({ ...body, id });
+  }
   const when = (job: Job): number => (job.scheduledAt ? Date.parse(job.scheduledAt) : Number.MAX_SAFE_INTEGER);
   return jobs.sort((a, b) => when(b) - when(a) || a.title.localeCompare(b.title));
 }
@@ -24,7 +28,7 @@ export async function jobsOf(reader: Reader, customerId: Id): Promise<(Job & { i
 export async function jobFolder(reader: Reader, id: Id): Promise<JobFolder | null> {
   const job = await reader.get('job', id);
   if (!job) return null;
-  const customer = await reader.get('customer', job.body.customerId);
+  const customer = await getSurvivor(reader, 'customer', job.body.customerId);
   const items = (await reader.list('jobItem', { parentId: id }))
     .map((item) => ({ ...item.body, id: item.id }))
     .sort((a, b) => (a.addedAt + a.id < b.addedAt + b.id ? -1 : 1));

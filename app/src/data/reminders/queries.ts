@@ -6,6 +6,7 @@ import { ALL_TIME, PERIODS, periodOf, periodRanges, type Period } from '@hvac/co
 import { LEAK_REMINDER_DAYS, NOTICE_DAYS, type DueItem } from '@hvac/core/reminders/plan';
 import { workload, type MonthLoad, type Rhythm } from '@hvac/core/reminders/workload';
 import type { SqlValue } from '../ports';
+import { mergedIds } from '../customers/survivors';
 import type { Reader } from '../types';
 import { IN_SCOPE, type Scope } from './counts';
 import { IN_LIST } from './units';
@@ -136,11 +137,13 @@ export async function dueItems(records: Reader, scope: Scope, today: IsoDate): P
 export async function calendarEvents(records: Reader, scope: Scope, today: IsoDate): Promise<CalendarEvent[]> {
   const units = await dueUnits(records, { scope, period: null, remindedOn: null }, today);
   const jobs = (await records.list('job')).filter(({ body }) => body.scheduledAt);
-  const owners = await records.getMany('customer', [...new Set(jobs.map(({ body }) => body.customerId))]);
+  const merged = await mergedIds(records);
+  const ownerOf = ({ customerId }: { customerId: Id }): Id => merged.get(customerId) ?? customerId;
+  const owners = await records.getMany('customer', [...new Set(jobs.map(({ body }) => ownerOf(body)))]);
   const customers = new Map(owners.map(({ id, body }) => [id, body]));
   return [
     ...units.flatMap((due) => dueEvents(due, today)),
-    ...jobs.flatMap(({ id, body }) => jobEvents(id, body, customers.get(body.customerId))),
+    ...jobs.flatMap(({ id, body }) => jobEvents(id, body, customers.get(ownerOf(body)))),
   ];
 }
 

@@ -47,7 +47,7 @@ export function CertificateCard({ row, children, ...card }: Props): ReactElement
           text: [TYPE_LABELS[row.type], row.visitDate && formatDate(row.visitDate)].filter(Boolean).join(' · '),
         },
         { icon: 'place', text: row.address.replace(/\s*\n\s*/g, ', ') },
-        { icon: 'ac-unit', text: [row.equipment, row.serial].filter(Boolean).join(' · ') },
+        { icon: 'ac-unit', text: [row.assetRef, row.equipment, row.serial].filter(Boolean).join(' · ') },
       ]}
     >
       {children}

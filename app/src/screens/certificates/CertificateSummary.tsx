@@ -27,6 +27,7 @@ export function CertificateSummary({ certificate: { body }, row }: CertificateDe
           facts={[
             ['Unit', row.equipment],
             ['Serial', row.serial],
+            ['Asset reference', row.assetRef],
             ...facts.map(({ label, value }) => [label, value] as const),
           ]}
         />

@@ -27,7 +27,7 @@ export function CertificateHistory({ of }: { of: { unitId: Id } | { customerId: 
       key: row.id,
       title: TYPE_LABELS[row.type],
       caption: dotted(row.visitDate && formatDate(row.visitDate), row.number, !standing && stateBadge(row).label),
-      detail: 'unitId' in of ? undefined : dotted(row.equipment, row.serial),
+      detail: 'unitId' in of ? undefined : dotted(row.assetRef, row.equipment, row.serial),
       icon: standing ? 'check' : row.supersededBy ? 'history' : 'edit',
       current: row.state !== 'issued',
       onPress: () => nav.go('CertificateDetail', { id: row.id }),

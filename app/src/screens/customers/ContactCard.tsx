@@ -1,15 +1,21 @@
-import type { Customer } from '@hvac/core/customers/records';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
 import { Text } from '../../components/Text';
+import type { CustomerDetail } from '../../data/customers/details';
 import { writeTo } from '../../store/customers/records';
 import { callCustomer } from '../../store/reminders/due';
 
 /** Lets a long address wrap at its @, and not in the middle of a word. */
 const breakable = (email: string): string => email.replace('@', '\u200B@');
 
-export function ContactCard({ customer: { email, phone, notes } }: { customer: Customer }): ReactElement {
+export function ContactCard({ customer }: { customer: CustomerDetail }): ReactElement {
+  const { email, phone, postalAddress, notes, merged } = customer;
+  const texts = Object.entries({
+    'Postal address': postalAddress,
+    Notes: notes,
+    'From merged records': merged.join('\n'),
+  });
   return (
     <>
       {phone || email ? (
@@ -20,12 +26,14 @@ export function ContactCard({ customer: { email, phone, notes } }: { customer: C
           ) : null}
         </MenuGroup>
       ) : null}
-      {notes ? (
-        <Card gap="xs">
-          <Text variant="caps">Notes</Text>
-          <Text selectable>{notes}</Text>
-        </Card>
-      ) : null}
+      {texts.map(([title, text]) =>
+        text ? (
+          <Card key={title} gap="xs">
+            <Text variant="caps">{title}</Text>
+            <Text selectable>{text}</Text>
+          </Card>
+        ) : null,
+      )}
     </>
   );
 }

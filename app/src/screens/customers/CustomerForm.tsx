@@ -1,6 +1,6 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Customer, Region } from '@hvac/core/customers/records';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
 import { optionalEmail, required } from '../../components/fieldRules';
@@ -41,15 +41,24 @@ export function EditCustomerForm({
   customer: Customer & { id: Id };
   onClose(): void;
 }): ReactElement {
-  const { id, name, email, phone } = customer;
+  const [opened] = useState(customer);
+  const { id, name, email, phone, postalAddress = '' } = opened;
   return (
     <FormSheet
       title="Edit customer"
-      values={{ name, email, phone, notes: customer.notes }}
-      onSave={(changed) => editRecord('customer', id, changed)}
+      values={{ name, email, phone, postalAddress, notes: opened.notes }}
+      onSave={(changed) => editRecord('customer', id, changed, opened)}
       onClose={onClose}
     >
       <ContactFields />
+      <FormText
+        name="postalAddress"
+        label="Postal address"
+        hint="For the F-Gas log, if it is not the site’s."
+        multiline
+        autoCapitalize="words"
+        maxLength={500}
+      />
       {notes}
     </FormSheet>
   );

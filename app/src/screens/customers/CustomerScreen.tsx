@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { Button, IconButton } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { Segmented } from '../../components/Choice';
-import { DeleteButton } from '../../components/DeleteButton';
-import { Section } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import { useParams } from '../../navigation/useNav';
-import { askToErase, removal, useCustomer } from '../../store/customers/records';
+import { useCustomer } from '../../store/customers/records';
 import { useReadOnly } from '../../store/team/readOnly';
 import { CertificateHistory } from './CertificateHistory';
 import { ContactCard } from './ContactCard';
 import { EditCustomerForm } from './CustomerForm';
 import { JobList } from '../jobs/JobList';
+import { RecordMenu } from './RecordMenu';
 import { SiteList } from './SiteList';
 
 const VIEWS = [
@@ -21,16 +20,24 @@ const VIEWS = [
 ] as const;
 
 export default function CustomerScreen(): ReactElement {
-  const { id } = useParams('Customer');
+  const opened = useParams('Customer').id;
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('sites');
   const [editing, setEditing] = useState(false);
-  const live = useCustomer(id);
+  const live = useCustomer(opened);
+  const id = live.data?.id ?? opened;
   const editable = !useReadOnly() && Boolean(live.data);
 
   return (
     <Screen
       title={live.data?.name ?? 'Customer'}
-      actions={editable && <IconButton icon="edit" label="Edit customer" onPress={() => setEditing(true)} />}
+      actions={
+        editable && (
+          <>
+            <IconButton icon="edit" label="Edit customer" onPress={() => setEditing(true)} />
+            <RecordMenu part="customer" id={id} />
+          </>
+        )
+      }
     >
       <Loaded live={live} what="customer">
         {(customer) => (
@@ -40,20 +47,6 @@ export default function CustomerScreen(): ReactElement {
             {view === 'sites' && <SiteList customer={customer} />}
             {view === 'jobs' && <JobList customerId={id} />}
             {view === 'history' && <CertificateHistory of={{ customerId: id }} />}
-            {editable && (
-              <Section title="Their data">
-                <Button
-                  variant="outline"
-                  icon="person-off"
-                  label="Erase contact details"
-                  onPress={() => askToErase(id)}
-                />
-                <DeleteButton
-                  {...removal('customer', id)}
-                  message="Their sites, units and job folders are deleted too, on every device."
-                />
-              </Section>
-            )}
             {editing && <EditCustomerForm customer={customer} onClose={() => setEditing(false)} />}
           </>
         )}

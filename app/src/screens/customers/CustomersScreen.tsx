@@ -2,6 +2,7 @@ import type { Id } from '@hvac/core/records/common';
 import { counted, oneLine } from '@hvac/core/reminders/wording';
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton } from '../../components/Button';
+import { Stack } from '../../components/Layout';
 import { ListCard } from '../../components/ListCard';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
@@ -13,6 +14,7 @@ import { useNav } from '../../navigation/useNav';
 import { useCustomerSearch } from '../../store/customers/queries';
 import { useReadOnly } from '../../store/team/readOnly';
 import { NewCustomerForm } from './CustomerForm';
+import { Strays } from './Strays';
 
 const PAGE = 30;
 
@@ -63,7 +65,7 @@ function CustomerList({ open, shown }: { open(id: Id): void; shown: Id | null })
     <EmptyState
       icon="search-off"
       title="No matches"
-      message="Try part of a name, a postcode or a serial number."
+      message="Try part of a name, a postcode, a serial number or an asset reference."
       action={{ label: 'Show all', onPress: () => search('') }}
     />
   );
@@ -76,7 +78,12 @@ function CustomerList({ open, shown }: { open(id: Id): void; shown: Id | null })
       <List
         data={rows.data ?? []}
         keyExtractor={({ id }) => id}
-        ListHeaderComponent={<SearchField label="Search name, address or serial" value={text} onChangeText={search} />}
+        ListHeaderComponent={
+          <Stack>
+            <SearchField label="Search name, address or serial" value={text} onChangeText={search} />
+            <Strays />
+          </Stack>
+        }
         ListEmptyComponent={<Loaded live={rows}>{() => (text.trim() ? noMatch : <NoCustomers onAdd={add} />)}</Loaded>}
         renderItem={({ item }) => (
           <CustomerCard row={item} selected={item.id === shown} onPress={() => open(item.id)} />

@@ -1,13 +1,12 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Region } from '@hvac/core/customers/records';
 import type { ReactElement } from 'react';
-import { DeleteButton } from '../../components/DeleteButton';
 import { FormChoice } from '../../components/FormChoice';
 import { FormSheet } from '../../components/FormSheet';
 import { FormText } from '../../components/FormText';
 import { required } from '../../components/fieldRules';
 import type { SiteRow } from '../../data/customers/queries';
-import { addRecord, editRecord, removal } from '../../store/customers/records';
+import { addRecord, editRecord } from '../../store/customers/records';
 
 const REGIONS: readonly { value: Region; label: string }[] = [
   { value: 'GB', label: 'Great Britain' },
@@ -47,7 +46,6 @@ export function SiteForm({ customerId, site, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <SiteFields />
-      {site && <DeleteButton {...removal('site', site.id)} message="Its units are deleted too." onDeleted={onClose} />}
     </FormSheet>
   );
 }

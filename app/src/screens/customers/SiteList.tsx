@@ -1,3 +1,4 @@
+import { unitMarks } from '@hvac/core/customers/naming';
 import { oneLine, unitName } from '@hvac/core/reminders/wording';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,7 @@ import { colours, size, space } from '../../constants/theme';
 import type { CustomerDetail, SiteWithUnits } from '../../data/customers/details';
 import { useNav } from '../../navigation/useNav';
 import { useReadOnly } from '../../store/team/readOnly';
+import { RecordMenu } from './RecordMenu';
 import { SiteForm } from './SiteForm';
 import { dotted } from './dotted';
 
@@ -31,14 +33,19 @@ function SiteCard({ site, onEdit }: { site: SiteWithUnits; onEdit?: () => void }
           </Text>
           {site.region === 'NI' && <Text variant="muted">Northern Ireland</Text>}
         </Stack>
-        {onEdit && <IconButton icon="edit" label={`Edit site ${address}`} onPress={onEdit} />}
+        {onEdit && (
+          <Row gap="none">
+            <IconButton icon="edit" label={`Edit site ${address}`} onPress={onEdit} />
+            <RecordMenu part="site" id={site.id} name={`site ${address}`} />
+          </Row>
+        )}
       </Row>
       {site.units.slice(0, shown).map((unit) => (
         <MenuRow
           key={unit.id}
           icon="ac-unit"
           label={unitName(unit)}
-          detail={dotted(unit.location, unit.serial, unit.refrigerant)}
+          detail={dotted(unitMarks(unit), unit.refrigerant, unit.replacedBy && 'Replaced')}
           onPress={() => nav.go('Unit', { id: unit.id })}
         />
       ))}

@@ -1,6 +1,7 @@
 import { blankComponent } from '@hvac/core/certificates/blank';
 import { kgText } from '@hvac/core/certificates/fgas/format';
 import { findRefrigerant } from '@hvac/core/certificates/fgas/refrigerants';
+import { PLATE_UNREADABLE } from '@hvac/core/customers/naming';
 import type { Id } from '@hvac/core/records/common';
 import { unitName } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
@@ -8,7 +9,6 @@ import { useController, useFieldArray, useFormContext, useWatch } from 'react-ho
 import { Button, IconButton } from '../../components/Button';
 import { FormText } from '../../components/FormText';
 import { Card, Row, Section } from '../../components/Layout';
-import { required } from '../../components/fieldRules';
 import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { getClient } from '../../store/client';
@@ -64,7 +64,13 @@ function ScanPlate(): ReactElement {
   );
 }
 
-export function UnitFields({ unitId }: { unitId?: Id }): ReactElement {
+const NEEDED = `Enter the serial number from the data plate, or switch on “${PLATE_UNREADABLE}”.`;
+
+/** An imported unit may have come with no serial, and the office can edit the rest without one. */
+export function UnitFields({ unitId, unnumbered }: { unitId?: Id; unnumbered?: boolean }): ReactElement {
+  const { getValues } = useFormContext();
+  const answered = (text: string): true | string =>
+    Boolean(unnumbered || text.trim() || getValues('plateUnreadable')) || NEEDED;
   const [serial, refrigerant]: string[] = useWatch({ name: ['serial', 'refrigerant'] });
   const twin = useUnitsWithSerial(serial ?? '').find(({ id }) => id !== unitId);
   const unlisted = refrigerant?.trim() && !findRefrigerant(refrigerant);
@@ -81,8 +87,10 @@ export function UnitFields({ unitId }: { unitId?: Id }): ReactElement {
             entry="code"
             maxLength={100}
             hint={twin && `Another unit on record has this serial number: ${unitName(twin)}.`}
-            rules={required('Enter the serial number from the data plate.')}
+            rules={{ validate: answered }}
           />
+          <Flag name="plateUnreadable" label={PLATE_UNREADABLE} />
+          <FormText name="assetRef" label="Asset reference" entry="code" maxLength={100} />
           <FormText name="location" label="Location" maxLength={200} />
         </Card>
         <Components name="modules" heading="Outdoor module" first={2} />

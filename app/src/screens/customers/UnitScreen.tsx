@@ -1,9 +1,11 @@
 import { fgasFacts } from '@hvac/core/certificates/fgas/facts';
+import { titleOf } from '@hvac/core/customers/details';
+import { serialText, unitMarks } from '@hvac/core/customers/naming';
+import { formatDate } from '@hvac/core/dates/dates';
 import type { Component } from '@hvac/core/customers/records';
 import { oneLine, unitName } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '../../components/Button';
-import { DeleteButton } from '../../components/DeleteButton';
 import { Facts, type Fact } from '../../components/Facts';
 import { Card, Divider, Section } from '../../components/Layout';
 import { MenuGroup, MenuRow } from '../../components/Menu';
@@ -11,13 +13,14 @@ import { Screen } from '../../components/Screen';
 import { Loaded } from '../../components/States';
 import type { UnitDetail } from '../../data/customers/details';
 import { useNav, useParams } from '../../navigation/useNav';
-import { removal, useUnit } from '../../store/customers/records';
+import { useUnit } from '../../store/customers/records';
 import { useReadOnly } from '../../store/team/readOnly';
 import { UnitDueDates } from '../reminders/UnitDueDates';
 import { UnitQr } from '../labels/UnitQr';
 import { RecordExport } from '../stock/RecordExport';
 import { CertificateHistory } from './CertificateHistory';
 import { dotted } from './dotted';
+import { RecordMenu } from './RecordMenu';
 
 function componentFacts(components: readonly Component[], heading: string, first: number): Fact[] {
   return components.map(({ model, serial, location }, index) => [
@@ -34,7 +37,8 @@ function EquipmentCard({ unit, site }: UnitDetail): ReactElement {
         facts={[
           ['Manufacturer', unit.manufacturer],
           ['Model', unit.model],
-          ['Serial number', unit.serial],
+          ['Serial number', serialText(unit)],
+          ['Asset reference', unit.assetRef],
           ['Location', unit.location],
           ...fgasFacts(unit, site.region),
         ]}
@@ -63,18 +67,48 @@ function Owner({ customerId, customerName, site }: UnitDetail): ReactElement | n
   );
 }
 
+function Succession({ unit, successor, predecessors }: UnitDetail): ReactElement | null {
+  const nav = useNav();
+  const since = unit.replacedBy && formatDate(unit.replacedBy.on);
+  const rows = [
+    ...(successor ? [{ ...successor, label: `Replaced on ${since} by` }] : []),
+    ...predecessors.map((each) => ({ ...each, label: 'Took the place of' })),
+  ];
+  return rows.length === 0 ? null : (
+    <MenuGroup>
+      {rows.map(({ id, body, label }) => (
+        <MenuRow
+          key={id}
+          icon="swap-horiz"
+          label={label}
+          detail={titleOf('unit', body)}
+          onPress={() => nav.go('Unit', { id })}
+        />
+      ))}
+    </MenuGroup>
+  );
+}
+
 export default function UnitScreen(): ReactElement {
   const nav = useNav();
-  const { id } = useParams('Unit');
-  const live = useUnit(id);
+  const opened = useParams('Unit').id;
+  const live = useUnit(opened);
+  const id = live.data?.id ?? opened;
   const unit = live.data?.unit;
   const editable = !useReadOnly() && Boolean(unit);
 
   return (
     <Screen
       title={unit ? unitName(unit) : 'Unit'}
-      subtitle={unit && dotted(unit.serial, unit.location)}
-      actions={editable && <IconButton icon="edit" label="Edit unit" onPress={() => nav.go('EditUnit', { id })} />}
+      subtitle={unit && unitMarks(unit)}
+      actions={
+        editable && (
+          <>
+            <IconButton icon="edit" label="Edit unit" onPress={() => nav.go('EditUnit', { id })} />
+            <RecordMenu part="unit" id={id} replaced={Boolean(unit?.replacedBy)} />
+          </>
+        )
+      }
       footer={
         editable && (
           <Button
@@ -89,6 +123,7 @@ export default function UnitScreen(): ReactElement {
       <Loaded live={live} what="unit">
         {(detail) => (
           <>
+            <Succession {...detail} />
             <Owner {...detail} />
             <UnitDueDates unitId={id} />
             <Section title="Service history">
@@ -101,7 +136,6 @@ export default function UnitScreen(): ReactElement {
             <Section title="QR label">
               <UnitQr unitId={id} token={detail.unit.qrToken} />
             </Section>
-            <DeleteButton {...removal('unit', id)} message="Its QR label will stop working." />
           </>
         )}
       </Loaded>

@@ -1,6 +1,6 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Job } from '@hvac/core/jobs/records';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { DateTimeField } from '../../components/DateField';
 import { FormSheet } from '../../components/FormSheet';
@@ -24,13 +24,15 @@ interface Props {
 
 export function JobForm({ customerId, job, onClose }: Props): ReactElement {
   const nav = useNav();
-  const { title = '', notes = '', scheduledAt = null } = job ?? {};
+  const { title = '', notes = '', scheduledAt = null } = useState(job)[0] ?? {};
   return (
     <FormSheet
       title={job ? 'Edit job' : 'Add job'}
       values={{ title, notes, scheduledAt }}
       onSave={async (changed, all) =>
-        job ? editRecord('job', job.id, changed) : nav.go('Job', { id: await addRecord('job', { ...all, customerId }) })
+        job
+          ? editRecord('job', job.id, changed, { notes })
+          : nav.go('Job', { id: await addRecord('job', { ...all, customerId }) })
       }
       onClose={onClose}
     >

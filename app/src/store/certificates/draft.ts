@@ -7,7 +7,6 @@ import { AppState } from 'react-native';
 import { actorOf } from '../../data/certificates/actor';
 import { Autosave, type AutosaveEvents } from '../../data/certificates/autosave';
 import { openDraft } from '../../data/certificates/opening';
-import { subjectEdit, type SubjectIds } from '../../data/certificates/subjects';
 import { unsavedTextOf } from '../../platform/unsavedText';
 import { getClient } from '../client';
 import { confirm } from '../feedback';
@@ -25,8 +24,6 @@ export interface Editing extends Pick<DraftForm, 'get' | 'subscribe'> {
   change(edit: Edit): Promise<void> | undefined;
   /** The same, for a keystroke. */
   type(edit: Edit): Promise<void> | undefined;
-  /** Copies a known customer, site or unit into the draft. */
-  link(ids: SubjectIds): Promise<void>;
   /** Resolves once every change has been validated and the database has it. */
   saved(): Promise<void>;
 }
@@ -87,7 +84,6 @@ function createEditing(id: Id, { get, set, subscribe, settle }: DraftForm, autos
     subscribe,
     change,
     type: (edit) => change(edit, true),
-    link: async (ids) => change(await subjectEdit(client.records, ids)),
     async saved() {
       await cylinders.settled();
       await Promise.all([settle(), autosave.flush()]);

@@ -10,7 +10,8 @@ import type { CertificateRow } from '../../data/certificates/projection';
 import { getClient, useStanding } from '../client';
 import { useLive, type Live } from '../live';
 
-const KINDS = ['certificate', 'certificateEvent'] as const;
+/** A merge or a move changes whose history a certificate is in. */
+const KINDS = ['certificate', 'certificateEvent', 'customer', 'site', 'unit'] as const;
 
 export function useCertificateRows(query: CertificateQuery): Live<CertificateRow[]> {
   return useLive(KINDS, ({ records }) => listCertificates(records, query), [query]);

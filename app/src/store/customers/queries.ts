@@ -23,11 +23,13 @@ export function useCustomerSearch(text: string, limit: number): Live<CustomerRow
 }
 
 export function useSites(customerId: Id | null): Live<SiteRow[]> {
-  return useLive(['site'], async ({ records }) => (customerId ? sitesOf(records, customerId) : []), [customerId]);
+  return useLive(['customer', 'site'], async ({ records }) => (customerId ? sitesOf(records, customerId) : []), [
+    customerId,
+  ]);
 }
 
 export function useUnits(siteId: Id | null): Live<UnitRow[]> {
-  return useLive(['unit'], async ({ records }) => (siteId ? unitsOf(records, { siteId }) : []), [siteId]);
+  return useLive(['site', 'unit'], async ({ records }) => (siteId ? unitsOf(records, { siteId }) : []), [siteId]);
 }
 
 /** Up to three models seen before that begin with the text. */

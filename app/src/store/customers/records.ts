@@ -3,6 +3,7 @@ import type { Customer, Equipment, Site } from '@hvac/core/customers/records';
 import type { Bodies } from '@hvac/core/records/kinds';
 import { Linking } from 'react-native';
 import { customerDetail, unitDetail, type CustomerDetail, type UnitDetail } from '../../data/customers/details';
+import { addBeneath, saveEdit } from '../../data/customers/editing';
 import { newUnit } from '../../data/customers/newUnit';
 import {
   eraseContactDetails,
@@ -35,18 +36,18 @@ export function addCustomer(customer: Customer, site: Omit<Site, 'customerId'>):
   });
 }
 
-export async function addRecord<K extends Removable>(kind: K, body: Bodies[K]): Promise<Id> {
-  const { records, newId } = getClient();
-  const id = newId();
-  await records.put(kind, id, body);
-  return id;
-}
+export const addRecord = <K extends 'site' | 'unit' | 'job'>(kind: K, body: Bodies[K]): Promise<Id> =>
+  addBeneath(getClient(), kind, body);
 
 export const addUnit = (siteId: Id, equipment: Equipment): Promise<Id> =>
   addRecord('unit', newUnit(getClient(), siteId, equipment));
 
-export const editRecord = <K extends Removable>(kind: K, id: Id, fields: Partial<Bodies[K]>): Promise<void> =>
-  getClient().records.patch(kind, id, fields);
+export const editRecord = <K extends Removable>(
+  kind: K,
+  id: Id,
+  fields: Partial<Bodies[K]>,
+  opened?: { notes: string },
+): Promise<void> => saveEdit(getClient().records, kind, id, fields, opened);
 
 /** Props for `DeleteButton`. */
 export function removal(kind: Removable, id: Id): { what: string; check(): Promise<void>; onDelete(): Promise<void> } {

@@ -7,7 +7,7 @@ import { getClient } from '../client';
 import { useLive, type Live } from '../live';
 
 export function useJobs(customerId: Id): Live<(Job & { id: Id })[]> {
-  return useLive(['job'], ({ records }) => jobsOf(records, customerId), [customerId]);
+  return useLive(['job', 'customer'], ({ records }) => jobsOf(records, customerId), [customerId]);
 }
 
 export function useJobFolder(id: Id): Live<JobFolder | null> {

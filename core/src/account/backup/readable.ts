@@ -1,3 +1,4 @@
+import { survivorsOf } from '../../customers/survivors';
 import { formatUkTime } from '../../dates/ukTime';
 import { DRAFT_LABEL } from '../../certificates/state';
 import { signerId } from '../../certificates/people';
@@ -65,6 +66,8 @@ class Output implements Lookup {
   readonly corrections: Numbered[] = [];
   /** Worked out once every record has been noted. */
   private replaced?: Map<Id, string>;
+  private survivors?: Map<Id, Id>;
+  private readonly mergedInto = new Map<Id, Id>();
   readonly tables = new Map<string, Row[]>();
   company: Bodies['company'] | undefined;
   private readonly paths = new Map<Id, string>();
@@ -75,7 +78,8 @@ class Output implements Lookup {
   ) {}
 
   body<Body>({ kind }: Shape<Body>, id: Id | null | undefined): Body | undefined {
-    const record = this.others.get(id ?? '');
+    this.survivors ??= survivorsOf(new Map([...this.mergedInto].filter(([, target]) => this.others.has(target))));
+    const record = this.others.get(this.survivors.get(id ?? '') ?? id ?? '');
     return record?.kind === kind ? (record.body as Body) : undefined;
   }
 
@@ -85,6 +89,7 @@ class Output implements Lookup {
   note(record: Shown): void {
     if (record.unreadable) return void (this.written.unreadable += 1);
     if (isKind(record, 'company')) this.company = record.body;
+    if ('mergedInto' in record.body && record.body.mergedInto) this.mergedInto.set(record.id, record.body.mergedInto);
     if (!isKind(record, 'certificate')) return void this.others.set(record.id, record);
     this.written.certificates += 1;
     const [number, corrects] = [record.issue?.number, record.body.corrects?.id];

@@ -1,4 +1,6 @@
 import { findRefrigerant } from '../fgas/refrigerants';
+import { isStandIn } from '../../customers/likeness';
+import { PLATE_UNREADABLE, serialText } from '../../customers/naming';
 import type { Component } from '../../customers/records';
 import { blankComponent } from '../blank';
 import { adding, figure, plain, removing, text, when, type Group, type Section } from '../fields';
@@ -38,10 +40,21 @@ function componentGroups(
 export function outdoorSection(certificate: Certificate): Section {
   const { equipment, type } = certificate;
   const unlisted = equipment.refrigerant.trim() !== '' && !findRefrigerant(equipment.refrigerant);
+  const { serial, plateUnreadable, assetRef, location } = equipment;
+  const standIn = !plateUnreadable && serial.trim() !== '' && isStandIn(serial);
+  const unmarked = plateUnreadable && `${serial}${assetRef}${location}`.trim() === '';
   const fields = [
     text('equipment.manufacturer', 'Manufacturer', 'name'),
     text('equipment.model', 'Model', 'code'),
-    text('equipment.serial', 'Serial number', 'code', { required: true }),
+    text('equipment.serial', 'Serial number', 'code', {
+      required: !plateUnreadable,
+      ask: standIn && `If there is no serial to read, clear this and tick “${PLATE_UNREADABLE}”`,
+      printed: serialText(equipment),
+    }),
+    plain('flag', 'equipment.plateUnreadable', PLATE_UNREADABLE, { printed: '' }),
+    text('equipment.assetRef', 'Asset reference', 'code', {
+      ask: unmarked && 'With no serial, an asset reference or a location tells this unit from the next',
+    }),
     text('equipment.location', 'Location', 'text'),
     text('equipment.refrigerant', 'Refrigerant', 'code', { required: true }),
     ...when(

@@ -4,6 +4,7 @@ import { STATE_LABELS, stateOf } from '../../certificates/state';
 import type { GasLine } from '../../certificates/records';
 import { formatTonnes } from '../../certificates/fgas/format';
 import { wordingOf } from '../../certificates/wording/frozen';
+import { serialText } from '../../customers/naming';
 import { numberOf, type CertificateSource } from './source';
 
 export type IndexRow = Record<string, string | number | null>;
@@ -26,7 +27,7 @@ export function indexRow(source: CertificateSource, files: readonly string[], mi
     Site: certificate.site.address,
     Manufacturer: equipment.manufacturer,
     Model: equipment.model,
-    'Serial number': equipment.serial,
+    'Serial number': serialText(equipment),
     Refrigerant: equipment.refrigerant,
     'Total charge (kg)': totalChargeGrams === null ? null : totalChargeGrams / 1000,
     'CO2e (t)': tonnesCo2e === null ? null : Number(formatTonnes(tonnesCo2e)),
@@ -39,5 +40,6 @@ export function indexRow(source: CertificateSource, files: readonly string[], mi
     Fingerprint: shortFingerprint(certificate),
     Files: files.join('; '),
     'Missing pictures': missing.join('; '),
+    'Asset reference': equipment.assetRef,
   };
 }

@@ -1,20 +1,22 @@
 import { withCustomer, withSite } from '@hvac/core/certificates/subject';
+import { oneLine } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Chips } from '../../../components/Choice';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useCustomerSearch, useSites } from '../../../store/customers/queries';
+import { customerEdit, subjectEdit } from '../../../store/certificates/subject';
 import { useDraft, useEditor } from './context';
+import { PartQuestion, useRelink } from './Identity';
 import { Suggestion } from './Suggestion';
 
 const NEW = 'new';
 
-const oneLine = (address: string | null): string => address?.trim().replace(/\s*\n\s*/g, ', ') ?? '';
-
 function Matches({ text }: { text: string }): ReactElement {
-  const { link } = useEditor();
+  const { change } = useEditor();
   const customers = useCustomerSearch(text, 4).data ?? [];
+  if (customers.length === 0) return <PartQuestion part="customer" />;
   return (
     <>
       {customers.map(({ id, name, address, phone }) => (
@@ -22,8 +24,8 @@ function Matches({ text }: { text: string }): ReactElement {
           key={id}
           icon="person"
           title={`Use ${name}`}
-          detail={oneLine(address) || phone}
-          onPress={() => link({ customerId: id })}
+          detail={oneLine(address ?? '') || phone}
+          onPress={async () => change(await customerEdit(id))}
         />
       ))}
     </>
@@ -32,13 +34,16 @@ function Matches({ text }: { text: string }): ReactElement {
 
 export function CustomerMatches(): ReactElement {
   const { customerId, customer } = useDraft();
-  const { change } = useEditor();
+  const relink = useRelink();
   if (customerId) {
     return (
-      <Row spread>
-        <Text variant="muted">On record. Changes here update it.</Text>
-        <Button variant="link" label="Change customer" onPress={() => change((draft) => withCustomer(draft, null))} />
-      </Row>
+      <>
+        <Row spread>
+          <Text variant="muted">On record.</Text>
+          <Button variant="link" label="Change customer" onPress={() => relink((draft) => withCustomer(draft, null))} />
+        </Row>
+        <PartQuestion part="customer" />
+      </>
     );
   }
   const text = customer.name.trim();
@@ -48,13 +53,13 @@ export function CustomerMatches(): ReactElement {
 
 export function SiteChoice(): ReactElement | null {
   const { customerId, siteId } = useDraft();
-  const { change, link } = useEditor();
+  const relink = useRelink();
   const sites = useSites(customerId).data ?? [];
   if (sites.length === 0) return null;
   const options = sites.map(({ id, address }) => ({ value: id, label: oneLine(address) || 'Site with no address' }));
-  function choose(id: string): unknown {
-    if (id !== NEW) return link({ siteId: id });
-    return siteId && change((draft) => withSite(draft, null));
+  async function choose(id: string): Promise<void> {
+    if (id !== NEW) await relink(await subjectEdit({ siteId: id }));
+    else if (siteId) await relink((draft) => withSite(draft, null));
   }
   return (
     <Chips
@@ -66,3 +71,5 @@ export function SiteChoice(): ReactElement | null {
     />
   );
 }
+
+export const SiteQuestion = (): ReactElement => <PartQuestion part="site" />;

@@ -7,9 +7,12 @@ import { Section } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { usePlan } from '../../../store/certificates/subject';
 import { useStanding } from '../../../store/client';
 import { useChecked } from './context';
+import { PlannedChanges, Questions } from './Identity';
 import { OpenOffersNotice } from './Offers';
+import { RegionAnswer } from './RegionAnswer';
 import { Suggestion } from './Suggestion';
 
 interface Props {
@@ -33,11 +36,13 @@ export function ProblemRow({ problem, onJump }: { problem: Problem } & Pick<Prop
 /** Every problem, each a way to its field. When none of them blocks, it is the last word before the draft is locked. */
 export function SubmitSheet({ onJump, onSubmit, onClose }: Props): ReactElement {
   const team = isTeamPlan(useStanding().plan);
-  const { problems, sections } = useChecked();
+  const { draft, problems, sections } = useChecked();
+  const { questions, steps, read } = usePlan(draft);
+  const asking = questions.length > 0;
   // The room size is advice for the pipework step, and nothing to put right.
   const warnings = sections.flatMap((section) => (section.key === 'charge' ? [] : (section.warnings ?? [])));
   const blocking = problems.filter(blocks);
-  const odd = problems.filter((problem) => !blocks(problem));
+  const odd = problems.filter((problem) => !blocks(problem) && problem.path !== 'site.region');
   const [first] = blocking;
   const row = (problem: Problem): ReactElement => <ProblemRow key={problem.path} problem={problem} onJump={onJump} />;
   const ready = team
@@ -54,17 +59,29 @@ export function SubmitSheet({ onJump, onSubmit, onClose }: Props): ReactElement 
 
   return (
     <Sheet
-      title={first ? `${blocking.length} ${blocking.length > 1 ? 'things' : 'thing'} to put right` : ready.title}
+      title={
+        first
+          ? `${blocking.length} ${blocking.length > 1 ? 'things' : 'thing'} to put right`
+          : asking
+            ? 'Before you submit'
+            : ready.title
+      }
       onClose={onClose}
       footer={
         first ? (
           <Button label="Go to the first" onPress={() => onJump(first)} />
         ) : (
-          <Button variant="accent" label={ready.label} onPress={onSubmit} />
+          !asking && <Button disabled={!read} variant="accent" label={ready.label} onPress={onSubmit} />
         )
       }
     >
-      {first ? <Section title="Needed before you submit">{blocking.map(row)}</Section> : <Text>{ready.then}</Text>}
+      {first ? (
+        <Section title="Needed before you submit">{blocking.map(row)}</Section>
+      ) : (
+        !asking && <Text>{ready.then}</Text>
+      )}
+      <Questions questions={questions.slice(0, 1)} />
+      <RegionAnswer />
       <OpenOffersNotice />
       {odd.length + warnings.length > 0 && (
         <Section title="Worth a second look">
@@ -76,6 +93,7 @@ export function SubmitSheet({ onJump, onSubmit, onClose }: Props): ReactElement 
           ))}
         </Section>
       )}
+      {!first && !asking && <PlannedChanges steps={steps} />}
     </Sheet>
   );
 }

@@ -3,14 +3,17 @@ import { withUnit } from '@hvac/core/certificates/subject';
 import type { Certificate } from '@hvac/core/certificates/records';
 import { formatKg } from '@hvac/core/certificates/fgas/format';
 import { COMMON_GASES, refrigerantName } from '@hvac/core/certificates/fgas/refrigerants';
+import { serialText } from '@hvac/core/customers/naming';
 import type { Equipment } from '@hvac/core/customers/records';
 import type { ReactElement } from 'react';
 import { Chips } from '../../../components/Choice';
 import { Select } from '../../../components/Select';
 import type { UnitRow } from '../../../data/customers/queries';
-import { useKnownModels, useUnits, useUnitsWithSerial } from '../../../store/customers/queries';
+import { subjectEdit } from '../../../store/certificates/subject';
+import { useKnownModels, useUnits } from '../../../store/customers/queries';
 import { PlateScanButton } from '../../labels/PlateScanButton';
 import { useDraft, useEditor } from './context';
+import { PartQuestion, useRelink } from './Identity';
 import { Suggestion } from './Suggestion';
 
 const NEW = 'new';
@@ -18,7 +21,8 @@ const MOST_CHIPS = 4;
 
 const listed = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(', ');
 
-const describe = ({ location, model, serial }: UnitRow): string => listed(location, model, serial);
+const describe = (unit: UnitRow): string =>
+  listed(unit.assetRef, unit.location, unit.model, serialText(unit)) || 'Unit with no details';
 
 /** Takes the details that are known, and leaves the rest as they were typed. */
 function withDetails(draft: Certificate, details: { [K in keyof Equipment]?: Equipment[K] | null }): Certificate {
@@ -29,13 +33,13 @@ function withDetails(draft: Certificate, details: { [K in keyof Equipment]?: Equ
 
 export function UnitChoice(): ReactElement | null {
   const { siteId, unitId } = useDraft();
-  const { change, link } = useEditor();
+  const relink = useRelink();
   const units = (useUnits(siteId).data ?? []).filter(({ id, retired }) => id === unitId || !retired);
   if (units.length === 0) return null;
   const options = units.map((unit) => ({ value: unit.id, label: describe(unit) }));
-  function choose(id: string | null): unknown {
-    if (id && id !== NEW) return link({ unitId: id });
-    return unitId && change((draft) => withUnit(draft, null));
+  async function choose(id: string | null): Promise<void> {
+    if (id && id !== NEW) await relink(await subjectEdit({ unitId: id }));
+    else if (unitId) await relink((draft) => withUnit(draft, null));
   }
   const choice = { label: 'Unit at this site', onChange: choose };
   if (units.length > MOST_CHIPS) return <Select {...choice} placeholder="New unit" options={options} value={unitId} />;
@@ -79,24 +83,7 @@ export function KnownModels(): ReactElement {
   );
 }
 
-export function SerialMatches(): ReactElement {
-  const { equipment, unitId } = useDraft();
-  const { link } = useEditor();
-  const units = useUnitsWithSerial(unitId ? '' : equipment.serial).slice(0, MOST_CHIPS);
-  return (
-    <>
-      {units.map((unit) => (
-        <Suggestion
-          key={unit.id}
-          icon="history"
-          title="On record. Use this unit, with its site and customer"
-          detail={describe(unit)}
-          onPress={() => link({ unitId: unit.id })}
-        />
-      ))}
-    </>
-  );
-}
+export const UnitQuestion = (): ReactElement => <PartQuestion part="unit" />;
 
 export function CommonGases(): ReactElement {
   const { refrigerant } = useDraft().equipment;

@@ -1,11 +1,12 @@
 import type { Path } from '@hvac/core/certificates/paths';
 import type { ReactElement } from 'react';
-import { CustomerMatches, SiteChoice } from './CustomerHelpers';
+import { CustomerMatches, SiteChoice, SiteQuestion } from './CustomerHelpers';
 import type { Entry } from './entries';
 import { NextService } from './FinishHelpers';
+import { NextQuestion } from './Identity';
 import { LeakCheckDue } from './LeakCheckDue';
 import { CylinderChoice, PartFromStock } from './StockHelpers';
-import { CommonGases, KnownModels, SerialMatches } from './UnitHelpers';
+import { CommonGases, KnownModels, UnitQuestion } from './UnitHelpers';
 
 /** A field's control, together with whatever fills it from the company's own records. */
 export function helperFor({ field, error }: Entry, control: ReactElement): ReactElement {
@@ -18,6 +19,7 @@ export function helperFor({ field, error }: Entry, control: ReactElement): React
   return (
     <>
       {is('site.address') && <SiteChoice />}
+      {is('engineerSignature') && <NextQuestion />}
       {control}
       {Beneath && <Beneath />}
     </>
@@ -26,8 +28,9 @@ export function helperFor({ field, error }: Entry, control: ReactElement): React
 
 const BENEATH: Partial<Record<Path, () => ReactElement | null>> = {
   'customer.name': CustomerMatches,
+  'site.address': SiteQuestion,
   'equipment.model': KnownModels,
-  'equipment.serial': SerialMatches,
+  'equipment.serial': UnitQuestion,
   'equipment.refrigerant': CommonGases,
   'leakCheck.result': LeakCheckDue,
 };
