@@ -85,6 +85,7 @@ export async function eraseCompany(context: Context, companyId: Id, sure: boolea
   await withCompany(context, companyId, async (work) => {
     await deleteCompanyRows(work.db, companyId);
     work.announce();
+    work.promise('emptyLog');
   });
 }
 

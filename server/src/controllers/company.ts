@@ -153,5 +153,6 @@ export function deleteCompany(context: Context, caller: Caller): Promise<void> {
   return asMember(context, caller, { masterOnly: true, unconfirmed: true }, async (work) => {
     await deleteCompanyRows(work.db, work.company.id);
     work.announce();
+    work.promise('emptyLog');
   });
 }

@@ -123,5 +123,6 @@ export function eraseMember(context: Context, caller: Caller): Promise<void> {
     const members = await activeMembers(work.db, caller.companyId);
     requireAnotherMaster(members, caller.memberId);
     await depart(work, pick(members, caller.memberId), 'erased');
+    work.promise('emptyLog');
   });
 }

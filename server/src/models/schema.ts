@@ -117,7 +117,7 @@ export interface PieceRow {
 export interface ChoreRow {
   company_id: Id;
   id: Id;
-  task: 'journalState' | 'journalIssue' | 'discard';
+  task: 'journalState' | 'journalIssue' | 'discard' | 'emptyLog';
   /** The certificate or file. */
   subject: Id | null;
 }

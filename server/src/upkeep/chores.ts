@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { logFailure } from '../log';
 import type { ChoreRow } from '../models/schema';
+import { emptyLog } from '../models/writeAheadLog';
 import { mediaKey } from '../storage/stores';
 import { journalIssue, journalState } from './journal';
 
@@ -18,6 +19,7 @@ const TASKS: Record<ChoreRow['task'], (context: Context, companyId: string, subj
   journalState,
   journalIssue,
   discard,
+  emptyLog: ({ db }) => emptyLog(db),
 };
 
 /** Each is safe to repeat. One that fails, or that a crash interrupts, stays in the table for the next round. */
