@@ -1,3 +1,5 @@
+import { openDirectChat, sendMessage } from '../app/src/data/messages/commands';
+import { readThread } from '../app/src/data/messages/threads';
 import {
   button,
   chooseFiles,
@@ -153,4 +155,41 @@ test('a voice note gets its Read tick when it is opened @check-12', async ({
     await sam.goto(chatAddress);
     await expect(text(sam, 'Priya Shah has left the company.')).toBeVisible();
   });
+});
+
+test('only messages on screen are Read, a double tap on Send records nothing, and Back asks first', async ({
+  page,
+  context,
+  newCompany,
+}) => {
+  await context.grantPermissions(['microphone']);
+  const sam = await newCompany({ plan: 'small' });
+  const priya = await sam.colleague({ name: 'Priya Shah' });
+  const id = await sam.does(async (client) => {
+    const chat = await openDirectChat(client, await priya.does(async ({ memberId }) => memberId));
+    for (let n = 1; n <= 30; n++) await sendMessage(client, chat, { type: 'text', text: `Note ${n}` });
+    return chat;
+  });
+  const tickOf = (words) =>
+    sam.does(
+      async (client) => (await readThread(client, id, 50)).messages.find(({ body }) => body.text === words).delivery,
+    );
+  await priya.open(page, 'Messages');
+  await row(page, /Note 30/).click();
+  await expect.poll(() => tickOf('Note 30')).toBe('read');
+  expect(await tickOf('Note 12')).toBe('sent');
+
+  await field(page, 'Message').fill('On my way');
+  await button(page, 'Send').dblclick({ delay: 60 });
+  await expect(bubbles(page, 'you')).toHaveCount(1);
+  await expect(page.getByRole('timer')).toHaveCount(0);
+  await text(page, 'Note 12').scrollIntoViewIfNeeded();
+  await expect.poll(() => tickOf('Note 12')).toBe('read');
+
+  await page.waitForTimeout(700);
+  await tap(page, 'Record voice note');
+  await tap(page, 'Back');
+  await page.screenshot({ path: '/tmp/people-back.png' }); // SHOT
+  await tap(page, 'Keep it');
+  await expect(page.getByRole('timer')).toBeVisible();
 });

@@ -23,7 +23,12 @@ afterAll(async () => {
 const say = (client, id, text) => sendMessage(client, id, { type: 'text', text });
 const shown = async (client, id) => (await readThread(client, id, 50)).messages;
 const unread = (client) => countUnread(client.records, client.memberId);
-const read = async (client, id) => markRead(client, id, (await readThread(client, id, 50)).unreadTo);
+const read = async (client, id) =>
+  markRead(
+    client,
+    id,
+    (await shown(client, id)).map((message) => message.id),
+  );
 
 test('a direct chat that both start offline is one thread, which nobody else receives', async () => {
   const [his, hers] = [await openDirectChat(sam, priya.memberId), await openDirectChat(priya, sam.memberId)];
@@ -58,12 +63,28 @@ test('a group message is Read once everyone who is still in the company has read
   expect(await listChats(tom)).toMatchObject([{ title: 'Leeds crew', unread: 2 }]);
 
   await read(priya, id);
-  await markRead(priya, id, 1);
+  await markRead(priya, id, [(await shown(priya, id))[1].id]);
   await syncAll(priya, sam);
   expect(await unread(priya)).toBe(0);
   expect(await shown(sam, id)).toMatchObject([{ delivery: 'sent', readBy: 1 }, { readBy: 1 }]);
   await sam.records.setSetting(LEAVERS, [tom.memberId]);
   expect((await shown(sam, id))[0].delivery).toBe('read');
+});
+
+test('only what was on screen, with its file, is Read, on whichever device', async () => {
+  const id = await createGroup(sam, 'Pair', [priya.memberId]);
+  for (const text of ['Far above', 'Above', 'In view']) await say(sam, id, text);
+  const file = await sam.media.add(new Uint8Array(40), 'audio/mp4');
+  await sendMessage(sam, id, { type: 'voice', audio: file, durationS: 2 });
+  await syncAll(sam, priya);
+  const ids = (await shown(priya, id)).map((message) => message.id);
+  const ticks = () => syncAll(priya, sam).then(async () => (await shown(sam, id)).map(({ delivery }) => delivery));
+
+  await markRead(priya, id, ids.slice(0, 2));
+  expect(await ticks()).toEqual(['sent', 'read', 'sent', 'sent']);
+  await priya.media.read(file.id);
+  await markRead(priya, id, [ids[0], ids[3]]);
+  expect(await ticks()).toEqual(['read', 'read', 'sent', 'read']);
 });
 
 test('a message that keeps failing says so, goes on retry, and can be given up', async () => {

@@ -1,5 +1,6 @@
 import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View, type ModalProps } from 'react-native';
+import { create } from 'zustand';
 
 /** iOS finishes dismissing a modal some frames after it has left the tree, and gives no word of it. */
 const DISMISSAL_MS = 100;
@@ -29,16 +30,23 @@ function useTurn(): boolean {
   return ready;
 }
 
-/** The keyboard would stay up over whatever has just opened. */
-function useKeyboardAway(): void {
+const useOpenLayers = create<number>(() => 0);
+
+/** Whether anything is open over the screens. */
+export const useIsCovered = (): boolean => useOpenLayers((count) => count > 0);
+
+function useCovering(): void {
   useLayoutEffect(() => {
+    // The keyboard would stay up over whatever has just opened.
     if (Platform.OS !== 'web') Keyboard.dismiss();
+    useOpenLayers.setState((count) => count + 1);
+    return () => useOpenLayers.setState((count) => count - 1);
   }, []);
 }
 
 /** The app's only modal: see-through, and edge to edge. Render it only while it is open. */
 export function Layer({ label, onClose, children }: Props): ReactElement {
-  useKeyboardAway();
+  useCovering();
   return (
     <Modal
       visible={useTurn()}
@@ -55,7 +63,7 @@ export function Layer({ label, onClose, children }: Props): ReactElement {
 }
 
 function Sibling({ children }: Props): ReactElement {
-  useKeyboardAway();
+  useCovering();
   return (
     <View aria-modal collapsable={false} style={StyleSheet.absoluteFill}>
       {children}

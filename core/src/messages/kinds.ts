@@ -2,8 +2,9 @@ import { formatUkTime } from '../dates/ukTime';
 import { timeCell } from '../records/cells';
 import type { Id } from '../records/common';
 import { defineKind, itsAuthor, type Lookup } from '../records/definition';
-import { firstStands } from '../records/merging';
+import { firstStands, same } from '../records/merging';
 import { memberName } from '../team/kinds';
+import { joined } from './reading';
 import { conversation, message, readMarker } from './records';
 
 export const conversationKind = defineKind({
@@ -56,16 +57,19 @@ export const messageKind = defineKind({
   },
 });
 
-/** It changes at every launch, and the further of two always wins. */
+/** It changes at every launch, and whatever either of two has read is read. */
 export const readMarkerKind = defineKind({
   kind: 'readMarker',
   schema: readMarker,
-  version: 1,
+  version: 2,
   upgrades: {},
   parent: { field: 'conversationId', of: conversationKind },
   label: 'Read receipt',
   name: () => [],
-  merge: ({ mine, theirs }) => (!theirs || mine.readToSeq > theirs.readToSeq ? { write: { body: mine } } : {}),
+  merge({ mine, theirs }) {
+    const reach = joined(theirs ? [mine, theirs] : [mine]);
+    return theirs && same(reach, joined([theirs])) ? {} : { write: { body: { ...mine, ...reach } } };
+  },
   traits: ['chat', 'erasable', 'authorOnly', 'afterTrial', 'untracked', 'noHistory'],
   concerns: itsAuthor,
   table: null,

@@ -15,5 +15,10 @@ export const message = z.discriminatedUnion('type', [
 export type Message = z.infer<typeof message>;
 
 /** How far one member has read one conversation. */
-export const readMarker = group({ conversationId: id, readToSeq: number });
+export const readMarker = group({
+  conversationId: id,
+  readToSeq: number,
+  /** Earlier messages that have not been on screen, or not with their file. */
+  skipped: z.optional(z.array(number)),
+});
 export type ReadMarker = z.infer<typeof readMarker>;

@@ -88,7 +88,7 @@ describe('certificates', () => {
 it('keeps the further read marker', () => {
   const resolve = (a, b) =>
     resolveConflict('readMarker', { mine: { readToSeq: a }, theirs: { readToSeq: b }, ancestor: null });
-  expect([resolve(5, 3), resolve(3, 5)]).toEqual([{ write: { body: { readToSeq: 5 } } }, {}]);
+  expect([resolve(5, 3), resolve(3, 5)]).toEqual([{ write: { body: { readToSeq: 5, skipped: [] } } }, {}]);
 });
 
 it('orders a version after everything that it was made from, and only that', () => {

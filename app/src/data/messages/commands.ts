@@ -1,6 +1,10 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Message } from '@hvac/core/messages/records';
+import { joined } from '@hvac/core/messages/reading';
+import { same } from '@hvac/core/records/merging';
+import { mediaIn } from '@hvac/core/records/payload';
 import type { Client } from '../../sync/types';
+import { IN_THREAD, markersIn } from './threads';
 
 export const LONGEST_TEXT = 4000;
 
@@ -47,15 +51,29 @@ export async function sendMessage(
   await records.put('message', newId(), { ...content, conversationId, sentAt: clock.now().toISOString() });
 }
 
-/** Moves this member's marker, never backwards. */
-export function markRead({ records, memberId, newId }: Client, conversationId: Id, readToSeq: number): Promise<void> {
-  return records.transaction(async (writer) => {
-    const [marker] = await writer.query<{ id: Id; readToSeq: number }>(
-      'SELECT id, readToSeq FROM readMarkers WHERE conversationId = ? AND author = ? ORDER BY readToSeq DESC',
-      [conversationId, memberId],
+/** Marks those of the messages whose file, if they have one, is on this device. Any that they pass stay unread. */
+export async function markRead(client: Client, conversationId: Id, messageIds: readonly Id[]): Promise<void> {
+  const { records, media, sync, memberId, newId } = client;
+  // The marker would pass earlier messages that a new device has yet to fetch.
+  if (sync.status.getState().fetched !== null) return;
+  const [shown, read]: [number[], number[]] = [[], []];
+  for (const { seq, body } of await records.getMany('message', messageIds)) {
+    if (seq === null) continue;
+    shown.push(seq);
+    if ((await Promise.all(mediaIn(body).map((file) => media.isOnDevice(file)))).every(Boolean)) read.push(seq);
+  }
+  await records.transaction(async (writer) => {
+    const own = (await markersIn(writer, conversationId)).filter(({ author }) => author === memberId);
+    const before = joined(own.map(({ body }) => body));
+    const readToSeq = Math.max(before.readToSeq, ...shown);
+    const passed = await writer.query<{ position: number }>(
+      `SELECT position FROM messages WHERE conversationId ${IN_THREAD} AND author <> ? AND position > ? AND position <= ?`,
+      [conversationId, memberId, before.readToSeq, readToSeq],
     );
-    if (readToSeq > (marker?.readToSeq ?? 0))
-      await writer.put('readMarker', marker?.id ?? newId(), { conversationId, readToSeq });
+    const skipped = [...before.skipped, ...passed.map(({ position }) => position)].filter((seq) => !read.includes(seq));
+    if (same(before, { readToSeq, skipped })) return;
+    const id = own.find(({ body }) => body.conversationId === conversationId)?.id ?? newId();
+    await writer.put('readMarker', id, { conversationId, readToSeq, skipped });
   });
 }
 

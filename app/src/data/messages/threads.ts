@@ -1,8 +1,10 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
+import { hasRead as covers } from '@hvac/core/messages/reading';
 import type { Message } from '@hvac/core/messages/records';
 import { mediaIn } from '@hvac/core/records/payload';
 import type { Client } from '../../sync/types';
+import type { Reader } from '../types';
 import { colleagueOf, listColleagues, type Colleague } from './colleagues';
 import { UNREAD } from './unread';
 
@@ -27,6 +29,8 @@ export interface ThreadMessage {
   from: Colleague | null;
   /** Only for the member's own. */
   delivery: Delivery | null;
+  /** Someone else's, which this member has yet to see. */
+  unread: boolean;
   readBy: number;
   refusal: string | null;
 }
@@ -34,12 +38,21 @@ export interface ThreadMessage {
 export interface Thread extends Chat {
   /** The newest first. */
   messages: ThreadMessage[];
-  /** The `seq` of the newest message that this member has not read, if there is one. */
-  unreadTo: number | null;
 }
 
 /** The conversations that show as one thread with the conversation bound here. */
-const IN_THREAD = 'IN (SELECT id FROM conversations WHERE thread = (SELECT thread FROM conversations WHERE id = ?))';
+export const IN_THREAD =
+  'IN (SELECT id FROM conversations WHERE thread = (SELECT thread FROM conversations WHERE id = ?))';
+
+export async function markersIn(reader: Reader, conversationId: Id): Promise<Stored<'readMarker'>[]> {
+  const rows = await reader.query<{ id: Id }>(`SELECT id FROM readMarkers WHERE conversationId ${IN_THREAD}`, [
+    conversationId,
+  ]);
+  return reader.getMany(
+    'readMarker',
+    rows.map(({ id }) => id),
+  );
+}
 
 function chatOf({ id, body }: Stored<'conversation'>, colleagues: readonly Colleague[], memberId: Id): Chat {
   const others = body.memberIds.filter((each) => each !== memberId).map((each) => colleagueOf(colleagues, each));
@@ -88,10 +101,7 @@ export async function readThread(
       `SELECT id FROM messages WHERE conversationId ${IN_THREAD} ORDER BY position DESC LIMIT ?`,
       [id, limit],
     ),
-    records.query<{ author: Id; seq: number }>(
-      `SELECT author, max(readToSeq) AS seq FROM readMarkers WHERE conversationId ${IN_THREAD} GROUP BY author`,
-      [id],
-    ),
+    markersIn(records, id),
     attention.refusals(),
   ]);
   if (!conversation) return null;
@@ -102,7 +112,7 @@ export async function readThread(
   );
   const uploading = new Set(await media.unsent(stored.flatMap(({ body }) => mediaIn(body))));
   const hasRead = (reader: Id, seq: number | null): boolean =>
-    seq !== null && markers.some((marker) => marker.author === reader && marker.seq >= seq);
+    seq !== null && markers.some((marker) => marker.author === reader && covers(marker.body, seq));
 
   function deliveryOf({ id: messageId, unsent, seq, body }: Stored<'message'>): Delivery {
     if (unsent) return refusals.has(messageId) ? 'failed' : 'queued';
@@ -118,9 +128,9 @@ export async function readThread(
     body: message.body,
     from: message.author === memberId ? null : colleagueOf(colleagues, message.author),
     delivery: message.author === memberId ? deliveryOf(message) : null,
+    unread: message.author !== memberId && !hasRead(memberId, message.seq),
     readBy: chat.others.filter((other) => hasRead(other.id, message.seq)).length,
     refusal: refusals.get(message.id) ?? null,
   }));
-  const newest = stored.find(({ author }) => author !== memberId)?.seq ?? null;
-  return { ...chat, messages, unreadTo: hasRead(memberId, newest) ? null : newest };
+  return { ...chat, messages };
 }

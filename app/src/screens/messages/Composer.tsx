@@ -19,18 +19,18 @@ const SOURCES = [
   { value: 'library', label: 'Choose photos' },
 ] as const;
 
-function RecordingBar({ mode, seconds, finish }: VoiceNoteControl): ReactElement {
+function RecordingBar({ mode, seconds, stopped, finish }: VoiceNoteControl): ReactElement {
   return (
     <Row grow style={styles.bar}>
       {mode === 'locked' && (
         <IconButton icon="delete" label="Discard voice note" colour={colours.danger} onPress={() => finish(false)} />
       )}
-      <Icon name="fiber-manual-record" size={16} colour={colours.danger} />
+      <Icon name={stopped ? 'stop' : 'fiber-manual-record'} size={16} colour={colours.danger} />
       <Text variant="strong" role="timer">
         {seconds === null ? '…' : clockTime(seconds)}
       </Text>
       <Text variant="muted" role="alert" numberOfLines={1}>
-        {mode === 'held' ? '‹ Slide to discard' : 'Recording'}
+        {mode === 'held' ? '‹ Slide to discard' : stopped ? 'Stopped' : 'Recording'}
       </Text>
     </Row>
   );
@@ -45,6 +45,11 @@ export function Composer({ conversationId }: { conversationId: Id }): ReactEleme
   async function attach(): Promise<void> {
     const source = await choose({ title: 'Send a photo', answers: SOURCES });
     if (source) await sendPhotos(conversationId, source);
+  }
+
+  function pressSend(): Promise<void> {
+    voice.noteSend();
+    return send();
   }
 
   /** At a desk, Enter sends and Shift+Enter starts a line. */
@@ -83,7 +88,7 @@ export function Composer({ conversationId }: { conversationId: Id }): ReactEleme
           </Row>
         )}
         {text.trim() && !voice.mode ? (
-          <IconButton icon="send" label="Send" colour={colours.onAccent} onPress={send} style={styles.send} />
+          <IconButton icon="send" label="Send" colour={colours.onAccent} onPress={pressSend} style={styles.send} />
         ) : (
           <RecordButton {...voice} />
         )}

@@ -1,7 +1,5 @@
-import type { Id } from '@hvac/core/records/common';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
@@ -11,31 +9,18 @@ import { Text } from '../../components/Text';
 import { space } from '../../constants/theme';
 import type { Thread } from '../../data/messages/threads';
 import { useParams } from '../../navigation/useNav';
-import { showError } from '../../store/feedback';
-import { markRead, useLeaverWatch, useOnlineMembers, useThread } from '../../store/messages/messages';
+import { useLeaverWatch, useOnlineMembers, useThread } from '../../store/messages/messages';
 import { useReadOnly } from '../../store/team/readOnly';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
+import { useReading } from './useReading';
 import { dayOf } from './wording';
 
 const PAGE = 40;
 
-function watchAppState(listener: () => void): () => void {
-  const watch = AppState.addEventListener('change', listener);
-  return () => watch.remove();
-}
-
-/** A message is read only while its thread is in front of someone. */
-function useReading(id: Id, unreadTo: number | null | undefined): void {
-  const focused = useIsFocused();
-  const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState === 'active');
-  useEffect(() => {
-    if (unreadTo && focused && inFront) markRead(id, unreadTo).catch(showError);
-  }, [id, unreadTo, focused, inFront]);
-}
-
 function Messages({ thread, onMore }: { thread: Thread; onMore(): void }): ReactElement {
   const { messages, isGroup } = thread;
+  const reading = useReading(thread);
   if (messages.length === 0) {
     return (
       <EmptyState icon="lock" title="No messages yet" message="Only the people in this chat receive what you send." />
@@ -44,6 +29,7 @@ function Messages({ thread, onMore }: { thread: Thread; onMore(): void }): React
   const days = messages.map(({ body }) => dayOf(body.sentAt));
   return (
     <List
+      {...reading}
       inverted
       tabIndex={0}
       data={messages}
@@ -77,7 +63,6 @@ export default function ThreadScreen(): ReactElement {
   const live = useThread(id, limit);
   const online = useOnlineMembers();
   const thread = live.data;
-  useReading(id, thread?.unreadTo);
   useLeaverWatch();
 
   const present = thread?.others.filter(({ hasLeft }) => !hasLeft) ?? [];

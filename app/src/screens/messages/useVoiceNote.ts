@@ -1,12 +1,15 @@
 import type { Id } from '@hvac/core/records/common';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { useLeaveGuard } from '../../navigation/useLeaveGuard';
 import { startRecording, useRecorder, type Recording } from '../../platform/audio';
 import { isMicrophoneRefused } from '../../platform/recordings';
 import { sendVoiceNote } from '../../store/messages/composing';
 import { showError, toast } from '../../store/feedback';
 
 const LONGEST_S = 180;
+/** The microphone takes Send's place, so a press this soon after Send is the rest of a double tap. */
+const DOUBLE_TAP_MS = 700;
 
 /** `held` lasts while a finger is down. `locked` lasts until Send or Discard, for a tap, a keyboard or a screen reader. */
 export type RecordingMode = 'held' | 'locked';
@@ -15,7 +18,11 @@ export interface VoiceNoteControl {
   mode: RecordingMode | null;
   /** Null until the microphone is live. */
   seconds: number | null;
+  /** It has reached the longest allowed, or the app was left, and it waits to be sent or discarded. */
+  stopped: boolean;
   refused: boolean;
+  /** Call it whenever Send is pressed. */
+  noteSend(): void;
   start(mode: RecordingMode): void;
   finish(send: boolean): void;
 }
@@ -27,12 +34,17 @@ export function useVoiceNote(conversationId: Id): VoiceNoteControl {
   const closing = useRef<Promise<unknown>>(Promise.resolve());
   const [mode, setMode] = useState<RecordingMode | null>(null);
   const [seconds, setSeconds] = useState<number | null>(null);
+  const [stopped, setStopped] = useState(false);
   const [refused, setRefused] = useState(false);
+  const sentAt = useRef(-Infinity);
+  const noteSend = (): void => void (sentAt.current = performance.now());
+  useLeaveGuard(mode !== null, 'Discard this voice note?', 'Keep it');
 
   function reset(): void {
     current.current = null;
     setMode(null);
     setSeconds(null);
+    setStopped(false);
   }
 
   async function open(): Promise<Recording | null> {
@@ -49,6 +61,7 @@ export function useVoiceNote(conversationId: Id): VoiceNoteControl {
 
   function start(how: RecordingMode): void {
     if (current.current) return;
+    if (how === 'locked' && performance.now() - sentAt.current < DOUBLE_TAP_MS) return noteSend();
     setMode(how);
     current.current = open();
   }
@@ -63,15 +76,29 @@ export function useVoiceNote(conversationId: Id): VoiceNoteControl {
     const opening = current.current;
     if (!opening) return;
     reset();
+    noteSend();
     closing.current = opening.then((recording) => close(recording, send)).catch(showError);
   }
 
-  const tick = useEffectEvent(() => ((seconds ?? 0) + 1 >= LONGEST_S ? finish(true) : setSeconds((seconds ?? 0) + 1)));
-  const isLive = seconds !== null;
+  /** Closes the microphone and holds what it has. Only a person sends it. */
+  const stop = useEffectEvent(() => {
+    setStopped(true);
+    const note = current.current?.then((recording) => recording?.finish(true)).catch(showError);
+    if (note) current.current = note.then((held) => ({ finish: async (keep) => (keep && held) || null }));
+  });
+  const tick = useEffectEvent(() => {
+    setSeconds((seconds ?? 0) + 1);
+    if ((seconds ?? 0) + 1 >= LONGEST_S) stop();
+  });
+  const isLive = seconds !== null && !stopped;
   useEffect(() => {
     if (!isLive) return;
     const timer = setInterval(() => tick(), 1000);
-    return () => clearInterval(timer);
+    const watch = AppState.addEventListener('change', (state) => state === 'background' && stop());
+    return () => {
+      clearInterval(timer);
+      watch.remove();
+    };
   }, [isLive]);
 
   useEffect(() => {
@@ -85,5 +112,5 @@ export function useVoiceNote(conversationId: Id): VoiceNoteControl {
     };
   }, []);
 
-  return { mode, seconds, refused, start, finish };
+  return { mode, seconds, stopped, refused, noteSend, start, finish };
 }

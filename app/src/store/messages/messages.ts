@@ -52,7 +52,7 @@ export const openDirectChat = (colleagueId: Id): Promise<Id> => commands.openDir
 export const createGroup = (title: string, colleagueIds: readonly Id[]): Promise<Id> =>
   commands.createGroup(getClient(), title, colleagueIds);
 
-export const markRead = (id: Id, seq: number): Promise<void> => commands.markRead(getClient(), id, seq);
+export const markRead = (id: Id, messageIds: Id[]): Promise<void> => commands.markRead(getClient(), id, messageIds);
 
 export const retryMessage = (id: Id, conversationId: Id): Promise<void> =>
   commands.retryMessage(getClient(), id, conversationId);
