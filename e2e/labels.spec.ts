@@ -225,3 +225,24 @@ test('tilted and blurred plates are read in the browser, offline after first use
   await step(page, 'Photos');
   await expect(button(page, 'Photo 1: Data plate')).toBeVisible();
 });
+
+test('a plate on its side is read with its doubts marked, and a failed second photo costs nothing @long', async ({
+  page,
+  newCompany,
+  newDevice,
+}) => {
+  const [{ html, values }] = PLATES;
+  const studio = await newDevice();
+  const onItsSide = await photograph(studio, `<style>body { rotate: 90deg }</style>${html}`);
+  const blank = await photograph(studio, '<body></body>');
+  const choose = (buffer) => chooseFiles(page, 'Choose photo', [{ name: 'plate.png', mimeType: 'image/png', buffer }]);
+  await openPlateScan(page, await newCompany());
+  await choose(onItsSide);
+  await expectRead(page, values);
+  await expect(text(page, 'Check against the photo: 5 or S')).toBeVisible();
+  await choose(blank);
+  await expect(text(page, "Couldn't read that photo")).toBeVisible({ timeout: 90_000 });
+  await expect(field(page, 'Model')).toHaveValue(values[1]);
+  await field(page, 'Serial number').scrollIntoViewIfNeeded();
+  await page.screenshot({ path: '/tmp/people-plate.png' }); // SHOT
+});

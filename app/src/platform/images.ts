@@ -15,6 +15,8 @@ export interface ImageFormat {
   type: 'jpeg' | 'png';
   /** From 0 to 1, for JPEG. */
   quality?: number;
+  /** Degrees clockwise. */
+  turn?: 0 | 90 | 180 | 270;
 }
 
 /** An address at which bytes can be shown or played until they are released. */
@@ -25,8 +27,9 @@ export function holdBytes(bytes: Uint8Array, mime: string): { uri: string; relea
 }
 
 /** Draws the picture afresh, which turns it upright and leaves its EXIF data, location included, behind. */
-export async function encodeImage(uri: string, { maxSide, type, quality }: ImageFormat): Promise<ImageBytes> {
+export async function encodeImage(uri: string, { maxSide, type, quality, turn }: ImageFormat): Promise<ImageBytes> {
   const context = ImageManipulator.manipulate(uri);
+  if (turn) context.rotate(turn);
   let image = await context.renderAsync();
   try {
     if (Math.max(image.width, image.height) > maxSide) {

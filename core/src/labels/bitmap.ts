@@ -41,12 +41,12 @@ export function drawBitmap({ width, height, boxes, runs }: LabelLayout): Bitmap 
   }
 
   boxes.forEach(fill);
-  for (const { x, y, scale, bold, text } of runs) {
+  for (const { x, y, scale, across, bold, text } of runs) {
     for (const [index, columns] of glyphs(text).entries()) {
       for (const [column, dots] of columns.entries()) {
-        const left = x + (index * CELL.width + column) * scale;
+        const left = x + (index * CELL.width + column) * across;
         for (let row = 0; row <= font.height; row++) {
-          if (dots & (1 << row)) fill({ x: left, y: y + row * scale, width: scale + Number(bold), height: scale });
+          if (dots & (1 << row)) fill({ x: left, y: y + row * scale, width: across + Number(bold), height: scale });
         }
       }
     }

@@ -1,6 +1,7 @@
 import { formatKg, formatTonnes } from '../certificates/fgas/format';
 import { findRefrigerant, refrigerantName } from '../certificates/fgas/refrigerants';
 import { equipmentStatus, totalChargeGrams } from '../certificates/fgas/status';
+import { serialText } from '../customers/naming';
 import type { Company } from '../team/records';
 import type { Equipment, Region } from '../customers/records';
 
@@ -30,6 +31,6 @@ function gasStatements(unit: Equipment, region: Region): string[] {
 }
 
 export function labelContent(unit: Equipment, region: Region, company: Pick<Company, 'name' | 'phone'>): LabelContent {
-  const { model, serial } = unit;
+  const [model, serial] = [unit.model, serialText(unit)];
   return { company: company.name, phone: company.phone, model, serial, gas: gasStatements(unit, region) };
 }

@@ -22,6 +22,8 @@ export interface TextRun {
   x: number;
   y: number;
   scale: number;
+  /** The scale from side to side, which is less for narrow lettering. */
+  across: number;
   bold: boolean;
   text: string;
 }
@@ -51,7 +53,38 @@ function wrap(text: string, columns: number, rows: number): string[] {
   return [...lines.slice(0, rows - 1), `${[...(lines[rows - 1] ?? '')].slice(0, columns - 3).join('')}...`];
 }
 
+interface Lettering {
+  scale: number;
+  across: number;
+  rows: number;
+}
+
+/** With the company's name whole, in the largest lettering that costs the label nothing else. */
 export function layOutLabel(content: LabelContent, modules: QrModules, size: LabelSize): LabelLayout {
+  const { scale, titleScale } = LABEL_SIZES[size];
+  const lettering = (tall: number, across: number, rows: number): Lettering => ({ scale: tall, across, rows });
+  const smallest = arrange(content, modules, size, lettering(1, 1, 2));
+  const choices = [
+    lettering(titleScale, titleScale, 1),
+    lettering(scale, scale, 1),
+    lettering(scale, scale, 2),
+    lettering(scale, scale - 1, 1),
+    lettering(scale, scale - 1, 2),
+    lettering(2, 1, 2),
+  ];
+  for (const choice of choices) {
+    const { layout, isWhole } = arrange(content, modules, size, choice);
+    if (isWhole && layout.showsGas === smallest.layout.showsGas) return layout;
+  }
+  return smallest.layout;
+}
+
+function arrange(
+  content: LabelContent,
+  modules: QrModules,
+  size: LabelSize,
+  name: Lettering,
+): { layout: LabelLayout; isWhole: boolean } {
   const { inkWidth, module, scale, titleScale } = LABEL_SIZES[size];
   const [width, height] = [inkWidth * DOTS_PER_MM, LABEL_SIZES[size].height * DOTS_PER_MM];
   const margin = 2 * module;
@@ -60,16 +93,16 @@ export function layOutLabel(content: LabelContent, modules: QrModules, size: Lab
   const runs: TextRun[] = [];
   const columnsFrom = (x: number, at: number): number => Math.floor((width - margin - x) / (CELL.width * at));
 
-  function write(lines: readonly string[], x: number, y: number, at: number, bold: boolean): number {
-    runs.push(...lines.map((text, row) => ({ x, y: y + row * CELL.height * at, scale: at, bold, text })));
+  function write(lines: readonly string[], x: number, y: number, at: number, bold: boolean, across = at): number {
+    runs.push(...lines.map((text, row) => ({ x, y: y + row * CELL.height * at, scale: at, across, bold, text })));
     return y + lines.length * CELL.height * at;
   }
 
-  const fitsLarge = content.company.length <= columnsFrom(margin, titleScale);
-  const nameScale = fitsLarge ? titleScale : scale;
-  write(wrap(content.company, columnsFrom(margin, nameScale), 1), margin, margin, nameScale, true);
+  const nameLines = (rows: number): string[] => wrap(content.company, columnsFrom(margin, name.across), rows);
+  // Bold would close up lettering that is one dot wide.
+  const below = write(nameLines(name.rows), margin, margin, name.scale, name.across > 1, name.across);
 
-  const top = margin + 8 * titleScale + quiet;
+  const top = Math.max(margin + 8 * titleScale, below - 2 * name.scale) + quiet;
   const side = modules.length * module;
   const boxes: Box[] = modules.flatMap((row, y) =>
     row.flatMap((dark, x) =>
@@ -101,5 +134,6 @@ export function layOutLabel(content: LabelContent, modules: QrModules, size: Lab
     ...mark,
     y: mark.y + ((height - margin - bottom) >> 1),
   });
-  return { size, width, height, boxes: boxes.map(centred), runs: runs.map(centred), showsGas };
+  const layout = { size, width, height, boxes: boxes.map(centred), runs: runs.map(centred), showsGas };
+  return { layout, isWhole: nameLines(Infinity).length <= name.rows && bottom <= height - margin };
 }

@@ -1,19 +1,37 @@
 import { escaped } from '../text/html';
 import { CELL, DOTS_PER_MM, LABEL_SIZES, type LabelLayout } from './layout';
 
-export function labelSvg({ size, width, height, boxes, runs }: LabelLayout): string {
+interface LabelShapes {
+  viewBox: string;
+  path: string;
+  texts: { words: string; transform: string; fontSize: number; fontWeight: '400' | '700' }[];
+}
+
+/** What the preview and the printed page both draw. */
+export function labelShapes({ size, width, height, boxes, runs }: LabelLayout): LabelShapes {
   const paper = LABEL_SIZES[size].width * DOTS_PER_MM;
-  const path = boxes.map((box) => `M${box.x} ${box.y}h${box.width}v${box.height}h-${box.width}z`).join('');
-  // A monospaced character is 0.6 em wide, which is the layout's cell.
-  const text = runs.map(
-    ({ x, y, scale, bold, text: words }) =>
-      `<text x="${x}" y="${y + 7 * scale}" font-size="${CELL.height * scale}" font-weight="${bold ? 700 : 400}" ` +
-      `font-family="Menlo, Consolas, monospace">${escaped(words)}</text>`,
+  return {
+    viewBox: `${(width - paper) / 2} 0 ${paper} ${height}`,
+    path: boxes.map((box) => `M${box.x} ${box.y}h${box.width}v${box.height}h-${box.width}z`).join(''),
+    // A monospaced character is 0.6 em wide, which is the layout's cell.
+    texts: runs.map(({ x, y, scale, across, bold, text }) => ({
+      words: text,
+      transform: `translate(${x} ${y + 7 * scale}) scale(${across / scale} 1)`,
+      fontSize: CELL.height * scale,
+      fontWeight: bold ? '700' : '400',
+    })),
+  };
+}
+
+export const LABEL_FONT = 'Menlo, Consolas, monospace';
+
+function labelSvg(layout: LabelLayout): string {
+  const { viewBox, path, texts } = labelShapes(layout);
+  const text = texts.map(
+    ({ words, transform, fontSize, fontWeight }) =>
+      `<text transform="${transform}" font-size="${fontSize}" font-weight="${fontWeight}" font-family="${LABEL_FONT}">${escaped(words)}</text>`,
   );
-  return (
-    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${(width - paper) / 2} 0 ${paper} ${height}" fill="#000">` +
-    `<path d="${path}"/>${text.join('')}</svg>`
-  );
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}" fill="#000"><path d="${path}"/>${text.join('')}</svg>`;
 }
 
 /** The common A4 sheet of ten 99.1 × 57 mm labels, in two columns. */

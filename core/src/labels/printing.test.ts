@@ -109,8 +109,8 @@ describe.each(['small', 'medium', 'large'] as const)('a %s label', (size) => {
         (typed) => {
           const label = layOutLabel(typed, modules, size);
           const [first] = label.boxes;
-          for (const { x, y, scale, text } of label.runs) {
-            expect(x + [...text].length * CELL.width * scale).toBeLessThanOrEqual(label.width);
+          for (const { x, y, scale, across, text } of label.runs) {
+            expect(x + [...text].length * CELL.width * across).toBeLessThanOrEqual(label.width);
             expect(y + 7 * scale).toBeLessThanOrEqual(label.height);
             expect(y + 7 * scale < first.y || x > first.x + side || y > first.y + side).toBe(true);
           }
@@ -132,4 +132,19 @@ test('a sheet is A4, with a label in each chosen place', () => {
     [4.65, 6],
     [106.25, 234],
   ]);
+});
+
+test.each(Object.keys(LABEL_SIZES))('a long company name is whole on a %s label, and costs it nothing', (size) => {
+  const long = 'O’Neill & Sons Refrigeration and Air Conditioning Services (Northern Ireland) Limited';
+  const usual = layOutLabel(content, modules, size);
+  for (let length = 20; length <= long.length; length += 5) {
+    const name = long.slice(0, length).trim();
+    const layout = layOutLabel({ ...content, company: name }, modules, size);
+    expect(layout.runs.map(({ text }) => text).join(' ')).toContain(name);
+    expect(layout.showsGas).toBe(usual.showsGas);
+    for (const { x, y, text, across, scale } of layout.runs) {
+      expect(x + text.length * CELL.width * across).toBeLessThanOrEqual(layout.width);
+      expect([y >= 0, y + 8 * scale <= layout.height]).toEqual([true, true]);
+    }
+  }
 });

@@ -4,7 +4,7 @@ import type { Plate } from '@hvac/core/labels/plate/parse';
 import type { Photo } from '@hvac/core/records/common';
 import type { Equipment } from '@hvac/core/customers/records';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm, type UseFormReturn } from 'react-hook-form';
+import { FormProvider, useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { FormText } from '../../components/FormText';
 import { Card } from '../../components/Layout';
 import type { ImageBytes } from '../../platform/images';
@@ -12,6 +12,7 @@ import { confirm } from '../../store/feedback';
 import { keepPlatePhoto } from '../../store/labels/plates';
 import { gramsOf, optionalFigure, toGrams } from '../stock/figures';
 import { RefrigerantField } from '../stock/RefrigerantField';
+import { Lookalikes } from './Lookalikes';
 
 export interface ScannedPlate {
   /** A field that was left blank is left out, so that it clears nothing. */
@@ -45,7 +46,7 @@ function fieldsOf({ manufacturer, model, serial, refrigerant, charge }: Values):
 interface PlateEntry {
   form: UseFormReturn<Values>;
   /** Shows a new reading. What the user has typed stays. */
-  fill(plate: Plate | null): void;
+  fill(plate: Plate): void;
   mayDiscard(): Promise<boolean>;
   submit(image: ImageBytes | null, onDone: (plate: ScannedPlate) => Promise<void>): () => Promise<void>;
 }
@@ -66,13 +67,16 @@ export function usePlateForm(): PlateEntry {
   };
 }
 
-export function PlateForm({ form }: Pick<PlateEntry, 'form'>): ReactElement {
+export function PlateForm({ form, read }: Pick<PlateEntry, 'form'> & { read: Plate | null }): ReactElement {
+  const [model, serial] = useWatch({ control: form.control, name: ['model', 'serial'] });
   return (
     <FormProvider {...form}>
       <Card>
         <FormText name="manufacturer" label="Manufacturer" entry="name" maxLength={80} />
         <FormText name="model" label="Model" entry="code" maxLength={80} />
+        {model === read?.model && <Lookalikes code={model} />}
         <FormText name="serial" label="Serial number" entry="code" maxLength={80} />
+        {serial === read?.serial && <Lookalikes code={serial} />}
         <RefrigerantField name="refrigerant" optional />
         <FormText name="charge" label="Factory charge (kg)" entry="decimal" rules={optionalFigure('kg')} />
       </Card>

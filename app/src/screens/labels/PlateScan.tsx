@@ -1,3 +1,4 @@
+import { combined } from '@hvac/core/labels/plate/readings';
 import { useRef, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { FullScreen } from '../../components/FullScreen';
@@ -18,7 +19,7 @@ const TITLE = 'Scan plate';
 
 type Step = 'camera' | 'reading' | 'manual' | 'denied' | PlateReading;
 
-function Guidance({ step }: { step: Step }): ReactElement | null {
+function Guidance({ step, kept }: { step: Step; kept: PlateReading | null }): ReactElement | null {
   if (step === 'denied') {
     return (
       <PermissionNotice needs="the camera" title="The camera is off for this app">
@@ -26,7 +27,17 @@ function Guidance({ step }: { step: Step }): ReactElement | null {
       </PermissionNotice>
     );
   }
-  if (typeof step === 'string') return null;
+  if (typeof step === 'string') return kept && <PlatePhoto image={kept.image} />;
+  if (!step.plate && kept?.plate) {
+    return (
+      <>
+        <PlatePhoto image={kept.image} />
+        <Notice tone="warning" title="Couldn't read that photo">
+          {step.problem ?? 'The earlier photo and its details are still here.'}
+        </Notice>
+      </>
+    );
+  }
   return (
     <>
       <PlatePhoto image={step.image} />
@@ -50,6 +61,8 @@ export default function PlateScan({ onScanned, onClose }: Props): ReactElement {
   const shutter = useRef<Shutter>(null);
   const [step, setStep] = useState<Step>('camera');
   const [camera, setCamera] = useState<CameraState>('opening');
+  // All that the photos so far have given, with the last of them that could be read.
+  const [kept, setKept] = useState<PlateReading | null>(null);
   const entry = usePlateForm();
 
   async function read(uri: string | undefined): Promise<void> {
@@ -57,7 +70,9 @@ export default function PlateScan({ onScanned, onClose }: Props): ReactElement {
     setStep('reading');
     try {
       const reading = await readPlate(uri);
-      entry.fill(reading.plate);
+      const plate = reading.plate && combined(kept?.plate ?? null, reading.plate);
+      if (plate) entry.fill(plate);
+      if (plate || !kept?.plate) setKept({ ...reading, plate });
       setStep(reading);
     } catch (error) {
       setStep(step);
@@ -74,7 +89,7 @@ export default function PlateScan({ onScanned, onClose }: Props): ReactElement {
     if (await entry.mayDiscard()) onClose();
   }
 
-  const accept = entry.submit(typeof step === 'string' ? null : step.image, async (plate) => {
+  const accept = entry.submit(kept?.image ?? null, async (plate) => {
     await onScanned(plate);
     onClose();
   });
@@ -112,8 +127,8 @@ export default function PlateScan({ onScanned, onClose }: Props): ReactElement {
           </>
         ) : (
           <>
-            <Guidance step={step} />
-            <PlateForm form={entry.form} />
+            <Guidance step={step} kept={kept} />
+            <PlateForm form={entry.form} read={kept?.plate ?? null} />
             <Row>
               {fromLibrary}
               <Button grow variant="outline" label="Use camera" onPress={() => setStep('camera')} />

@@ -1,5 +1,6 @@
-import { countDigits } from './lookalikes';
-import { familyOf, makersNamed } from './makers';
+import { distance } from 'fastest-levenshtein';
+import { countDigits, isGarbled, skeleton } from './lookalikes';
+import { familyOf, makersNamed, mendModel } from './makers';
 import type { Pair } from './pairs';
 import { isServiceReference, modelLikeness, serialLikeness } from './shapes';
 import type { Role } from './labels';
@@ -105,6 +106,28 @@ function own(candidates: readonly Candidate[], plate: Role | null): Candidate | 
   return best && merit(best) > -9 ? best : null;
 }
 
+/** Lower is cleaner: a known range, with nothing to mend and no lookalike letter run into its size. */
+function blemishes(text: string): number {
+  const signs = [!familyOf(text), isGarbled(text), mendModel(text) !== text, /^\d?[A-Z-]+\d[SOIZ][A-Z]/.test(text)];
+  return signs.filter(Boolean).length;
+}
+
+/** A plate often prints its model twice. A damaged copy gives way to a clean one, and a garbled line to a known range. */
+function legible(candidates: readonly Candidate[]): Candidate[] {
+  const isCopy = (a: Candidate, b: Candidate): boolean => {
+    const slips = familyOf(a.text) && !isGarbled(a.text) ? 0 : Math.floor(b.text.length / 3);
+    return distance(skeleton(a.text), skeleton(b.text)) <= slips;
+  };
+  return candidates.map((candidate) => {
+    const { text, rank } = candidate;
+    const [cleanest] = candidates
+      .filter((other) => isCopy(candidate, other) && blemishes(other.text) < blemishes(text))
+      .sort((a, b) => blemishes(a.text) - blemishes(b.text));
+    if (cleanest) return { ...candidate, text: cleanest.text, role: candidate.role ?? cleanest.role };
+    return familyOf(text) ? candidate : { ...candidate, rank: rank - (isGarbled(text) ? 1.9 : 0.1) };
+  });
+}
+
 export interface Identity {
   model: string | null;
   serial: string | null;
@@ -135,7 +158,7 @@ export function identify(tokens: readonly Token[], pairs: readonly Pair[], isPla
     const family = value.kind === 'code' && !isServiceReference(value.text) && familyOf(value.text);
     return family ? [{ text: wholeModel(tokens, value), role: family.role, tagged: false, rank: -1.25 }] : [];
   });
-  const model = own([...models, ...known], plate) ?? (isPlate ? unlabelledModel(tokens, loose, pairs) : null);
+  const model = own(legible([...models, ...known]), plate) ?? (isPlate ? unlabelledModel(tokens, loose, pairs) : null);
   const role = plate ?? model?.role ?? null;
 
   const serials = pairs.flatMap(({ label, value }): Candidate[] => {

@@ -42,3 +42,16 @@ export function plainLines(text: string): string[] {
 export function countDigits(text: string): number {
   return text.replace(/\D/g, '').length;
 }
+
+const CONFUSED = ['S5', 'O0', 'I1', 'B8', 'Z2', 'G6'];
+
+/** What a reader may have taken this character for. Models and serials mix letters with digits, so nothing settles it. */
+export function twinOf(character: string): string | null {
+  const own = character === 'l' ? 'I' : character.toUpperCase();
+  return CONFUSED.find((pair) => pair.includes(own))?.replace(own, '') ?? null;
+}
+
+/** Stray marks, or small letters among capitals and digits. */
+export const isGarbled = (code: string): boolean =>
+  /[^a-z\d ./()+,-]/i.test(code) ||
+  code.split(/[ /-]/).some((part) => /\d/.test(part) && /[a-z]/.test(part.replace(/kW$/, '')));

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { skeleton } from './lookalikes';
+import { skeleton, twinOf } from './lookalikes';
 
 interface Maker {
   name: string;
@@ -113,9 +113,10 @@ export function familyOf(model: string): { maker: string; role: 'indoor' | 'outd
   return null;
 }
 
-/** Daikin's names end in a supply code and then B for Europe, which OCR often reads as 8. */
+/** Daikin's sizes never start with 0. Its names end in a supply code and then B for Europe, which OCR often reads as 8. */
 export function mendModel(model: string): string {
-  return familyOf(model)?.maker === 'Daikin' ? model.replace(/(?<=[VYW]1)8B?(?=\d?$)/, 'B') : model;
+  const sized = model.replace(/(?<=^\d?[A-Z]{2,5})[SZBGI](?=00?[A-Z])/, (letter) => twinOf(letter) ?? letter);
+  return familyOf(sized)?.maker === 'Daikin' ? sized.replace(/(?<=[VYW]1)8B?(?=\d?$)/, 'B') : model;
 }
 
 function isName(key: string, written: string, everyday: boolean): boolean {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { testCases } from '../../../test/cases';
 import { MAX_PLATE_TEXT, parsePlate } from './parse';
+import { combined } from './readings';
 import { textInRows } from './rows';
 
 testCases('plates');
@@ -86,6 +87,27 @@ test('any text gives sound fields, and a serial holds only characters that were 
     }),
     { numRuns: 1000 },
   );
+});
+
+test.each([
+  ['MODEL RXM5OR5V1B\nRXM50R5V1B', 'RXM50R5V1B'],
+  ['MODEL RXMS0RSV1B\nMODELE RXM50R5V1B', 'RXM50R5V1B'],
+  ['MODEL: KXN50R5V18\nRXM50R5V1B', 'RXM50R5V1B'],
+  ['MODEL PUZ-ZN7lVHA\nMODEL PUZ-ZM71VHA', 'PUZ-ZM71VHA'],
+  ['MODEL eoa7rTe\nAOYG12KMCC', 'AOYG12KMCC'],
+  ['MODEL KHC-O8ry3\nMODEL KHC-08RY3', 'KHC-08RY3'],
+  ['MODEL XQ77ZT\nMODEL RXM50R5V1B', 'RXM50R5V1B'],
+  ['MODEL RXMS0RSV1B', 'RXM50RSV1B'],
+])('the cleanest reading of the model wins in %j', (lines, model) => {
+  const rest = 'SERIAL NO. J048213\nREFRIGERANT R32';
+  for (const text of [lines, lines.split('\n').reverse().join('\n')])
+    expect(parsePlate(`${text}\n${rest}`).model, text).toBe(model);
+});
+
+test('a second photo adds to the first, unless it is of another plate', () => {
+  const first = { ...BLANK, model: 'RXM50RSV1B', serial: 'J048213', chargeKg: 1.15 };
+  expect(combined(first, { ...BLANK, model: 'RXM50R5V1B' })).toEqual({ ...first, model: 'RXM50R5V1B' });
+  expect(combined(first, { ...BLANK, serial: 'J048214' })).toEqual({ ...BLANK, serial: 'J048214' });
 });
 
 test('nothing, and a page too long to be a plate, read as blank', () => {
