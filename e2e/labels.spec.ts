@@ -243,6 +243,4 @@ test('a plate on its side is read with its doubts marked, and a failed second ph
   await choose(blank);
   await expect(text(page, "Couldn't read that photo")).toBeVisible({ timeout: 90_000 });
   await expect(field(page, 'Model')).toHaveValue(values[1]);
-  await field(page, 'Serial number').scrollIntoViewIfNeeded();
-  await page.screenshot({ path: '/tmp/people-plate.png' }); // SHOT
 });

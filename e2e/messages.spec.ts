@@ -189,7 +189,6 @@ test('only messages on screen are Read, a double tap on Send records nothing, an
   await page.waitForTimeout(700);
   await tap(page, 'Record voice note');
   await tap(page, 'Back');
-  await page.screenshot({ path: '/tmp/people-back.png' }); // SHOT
   await tap(page, 'Keep it');
   await expect(page.getByRole('timer')).toBeVisible();
 });

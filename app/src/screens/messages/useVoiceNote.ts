@@ -76,7 +76,7 @@ export function useVoiceNote(conversationId: Id): VoiceNoteControl {
     const opening = current.current;
     if (!opening) return;
     reset();
-    noteSend();
+    if (send && mode === 'locked') noteSend();
     closing.current = opening.then((recording) => close(recording, send)).catch(showError);
   }
 
