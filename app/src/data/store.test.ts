@@ -11,7 +11,7 @@ import { insertRows } from './rows';
 import { createRecords, Store } from './store';
 
 const customer = (name, notes = '') => ({ name, email: '', phone: '', notes });
-const outbox = (client) => client.records.query('SELECT op, base FROM outbox ORDER BY position');
+const outbox = (client) => client.records.query('SELECT kind, op, base FROM outbox ORDER BY position');
 
 describe('records', () => {
   it('stores, lists by parent, patches and removes', async () => {
@@ -54,13 +54,16 @@ describe('records', () => {
     expect(changes).toEqual([['customer']]);
   });
 
-  it('coalesces autosaves but not a change of status, and then refuses any change', async () => {
+  it('sends a submission in place of its unsent autosaves, behind what it refers to, and then refuses any change', async () => {
     const client = await localClient();
     const [id, draft] = [uuid(), splitCertificate()];
     for (const defects of ['a', 'ab', 'abc']) await client.records.put('certificate', id, { ...draft, defects });
+    expect(await outbox(client)).toHaveLength(1);
+    await client.records.put('customer', uuid(), customer('Ada'));
+    await client.records.put('certificate', id, issued(draft, true));
     await client.records.put('certificate', id, issued(draft));
-    const [first, second, ...rest] = await outbox(client);
-    expect([first.base, second.base, rest]).toEqual([null, first.op, []]);
+    const [first, pending, approved, ...rest] = await outbox(client);
+    expect([first.kind, pending.base, approved.base, rest]).toEqual(['customer', null, pending.op, []]);
     await expect(client.records.put('certificate', id, draft)).rejects.toThrow(CertificateIssued);
     await expect(client.records.remove('certificate', id)).rejects.toThrow(CertificateIssued);
   });

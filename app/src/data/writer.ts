@@ -19,11 +19,17 @@ export interface WriteRules {
 export function createWriter(tx: Transaction, rules: WriteRules): Writer {
   const reader = createReader(tx.sql);
 
-  /** An unsent autosave is replaced by the next. A change of status is sent as a step of its own. */
+  /** An unsent autosave is replaced by the next. */
   function replaces(last: Entry, next: Version): boolean {
     const statuses = [last, next].map(({ kind, payload }) => statusOf(kind, payload.body));
     const sameStep = statuses[0] === statuses[1] && (statuses[0] === null || statuses[0] === 'draft');
     return sameStep && (last.position > rules.sentThrough() || last.refusal !== null);
+  }
+
+  /** A submission holds all that its draft did, so a draft that has never left the device need not go before it. */
+  function supersedes(last: Entry, next: Version): boolean {
+    const [from, to] = [last, next].map(({ kind, payload }) => statusOf(kind, payload.body));
+    return from === 'draft' && (to === 'pending' || to === 'issued') && last.position > rules.sentThrough();
   }
 
   async function write(kind: Kind, bodies: ReadonlyMap<Id, object | null>): Promise<void> {
@@ -44,7 +50,11 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
       if (isCopy(held) && statusOf(kind, body) !== 'draft') await removeNote(tx, `${id}.copied`);
       const last = chains.get(id)?.at(-1);
       if (last && replaces(last, version)) entries.push({ ...version, position: last.position, base: last.base });
-      else entries.push({ ...version, base: held?.op ?? null });
+      else if (last && supersedes(last, version)) {
+        // It goes to the back, behind the customer, site and unit that submitting has just saved.
+        await tx.sql.run('DELETE FROM outbox WHERE position = ?', [last.position]);
+        entries.push({ ...version, base: last.base });
+      } else entries.push({ ...version, base: held?.op ?? null });
       if (held && !last) ancestors.push(held);
       shown.push({ acceptedOp: null, seq: null, issue: null, ...held, ...version, unsent: true });
     }
