@@ -1,5 +1,6 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
+import { useEffect } from 'react';
 import {
   countCertificates,
   listCertificates,
@@ -41,7 +42,7 @@ export interface CertificateDetail {
 }
 
 export function useCertificateDetail(id: Id): Live<CertificateDetail | null> {
-  return useLive(
+  const live = useLive(
     KINDS,
     async ({ records }) => {
       const [certificate, [row], corrections, events] = await Promise.all([
@@ -54,4 +55,7 @@ export function useCertificateDetail(id: Id): Live<CertificateDetail | null> {
     },
     [id],
   );
+  const isDraft = live.data?.certificate.body.status === 'draft';
+  useEffect(() => (isDraft ? getClient().sync.watch(id) : undefined), [id, isDraft]);
+  return live;
 }
