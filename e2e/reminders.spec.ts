@@ -175,3 +175,33 @@ test('certificates set the dates, and a service without a leak check leaves that
   await tap(page, 'Show everything due');
   await expectCounts(page, [0, 0, 1, 0]);
 });
+
+test('a future date and a Belfast address are put right at submit, and a leak is due now', async ({
+  page,
+  newCompany,
+}) => {
+  const sam = await newCompany();
+  const id = await sam.draft({
+    type: 'serviceQuick',
+    site: { address: '4 Quay Street, Belfast BT1 3AB' },
+    equipment: { refrigerant: 'R1234ze', factoryChargeGrams: 40_000 },
+    leakCheck: { result: 'leakFound', method: 'electronic', location: 'Flare' },
+    visitDate: inDays(30),
+    unsigned: true,
+  });
+  await sam.open(page, 'Editor', { id });
+  await expect(text(page, 'Cannot be in the future')).toBeVisible();
+  await field(page, 'Visit date').fill(today);
+  await signBoth(page);
+  await step(page, 'Finish');
+  await tap(page, 'Submit');
+  await tap(page, 'Yes, use its rules');
+  await tap(page, 'Issue certificate');
+  await expect(button(page, 'Duplicate as service')).toBeVisible();
+
+  await goTo(page, 'Due');
+  const dates = `Leak repair due now, Leak check by ${formatDate(monthsAfter(today, 6))}`;
+  await row(page, `Due now, Leaking since ${formatDate(today)}, ${dates}`).click();
+  await tap(page, 'Open unit');
+  await expect(text(page, 'Every 6 months')).toBeVisible();
+});

@@ -10,6 +10,7 @@ import {
   submitCertificate,
 } from '../../src/data/certificates/commands';
 import { newUnit } from '../../src/data/customers/newUnit';
+import { mergeRecords, moveRecord } from '../../src/data/customers/repairs';
 import { getSurvivor, survivorId } from '../../src/data/customers/survivors';
 import { importCustomers } from '../../src/data/imports/importCustomers';
 import { dueUnits } from '../../src/data/reminders/queries';
@@ -137,12 +138,11 @@ export const dateActions: Record<string, (world: DatesWorld, client: Client) => 
 
   async merge(world, client) {
     const [from, into] = [await someUnit(world, client), await someUnit(world, client)];
-    if (from.id !== into.id && world.dice.percent(40))
-      await client.records.patch('unit', from.id, { mergedInto: into.id });
+    if (world.dice.percent(40)) await mergeRecords(client.records, 'unit', from.id, into.id);
   },
 
   move: async (world, client) =>
-    client.records.patch('unit', (await someUnit(world, client)).id, { siteId: world.dice.pick(world.siteIds) }),
+    moveRecord(client.records, 'unit', (await someUnit(world, client)).id, world.dice.pick(world.siteIds)),
 };
 
 /** For a device that has synced everything. The units' present facts are read from it, and their histories are not. */
