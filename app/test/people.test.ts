@@ -108,8 +108,10 @@ it('names who did the work and who corrected it, through a chain', async () => {
   expect(await signatory(van, second)).toMatchObject({
     name: 'Sam Carter',
     statement: expect.stringMatching(/^I made the corrections/),
-    lines: expect.arrayContaining(['Work carried out by Alex Reid']),
   });
+  expect(body.snapshot.wording.notices[0].text).toMatch(
+    /carried out by Alex Reid \(.*FG-104422.*corrected by Sam Carter/,
+  );
 });
 
 describe.each(['solo', 'small'])('on the %s plan', (plan) => {

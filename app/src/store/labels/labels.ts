@@ -6,6 +6,7 @@ import type { LabelPage } from '@hvac/core/labels/page';
 import { qrText } from '@hvac/core/labels/token';
 import type { Id } from '@hvac/core/records/common';
 import { actorOf } from '../../data/certificates/actor';
+import { getSurvivor } from '../../data/customers/survivors';
 import { onDemand } from '../../onDemand';
 import type { FoundPrinter } from '../../platform/bluetooth';
 import { printHtml } from '../../platform/print';
@@ -54,7 +55,7 @@ export function useUnitLabel(unitId: Id): Live<UnitLabel | null> {
     async ({ records, companyId }) => {
       const [unit, company] = await Promise.all([records.get('unit', unitId), records.get('company', companyId)]);
       if (!unit || !company) return null;
-      const region = (await records.get('site', unit.body.siteId))?.body.region ?? 'GB';
+      const region = (await getSurvivor(records, 'site', unit.body.siteId))?.body.region ?? 'GB';
       return {
         content: labelContent(unit.body, region, company.body),
         modules: await encodeQr(qrText(unit.body.qrToken)),

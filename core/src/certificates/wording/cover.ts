@@ -5,6 +5,7 @@ import type { Certificate, Snapshot } from '../records';
 import { failedTests } from '../sections/tests';
 import { RESULT_LABELS } from '../state';
 import type { Wording } from './schema';
+import { qualification } from './signOff';
 
 export const NOT_RECORDED = 'Not recorded';
 
@@ -27,6 +28,14 @@ function glance(certificate: Certificate, fgas: Snapshot['fgas']): Wording['glan
   ];
 }
 
+/** Said here, so that only the signer is named under a correction's signature. */
+function whoWorked({ snapshot }: Certificate): string {
+  if (!snapshot?.workedBy) return '';
+  const { workedBy, engineer } = snapshot;
+  const held = qualification(workedBy);
+  return ` The work was carried out by ${workedBy.displayName}${held && ` (${held})`}, and its record corrected by ${engineer.displayName}.`;
+}
+
 function notices(certificate: Certificate, fgas: Snapshot['fgas']): Wording['notices'] {
   const { type, corrects, leakCheck, decommissioned, equipment, site } = certificate;
   const { recheckOn, leakCheckMonths } = fgas;
@@ -34,7 +43,7 @@ function notices(certificate: Certificate, fgas: Snapshot['fgas']): Wording['not
   const unchecked = leakCheckMonths !== null && leakCheck.result === null && !decommissioned;
   const leaking = leakCheck.result === 'leakFound' && !leakCheck.repaired;
   const byKey = {
-    corrects: corrects && `This certificate corrects and replaces ${corrects.number}.`,
+    corrects: corrects && `This certificate corrects and replaces ${corrects.number}.${whoWorked(certificate)}`,
     decommissioned: decommissioned && 'This system was decommissioned and taken out of service.',
     pressureFailed: failed.includes('pressure') && 'The pressure test failed.',
     vacuumFailed: failed.includes('vacuum') && 'The vacuum test failed.',

@@ -36,10 +36,11 @@ export function indexRow(source: CertificateSource, files: readonly string[], mi
     Result: result.kind && result.value,
     'Next service': certificate.nextServiceDate,
     'Next leak check': nextLeakCheckOn,
-    Engineer: snapshot.engineer.displayName,
+    Engineer: (snapshot.workedBy ?? snapshot.engineer).displayName,
     Fingerprint: shortFingerprint(certificate),
     Files: files.join('; '),
     'Missing pictures': missing.join('; '),
     'Asset reference': equipment.assetRef,
+    'Corrected by': certificate.corrects && snapshot.engineer.displayName,
   };
 }
