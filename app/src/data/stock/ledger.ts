@@ -34,23 +34,38 @@ const lastCheckpoint = (column: string, targetId: string): string =>
   `(SELECT ${column} FROM stock_entries WHERE targetId = ${targetId} AND ${IS_CHECKPOINT}
     ORDER BY at DESC, enteredAt DESC, lineId DESC LIMIT 1)`;
 
-/** All that today's balance depends on. */
-const RECENT = `(e.kind NOT IN ('added', 'recovered') OR e.at > coalesce(${lastCheckpoint('at', 'e.targetId')}, ''))`;
+const IS_FLOW = `kind IN ('added', 'recovered')`;
+
+const EVERY_ENTRY = `SELECT * FROM stock_entries e WHERE ${inList('e.targetId')} AND ${COUNTS}`;
+
+/**
+ * All that today's balance depends on. Gas that moved before the last checkpoint is left out, and what moved between the
+ * last delivery or checkpoint and the first draft comes as one entry.
+ */
+const RECENT_ENTRIES = `
+  WITH targets AS MATERIALIZED (
+    SELECT value AS id, coalesce(${lastCheckpoint('at', 'value')}, '') AS since FROM json_each(?)
+  ), bounds AS MATERIALIZED (
+    SELECT *,
+      (SELECT coalesce(max(at), '') FROM stock_entries WHERE targetId = id AND NOT ${IS_FLOW}) AS lastEvent,
+      (SELECT coalesce(min(at), '~') FROM stock_entries WHERE targetId = id AND at > since AND standing = 'unchecked') AS firstDraft
+    FROM targets
+  )
+  SELECT lineId, holderId, targetId, kind, sum(amount) AS amount, at, enteredAt, standing, gas, unitId, precedence
+  FROM bounds CROSS JOIN stock_entries e ON targetId = bounds.id
+  WHERE (NOT ${IS_FLOW} OR at > since) AND ${COUNTS}
+  GROUP BY targetId, iif(standing = 'firm' AND at > lastEvent AND at < firstDraft, '', lineId)`;
+
+async function byTarget(reader: Reader, sql: string, targetIds: readonly Id[]): Promise<Map<Id, Entry[]>> {
+  const lists = new Map<Id, Entry[]>(targetIds.map((id) => [id, []]));
+  const entries = await reader.query<Entry & { targetId: Id }>(sql, [JSON.stringify([...lists.keys()])]);
+  for (const entry of entries) lists.get(entry.targetId)?.push(entry);
+  return lists;
+}
 
 /** The version of each line that counts, by cylinder or item. */
-export async function countedEntries(
-  reader: Reader,
-  targetIds: readonly Id[],
-  { recent = false } = {},
-): Promise<Map<Id, Entry[]>> {
-  const byTarget = new Map<Id, Entry[]>(targetIds.map((id) => [id, []]));
-  const entries = await reader.query<Entry & { targetId: Id }>(
-    `SELECT * FROM stock_entries e WHERE ${inList('e.targetId')} AND ${recent ? RECENT : 1} AND ${COUNTS}`,
-    [JSON.stringify(targetIds)],
-  );
-  for (const entry of entries) byTarget.get(entry.targetId)?.push(entry);
-  return byTarget;
-}
+export const countedEntries = (reader: Reader, targetIds: readonly Id[]): Promise<Map<Id, Entry[]>> =>
+  byTarget(reader, EVERY_ENTRY, targetIds);
 
 export async function entriesFor(reader: Reader, targetId: Id): Promise<Entry[]> {
   return (await countedEntries(reader, [targetId])).get(targetId) ?? [];
@@ -114,7 +129,7 @@ export async function listCylinders(reader: Reader, filter: Filter): Promise<Cyl
     paramsOf(filter),
   );
   const ids = cylinders.map(({ id }) => id);
-  const entries = await countedEntries(reader, ids, { recent: true });
+  const entries = await byTarget(reader, RECENT_ENTRIES, ids);
   return cylinders.map((cylinder) => {
     const { lines } = cylinderLedger(cylinder, entries.get(cylinder.id) ?? []);
     const events = inOrder(entries.get(cylinder.id) ?? [])

@@ -33,7 +33,7 @@ export const stockProjection: Projection = {
       PRIMARY KEY (holderId, lineId)
     ) WITHOUT ROWID;
     CREATE INDEX stock_entries_line ON stock_entries (lineId, precedence);
-    CREATE INDEX stock_entries_target ON stock_entries (targetId, at, kind, amount, precedence);
+    CREATE INDEX stock_entries_target ON stock_entries (targetId, at, kind, standing, amount, precedence);
     CREATE INDEX stock_entries_unit ON stock_entries (unitId) WHERE unitId IS NOT NULL;
     CREATE INDEX stock_entries_checkpoint ON stock_entries (targetId, at, enteredAt, lineId) WHERE ${IS_CHECKPOINT};
     CREATE TABLE stock_corrections (id TEXT PRIMARY KEY, correctsId TEXT);
