@@ -1,4 +1,5 @@
 import { MIXED_GAS } from '@hvac/core/stock/labels';
+import { withObviousCylinders } from '@hvac/core/stock/obvious';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { cylinder, gasLine, gramsIn, qtyOf, save, service, soleTrader, tickingClock } from '../../../test/support/van';
 import { discardDraft, submitCertificate } from '../certificates/commands';
@@ -6,7 +7,6 @@ import { gasLineProblems } from './certificateLines';
 import { addItem, adjustItem, editCylinder, moveGas, voidMovement } from './commands';
 import { movementsOf } from './history';
 import { listCylinders } from './ledger';
-import { withObviousCylinders } from './obvious';
 import { logOf, statementOf } from './sheets';
 import { findSystems } from './systems';
 

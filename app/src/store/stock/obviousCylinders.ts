@@ -1,7 +1,7 @@
 import type { Certificate } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
+import { withObviousCylinders } from '@hvac/core/stock/obvious';
 import { listCylinders } from '../../data/stock/ledger';
-import { withObviousCylinders } from '../../data/stock/obvious';
 import type { Client } from '../../sync/types';
 
 interface Chooser {
