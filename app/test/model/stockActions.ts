@@ -5,6 +5,7 @@ import { correctCertificate, discardDraft, submitCertificate } from '../../src/d
 import { addItem, adjustItem, moveGas, voidMovement } from '../../src/data/stock/commands';
 import { ledgerOf, listCylinders } from '../../src/data/stock/ledger';
 import type { Dice } from '../simulation/dice';
+import { linkToRecords } from '../support/certificates';
 import { anotherDevice, setUpCompany, testServer } from '../support/company';
 import { syncAll } from '../support/network';
 import { nodeDevice } from '../support/nodeDevice';
@@ -66,6 +67,8 @@ async function issues(world: StockWorld, client, visit: Visit, replacing: Visit)
   const unchanged =
     replacing.state === 'issued' && visit.grams === replacing.grams && timeOf(visit) === timeOf(replacing);
   const expected = knowsAll(world, client) ? unchanged || world.model.fits(visit, replacing) : null;
+  // The other device may have added this customer since the draft was begun.
+  await linkToRecords(client, visit.id);
   const refusal = await submitCertificate(client, visit.id).then(
     () => null,
     (error) => error,

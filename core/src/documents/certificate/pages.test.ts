@@ -143,7 +143,7 @@ test('a leak, a correction and an approval are told', () => {
   const leaking = (repaired) => ({
     ...splitCertificate(),
     corrects: { id: 'old', number: 'PA-2026-00412' },
-    leakCheck: { result: 'leakFound', method: 'bubble', location: 'Flare', repaired, repair: 'Remade' },
+    leakCheck: { result: 'leakFound', method: 'bubble', location: 'Flare', cause: '', repaired, repair: 'Remade' },
   });
   expect(textOf(certificatePages(sourceOf(leaking(false)))[0])).toContain(
     'A refrigerant leak was found and has not been repaired.',
@@ -184,6 +184,7 @@ describe('page one tells an auditor', () => {
   const leakCheck = { ...vrf.leakCheck, result: null };
   const holding = (refrigerant, factoryChargeGrams, more = {}) => ({
     equipment: { ...vrf.equipment, refrigerant, factoryChargeGrams, additionalChargeGrams: null, ...more },
+    gasLines: [],
   });
   test.each([
     ['The vacuum test failed.', { vacuum: { ...vrf.vacuum, passed: false } }],
