@@ -35,7 +35,11 @@ export async function typeVisit(client: Client, serial: string, saved?: (id: Id)
   const split = splitCertificate();
   const done: Certificate = {
     ...split,
-    customer: { ...split.customer, name: `Harbour Dental ${serial}` },
+    customer: {
+      name: `Harbour Dental ${serial}`,
+      email: `priya@${serial}.example`,
+      phone: `0113 496 ${serial.replace(/\D/g, '').padStart(4, '0').slice(-4)}`,
+    },
     equipment: { ...split.equipment, serial },
     gasLines: [{ ...blankGasLine(client.newId(), 'added'), grams: 80, reason: 'installation', cylinderId, cylinderNo }],
   };
