@@ -8,7 +8,8 @@ import { photoOf } from '../core/test/photos';
 
 const TRADES = ['Dental', 'Bakery', 'Veterinary', 'Opticians', 'Gym', 'Library', 'Café', 'Pharmacy'];
 const PLACES = ['Harbour', 'Northgate', 'Mill Lane', 'Riverside', 'Oak Street'];
-const PHOTO_SIZE = { width: 800, height: 600 };
+/** Light enough to print as it is, so it needs no print copy. */
+const PHOTO_SIZE = { width: 560, height: 420 };
 let picture: Uint8Array | undefined;
 
 async function unitPhoto({ media, clock }: Client): Promise<Photo> {
