@@ -5,12 +5,12 @@ import { type Plan, PLAN_IDS } from '@hvac/core/team/plans';
 import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { eraseCompany, listCompanies, listNewcomers, relink, setPlan, setSuspended } from './commands/accounts';
 import { backUp } from './commands/backup';
-import { restore } from './commands/restore';
+import { readManifest, restore } from './commands/restore';
 import { askSecret, showProgress } from './commands/terminal';
 import { isLocal, OperatorError, readConfig } from './config/config';
 import type { Context } from './context';
 import { SQLITE_FILE } from './models/database';
-import { openContext } from './open';
+import { openContext, type Opening } from './open';
 import { Refusal } from './refusal';
 import { startServer } from './start';
 
@@ -47,13 +47,13 @@ function days(text: string): number {
 async function withData(
   data: string,
   job: (context: Context) => Promise<void>,
-  mayBeNew: boolean = false,
+  opening: Opening = {},
 ): Promise<void> {
   const config = readConfig({ ...process.env, DATA_DIR: data });
-  if (!mayBeNew && !config.databaseUrl && !existsSync(join(data, SQLITE_FILE))) {
+  if (opening.purpose !== 'restore' && !config.databaseUrl && !existsSync(join(data, SQLITE_FILE))) {
     throw new OperatorError(`There is no database in ${data}. Name the server's folder with --data.`);
   }
-  const context = await openContext(config, { now: () => new Date() }, log);
+  const context = await openContext(config, { now: () => new Date() }, log, opening);
   await job(context).finally(() => context.close());
 }
 
@@ -91,11 +91,13 @@ command('backup', 'copy the database and media to a new folder, while the server
 
 command('restore', 'replace the database with a backup and replay the journal; stop the server first')
   .argument('<dir>', 'a folder made by "backup"')
-  .action((folder: string, { data }: DataOption) =>
+  .option('--other-server', 'take a backup that was made by another server', false)
+  .action(async (folder: string, { data, otherServer }: DataOption & { otherServer: boolean }) =>
     withData(
       data,
       async (context) => {
-        const { companies, unconfirmed, missingFiles } = await restore(context, folder);
+        const { companies, unconfirmed, missingFiles, safetyCopy } = await restore(context, folder, { otherServer });
+        if (safetyCopy) print(`The database that was replaced is kept as a backup in ${safetyCopy}`);
         print(`Companies restored: ${companies}. Everyone signs in again, and their devices send back later work.`);
         for (const id of unconfirmed)
           print(`Company ${id} has no journal. It waits for a master to confirm its team and last number.`);
@@ -104,7 +106,7 @@ command('restore', 'replace the database with a backup and replay the journal; s
             `Files missing or damaged in the backup: ${missingFiles}. Devices that hold them will upload them again.`,
           );
       },
-      true,
+      { purpose: 'restore', places: (await readManifest(folder)).places },
     ),
   );
 

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { backUp } from './commands/backup';
-import { restore, type RestoreReport } from './commands/restore';
+import { restore, type RestoreOptions, type RestoreReport } from './commands/restore';
 import { OperatorError, readConfig, type Settings } from './config/config';
 import type { Context } from './context';
 import { type Clock, MINUTE_MS } from './time';
@@ -30,7 +30,8 @@ export interface RunningServer {
   /** `/ws` with no network between. */
   openSocket(): WebSocket;
   backUp(folder: string): Promise<void>;
-  restore(folder: string): Promise<RestoreReport>;
+  /** For tests. The command of that name refuses to run beside a server. */
+  restore(folder: string, options?: RestoreOptions): Promise<RestoreReport>;
   /** Stops taking requests, finishes those in hand and closes the database. */
   close(): Promise<void>;
 }
@@ -77,7 +78,7 @@ async function listen(context: OpenContext, keyUrls: KeyUrls | undefined): Promi
     context,
     openSocket: () => new InProcessSocket(context) as unknown as WebSocket,
     backUp: (folder) => backUp(context, folder),
-    restore: (folder) => restore(context, folder),
+    restore: (folder, options) => restore(context, folder, options),
     close: () => (closing ??= shutDown()),
   };
 }
@@ -88,7 +89,8 @@ export async function startServer({
   log = console.error,
   keyUrls,
 }: ServerOptions = {}): Promise<RunningServer> {
-  const context = await openContext(readConfig({ PORT: '0', ...settings }), clock ?? { now: () => new Date() }, log);
+  const config = readConfig({ PORT: '0', ...settings });
+  const context = await openContext(config, clock ?? { now: () => new Date() }, log, { purpose: 'serve' });
   return listen(context, keyUrls).catch(async (error: unknown) => {
     await context.close();
     throw error;

@@ -16,6 +16,8 @@ export type Note =
   | { reason: 'notMaster' }
   /** Edits to a draft that had been submitted meanwhile. */
   | { reason: 'missed'; offers: Offer[] }
+  /** A restored server gave one number twice: this certificate keeps it, or has been issued again under another. */
+  | { reason: 'numberKept' | 'reissued' }
   /** A deleted record is back, since something new needs it. */
   | { reason: 'revived' }
   /** The device holds records from a later release. It names none of them. */

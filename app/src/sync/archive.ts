@@ -28,7 +28,6 @@ export function createArchive(context: Context, rounds: Queue): Archive {
     merge: (pages) =>
       rounds(async () => {
         context.behind = true;
-        context.resentThrough = 0;
         let changed = 0;
         for await (const records of pages) changed += await store.write('local', (tx) => merge(tx, records));
         return changed;

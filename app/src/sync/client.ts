@@ -15,9 +15,11 @@ import { listenForTime, trustedClock, type HeardTime } from './clock';
 import { SETTINGS, type Context } from './context';
 import { Engine } from './engine';
 import { NO_GAPS, type Gaps } from './gaps';
+import { showProof } from './keys/proof';
 import { MediaStore } from './media';
 import { scopeOf, type Account } from './scope';
 import type { Client, KeyRing, Standing } from './types';
+import { Witness } from './witness';
 
 const HEARD_TIME = 'sync.time';
 
@@ -80,7 +82,8 @@ export async function openClient(options: ClientOptions): Promise<Client> {
     gaps,
     openDrafts: [],
     behind: true,
-    resentThrough: 0,
+    witness: await Witness.open(records, api),
+    showProof: () => showProof(options, api),
   };
   const media = new MediaStore(context, files);
   const socketUrl = `${serverUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;

@@ -6,6 +6,7 @@ import type { Store } from '../data/store';
 import type { Transaction } from '../data/transaction';
 import type { Gaps } from './gaps';
 import type { Client, KeyRing } from './types';
+import type { Witness } from './witness';
 
 /** What the parts of the engine share. */
 export interface Context {
@@ -22,15 +23,19 @@ export interface Context {
   openDrafts: Id[];
   /** The server may have changes that this device has not seen. */
   behind: boolean;
-  /** The `seq` up to which a resend got before the signal went. */
-  resentThrough: number;
+  witness: Witness;
+  /** Shows the server this device's proof of the team, and says whether it had one. */
+  showProof(): Promise<boolean>;
 }
 
 export const SETTINGS = {
   cursor: 'sync.cursor',
   gaps: 'sync.gaps',
   standing: 'sync.standing',
+  /** The server may lack what this device holds, so the two must be compared. */
   resend: 'sync.resend',
+  /** Issued certificates have arrived since their numbers were last checked for repeats. */
+  newNumbers: 'sync.newNumbers',
 } as const;
 
 /** Commits what came from the server together with the cursor that it leads to, if any. */
@@ -42,6 +47,7 @@ export async function commit(
 ): Promise<void> {
   await context.store.write('server', async (tx) => {
     await work(tx);
+    await context.witness.save(tx);
     if (cursor !== null && cursor !== context.cursor) await tx.remember(SETTINGS.cursor, cursor);
     if (gaps !== context.gaps) await tx.remember(SETTINGS.gaps, gaps);
   });

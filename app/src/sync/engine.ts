@@ -13,6 +13,7 @@ import type { MediaStore } from './media';
 import { Puller } from './pull';
 import { Pusher } from './push';
 import { retrySetAside } from './receive';
+import { Rejoiner } from './rejoin';
 import { Socket } from './socket';
 import { StatusBoard } from './status';
 import type { Sync } from './types';
@@ -41,6 +42,7 @@ export class Engine implements Sync {
   private readonly socket: Socket;
   private readonly pusher: Pusher;
   private readonly puller: Puller;
+  private readonly rejoiner: Rejoiner;
   private readonly typedDrafts = new Alarm(() => this.fetchDrafts());
   private readonly tooLarge = new Alarm(() => this.tryRefusedAgain());
   private readonly hold: Hold;
@@ -68,12 +70,13 @@ export class Engine implements Sync {
   ) {
     this.board = new StatusBoard(context.store);
     this.status = this.board.status;
-    this.socket = new Socket(connect, token, { onFrame: (frame) => this.hear(frame), onClose: () => this.dropped() });
+    this.socket = new Socket(connect, token, { onFrame: (frame) => this.hear(frame), onClose: () => this.dropped(), stamp: () => context.witness.shown });
     this.pusher = new Pusher(context, this.socket, () => {
       const ms = backoffMs(++this.timesTooLarge, Math.random(), LONGEST_TOO_LARGE_MS);
       if (this.state === 'started') this.tooLarge.set(ms);
     });
     this.puller = new Puller(context);
+    this.rejoiner = new Rejoiner(context, () => this.puller.abandon());
     this.board.show({ fetched: shareFetched(context.gaps) });
     this.hold = new Hold(context.store.options.clock);
     context.store.subscribe((change) => this.changed(change));
@@ -132,7 +135,7 @@ export class Engine implements Sync {
     for (;;) {
       const exchanged = await (this.waitingRound ??= this.rounds(() => {
         this.waitingRound = null;
-        return this.attempt(() => this.exchange());
+        return this.attempt(() => this.rejoiner.around(() => this.exchange()));
       }));
       if (!exchanged) return false;
       const { hasMore } = this;
@@ -161,9 +164,8 @@ export class Engine implements Sync {
       const again = await this.hold
         .attempt(() => this.pusher.push(!this.isIncomplete))
         .catch((error: unknown) => {
-          if (isRefusal(error, 'restored')) return (context.behind = true);
           // A server that takes no writes can still be read. The refusal shows after the last page.
-          if (error instanceof Refused && this.isIncomplete) return false;
+          if (error instanceof Refused && error.code !== 'restored' && this.isIncomplete) return false;
           throw error;
         });
       const withdrew = await withdrawDecisions(context);
@@ -269,6 +271,7 @@ export class Engine implements Sync {
   }
 
   private hear(frame: ServerFrame): void {
+    if ('stamp' in frame) this.context.witness.note(frame.stamp);
     if (frame.type === 'presence') this.presence.setState(new Set(frame.online), true);
     if (frame.type === 'closed') this.typedDrafts.set(CLOSED_DRAFT_MS);
     if (frame.type === 'ready' || frame.type === 'standing') {

@@ -3,11 +3,10 @@ import { LIMITS } from '@hvac/core/protocol/limits';
 import type { PullQuery, PullReply } from '@hvac/core/protocol/records';
 import { readCursor, type Cursor } from '@hvac/core/protocol/wire';
 import { call } from '../api/client';
-import { createReader } from '../data/reader';
-import { SETTINGS, type Context } from './context';
+import { Conflict } from '../api/failures';
+import type { Context } from './context';
 import { backlogAfter, backlogOf, draftsAfter, type Backlog } from './gaps';
 import { receive } from './receive';
-import { resendAll } from './resend';
 
 /** Storing a page holds the database, and a phone takes seconds over a thousand certificates. */
 const HISTORY_RECORDS = 200;
@@ -56,24 +55,13 @@ export class Puller {
     const { context } = this;
     const ahead = await this.nextChanges;
     this.nextChanges = null;
-    // Restored between two pages: what the device has must go back before it takes any more.
-    if (ahead && epochOf(ahead.cursor) === epochOf(context.cursor)) return this.takeChanges(ahead);
+    if (ahead) return this.takeChanges(ahead);
 
-    let page = await this.fetchChanges(context.cursor);
+    const page = await this.fetchChanges(context.cursor);
     await context.standing.save(page.standing);
-    let isNew = context.cursor === null;
-
-    const isNewEpoch = (epochOf(context.cursor) ?? 1) !== epochOf(page.cursor);
-    // Nothing may be sealed with a key that the server has lost.
-    if (isNewEpoch) await context.keys.catchUp();
-    const restored = isNewEpoch && context.cursor !== null;
-    if (restored || (await context.store.read((sql) => createReader(sql).setting(SETTINGS.resend)))) {
-      await resendAll(context);
-      page = await this.fetchChanges(null);
-      context.resentThrough = 0;
-      isNew ||= context.gaps.backlog !== null;
-    }
-    if (!isNew) return this.takeChanges(page);
+    if (context.cursor !== null) return this.takeChanges(page);
+    // Nothing may be sealed with a key that a restored server has lost.
+    if (epochOf(page.cursor) !== 1) await context.keys.catchUp();
 
     // A new device goes straight to the present, so that it can work and hear of changes while the rest follows.
     this.nextOlder = null;
@@ -85,7 +73,7 @@ export class Puller {
     const { context } = this;
     const page = await (this.nextOlder ?? this.fetch(backlogQuery(backlog)));
     this.nextOlder = null;
-    if (this.isFromAnotherEpoch(page)) return;
+    this.requireEpoch(page);
     const left = backlogAfter(backlog, page);
     this.nextOlder = left && this.fetch(backlogQuery(left));
     await receive(context, page.records, null, { ...context.gaps, backlog: left });
@@ -96,18 +84,19 @@ export class Puller {
     const { context } = this;
     const ids = context.gaps.drafts.slice(0, LIMITS.openDrafts);
     const page = await this.fetch({ ids: ids.join() });
-    if (this.isFromAnotherEpoch(page)) return;
+    this.requireEpoch(page);
     const settled = page.more ? page.records : ids.map((id) => ({ id }));
     await receive(context, page.records, null, draftsAfter(context.gaps, settled));
   }
 
-  private isFromAnotherEpoch({ cursor }: PullReply): boolean {
-    const restored = epochOf(cursor) !== epochOf(this.context.cursor);
-    this.context.behind ||= restored;
-    return restored;
+  /** The server refuses a cursor of another epoch, but a restore can also come while it answers. */
+  private requireEpoch({ cursor }: PullReply): void {
+    if (epochOf(cursor) !== epochOf(this.context.cursor)) throw new Conflict('restored', 'The server was restored.');
   }
 
-  private takeChanges({ records, cursor, more }: PullReply): Promise<void> {
+  private takeChanges(page: PullReply): Promise<void> {
+    this.requireEpoch(page);
+    const { records, cursor, more } = page;
     if (more) this.nextChanges = this.fetchChanges(cursor);
     return receive(this.context, records, cursor, draftsAfter(this.context.gaps, records));
   }

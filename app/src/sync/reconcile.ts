@@ -9,6 +9,7 @@ import { ancestorOf, chainsOf, dropChains } from '../data/outbox';
 import type { Transaction } from '../data/transaction';
 import { heldById, isShown, needsUpdate, type Held, type Version } from '../data/versions';
 import { acknowledge, heldOf, noteAccepted, type Accepted } from './accept';
+import { SETTINGS } from './context';
 import { reviewDeletions } from './deletions';
 import { spreadErasures } from './erasures';
 import { applyResolution, noteMissed } from './resolve';
@@ -22,6 +23,9 @@ export interface SetAside {
 export function follows(later: Version, earlier: Version): boolean {
   return !hasTrait(later.kind, 'untracked') && includesEdits(later.payload.edits, earlier.payload.edits);
 }
+
+/** A server that went back unnoticed can have given the later version the lower `seq`. */
+const isLater = (theirs: Version, held: Held): boolean => follows(theirs, held) && !follows(held, theirs);
 
 const isErased = ({ kind, payload }: Version): boolean => payload.body === null && hasTrait(kind, 'erasable');
 
@@ -44,7 +48,7 @@ export async function reconcile(tx: Transaction, incoming: readonly Accepted[], 
     if (!held) plain.push(theirs);
     else if (held.acceptedOp === theirs.op && held.issue?.number === theirs.issue?.number) {
       if (held.seq !== theirs.seq && !held.unsent) plain.push(theirs);
-    } else if (!current && theirs.seq < (held.seq ?? 0) && !theirs.issue) continue;
+    } else if (!current && theirs.seq < (held.seq ?? 0) && !theirs.issue && !isLater(theirs, held)) continue;
     else if (held.issue) setAside.push({ version: theirs, reason: 'issuedChanged' });
     else if (!held.unsent && (hasTrait(held.kind, 'untracked') || isErased(theirs) || follows(theirs, held))) {
       plain.push(theirs);
@@ -53,6 +57,7 @@ export async function reconcile(tx: Transaction, incoming: readonly Accepted[], 
   }
 
   await adopt(tx, plain);
+  if (incoming.some(({ issue }) => issue)) await tx.remember(SETTINGS.newNumbers, true);
   for (const theirs of [...plain, ...contested.map(([, version]) => version)])
     await noteMissed(tx, local.get(theirs.id), theirs);
   for (const [held, theirs] of contested) await settle(tx, held, theirs);

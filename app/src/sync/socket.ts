@@ -12,6 +12,8 @@ const ANSWER_MS = 8_000;
 export interface SocketEvents {
   onFrame(frame: ServerFrame): void;
   onClose(): void;
+  /** What to show the server on connecting. */
+  stamp?(): string;
 }
 
 type Timer = ReturnType<typeof setTimeout>;
@@ -42,7 +44,7 @@ export class Socket {
     if (this.socket) return;
     const socket = (this.socket = this.connect());
     socket.binaryType = 'arraybuffer';
-    socket.onopen = () => this.send({ type: 'auth', token: this.token, drafts: [] });
+    socket.onopen = () => this.send({ type: 'auth', token: this.token, stamp: this.events.stamp?.(), drafts: [] });
     socket.onmessage = ({ data }) => this.hear(data as ArrayBuffer);
     socket.onclose = socket.onerror = () => this.lose();
     this.expectAnswer();

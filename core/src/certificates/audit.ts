@@ -10,6 +10,7 @@ export const AUDIT_LABELS: Record<AuditEntry['action'], string> = {
   issued: 'Signed and issued',
   signaturesCleared: 'Signatures cleared by an edit',
   copied: 'Kept as a copy after a conflict',
+  reissued: 'Reissued under a new number',
 };
 
 /** The entries that a trail can end with in each status, so that one cut short is noticed. */
@@ -17,7 +18,7 @@ const LAST_ACTIONS: Record<CertificateStatus, readonly AuditEntry['action'][]> =
   draft: ['created', 'reopened', 'signaturesCleared', 'copied'],
   pending: ['submitted'],
   rejected: ['rejected'],
-  issued: ['approved', 'issued'],
+  issued: ['approved', 'issued', 'reissued'],
 };
 
 function hashOf(entry: Omit<AuditEntry, 'hash'>, previous: AuditEntry | undefined): string {
@@ -46,7 +47,7 @@ export function auditProblem(certificate: Certificate): string | null {
   const last = audit.at(-1);
   if (!last || !LAST_ACTIONS[status].includes(last.action)) return 'An entry is missing from the audit trail.';
   if (status === 'draft') return null;
-  const signed = audit.findLast(({ action }) => action === 'submitted' || action === 'issued');
+  const signed = audit.findLast(({ action }) => ['submitted', 'issued', 'reissued'].includes(action));
   return signed?.fingerprint === contentFingerprint(certificate)
     ? null
     : 'The certificate has been altered since it was submitted.';

@@ -2,6 +2,7 @@ import type { Id } from '../records/common';
 import type * as A from './account';
 import type * as C from './company';
 import type * as R from './records';
+import type * as B from './restores';
 import type { CompanyStanding } from './standing';
 import type { Span } from './spans';
 
@@ -29,13 +30,14 @@ export interface Api {
   'PUT /company/prefix': { body: C.PrefixRequest; reply: CompanyStanding };
   'PUT /company/plan': { body: C.PlanRequest; reply: CompanyStanding };
   'POST /company/confirm': { body: C.ConfirmRequest; reply: CompanyStanding };
+  'POST /company/proof': { body: B.ProofRequest; reply: Done };
   /** The whole company, with its files and its members' identities. */
   'DELETE /company': { reply: Done };
 
   'GET /members': { reply: C.Roster };
   'PUT /members/:id/role': { params: { id: Id }; body: C.RoleRequest; reply: Done };
   'POST /keys/rotate': { body: C.RotateRequest; reply: CompanyStanding };
-  'GET /keys/rotations': { query: C.RotationsQuery; reply: { records: R.ServerRecord[]; unconfirmed: boolean } };
+  'GET /keys/rotations': { query: C.RotationsQuery; reply: { records: R.ServerRecord[]; unconfirmed: boolean; proof?: string } };
   'POST /invites': { body: C.InviteRequest; reply: C.OpenInvite };
   'DELETE /invites/:code': { params: { code: string }; reply: Done };
   'POST /invites/look-up': { body: C.LookUpRequest; reply: C.InviteDetails };
@@ -43,6 +45,7 @@ export interface Api {
 
   'POST /sync/push': { body: R.PushRequest; reply: R.PushReply };
   'GET /sync/pull': { query: R.PullQuery; reply: R.PullReply };
+  'POST /sync/compare': { body: B.CompareRequest; reply: B.CompareReply };
   'POST /sync/resend': { body: R.ResendRequest; reply: R.ResendReply };
   'POST /certificates/:id/issue': { params: { id: Id }; body: R.IssueRequest; reply: R.PushReply };
 

@@ -97,7 +97,11 @@ export const rotateRequest = z.object({
 export type RotateRequest = z.infer<typeof rotateRequest>;
 
 /** `from` is the newest key version that the device has. The reply holds each rotation since, oldest first. */
-export const rotationsQuery = z.object({ from: z.coerce.number<number>().pipe(keyVersion) });
+export const rotationsQuery = z.object({
+  from: z.coerce.number<number>().pipe(keyVersion),
+  /** The key version of the proof that the device holds, or 0. The reply has a `proof` if there is a later one. */
+  proven: z.coerce.number<number>().int().min(0).optional(),
+});
 export type RotationsQuery = z.infer<typeof rotationsQuery>;
 
 /** Derived one way from the invite's secret, so that the code alone neither reads the invite nor takes its seat. */

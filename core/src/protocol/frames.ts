@@ -3,6 +3,7 @@ import type { Id } from '../records/common';
 import type { CompanyStanding } from './standing';
 import type { RefusalBody } from './errors';
 import { draftIds, envelope, epoch, pushRequest, type PushReply, type ServerRecord } from './records';
+import type { Stamp } from './stamps';
 import type { Cursor } from './wire';
 
 /** Comes back in the `ack` or `refused` that answers the frame. */
@@ -11,7 +12,7 @@ const ref = z.int();
 /** Binary MessagePack frames on `/ws`. The server closes with 4000 plus an HTTP status: 4401 ends the session. */
 export const clientFrame = z.discriminatedUnion('type', [
   /** The first frame. A device that gives `drafts`, those that it has open, may be sent `typed` in place of others. */
-  z.object({ type: z.literal('auth'), token: z.string().max(256), drafts: draftIds.optional() }),
+  z.object({ type: z.literal('auth'), token: z.string().max(256), stamp: z.string().max(300).optional(), drafts: draftIds.optional() }),
   /** The drafts that it has open now. */
   z.object({ type: z.literal('watch'), drafts: draftIds }),
   z.object({ type: z.literal('message.send'), ref, epoch, record: envelope }),
@@ -32,6 +33,7 @@ export interface ChangeFrame {
   from: Cursor;
   cursor: Cursor;
   records: ServerRecord[] | null;
+  stamp?: Stamp;
   /** Drafts that changed and are left out of `records`. The device fetches them by id when it wants them. */
   typed?: Id[];
 }
@@ -39,7 +41,7 @@ export interface ChangeFrame {
 export type ServerFrame =
   /** A device whose cursor is not `cursor` pulls. */
   | { type: 'ready'; cursor: Cursor; standing: CompanyStanding }
-  | ({ type: 'ack'; ref: number } & PushReply)
+  | ({ type: 'ack'; ref: number; stamp?: Stamp } & PushReply)
   | ({ type: 'refused'; ref: number } & RefusalBody)
   | ChangeFrame
   /** Everyone in the company who is connected now. */

@@ -12,6 +12,8 @@ export const LIMITS = {
   batchBytes: 4 * MIB,
   /** Drafts that one device has open, or asks for by id. */
   openDrafts: 20,
+  /** Ids in the address of one pull. */
+  pullIds: 150,
   /** One request body, other than a file. */
   bodyBytes: 16 * MIB,
   /** One encrypted file, or one part of a backup archive. */

@@ -93,6 +93,8 @@ export type IssueRequest = z.infer<typeof issueRequest>;
 export const PARTS = ['people', 'working', 'history'] as const;
 export type Part = (typeof PARTS)[number];
 
+const pullIds = listOf(id, LIMITS.pullIds);
+
 export const pullQuery = z.object({
   /** Left out, or from another epoch, it starts from the beginning. */
   since: z
@@ -108,7 +110,7 @@ export const pullQuery = z.object({
   /** Only these records, separated by commas. */
   ids: z
     .string()
-    .refine((ids) => draftIds.safeParse(ids.split(',')).success, `Expected up to ${LIMITS.openDrafts} ids`)
+    .refine((ids) => pullIds.safeParse(ids.split(',')).success, `Expected up to ${LIMITS.pullIds} ids`)
     .optional(),
 });
 export type PullQuery = z.infer<typeof pullQuery>;
@@ -130,13 +132,15 @@ export const resent = envelope.extend({
 export type Resent = z.infer<typeof resent>;
 
 /**
- * When the epoch changes, a device resends every accepted version that it holds, tombstones too, in `seq` order; then
- * it pulls from the beginning, then pushes. `ok` means that nothing more is needed: the server stored it, or has it or
- * something later. `conflict` means that the record was edited after the restore without this version.
+ * When the epoch changes, a device resends the accepted versions that the server lacks, tombstones too, in `seq` order.
+ * `ok` means that nothing more is needed: the server stored it, or has it or something later. `conflict` means that the
+ * record was edited after the restore without this version.
  */
-export const resendRequest = z.object({ records: listOf(resent, LIMITS.batchRecords) });
+export const resendRequest = z.object({
+  records: listOf(resent, LIMITS.batchRecords),
+  /** Each `base` is the server's version that the device has seen and knows to be older, or null if it saw none. */
+  compared: z.boolean().optional(),
+});
 export type ResendRequest = z.infer<typeof resendRequest>;
 
-export interface ResendReply {
-  results: WriteResult[];
-}
+export type ResendReply = PushReply;

@@ -10,6 +10,7 @@ import { isPostgres } from '../models/batch';
 import { openSqlite, SQLITE_FILE } from '../models/database';
 import type { BlobStore } from '../storage/blobStore';
 import { folderStore } from '../storage/folderStore';
+import { type Places, placesOf } from '../storage/places';
 import { MEDIA_FOLDER } from '../storage/stores';
 import { copyFiles, copyTables } from './copy';
 
@@ -24,6 +25,8 @@ export interface Manifest {
   createdAt: string;
   databaseSha256: string;
   checksumsSha256: string;
+  /** For a restore that finds no database to ask. The first release left it out. */
+  places?: Places;
 }
 
 export async function fileSha256(path: string): Promise<string> {
@@ -42,7 +45,7 @@ async function* checksumLines(folder: string, files: BlobStore): AsyncGenerator<
 }
 
 /** One moment of the database, as SQLite whichever it came from, with the files that it lists. The server can keep running. */
-export async function backUp(context: Context, folder: string): Promise<void> {
+export async function backUp(context: Context, folder: string, { withFiles = true } = {}): Promise<void> {
   const { db } = context;
   await mkdir(folder, { recursive: true, mode: 0o700 });
   if ((await readdir(folder)).length > 0)
@@ -61,7 +64,7 @@ export async function backUp(context: Context, folder: string): Promise<void> {
         .execute((snapshot) => copy.transaction().execute((target) => copyTables(snapshot, target)));
     }
     for (const table of ['sessions', 'invites'] as const) await copy.deleteFrom(table).execute();
-    await copyFiles(copy, context.media, files);
+    if (withFiles) await copyFiles(copy, context.media, files);
   } finally {
     await copy.destroy();
   }
@@ -72,6 +75,7 @@ export async function backUp(context: Context, folder: string): Promise<void> {
     createdAt,
     databaseSha256: await fileSha256(file),
     checksumsSha256: await fileSha256(checksums),
+    places: placesOf(context.config),
   };
   await writeFile(join(folder, MANIFEST_FILE), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true });
 }

@@ -1,5 +1,8 @@
+import type { Id } from '@hvac/core/records/common';
 import { sql } from 'kysely';
+import type { Context } from '../context';
 import { putRows } from '../models/batch';
+import { recordIn, rowsWithIds } from '../models/records';
 import { type Db, PRIMARY_KEYS, type Table, type Tables } from '../models/schema';
 import type { BlobStore } from '../storage/blobStore';
 import { mediaKey } from '../storage/stores';
@@ -49,4 +52,43 @@ export async function copyFiles(db: Db, from: Pick<BlobStore, 'get'>, to: BlobSt
     }
   }
   return missing;
+}
+
+/**
+ * Files that arrived after the backup are still in the store, but who may read them was lost. Those that an issued
+ * certificate names are the company's. The rest are strays until a device uploads them again or the sweep deletes them.
+ */
+export async function adoptFiles({ media }: Context, db: Db, companyId: Id): Promise<void> {
+  const listed = await db.selectFrom('media').select('id').where('company_id', '=', companyId).execute();
+  const known = new Set(listed.map(({ id }) => mediaKey(companyId, id)));
+  for await (const key of media.keys(companyId)) {
+    const blob = known.has(key) ? null : await media.get(key);
+    if (!blob) continue;
+    blob.content.destroy();
+    const id = key.slice(companyId.length + 1);
+    const names = await db
+      .selectFrom('media_names')
+      .select('record_id')
+      .where('company_id', '=', companyId)
+      .where('media_id', '=', id)
+      .execute();
+    const rows = await rowsWithIds(
+      db,
+      companyId,
+      names.map(({ record_id }) => record_id),
+    );
+    const issued = rows.find(({ status }) => status === 'issued');
+    const uploader_id = issued && rows.every((row) => !row.conversation_id) ? recordIn(issued).author : null;
+    await putRows(db, 'media', [
+      {
+        company_id: companyId,
+        id,
+        bytes: blob.bytes,
+        uploader_id,
+        conversation_id: null,
+        backup_id: null,
+        unnamed_since: null,
+      },
+    ]);
+  }
 }

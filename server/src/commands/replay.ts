@@ -3,10 +3,11 @@ import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
 import { instant } from '../time';
 import { chunks, putRows } from '../models/batch';
-import { nextEpoch, wasDeleted } from '../models/companies';
+import { getCompany, nextEpoch, wasDeleted } from '../models/companies';
 import { clearAfter, deleteCompanyRows, dropCompanyRows } from '../models/departures';
 import { epochStart, recordIn } from '../models/records';
 import type { CompanyRow, Db, MemberRow, RecordRow } from '../models/schema';
+import { endSessions } from '../models/sessions';
 import { Work } from '../models/work';
 import { type IssueEntry, readEntry, type StateEntry, stateKey } from '../upkeep/journal';
 
@@ -23,7 +24,13 @@ async function bringForward(context: Context, db: Db, company: CompanyRow, rows:
   await work.save();
 }
 
-async function seat(db: Db, members: MemberRow[]): Promise<void> {
+async function seat(db: Db, companyId: Id, members: MemberRow[]): Promise<void> {
+  // A new recovery code, sign-in or removal ended these sessions, and the older database has them again.
+  for (const held of await db.selectFrom('members').selectAll().where('company_id', '=', companyId).execute()) {
+    const later = members.find(({ id }) => id === held.id);
+    if (later?.wrapped_ring !== held.wrapped_ring || later.identity_id !== held.identity_id)
+      await endSessions(db, held.identity_id);
+  }
   // Since the backup, an identity may have moved here from another company, or from another member.
   const identities = members.flatMap(({ identity_id }) => identity_id ?? []);
   if (identities.length > 0)
@@ -31,12 +38,19 @@ async function seat(db: Db, members: MemberRow[]): Promise<void> {
   await putRows(db, 'members', members);
 }
 
+interface Circumstances {
+  /** The epoch of the database that the backup replaced. */
+  replacedEpoch?: number;
+  /** The database is the latest that there is, so it needs no confirmation if its members are newer than the journal's. */
+  isLatest?: boolean;
+}
+
 /** Brings one company from the backup's moment up to its journal, in a new epoch. Returns whether it waits for a master. */
 export async function replay(
   context: Context,
   db: Db,
   companyId: Id,
-  replacedEpoch: number | undefined,
+  { replacedEpoch, isLatest }: Circumstances,
 ): Promise<boolean> {
   const { journal } = context;
   const state = await readEntry<StateEntry>(journal, stateKey(companyId));
@@ -59,19 +73,22 @@ export async function replay(
   if (!latest) return false;
 
   const epoch = nextEpoch(context, backedUp?.epoch, state?.company.epoch, replacedEpoch);
-  const company: CompanyRow = {
+  const row: CompanyRow = {
     ...latest,
     epoch,
     position: epochStart(epoch),
     next_number: Math.max(latest.next_number, backedUp?.next_number ?? 0),
-    unconfirmed: current ? latest.unconfirmed : 1,
+    unconfirmed: current || isLatest ? latest.unconfirmed : 1,
     restored_at: instant(context),
   };
-  await putRows(db, 'companies', [company]);
+  await putRows(db, 'companies', [row]);
+  // An entry from an earlier release lacks the later columns.
+  const company = await getCompany(db, companyId);
+  await db.deleteFrom('invites').where('company_id', '=', companyId).execute();
   await putRows(db, 'chores', [promiseState]);
 
   if (current) {
-    await seat(db, current.members);
+    await seat(db, companyId, current.members);
     await bringForward(context, db, company, current.records);
     const work = new Work(db, company, instant(context));
     for (const member of current.members) if (member.state !== 'active') await clearAfter(work, member);

@@ -7,14 +7,16 @@ import type { Context } from '../context';
 import { putRows } from '../models/batch';
 import { openSqlite, SQLITE_FILE } from '../models/database';
 import { loadReceipts } from '../models/receipts';
-import { recordIn, rowsWithIds } from '../models/records';
 import type { Db } from '../models/schema';
 import type { BlobStore } from '../storage/blobStore';
 import { folderReader } from '../storage/folderStore';
-import { MEDIA_FOLDER, mediaKey } from '../storage/stores';
+import { rememberPlaces } from '../storage/places';
+import { MEDIA_FOLDER } from '../storage/stores';
+import { instant } from '../time';
 import { doLeftoverChores } from '../upkeep/chores';
-import { checksumLine, CHECKSUMS_FILE, fileSha256, type Manifest, MANIFEST_FILE } from './backup';
-import { copyFiles, copyTables } from './copy';
+import { readEntry, type StateEntry } from '../upkeep/journal';
+import { backUp, checksumLine, CHECKSUMS_FILE, fileSha256, type Manifest, MANIFEST_FILE } from './backup';
+import { adoptFiles, copyFiles, copyTables } from './copy';
 import { replay } from './replay';
 
 export interface RestoreReport {
@@ -22,14 +24,26 @@ export interface RestoreReport {
   /** Companies with no journal, which wait for a master's confirmation. */
   unconfirmed: Id[];
   missingFiles: number;
+  /** A backup of the database that was replaced, if that held anything. */
+  safetyCopy?: string;
 }
 
-async function checkBackup(folder: string): Promise<void> {
+export interface RestoreOptions {
+  /** The operator knows that the backup was made by another server. */
+  otherServer?: boolean;
+}
+
+export async function readManifest(folder: string): Promise<Manifest> {
   const manifest = await readFile(join(folder, MANIFEST_FILE), 'utf8')
     .then((text) => JSON.parse(text) as Manifest)
     .catch(() => null);
   if (!manifest) throw new OperatorError(`${folder} is not a finished backup: its ${MANIFEST_FILE} cannot be read.`);
   if (manifest.format !== 1) throw new OperatorError('This backup was made by a newer release of hvac-cert.');
+  return manifest;
+}
+
+async function checkBackup(folder: string): Promise<void> {
+  const manifest = await readManifest(folder);
   const checksums = { [SQLITE_FILE]: manifest.databaseSha256, [CHECKSUMS_FILE]: manifest.checksumsSha256 };
   for (const [name, checksum] of Object.entries(checksums)) {
     if ((await fileSha256(join(folder, name)).catch(() => null)) !== checksum) {
@@ -47,43 +61,28 @@ async function soundFiles(folder: string): Promise<Pick<BlobStore, 'get'>> {
   };
 }
 
-/**
- * Files that arrived after the backup are still in the store, but who may read them was lost. Those that an issued
- * certificate names are the company's. The rest are strays until a device uploads them again or the sweep deletes them.
- */
-async function adoptFiles({ media }: Context, db: Db, companyId: Id): Promise<void> {
-  const listed = await db.selectFrom('media').select('id').where('company_id', '=', companyId).execute();
-  const known = new Set(listed.map(({ id }) => mediaKey(companyId, id)));
-  for await (const key of media.keys(companyId)) {
-    const blob = known.has(key) ? null : await media.get(key);
-    if (!blob) continue;
-    blob.content.destroy();
-    const id = key.slice(companyId.length + 1);
-    const names = await db
-      .selectFrom('media_names')
-      .select('record_id')
-      .where('company_id', '=', companyId)
-      .where('media_id', '=', id)
-      .execute();
-    const rows = await rowsWithIds(
-      db,
-      companyId,
-      names.map(({ record_id }) => record_id),
-    );
-    const issued = rows.find(({ status }) => status === 'issued');
-    const uploader_id = issued && rows.every((row) => !row.conversation_id) ? recordIn(issued).author : null;
-    await putRows(db, 'media', [
-      {
-        company_id: companyId,
-        id,
-        bytes: blob.bytes,
-        uploader_id,
-        conversation_id: null,
-        backup_id: null,
-        unnamed_since: null,
-      },
-    ]);
+const holdsCompanies = async (db: Db): Promise<boolean> =>
+  (await db.selectFrom('companies').select('id').limit(1).execute()).length > 0;
+
+/** A server is known by its receipt key. A database with no company may be new, so then the journal says whose place this is. */
+async function isAnotherServers({ db, journal, receipts }: Context, backup: Db): Promise<boolean> {
+  const { publicKey } = await loadReceipts(backup);
+  if (await holdsCompanies(db)) return publicKey !== receipts.publicKey;
+  const servers = new Set<string>();
+  for await (const key of journal.keys()) {
+    const state = key.endsWith('/state') ? await readEntry<StateEntry>(journal, key) : null;
+    if (state && !state.deleted && state.server) servers.add(state.server);
   }
+  return servers.size > 0 && !servers.has(publicKey);
+}
+
+/** Without the files, which a restore leaves where they are. */
+async function makeSafetyCopy(context: Context): Promise<string | undefined> {
+  const { dataDir } = context.config;
+  if (!dataDir || !(await holdsCompanies(context.db))) return undefined;
+  const folder = await mkdtemp(join(dataDir, `before-restore-${instant(context).slice(0, 10)}-`));
+  await backUp(context, folder, { withFiles: false });
+  return folder;
 }
 
 async function replaceWith(context: Context, db: Db, backup: Db, folder: string): Promise<RestoreReport> {
@@ -91,12 +90,14 @@ async function replaceWith(context: Context, db: Db, backup: Db, folder: string)
   const deleted = await db.selectFrom('deleted_companies').selectAll().execute();
   await copyTables(backup, db);
   await putRows(db, 'deleted_companies', deleted);
+  await rememberPlaces(db, context.config);
 
   const companyIds = new Set((await db.selectFrom('companies').select('id').execute()).map(({ id }) => id));
   for await (const key of context.journal.keys()) companyIds.add(key.slice(0, key.indexOf('/')));
   const unconfirmed: Id[] = [];
   for (const id of companyIds) {
-    if (await replay(context, db, id, replaced.find((company) => company.id === id)?.epoch)) unconfirmed.push(id);
+    const replacedEpoch = replaced.find((company) => company.id === id)?.epoch;
+    if (await replay(context, db, id, { replacedEpoch })) unconfirmed.push(id);
   }
 
   const missingFiles = await copyFiles(db, await soundFiles(folder), context.media);
@@ -105,8 +106,19 @@ async function replaceWith(context: Context, db: Db, backup: Db, folder: string)
   return { companies: companies.length, unconfirmed, missingFiles };
 }
 
+async function restoreFrom(context: Context, backup: Db, folder: string, options: RestoreOptions): Promise<RestoreReport> {
+  if (!options.otherServer && (await isAnotherServers(context, backup))) {
+    throw new OperatorError(
+      "That backup was made by another server. Nothing was changed. To replace this server's companies with it, add --other-server.",
+    );
+  }
+  const safetyCopy = await makeSafetyCopy(context);
+  const report = await context.db.transaction().execute((db) => replaceWith(context, db, backup, folder));
+  return { ...report, ...(safetyCopy && { safetyCopy }) };
+}
+
 /** Replaces the database in one transaction, which ends every session and invite. The backup is only read. */
-export async function restore(context: Context, folder: string): Promise<RestoreReport> {
+export async function restore(context: Context, folder: string, options: RestoreOptions = {}): Promise<RestoreReport> {
   await checkBackup(folder);
   await doLeftoverChores(context);
   // An older backup is migrated, so it is opened as a copy.
@@ -114,10 +126,7 @@ export async function restore(context: Context, folder: string): Promise<Restore
   try {
     await copyFile(join(folder, SQLITE_FILE), join(scratch, SQLITE_FILE));
     const backup = await openSqlite(join(scratch, SQLITE_FILE));
-    const report = await context.db
-      .transaction()
-      .execute((db) => replaceWith(context, db, backup, folder))
-      .finally(() => backup.destroy());
+    const report = await restoreFrom(context, backup, folder, options).finally(() => backup.destroy());
     context.receipts = await loadReceipts(context.db);
     await doLeftoverChores(context);
     context.hub.disconnectAll();

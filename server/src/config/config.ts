@@ -59,6 +59,8 @@ export interface Config {
   /** Null keeps everything in memory. */
   dataDir: string | null;
   journalDir: string | null;
+  /** `JOURNAL_DIR` was set, and so overrides where the database remembers the journal to be. */
+  journalGiven: boolean;
   webDir: string | null;
   /** Null on a local server, which has the local sign-in and answers this computer alone. */
   publicUrl: string | null;
@@ -118,6 +120,7 @@ export function readConfig(given: Settings): Config {
     host: env.HOST,
     dataDir: env.DATA_DIR ?? null,
     journalDir: env.JOURNAL_DIR ?? (env.DATA_DIR && !bucket ? join(env.DATA_DIR, 'journal') : null),
+    journalGiven: env.JOURNAL_DIR !== undefined,
     webDir: env.WEB_DIR ?? null,
     publicUrl: env.PUBLIC_URL ?? null,
     trustProxy: env.TRUST_PROXY,

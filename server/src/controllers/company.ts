@@ -45,6 +45,7 @@ export async function createCompany(
       trial_ends_at: trialEnd(context.clock.now()),
       key_version: 1,
       roster_version: 1,
+      state_version: 0,
       rotation_owed: 0,
       epoch,
       first_epoch: epoch,

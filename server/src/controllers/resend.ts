@@ -1,7 +1,8 @@
 import type { ResendReply, ResendRequest, Resent, WriteResult } from '@hvac/core/protocol/records';
 import { countOf } from '@hvac/core/protocol/terms';
-import { ERASABLE_KINDS } from '@hvac/core/protocol/wire';
+import { cursorAt, ERASABLE_KINDS } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
+import { hasTrait } from '@hvac/core/records/kinds';
 import type { Context } from '../context';
 import { DAY_MS, instant } from '../time';
 import { isSignedBy } from '../models/receipts';
@@ -15,8 +16,12 @@ import { denied, isFinal, isWellFormed, isWithinReach, keepsAudience, ownershipD
 const COLLEAGUES_WINDOW_MS = 90 * DAY_MS;
 const NUMBER = /^[A-Z0-9]{1,10}-\d{4}-\d{5,8}$/;
 
-/** How a version from before a restore stands to the server's. Within one epoch, a record's history is a straight line. */
-function lineage(record: Resent, row: RecordRow): 'older' | 'newer' | 'forked' {
+/**
+ * How a version from before a restore stands to the server's. A device that has compared them says so by `base`. For
+ * any other, a record's history within one epoch is taken to be a straight line, as it is unless a restore went unnoticed.
+ */
+function lineage(record: Resent, row: RecordRow, hasCompared: boolean): 'older' | 'newer' | 'forked' {
+  if (hasCompared && !hasTrait(record.kind, 'untracked')) return record.base === row.op ? 'newer' : 'forked';
   const [theirs, ours] = [epochOf(record.seq), epochOf(row.seq)];
   if (theirs === ours) return record.seq > row.seq ? 'newer' : 'older';
   if (theirs < ours) return record.seq <= row.fork_seq ? 'older' : 'forked';
@@ -29,6 +34,7 @@ interface Sender extends Caller {
   /** Everyone who is or was a member on this server. */
   members: Id[];
   mayVouchForColleagues: boolean;
+  hasCompared: boolean;
 }
 
 /** What a member could not have written, they cannot bring back either: its own author's device does that. */
@@ -65,7 +71,7 @@ function takeBack({ receipts }: Context, work: Work, record: Resent, sender: Sen
   if (issue) company.next_number = Math.max(company.next_number, countOf(issue.number) + 1);
   // An issued certificate replaces anything but another issued one.
   if (row && !(issue && !isFinal(row))) {
-    const relation = issue ? 'forked' : lineage(record, row);
+    const relation = issue ? 'forked' : lineage(record, row, sender.hasCompared);
     if (relation === 'older') return settled;
     if (relation === 'forked' || isFinal(row)) return { result: 'conflict', current: recordIn(row) };
   }
@@ -78,7 +84,7 @@ function takeBack({ receipts }: Context, work: Work, record: Resent, sender: Sen
   return settled;
 }
 
-export function resend(context: Context, caller: Caller, { records }: ResendRequest): Promise<ResendReply> {
+export function resend(context: Context, caller: Caller, { records, compared }: ResendRequest): Promise<ResendReply> {
   return asMember(context, caller, { echo: true }, async (work, seat) => {
     const members = await work.db
       .selectFrom('members')
@@ -90,8 +96,11 @@ export function resend(context: Context, caller: Caller, { records }: ResendRequ
       masters: members.filter(({ role }) => role === 'master').map(({ id }) => id),
       members: members.map(({ id }) => id),
       mayVouchForColleagues: (work.company.restored_at ?? '') > instant(context, -COLLEAGUES_WINDOW_MS),
+      hasCompared: compared ?? false,
     };
     await work.ledger.load(records);
-    return { results: records.map((record) => takeBack(context, work, record, sender)) };
+    const results = records.map((record) => takeBack(context, work, record, sender));
+    const { epoch, position } = work.company;
+    return { results, from: cursorAt(epoch, work.from), cursor: cursorAt(epoch, position) };
   });
 }

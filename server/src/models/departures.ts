@@ -83,7 +83,7 @@ export async function depart(work: Work, member: MemberRow, state: 'removed' | '
   await endSessions(db, member.identity_id);
   await db
     .updateTable('members')
-    .set({ state, identity_id: null, wrapped_ring: '' })
+    .set({ state, identity_id: null, wrapped_ring: '', removed_by: work.actor, left_at: work.now })
     .where('company_id', '=', company.id)
     .where('id', '=', member.id)
     .execute();

@@ -74,6 +74,12 @@ const MIGRATIONS: Record<string, Migration> = {
 create table pieces (
   company_id text not null, id text not null, member_id text not null, upload text not null, start integer not null,
   bytes integer not null, received_at text not null, primary key (company_id, id))`),
+  '005-marks': script(`
+    create table marks (company_id text not null, position bigint not null, mark text not null, primary key (company_id, position));
+    insert into marks select id, position, 'first' from companies;
+    alter table companies add column state_version integer not null default 0;
+    alter table members add column removed_by text;
+    alter table members add column left_at text`),
 };
 
 export async function migrate(db: Db): Promise<void> {

@@ -1,19 +1,25 @@
-import { createPrivateKey, createPublicKey, generateKeyPairSync, sign, verify } from 'node:crypto';
+import { createHmac, createPrivateKey, createPublicKey, generateKeyPairSync, hkdfSync, sign, timingSafeEqual, verify } from 'node:crypto';
 import type { Header } from '@hvac/core/protocol/records';
 import type { Instant } from '@hvac/core/records/common';
 import type { Issue } from '@hvac/core/records/kinds';
 import type { Db } from './schema';
 
+type Write = Pick<Header, 'companyId' | 'id' | 'op'>;
+
 /** Proof that this server gave a number to one write of one certificate. */
 export interface Receipts {
   publicKey: string;
   issue(record: Header, number: string, issuedAt: Instant): Issue;
-  isGenuine(record: Header, issue: Issue): boolean;
+  isGenuine(record: Write, issue: Issue): boolean;
+  /** For stamps and proofs, which only this server need check. */
+  sign(text: string): string;
+  hasSigned(text: string, signature: string): boolean;
+  proofKey: Uint8Array;
 }
 
 const SETTING = 'receipt_key';
 
-function signedBytes({ companyId, id, op }: Header, number: string, issuedAt: Instant): Buffer {
+function signedBytes({ companyId, id, op }: Write, number: string, issuedAt: Instant): Buffer {
   return Buffer.from(JSON.stringify(['hvac-receipt-1', companyId, id, op, number, issuedAt]));
 }
 
@@ -38,7 +44,16 @@ export async function loadReceipts(db: Db): Promise<Receipts> {
     .executeTakeFirstOrThrow();
   const privateKey = createPrivateKey(value);
   const publicKey = createPublicKey(privateKey);
+  const derived = (use: string): Uint8Array => new Uint8Array(hkdfSync('sha256', value, '', `hvac-cert/1/${use}`, 32));
+  const stampKey = derived('stamp');
+  const mac = (text: string): string => createHmac('sha256', stampKey).update(text).digest('base64url').slice(0, 22);
   return {
+    sign: mac,
+    hasSigned(text, signature) {
+      const [own, given] = [Buffer.from(mac(text)), Buffer.from(signature)];
+      return own.length === given.length && timingSafeEqual(own, given);
+    },
+    proofKey: derived('proof'),
     publicKey: String(publicKey.export({ format: 'jwk' }).x),
     issue: (record, number, issuedAt) => ({
       number,

@@ -17,6 +17,8 @@ export interface CompanyRow {
   trial_ends_at: Instant | null;
   key_version: number;
   roster_version: number;
+  /** Counts the changes that the journal's state records, so that the later of the two can be told. */
+  state_version: number;
   rotation_owed: Flag;
   epoch: number;
   /** Above 1 for a company that was brought back from a saved copy. Earlier epochs were on another server. */
@@ -45,6 +47,9 @@ export interface MemberRow {
   state: 'active' | 'removed' | 'erased';
   wrapped_ring: string;
   joined_at: Instant;
+  /** Who ended the membership, and when. Null while active, and for those who left under the first release. */
+  removed_by?: Id | null;
+  left_at?: Instant | null;
 }
 
 export interface SessionRow {
@@ -132,6 +137,8 @@ export interface Tables {
   records: RecordRow;
   /** Accepted writes that a later one replaced, so that a late repeat still gets its first answer. */
   past_ops: { company_id: Id; op: Id; seq: number };
+  /** A random mark for each commit of records, at its last position. Stamps are checked against these. */
+  marks: { company_id: Id; position: number; mark: string };
   conversation_members: { company_id: Id; conversation_id: Id; member_id: Id };
   media: MediaRow;
   pieces: PieceRow;
@@ -161,6 +168,7 @@ export const PRIMARY_KEYS: { [Name in Table]: (keyof Tables[Name] & string)[] } 
   invites: ['code'],
   records: ['company_id', 'id'],
   past_ops: ['company_id', 'op'],
+  marks: ['company_id', 'position'],
   conversation_members: ['company_id', 'conversation_id', 'member_id'],
   media: ['company_id', 'id'],
   pieces: ['company_id', 'id'],
@@ -176,6 +184,7 @@ export const COMPANY_TABLES = [
   'invites',
   'records',
   'past_ops',
+  'marks',
   'conversation_members',
   'media',
   'pieces',

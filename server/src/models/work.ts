@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { Envelope, ServerRecord } from '@hvac/core/protocol/records';
 import type { Id, Instant } from '@hvac/core/records/common';
 import type { Issue } from '@hvac/core/records/kinds';
@@ -12,6 +12,7 @@ import { lockCompany } from './companies';
 import { Ledger } from './ledger';
 import type { ChoreRow, CompanyRow, Db } from './schema';
 import { type Caller, seatedSessions } from './sessions';
+import { stampOf } from './stamps';
 import { transact } from './transactions';
 
 /** One transaction on one locked company. Changes to `company` and `ledger` are saved when it ends. */
@@ -25,6 +26,10 @@ export class Work {
   standingChanged: boolean = false;
   /** Drafts that the writer is still typing in. */
   typed?: Id[];
+  /** The member who asked, if one did. */
+  actor: Id | null = null;
+  /** Tells this commit from any other that reaches the same position after a restore. */
+  readonly mark: string = randomBytes(8).toString('hex');
   private readonly original: string;
 
   constructor(db: Db, company: CompanyRow, now: Instant) {
@@ -49,7 +54,9 @@ export class Work {
 
   /** The plan, members or keys changed: the journal and connected devices must hear of it. */
   announce(): void {
-    if (!this.standingChanged) this.promise('journalState');
+    if (this.standingChanged) return;
+    this.promise('journalState');
+    this.company.state_version += 1;
     this.standingChanged = true;
   }
 
@@ -61,6 +68,8 @@ export class Work {
       const { id, ...columns } = this.company;
       await this.db.updateTable('companies').set(columns).where('id', '=', id).execute();
     }
+    const { id: company_id, position } = this.company;
+    if (records.length > 0) await putRows(this.db, 'marks', [{ company_id, position, mark: this.mark }]);
     await putRows(this.db, 'chores', this.chores);
     return records;
   }
@@ -84,12 +93,13 @@ export async function commit<Result>(
     const charge = (written: ServerRecord[]): void => chargeRecords(context.config, opened, written);
     return { work: opened, result: await job(opened), records: await opened.save(charge) };
   });
-  const { id: companyId, epoch, position } = work.company;
+  const { id: companyId, epoch, position, next_number: nextNumber } = work.company;
   if (work.standingChanged) context.hub.publish({ type: 'standing', companyId });
   if (records.length > 0) {
     const origin = scope.sessionId ?? null;
+    const stamp = stampOf(context.receipts, companyId, { epoch, position, nextNumber, mark: work.mark });
     context.hub.publish(
-      { type: 'change', companyId, epoch, from: work.from, to: position, origin, typed: work.typed },
+      { type: 'change', companyId, epoch, from: work.from, to: position, origin, typed: work.typed, stamp },
       records,
     );
   }
@@ -135,6 +145,7 @@ export function asMember<Result>(
     if (seat?.memberId !== caller.memberId) throw new Refusal('unauthorised');
     if (conditions.masterOnly && seat.role !== 'master') throw new Refusal('forbidden');
     if (work.company.unconfirmed && !conditions.unconfirmed) throw new Refusal('unconfirmed');
+    work.actor = caller.memberId;
     return job(work, { ...caller, role: seat.role });
   });
 }

@@ -13,6 +13,7 @@ export interface ChangeEvent {
   to: number;
   /** The session that made it. */
   origin: Id | null;
+  stamp?: string;
   /** Drafts that it is still typing in. */
   typed?: Id[];
 }

@@ -3,15 +3,17 @@ import { pack } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
 import { MINUTE_MS } from '../time';
+import { checkStamp } from '../controllers/goneBack';
 import { push } from '../controllers/sync';
 import { asRefusal } from '../log';
 import { check, unpackUntrusted } from '../middleware/input';
 import { authenticate, type Caller } from '../models/sessions';
+import { latestStamp } from '../models/stamps';
 import { Refusal } from '../refusal';
 import { closeCodeFor, type Line, type Peer } from './room';
 
 const AUTH_WITHIN_MS = 10_000;
-const AUTH_FRAME_BYTES = 512;
+const AUTH_FRAME_BYTES = 1_024;
 /** Frames that one device may have waiting for an answer. */
 const MAX_WAITING = 200;
 /** Not 4401, which would send the user back to Sign-in for a slow connection. */
@@ -72,7 +74,7 @@ export class Connection {
   private async handle(bytes: Buffer): Promise<void> {
     if (!this.member && bytes.length > AUTH_FRAME_BYTES) throw new Refusal('tooLarge');
     const frame = check(clientFrame, unpackUntrusted(bytes));
-    if (frame.type === 'auth' && !this.member) return this.admit(frame.token, frame.drafts);
+    if (frame.type === 'auth' && !this.member) return this.admit(frame);
     if (frame.type === 'auth' || !this.member) throw new Refusal('invalid');
     if (frame.type === 'ping') return this.send({ type: 'pong' });
     if (frame.type === 'watch') return this.watch(this.member, frame.drafts);
@@ -80,7 +82,9 @@ export class Connection {
     const request = frame.type === 'push' ? frame : { ...frame, records: [frame.record] };
     const { ref } = frame;
     try {
-      this.send({ type: 'ack', ref, ...(await push(this.context, this.member.caller, request)) });
+      const { caller } = this.member;
+      const reply = await push(this.context, caller, request);
+      this.send({ type: 'ack', ref, ...reply, stamp: await latestStamp(this.context, caller.companyId) });
     } catch (error) {
       const refusal = asRefusal(this.context.log, 'A socket push', error);
       if (refusal.code === 'unauthorised') throw refusal;
@@ -94,9 +98,10 @@ export class Connection {
     if (closedOne) this.context.hub.publish({ type: 'closed', companyId });
   }
 
-  private async admit(token: string, drafts?: Id[]): Promise<void> {
+  private async admit({ token, drafts, stamp }: { token: string; drafts?: Id[]; stamp?: string }): Promise<void> {
     const { session, seat } = await authenticate(this.context, token);
     if (!seat) throw new Refusal('noCompany');
+    if (stamp) await checkStamp(this.context, seat.companyId, stamp);
     if (this.isClosed) return;
     clearTimeout(this.deadline);
     const peer: Peer = {

@@ -35,7 +35,7 @@ const FRAME_TYPES: [Kind, ChangeFrame['type']][] = [
   ['certificate', 'cert.changed'],
 ];
 
-function changeFrame({ epoch, from, to }: ChangeEvent, records: ServerRecord[] | null, typed?: Id[]): Uint8Array {
+function changeFrame({ epoch, from, to, stamp }: ChangeEvent, records: ServerRecord[] | null, typed?: Id[]): Uint8Array {
   const isLight =
     records &&
     records.length <= CARRIED_RECORDS &&
@@ -48,6 +48,7 @@ function changeFrame({ epoch, from, to }: ChangeEvent, records: ServerRecord[] |
     cursor: cursorAt(epoch, to),
     records: isLight ? records : null,
     typed,
+    stamp,
   };
   return pack(frame);
 }

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import type { Providers } from '../identity/providers';
 import { bodyReader, send } from '../middleware/bodies';
 import { limitRate } from '../middleware/guards';
+import { withStamps } from '../middleware/stamps';
 import { authenticate } from '../models/sessions';
 import { Refusal } from '../refusal';
 import { instant } from '../time';
@@ -35,9 +36,9 @@ export function apiRoutes(context: Context, providers: Providers): Router {
     if ('signedIn' in handler)
       return handler.signedIn(session, { request, body: await readBody(request, response) }, seat);
     if (!seat) throw new Refusal('noCompany');
-    return handler.member(
-      { ...session, ...seat },
-      { request, body: name === 'POST /media' ? null : await readBody(request, response) },
+    const body = name === 'POST /media' ? null : await readBody(request, response);
+    return withStamps(context, seat.companyId, { name, request, response }, () =>
+      handler.member({ ...session, ...seat }, { request, body }),
     );
   };
 

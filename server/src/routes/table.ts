@@ -2,15 +2,18 @@ import * as account from '@hvac/core/protocol/account';
 import type { Reply, Route } from '@hvac/core/protocol/api';
 import * as company from '@hvac/core/protocol/company';
 import * as records from '@hvac/core/protocol/records';
+import * as restores from '@hvac/core/protocol/restores';
 import type { Request } from 'express';
 import { isLocal } from '../config/config';
 import type { Context } from '../context';
 import { keepBackup, listBackups } from '../controllers/backups';
 import { confirm, createCompany, deleteCompany, purchase, setPrefix } from '../controllers/company';
+import { compare } from '../controllers/compare';
 import { cancelInvite, createInvite, lookUpInvite, redeemInvite } from '../controllers/invites';
 import { checksum, download, missingFiles, upload } from '../controllers/media';
 import { roster, rotate, rotationsFrom, setRole } from '../controllers/members';
 import { uploadPiece } from '../controllers/pieces';
+import { proofFor, showProof } from '../controllers/proofs';
 import { resend } from '../controllers/resend';
 import * as sessions from '../controllers/sessions';
 import { issue, pull, push } from '../controllers/sync';
@@ -86,6 +89,7 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
     'POST /company/confirm': {
       member: (caller, { body }) => confirm(context, caller, check(company.confirmRequest, body)),
     },
+    'POST /company/proof': { signedIn: (_, { body }) => showProof(context, check(restores.proofRequest, body).proof) },
     'DELETE /company': { member: (caller) => deleteCompany(context, caller) },
 
     'GET /members': { member: (caller) => roster(context, caller) },
@@ -94,8 +98,11 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
     },
     'POST /keys/rotate': { member: (caller, { body }) => rotate(context, caller, check(company.rotateRequest, body)) },
     'GET /keys/rotations': {
-      member: (caller, { request }) =>
-        rotationsFrom(context, caller, check(company.rotationsQuery, request.query).from),
+      async member(caller, { request }) {
+        const { from, proven } = check(company.rotationsQuery, request.query);
+        const rotations = await rotationsFrom(context, caller, from);
+        return proven === undefined ? rotations : { ...rotations, proof: await proofFor(context, caller.companyId, proven) };
+      },
     },
     'POST /invites': {
       member: (caller, { body }) => createInvite(context, caller, check(company.inviteRequest, body)),
@@ -117,6 +124,7 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
         return recordsReply(fields, packed);
       },
     },
+    'POST /sync/compare': { member: (caller, { body }) => compare(context, caller, check(restores.compareRequest, body)) },
     'POST /sync/resend': { member: (caller, { body }) => resend(context, caller, check(records.resendRequest, body)) },
     'POST /certificates/:id/issue': {
       member: (caller, call) => issue(context, caller, idIn(call), check(records.issueRequest, call.body)),

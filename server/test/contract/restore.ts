@@ -201,7 +201,9 @@ export function restoreContract(backend: Backend) {
     const who = await master.another(next.url);
     who.take(await who.call('POST /company', fromCopy(who, master)));
     const issued = await who.save(who.record('certificate', { status: 'issued' }));
-    expect((await next.restore(backup)).unconfirmed).toEqual([]);
+    await expect(next.restore(backup)).rejects.toThrow('made by another server');
+    expect((await who.find(issued.id)).issue).toEqual(issued.issue);
+    expect((await next.restore(backup, { otherServer: true })).unconfirmed).toEqual([]);
     await who.signIn();
     expect([await who.find(old.id), await who.find(issued.id)]).toMatchObject([undefined, issued]);
     expect((await who.issue()).issue.number).toBe('PC-2027-00002');

@@ -41,6 +41,18 @@ const REASONS: Record<NamedItem['reason'], BadgeProps & { explanation: string }>
     explanation:
       'This was deleted while someone else was adding to it, so it has been brought back with what they added.',
   },
+  numberKept: {
+    label: 'Number used twice',
+    tone: 'warning',
+    explanation:
+      'The server went back to an older copy and gave this number again. This certificate had it first, and keeps it.',
+  },
+  reissued: {
+    label: 'Number used twice',
+    tone: 'danger',
+    explanation:
+      'The server went back to an older copy and gave this certificate a number that was in use. It is reissued under a new number. Open it, then send the customer the one that supersedes it.',
+  },
   clash: { label: 'Changed twice', tone: 'warning', explanation: 'This was also changed on another device.' },
   unreadable: {
     label: 'Unreadable',

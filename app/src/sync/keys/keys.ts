@@ -7,6 +7,7 @@ import type { Device } from '../../data/ports';
 import { scopeOf, type Account } from '../scope';
 import { openRecord, type Keys as SealingKeys } from '../seal';
 import type { KeyRing } from '../types';
+import { heldProof, keepProof, showProof } from './proof';
 import { writeVault, type Vault } from './vault';
 import { loadIdentity, type Ring } from './wrap';
 
@@ -71,19 +72,28 @@ async function replay(options: KeysOptions, vault: Vault, record: ServerRecord):
 
 /**
  * The vault after every rotation that the server has and it lacks. A device never drops a key on the server's word,
- * since a leaver holds the one before: if the server has lost it, the member is asked for their recovery code.
+ * since a leaver holds the one before. If the server has lost it, the device shows its proof, and if that does not put
+ * the key back, the member is asked for their recovery code.
  */
-export async function withRotations(options: KeysOptions, vault: Vault): Promise<Vault> {
+export async function withRotations(options: KeysOptions, vault: Vault, hasShownProof = false): Promise<Vault> {
   const held = vault.ring.length;
-  const query = { from: Math.max(1, held - 1) };
-  const { records, unconfirmed } = await call(options.api, 'GET /keys/rotations', { query });
-  if (held > 1) {
-    const newest = records.shift();
+  const kept = await heldProof(options);
+  const proven = kept && holdsKeyOf(vault.ring, kept.rotationId, kept.keyVersion) ? kept.keyVersion : 0;
+  const query = { from: Math.max(1, held - 1), proven };
+  const { records, unconfirmed, proof } = await call(options.api, 'GET /keys/rotations', { query });
+  const newest = held > 1 ? records.shift() : undefined;
+  if (held > 1 && !(newest && holdsKeyOf(vault.ring, newest.id, held))) {
+    if (!hasShownProof && (await showProof(options, options.api))) return withRotations(options, vault, true);
     // Until a master confirms, a lost rotation may yet be sent back.
-    if (newest ? !holdsKeyOf(vault.ring, newest.id, held) : !unconfirmed) outOfDate(options);
+    if (newest || !unconfirmed) outOfDate(options);
+    return vault;
   }
   let current = vault;
   for (const record of records) current = await replay(options, current, record);
+  // A full disk must not keep a key from the device. It asks again next time.
+  const rotationId = (records.at(-1) ?? newest)?.id;
+  if (proof && rotationId)
+    await keepProof(options, { keyVersion: current.ring.length, rotationId, proof }).catch(() => undefined);
   return current;
 }
 
