@@ -130,7 +130,9 @@ it.each(['the same code', 'an earlier code'])(
 
     const { companyId, memberId, standing, records } = phone.client;
     const revival = {
-      backup: { manifest: { companyId, memberId, standing: standing.getState() } },
+      companyId,
+      memberId,
+      standing: standing.getState(),
       code: phone.keys.vault().code,
       company: (await records.get('company', companyId)).body,
       member: (await records.get('member', memberId)).body,

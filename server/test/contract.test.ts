@@ -2,6 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { holdPostgres } from '../src/models/hold';
 import { accessContract } from './contract/access';
 import { mediaContract } from './contract/media';
 import { operatorContract } from './contract/operator';
@@ -62,6 +63,27 @@ describe('on PostgreSQL', () => {
     const moved = await master.another(after.url);
     expect((await moved.find(id)).issue).toEqual(issue);
     expect((await moved.issue()).issue.number).toBe('PC-2027-00002');
+  });
+
+  test('a restore and a server keep each other out, and a journal that is ahead is replayed at start', async () => {
+    const [JOURNAL_DIR, { DATABASE_URL }] = [scratchFolder(), await backend.empty()];
+    const first = await ownServer({ DATABASE_URL, JOURNAL_DIR });
+    const master = await newCompany(first.url);
+    await expect(holdPostgres(DATABASE_URL!, 'restore')).rejects.toThrow('Stop it first');
+    await first.close();
+    const release = await holdPostgres(DATABASE_URL!, 'restore');
+    await expect(ownServer({ DATABASE_URL })).rejects.toThrow('Stop it first');
+    await release();
+
+    const snapshot = await backend.empty();
+    const [from, to] = [DATABASE_URL, snapshot.DATABASE_URL].map((url) => new URL(url!).pathname.slice(1));
+    await postgres.run(`drop database ${to}`);
+    await postgres.run(`create database ${to} template ${from}`);
+    const second = await ownServer({ DATABASE_URL });
+    await (await master.another(second.url)).issue();
+    await second.close();
+    const device = await master.another((await ownServer(snapshot)).url);
+    expect((await device.issue()).issue.number).toBe('PC-2027-00002');
   });
 
   test('losing every database connection makes devices reconnect, and events flow again', async () => {

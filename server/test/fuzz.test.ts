@@ -119,6 +119,8 @@ test('a wrong value in the body of any other route gets a clean answer', async (
     ['POST /company', newcomer.setUpRequest()],
     ['POST /company/confirm', { memberIds: [master.memberId], lastNumber: 1, rotations: [resent] }],
     ['POST /keys/rotate', { ...(await master.rotateRequest()), rosterVersion: 99 }],
+    ['POST /sync/compare', { digests: [0, 1] }],
+    ['POST /company/proof', { proof: 'a.b.c.d.e' }],
     ['POST /sync/resend', { records: [resent] }],
     ['POST /backups', { id: randomUUID(), parts: [randomUUID()], media: [randomUUID()] }],
   ];

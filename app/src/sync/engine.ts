@@ -76,9 +76,9 @@ export class Engine implements Sync {
       if (this.state === 'started') this.tooLarge.set(ms);
     });
     this.puller = new Puller(context);
-    this.rejoiner = new Rejoiner(context, () => this.puller.abandon());
     this.board.show({ fetched: shareFetched(context.gaps) });
     this.hold = new Hold(context.store.options.clock);
+    this.rejoiner = new Rejoiner(context, () => this.puller.abandon(), this.hold);
     context.store.subscribe((change) => this.changed(change));
 
     const terms = ({ role, plan, trialEndsAt, keyVersion } = context.standing.getState()): string =>

@@ -2,7 +2,7 @@ import { PARTS } from '@hvac/core/protocol/records';
 import { cursorAt, readCursor, type Cursor } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import { hasTrait } from '@hvac/core/records/kinds';
-import { isRefusal } from '../api/failures';
+import { isRefusal, Unauthorised } from '../api/failures';
 import { createReader } from '../data/reader';
 import type { Transaction } from '../data/transaction';
 import { AMONG } from '../data/versions';
@@ -10,6 +10,7 @@ import type { Accepted } from './accept';
 import { compare, fetchEach } from './compare';
 import { commit, SETTINGS, type Context } from './context';
 import type { Gaps } from './gaps';
+import type { Hold } from './hold';
 import { openAll, receive, storeAll } from './receive';
 import { follows } from './reconcile';
 import { reissueTwins } from './reissue';
@@ -89,6 +90,7 @@ export class Rejoiner {
     private readonly context: Context,
     /** Drops the pages that were fetched ahead. */
     private readonly abandon: () => void,
+    private readonly hold: Hold,
   ) {}
 
   async around(round: () => Promise<void>): Promise<void> {
@@ -96,7 +98,7 @@ export class Rejoiner {
     try {
       if (context.behind && (await context.store.read((sql) => createReader(sql).setting(SETTINGS.resend)))) {
         this.abandon();
-        await rejoin(context);
+        await this.hold.attempt(() => rejoin(context));
       }
       await round();
       if (await reissueTwins(context)) await round();
@@ -116,7 +118,8 @@ export class Rejoiner {
       return true;
     }
     // A leaver may be about to confirm the company, or have done so and removed this member.
-    if (!isRefusal(error, 'unconfirmed', 'noCompany') || this.hasShownProof) return false;
+    const isShutOut = error instanceof Unauthorised || isRefusal(error, 'unconfirmed', 'noCompany');
+    if (!isShutOut || this.hasShownProof) return false;
     const hadProof = await context.showProof();
     this.hasShownProof = true;
     return hadProof;

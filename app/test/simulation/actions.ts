@@ -75,6 +75,8 @@ export const ACTIONS: Record<string, [weight: number, Action]> = {
   relaunch: [3, (world, _, index) => world.relaunch(index, false)],
   backUpServer: [2, (world) => world.backUp()],
   restoreServer: [2, (world) => world.restore()],
+  copyFolder: [2, async (world) => world.copyFolder()],
+  putFolderBack: [2, (world) => world.putFolderBack()],
 
   newKey: [
     1,

@@ -1,12 +1,11 @@
 import type { Id } from '@hvac/core/records/common';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import type { RunningServer } from '../../../server/src/start';
+import { call, createApi } from '../../src/api/client';
 import type { Device } from '../../src/data/ports';
 import { addCylinder } from '../../src/data/stock/commands';
+import { signInLocally } from '../../src/sync/account/signIn';
 import type { Client } from '../../src/sync/types';
-import { addMember, anotherDevice, relaunch, setUpCompany, testServer, type Seated } from '../support/company';
+import { addMember, anotherDevice, relaunch, setUpCompany, type Seated } from '../support/company';
+import { DiskServer } from '../support/diskServer';
 import { interfere, syncAll, type Fault } from '../support/network';
 import { nodeCipher, nodeDevice } from '../support/nodeDevice';
 import { Dice } from './dice';
@@ -14,6 +13,12 @@ import { Dice } from './dice';
 export const CYLINDER_GRAMS = 1_000_000;
 const HOUR_MS = 3_600_000;
 const FAULTS: readonly Fault[] = ['loseRequest', 'loseReply', 'loseReply', 'duplicate'];
+
+export interface Issued {
+  id: Id;
+  payload: string;
+  issue: string;
+}
 
 /** What people did, which the end of a run must still show. */
 export interface Promises {
@@ -26,8 +31,10 @@ export interface Promises {
   submitted: Map<Id, string>;
   /** Only a certificate that was discarded, or submitted twice, can have a copy. */
   mayFork: Set<Id>;
-  /** Every issued certificate as any device ever showed it. */
-  issued: Map<Id, { number: string; body: string }>;
+  /** Every issued certificate as a device first showed it. */
+  issued: Map<Id, Issued>;
+  /** Issued again by a server that had lost it and had not yet been told. Each device keeps the one that it saw. */
+  issuedTwice: Set<Id>;
 }
 
 /** One company on three devices: a Solo engineer's, or a master's two and an engineer's. */
@@ -40,6 +47,7 @@ export class World {
     submitted: new Map(),
     mayFork: new Set(),
     issued: new Map(),
+    issuedTwice: new Set(),
   };
   readonly seats: Seated[] = [];
   readonly log: string[] = [];
@@ -48,19 +56,21 @@ export class World {
   cylinderId = '';
   conversationId = '';
   faultPercent = 0;
+  /** The journal has gone back too, so the server knows of lost numbers only from devices. */
+  lostJournal = false;
   private readonly backups: string[] = [];
+  private readonly copies: string[] = [];
 
   private constructor(
     readonly seed: number,
-    readonly server: RunningServer,
-    private readonly folder: string,
+    readonly server: DiskServer,
   ) {
     this.dice = new Dice(String(seed));
     this.isTeam = seed % 3 !== 0;
   }
 
   static async open(seed: number): Promise<World> {
-    const world = new World(seed, await testServer(), await mkdtemp(join(tmpdir(), 'hvac-simulation-')));
+    const world = new World(seed, await DiskServer.start());
     const { seats, isTeam } = world;
     const master = await setUpCompany(world.server.url, { plan: isTeam ? 'small' : 'solo', device: world.device() });
     seats.push(master, await anotherDevice(master, world.device()));
@@ -76,6 +86,7 @@ export class World {
     await syncAll(...world.clients);
     world.clients.forEach((each) => world.disturb(each));
     await world.backUp();
+    world.copyFolder();
     return world;
   }
 
@@ -108,25 +119,45 @@ export class World {
     const { sync } = this.seats[index]!.client;
     const reached = await sync.run();
     const { phase, problem } = sync.status.getState();
+    if (problem && this.lostJournal && this.seats[index]!.client.standing.getState().unconfirmed) {
+      await this.confirm();
+      return this.sync(index);
+    }
     if (problem) throw new Error(`Device ${index}: ${problem}`);
     if (phase !== 'unauthorised') return reached;
     await this.relaunch(index, true);
     return this.sync(index);
   }
 
+  /** The backup was later than what the journal had gone back to. The master gives no number, so devices must. */
+  private async confirm(): Promise<void> {
+    const { serverUrl, token } = await signInLocally(this.seats[0]!, this.seats[0]!.login);
+    const body = { memberIds: this.clients.map(({ memberId }) => memberId), lastNumber: 0, rotations: [] };
+    await call(createApi(serverUrl, token), 'POST /company/confirm', { body });
+  }
+
   async backUp(): Promise<void> {
-    const folder = join(this.folder, String(this.backups.length));
-    await this.server.backUp(folder);
-    this.backups.push(folder);
+    this.backups.push(await this.server.backUp());
   }
 
   async restore(): Promise<void> {
-    await this.server.restore(this.dice.pick(this.backups)!);
+    await this.server.running.restore(this.dice.pick(this.backups)!);
+  }
+
+  copyFolder(): void {
+    this.copies.push(this.server.copy());
+  }
+
+  /** Half of the seeds keep their journal throughout, so that their numbers must be exact. */
+  async putFolderBack(): Promise<void> {
+    const keepJournal = this.seed % 2 === 0 || this.dice.percent(25);
+    this.lostJournal ||= !keepJournal;
+    this.log.push(keepJournal ? '  but not the journal' : '  and the journal');
+    await this.server.putBack(this.dice.pick(this.copies)!, { keepJournal });
   }
 
   async close(): Promise<void> {
     await Promise.all(this.clients.map((client) => client.close()));
     await this.server.close();
-    await rm(this.folder, { recursive: true });
   }
 }

@@ -25,6 +25,8 @@ export const LIMITS = {
   pieces: 10_000,
   /** One socket frame from a device. Larger batches go through `POST /sync/push`. */
   frameBytes: MIB / 4,
+  /** A device's proof of its team, which it can show with no session. */
+  proofBytes: 2 * MIB,
   /** A wrapped key ring, in characters. */
   ringLength: 128 * 1024,
   /** Ids in one `POST /media/missing`. */

@@ -25,5 +25,5 @@ export interface CompareReply {
 }
 
 /** The `proof` that came with a rotation which the server has since lost. */
-export const proofRequest = z.object({ proof: z.string().max(LIMITS.bodyBytes) });
+export const proofRequest = z.object({ proof: z.string().max(LIMITS.proofBytes) });
 export type ProofRequest = z.infer<typeof proofRequest>;

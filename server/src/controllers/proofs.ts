@@ -154,7 +154,7 @@ async function uphold(context: Context, work: Work, proof: Proof): Promise<void>
   work.announce();
 }
 
-/** Its bearer need not be a member, since a leaver may have removed them. One that proves nothing changes nothing. */
+/** Its bearer needs no session, since a leaver may have removed them. One that proves nothing changes nothing. */
 export async function showProof(context: Context, sealed: string): Promise<void> {
   const opened = await compactDecrypt(sealed, context.receipts.proofKey).catch(() => null);
   const proof = opened && (unpack(opened.plaintext) as Proof);

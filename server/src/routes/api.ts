@@ -14,6 +14,7 @@ import { instant } from '../time';
 import { type Handler, routeTable } from './table';
 
 const readPublicBody = bodyReader(16 * 1024);
+const readProof = bodyReader(LIMITS.proofBytes);
 const readBody = bodyReader(LIMITS.bodyBytes);
 
 export function apiRoutes(context: Context, providers: Providers): Router {
@@ -25,7 +26,8 @@ export function apiRoutes(context: Context, providers: Providers): Router {
   const run = async (name: Route, handler: Handler<Route>, request: Request, response: Response): Promise<unknown> => {
     if ('anyone' in handler) {
       await limitAddress(request, response);
-      return handler.anyone({ request, body: await readPublicBody(request, response) });
+      const read = name === 'POST /company/proof' ? readProof : readPublicBody;
+      return handler.anyone({ request, body: await read(request, response) });
     }
     const token = /^Bearer (\S+)$/.exec(request.headers.authorization ?? '')?.[1] ?? '';
     const { session, seat } = await authenticate(context, token).catch(async (error: unknown) => {

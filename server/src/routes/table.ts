@@ -89,7 +89,7 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
     'POST /company/confirm': {
       member: (caller, { body }) => confirm(context, caller, check(company.confirmRequest, body)),
     },
-    'POST /company/proof': { signedIn: (_, { body }) => showProof(context, check(restores.proofRequest, body).proof) },
+    'POST /company/proof': { anyone: ({ body }) => showProof(context, check(restores.proofRequest, body).proof) },
     'DELETE /company': { member: (caller) => deleteCompany(context, caller) },
 
     'GET /members': { member: (caller) => roster(context, caller) },

@@ -1,5 +1,6 @@
 import type { Id } from '@hvac/core/records/common';
 import { call, type Api } from '../../api/client';
+import { isRefusal } from '../../api/failures';
 import type { Device } from '../../data/ports';
 import { scopeOf, type Account } from '../scope';
 
@@ -30,9 +31,12 @@ export async function keepProof(place: Place, proof: Proof): Promise<void> {
   await files.write(FILE, new TextEncoder().encode(JSON.stringify(proof)));
 }
 
-/** Lets a server that has lost a removal or a key put it back. Says whether there was a proof to show. */
+/** Lets a server that has lost a removal or a key put it back. Says whether a proof was shown. */
 export async function showProof(place: Place, api: Api): Promise<boolean> {
   const held = await heldProof(place);
-  if (held) await call(api, 'POST /company/proof', { body: { proof: held.proof } });
-  return held !== null;
+  if (!held) return false;
+  return call(api, 'POST /company/proof', { body: { proof: held.proof } }).then(
+    () => true,
+    (error: unknown) => (isRefusal(error, 'notFound', 'tooLarge') ? false : Promise.reject(error)),
+  );
 }
