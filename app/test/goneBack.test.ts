@@ -124,7 +124,9 @@ describe('a data folder that is put back', () => {
     const { body } = await records.get('certificate', later.op);
     expect([body.corrects, auditProblem(body)]).toEqual([{ id: later.id, number: later.issue.number }, null]);
     expect(contentFingerprint({ ...body, corrects: null })).toBe(contentFingerprint(later.body));
-    expect(await records.query('SELECT id FROM certificates WHERE supersededBy IS NOT NULL')).toEqual([{ id: later.id }]);
+    expect(await records.query('SELECT id FROM certificates WHERE supersededBy IS NOT NULL')).toEqual([
+      { id: later.id },
+    ]);
     for (const { client } of [master, stale]) {
       const notes = await client.attention.list();
       expect(Object.fromEntries(notes.map(({ recordId, reason }) => [recordId, reason]))).toEqual({
@@ -158,7 +160,10 @@ describe('a data folder that is put back', () => {
     const founder = await setUpCompany(server.url);
     await server.putBack(copy, { keepJournal: true });
 
-    expect([await leaver.client.sync.run(), leaver.client.sync.status.getState().phase]).toEqual([false, 'unauthorised']);
+    expect([await leaver.client.sync.run(), leaver.client.sync.status.getState().phase]).toEqual([
+      false,
+      'unauthorised',
+    ]);
     expect((await issue(stale)).issue.number).toMatch(/-00002$/);
     expect((await signInLocally(founder, founder.login)).membership.companyId).toBe(founder.client.companyId);
   });

@@ -44,11 +44,7 @@ function days(text: string): number {
 }
 
 /** Only a restore may start from nothing: for the others, a missing database means a mistyped folder. */
-async function withData(
-  data: string,
-  job: (context: Context) => Promise<void>,
-  opening: Opening = {},
-): Promise<void> {
+async function withData(data: string, job: (context: Context) => Promise<void>, opening: Opening = {}): Promise<void> {
   const config = readConfig({ ...process.env, DATA_DIR: data });
   if (opening.purpose !== 'restore' && !config.databaseUrl && !existsSync(join(data, SQLITE_FILE))) {
     throw new OperatorError(`There is no database in ${data}. Name the server's folder with --data.`);

@@ -101,8 +101,14 @@ test('an operator lists, sets a plan and backs up beside the running server, rel
   await master.issue();
   expect(run('relink', master.companyId, master.memberId, newcomer.identityId, '--data', data).status).toBe(0);
   expect(await outcome(master.pull())).toBe('unauthorised');
-  for (const second of [['restore', out], ['serve', '--port', '0']])
-    expect(run(...second, '--data', data)).toMatchObject({ status: 1, stderr: expect.stringContaining('already using') });
+  for (const second of [
+    ['restore', out],
+    ['serve', '--port', '0'],
+  ])
+    expect(run(...second, '--data', data)).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('already using'),
+    });
   await first.stop('SIGTERM');
 
   rmSync(join(data, 'database.sqlite'));

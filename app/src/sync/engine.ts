@@ -70,7 +70,11 @@ export class Engine implements Sync {
   ) {
     this.board = new StatusBoard(context.store);
     this.status = this.board.status;
-    this.socket = new Socket(connect, token, { onFrame: (frame) => this.hear(frame), onClose: () => this.dropped(), stamp: () => context.witness.shown });
+    this.socket = new Socket(connect, token, {
+      onFrame: (frame) => this.hear(frame),
+      onClose: () => this.dropped(),
+      stamp: () => context.witness.shown,
+    });
     this.pusher = new Pusher(context, this.socket, () => {
       const ms = backoffMs(++this.timesTooLarge, Math.random(), LONGEST_TOO_LARGE_MS);
       if (this.state === 'started') this.tooLarge.set(ms);

@@ -37,7 +37,8 @@ async function settleTwins(tx: Transaction): Promise<boolean> {
     const all = (await reader.getMany('certificate', ids.split(','))).sort((a, b) => (order(a) < order(b) ? -1 : 1));
     for (const [place, certificate] of all.entries()) {
       if (place > 0 && (await reissue(tx, certificate, number))) queued = true;
-      if (!flagged.has(certificate.id)) await addNote(tx, certificate, { reason: place > 0 ? 'reissued' : 'numberKept' });
+      if (!flagged.has(certificate.id))
+        await addNote(tx, certificate, { reason: place > 0 ? 'reissued' : 'numberKept' });
       flagged.add(certificate.id);
     }
   }

@@ -66,7 +66,12 @@ async function offer(context: Context, offers: readonly Offer[], cursor: Cursor)
   }
   await commit(context, null, async (tx) => {
     await storeAll(tx, forks, true);
-    await moveFiles(tx, records.flatMap(({ media }) => media), 'owed', 'kept');
+    await moveFiles(
+      tx,
+      records.flatMap(({ media }) => media),
+      'owed',
+      'kept',
+    );
   });
   return offer(context, again, reached);
 }

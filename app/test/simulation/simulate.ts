@@ -13,7 +13,8 @@ import { CYLINDER_GRAMS, World, type Issued } from './world';
 
 const STEPS = 90;
 const SETTLING_ROUNDS = 8;
-const VERSIONS = 'SELECT r.id, r.op, a.op AS accepted, a.seq FROM records r LEFT JOIN accepted a USING (id) ORDER BY id';
+const VERSIONS =
+  'SELECT r.id, r.op, a.op AS accepted, a.seq FROM records r LEFT JOIN accepted a USING (id) ORDER BY id';
 const DECK = Object.entries(ACTIONS).flatMap(([name, [weight, act]]) =>
   Array.from({ length: weight }, () => ({ name, act })),
 );
@@ -67,7 +68,11 @@ async function checkOutcome(world: World): Promise<void> {
     const held = await everything(client);
     assert.deepEqual(held.filter(isShared), truth.filter(isShared), `Device ${index} differs from the server`);
     assert.equal(client.sync.status.getState().unsent, 0);
-    assert.equal((await listCylinders(client.records, { ids: [cylinderId] }))[0]?.grams, gasLeft(world, held), 'Gas balance');
+    assert.equal(
+      (await listCylinders(client.records, { ids: [cylinderId] }))[0]?.grams,
+      gasLeft(world, held),
+      'Gas balance',
+    );
     for (const [id, grams] of linesIn(held)) lines.set(id, grams);
     for (const text of wordsIn([notes, held.filter((record) => !isShared(record))])) kept.add(text);
     offered += JSON.stringify(notes);

@@ -176,7 +176,17 @@ const signature = group({
 export type Signature = z.infer<typeof signature>;
 
 const auditEntry = group({
-  action: oneOf('created', 'submitted', 'approved', 'rejected', 'reopened', 'issued', 'signaturesCleared', 'copied', 'reissued'),
+  action: oneOf(
+    'created',
+    'submitted',
+    'approved',
+    'rejected',
+    'reopened',
+    'issued',
+    'signaturesCleared',
+    'copied',
+    'reissued',
+  ),
   memberId: id,
   memberName: text,
   at: instant,

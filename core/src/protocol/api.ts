@@ -37,7 +37,10 @@ export interface Api {
   'GET /members': { reply: C.Roster };
   'PUT /members/:id/role': { params: { id: Id }; body: C.RoleRequest; reply: Done };
   'POST /keys/rotate': { body: C.RotateRequest; reply: CompanyStanding };
-  'GET /keys/rotations': { query: C.RotationsQuery; reply: { records: R.ServerRecord[]; unconfirmed: boolean; proof?: string } };
+  'GET /keys/rotations': {
+    query: C.RotationsQuery;
+    reply: { records: R.ServerRecord[]; unconfirmed: boolean; proof?: string };
+  };
   'POST /invites': { body: C.InviteRequest; reply: C.OpenInvite };
   'DELETE /invites/:code': { params: { code: string }; reply: Done };
   'POST /invites/look-up': { body: C.LookUpRequest; reply: C.InviteDetails };

@@ -12,7 +12,12 @@ const ref = z.int();
 /** Binary MessagePack frames on `/ws`. The server closes with 4000 plus an HTTP status: 4401 ends the session. */
 export const clientFrame = z.discriminatedUnion('type', [
   /** The first frame. A device that gives `drafts`, those that it has open, may be sent `typed` in place of others. */
-  z.object({ type: z.literal('auth'), token: z.string().max(256), stamp: z.string().max(300).optional(), drafts: draftIds.optional() }),
+  z.object({
+    type: z.literal('auth'),
+    token: z.string().max(256),
+    stamp: z.string().max(300).optional(),
+    drafts: draftIds.optional(),
+  }),
   /** The drafts that it has open now. */
   z.object({ type: z.literal('watch'), drafts: draftIds }),
   z.object({ type: z.literal('message.send'), ref, epoch, record: envelope }),

@@ -106,7 +106,12 @@ async function replaceWith(context: Context, db: Db, backup: Db, folder: string)
   return { companies: companies.length, unconfirmed, missingFiles };
 }
 
-async function restoreFrom(context: Context, backup: Db, folder: string, options: RestoreOptions): Promise<RestoreReport> {
+async function restoreFrom(
+  context: Context,
+  backup: Db,
+  folder: string,
+  options: RestoreOptions,
+): Promise<RestoreReport> {
   if (!options.otherServer && (await isAnotherServers(context, backup))) {
     throw new OperatorError(
       "That backup was made by another server. Nothing was changed. To replace this server's companies with it, add --other-server.",

@@ -38,7 +38,9 @@ export async function compare({ db }: Context, caller: Caller, { digests }: Comp
     .execute();
   return {
     buckets: [...buckets],
-    versions: held.filter(({ id }) => buckets.has(bucketOf(id, digests.length))).map(({ id, op, seq }) => [id, op, seq]),
+    versions: held
+      .filter(({ id }) => buckets.has(bucketOf(id, digests.length)))
+      .map(({ id, op, seq }) => [id, op, seq]),
     wantedFiles: [...new Set((await readable(db, caller, absent)).map((name) => name.media_id))],
     cursor: cursorAt(company.epoch, company.position),
     standing: standingOf(company, caller.role),

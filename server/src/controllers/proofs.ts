@@ -126,7 +126,10 @@ async function uphold(context: Context, work: Work, proof: Proof): Promise<void>
   const isRightful = (id: Id | null | undefined): boolean => !id || teams.then.get(id)?.role === 'master';
   const ousted = staying.filter(
     ({ state, removed_by }) =>
-      isTakenOver && state === 'removed' && removed_by && !(isRightful(removed_by) && isActive(teams.then.get(removed_by))),
+      isTakenOver &&
+      state === 'removed' &&
+      removed_by &&
+      !(isRightful(removed_by) && isActive(teams.then.get(removed_by))),
   );
 
   for (const leaver of leavers) {

@@ -35,7 +35,11 @@ const FRAME_TYPES: [Kind, ChangeFrame['type']][] = [
   ['certificate', 'cert.changed'],
 ];
 
-function changeFrame({ epoch, from, to, stamp }: ChangeEvent, records: ServerRecord[] | null, typed?: Id[]): Uint8Array {
+function changeFrame(
+  { epoch, from, to, stamp }: ChangeEvent,
+  records: ServerRecord[] | null,
+  typed?: Id[],
+): Uint8Array {
   const isLight =
     records &&
     records.length <= CARRIED_RECORDS &&

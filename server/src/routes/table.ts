@@ -101,7 +101,9 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
       async member(caller, { request }) {
         const { from, proven } = check(company.rotationsQuery, request.query);
         const rotations = await rotationsFrom(context, caller, from);
-        return proven === undefined ? rotations : { ...rotations, proof: await proofFor(context, caller.companyId, proven) };
+        return proven === undefined
+          ? rotations
+          : { ...rotations, proof: await proofFor(context, caller.companyId, proven) };
       },
     },
     'POST /invites': {
@@ -124,7 +126,9 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
         return recordsReply(fields, packed);
       },
     },
-    'POST /sync/compare': { member: (caller, { body }) => compare(context, caller, check(restores.compareRequest, body)) },
+    'POST /sync/compare': {
+      member: (caller, { body }) => compare(context, caller, check(restores.compareRequest, body)),
+    },
     'POST /sync/resend': { member: (caller, { body }) => resend(context, caller, check(records.resendRequest, body)) },
     'POST /certificates/:id/issue': {
       member: (caller, call) => issue(context, caller, idIn(call), check(records.issueRequest, call.body)),

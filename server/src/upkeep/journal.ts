@@ -45,7 +45,10 @@ async function purge({ journal, media }: Context, companyId: Id): Promise<void> 
 
 export async function stateOf(db: Db, company: CompanyRow): Promise<CompanyState> {
   const members = await db.selectFrom('members').selectAll().where('company_id', '=', company.id).execute();
-  const records = [...(await rowsOfKind(db, company.id, 'member')), ...(await rowsOfKind(db, company.id, 'keyRotation'))];
+  const records = [
+    ...(await rowsOfKind(db, company.id, 'member')),
+    ...(await rowsOfKind(db, company.id, 'keyRotation')),
+  ];
   return { company, members, records };
 }
 

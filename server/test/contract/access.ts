@@ -225,6 +225,27 @@ const TABLE: [Route, string, Attempt, string[], fresh?: 'fresh'][] = [
     revealing('GET /sync/pull', ({ chat }) => chat.id),
     members('unseen', 'unseen', 'unseen'),
   ],
+  ['POST /company/proof', '', call('POST /company/proof', () => ({ body: { proof: 'not one' } })), ANYONE],
+  [
+    'POST /sync/compare',
+    "the company's record",
+    revealing(
+      'POST /sync/compare',
+      ({ master }) => master.companyId,
+      () => ({ body: { digests: [0] } }),
+    ),
+    members('unseen', 'ok', 'ok'),
+  ],
+  [
+    'POST /sync/compare',
+    "others' chat",
+    revealing(
+      'POST /sync/compare',
+      ({ message }) => message.id,
+      () => ({ body: { digests: [0] } }),
+    ),
+    members('unseen', 'unseen', 'unseen'),
+  ],
   [
     'POST /sync/resend',
     'with no restore',
@@ -250,11 +271,24 @@ const TABLE: [Route, string, Attempt, string[], fresh?: 'fresh'][] = [
   [
     'POST /media/pieces',
     '',
-    call('POST /media/pieces', ({ awaited }) => ({ query: { id: awaited, size: 9, start: 0, upload: 'a' }, body: Uint8Array.of(1) })),
+    call('POST /media/pieces', ({ awaited }) => ({
+      query: { id: awaited, size: 9, start: 0, upload: 'a' },
+      body: Uint8Array.of(1),
+    })),
     members('unreferenced', 'ok', 'ok'),
   ],
-  ['GET /media/:key/sha256', 'a photo', call('GET /media/:key/sha256', ({ photo }) => ({ params: { key: photo } })), members('notFound', 'ok', 'ok')],
-  ['GET /media/:key/sha256', "others' voice note", call('GET /media/:key/sha256', ({ voice }) => ({ params: { key: voice } })), members('notFound', 'notFound', 'notFound')],
+  [
+    'GET /media/:key/sha256',
+    'a photo',
+    call('GET /media/:key/sha256', ({ photo }) => ({ params: { key: photo } })),
+    members('notFound', 'ok', 'ok'),
+  ],
+  [
+    'GET /media/:key/sha256',
+    "others' voice note",
+    call('GET /media/:key/sha256', ({ voice }) => ({ params: { key: voice } })),
+    members('notFound', 'notFound', 'notFound'),
+  ],
   ['GET /media/:key', 'a photo', (who, { photo }) => who.download(photo), members('notFound', 'ok', 'ok')],
   [
     'GET /media/:key',
