@@ -151,6 +151,21 @@ describe('a data folder that is put back', () => {
     expect(await numbersIn(await seenByNewDevice(master))).toEqual([1, 2]);
   });
 
+  it('is noticed from a receipt in a saved copy, when the phone is gone too', async () => {
+    const { server, master } = await firm();
+    const copy = server.copy();
+    await issue(master);
+    const pages = [];
+    for await (const page of master.client.archive.read()) pages.push(page);
+    await server.putBack(copy);
+
+    const phone = await anotherDevice(master);
+    await syncAll(phone.client);
+    await phone.client.archive.merge(pages);
+    await issue(phone);
+    expect(await numbersIn(await seenByNewDevice(master))).toEqual([1, 2]);
+  });
+
   it('replays a journal that is ahead, before any device has connected', async () => {
     const { server, master } = await firm('small');
     const [leaver, stale] = [await addMember(master), await anotherDevice(master)];

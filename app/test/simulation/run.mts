@@ -3,6 +3,9 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 
+/** Failed requests are common here, and only their messages are read. */
+const CHEAPER = ['--stack-trace-limit=0', '--max-semi-space-size=64', '--single-threaded-gc'];
+
 interface Outcome {
   seed: number;
   problem: string | null;
@@ -30,7 +33,7 @@ async function lead(): Promise<void> {
   let next = first;
 
   async function keepBusy(): Promise<void> {
-    const child = fork(import.meta.filename);
+    const child = fork(import.meta.filename, { execArgv: [...process.execArgv, ...CHEAPER] });
     const died = (): never => {
       throw new Error('A process of the simulation ended early.');
     };

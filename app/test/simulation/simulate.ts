@@ -100,6 +100,10 @@ async function checkOutcome(world: World): Promise<void> {
   }
 
   await checkNumbers(world, certificates);
+  assert.deepEqual(
+    world.server.logged.filter((line) => line.includes('failed')),
+    [],
+  );
   await fresh.close();
 }
 

@@ -39,17 +39,21 @@ export async function movePast(context: Context, work: Work, shown: Moment): Pro
   return shown.mark !== held?.mark;
 }
 
-/** A device that was last here before there were stamps can still prove a number that the counter has not reached. */
+/** A genuine receipt for a number that the counter has not reached is as good as a stamp. */
+export async function movePastNumber(context: Context, work: Work, number: string): Promise<void> {
+  if (countOf(number) < work.company.next_number) return;
+  work.company.next_number = countOf(number) + 1;
+  await startEpoch(context, work);
+}
+
+/** For a device that was last here before there were stamps. */
 async function checkReceipt(context: Context, companyId: Id, fields: string[]): Promise<number | undefined> {
   const [id = '', op = '', number = '', issuedAt = '', receipt = ''] = fields;
   const held = await momentOf(context.db, companyId);
   const isAhead = held && countOf(number) >= held.nextNumber;
   if (!isAhead || !context.receipts.isGenuine({ companyId, id, op }, { number, issuedAt, receipt })) return held?.epoch;
   return withCompany(context, companyId, async (work) => {
-    if (countOf(number) >= work.company.next_number) {
-      work.company.next_number = countOf(number) + 1;
-      await startEpoch(context, work);
-    }
+    await movePastNumber(context, work, number);
     return work.company.epoch;
   });
 }

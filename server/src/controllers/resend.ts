@@ -10,6 +10,7 @@ import { epochOf, recordIn } from '../models/records';
 import type { RecordRow } from '../models/schema';
 import type { Caller } from '../models/sessions';
 import { asMember, type Work } from '../models/work';
+import { movePastNumber } from './goneBack';
 import { denied, isFinal, isWellFormed, isWithinReach, keepsAudience, ownershipDenial, repeated } from './rules';
 
 /** For so long after a restore, a member may send back what a colleague wrote. */
@@ -86,6 +87,12 @@ function takeBack({ receipts }: Context, work: Work, record: Resent, sender: Sen
 
 export function resend(context: Context, caller: Caller, { records, compared }: ResendRequest): Promise<ResendReply> {
   return asMember(context, caller, { echo: true }, async (work, seat) => {
+    // A saved copy holds no stamp, so a receipt in it may be the first sign that this epoch has lost anything.
+    for (const { issue, seq, id, op } of records) {
+      const isProof = issue && epochOf(seq) >= work.company.epoch;
+      if (isProof && context.receipts.isGenuine({ companyId: caller.companyId, id, op }, issue))
+        await movePastNumber(context, work, issue.number);
+    }
     const members = await work.db
       .selectFrom('members')
       .select(['id', 'role'])
