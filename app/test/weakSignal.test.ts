@@ -115,10 +115,12 @@ describe('a draft that a colleague is typing in', () => {
 
   it('arrives unasked once they close it', async () => {
     const { van, office, send } = await connected();
-    const { id, type, close } = await opened(van, send);
+    const [{ id, type, close }, other] = [await opened(van, send), await opened(van, send)];
     await type('Left for tomorrow');
+    await other.type('Still typing');
     close();
     await eventually(async () => expect((await bodyOf(office, id)).recommendations).toBe('Left for tomorrow'));
+    expect((await bodyOf(office, other.id)).recommendations).toBe('');
   });
 
   it('arrives at the next launch, although the cursor has passed it', async () => {

@@ -16,15 +16,13 @@ import { retrySetAside } from './receive';
 import { Rejoiner } from './rejoin';
 import { Socket } from './socket';
 import { StatusBoard } from './status';
+import { TypedDrafts } from './typedDrafts';
 import type { Sync } from './types';
 
 /** Typing saves on every key. It is sent this often. */
 const AUTOSAVE_MS = 1_500;
 const TIDY_AFTER_MS = 2_000;
 const SWEEP_AFTER_MS = 30_000;
-/** A draft that a colleague is typing in is fetched this long after it changes, or after they close it. */
-const TYPED_DRAFT_MS = 15 * 60_000;
-const CLOSED_DRAFT_MS = 3_000;
 const LONGEST_TOO_LARGE_MS = 10 * 60_000;
 /** Conflicts that keep coming back are left for the next round. */
 const PASSES = 8;
@@ -43,7 +41,7 @@ export class Engine implements Sync {
   private readonly pusher: Pusher;
   private readonly puller: Puller;
   private readonly rejoiner: Rejoiner;
-  private readonly typedDrafts = new Alarm(() => this.fetchDrafts());
+  private readonly drafts: TypedDrafts;
   private readonly tooLarge = new Alarm(() => this.tryRefusedAgain());
   private readonly hold: Hold;
   private readonly autosave = new Alarm(() => void this.sync());
@@ -56,7 +54,6 @@ export class Engine implements Sync {
   private frames: ChangeFrame[] = [];
   private failures = 0;
   private timesTooLarge = 0;
-  private wantsDrafts = false;
   /** The last round stopped between two pages. */
   private hasMore = false;
   /** What was refused or set aside gets another try at launch, and when the plan, role or key changes. */
@@ -80,6 +77,7 @@ export class Engine implements Sync {
       if (this.state === 'started') this.tooLarge.set(ms);
     });
     this.puller = new Puller(context);
+    this.drafts = new TypedDrafts(context, () => this.syncIfStarted());
     this.board.show({ fetched: shareFetched(context.gaps) });
     this.hold = new Hold(context.store.options.clock);
     this.rejoiner = new Rejoiner(context, () => this.puller.abandon(), this.hold);
@@ -104,7 +102,8 @@ export class Engine implements Sync {
 
   run = async (): Promise<boolean> => {
     if (this.state === 'started') this.socket.open();
-    this.context.behind = this.wantsDrafts = true;
+    this.context.behind = true;
+    this.drafts.wantAll();
     return this.sync();
   };
 
@@ -120,7 +119,7 @@ export class Engine implements Sync {
     const { openDrafts, gaps } = this.context;
     openDrafts.push(draftId);
     this.socket.watch(openDrafts);
-    if (gaps.drafts.includes(draftId)) this.fetchDrafts();
+    if (gaps.drafts.includes(draftId)) this.syncIfStarted();
     return () => {
       openDrafts.splice(openDrafts.indexOf(draftId), 1);
       this.socket.watch(openDrafts);
@@ -130,8 +129,7 @@ export class Engine implements Sync {
   stop(): void {
     this.state = 'stopped';
     this.socket.close();
-    for (const alarm of [this.autosave, this.retry, this.sweeper, this.tidy, this.typedDrafts, this.tooLarge])
-      alarm.clear();
+    for (const alarm of [this.autosave, this.retry, this.sweeper, this.tidy, this.drafts, this.tooLarge]) alarm.clear();
   }
 
   private async sync(): Promise<boolean> {
@@ -174,9 +172,8 @@ export class Engine implements Sync {
         });
       const withdrew = await withdrawDecisions(context);
       if (again || withdrew || (context.behind && !puller.isMidway)) continue;
-      this.hasMore = this.isIncomplete || this.lacksWantedDraft();
-      if (!this.hasMore) this.wantsDrafts = false;
-      if (context.gaps.drafts.length > 0 && this.state === 'started') this.typedDrafts.set(TYPED_DRAFT_MS);
+      this.hasMore = this.isIncomplete || this.drafts.due().length > 0;
+      if (this.state === 'started') this.drafts.schedule();
       return;
     }
     this.hasMore = false;
@@ -187,30 +184,24 @@ export class Engine implements Sync {
     return this.puller.isMidway || this.context.gaps.backlog !== null;
   }
 
-  private lacksWantedDraft(): boolean {
-    const { gaps, openDrafts } = this.context;
-    return gaps.drafts.some((id) => this.wantsDrafts || openDrafts.includes(id));
-  }
-
   /** One page of whatever is most needed, if anything is. */
   private async pullPage(): Promise<void> {
     const { context, puller } = this;
     if (context.behind || puller.isMidway) await puller.changes();
-    else if (this.lacksWantedDraft()) await puller.drafts();
+    else if (this.drafts.due().length > 0) await puller.drafts(this.drafts.due());
     else if (context.gaps.backlog) await puller.older(context.gaps.backlog);
     else return;
     const isBack = this.isIncomplete || this.status.getState().phase === 'offline';
     this.board.show({ fetched: shareFetched(context.gaps), ...(isBack && { phase: 'syncing' }) });
   }
 
-  private fetchDrafts(): void {
-    this.wantsDrafts = true;
+  private syncIfStarted(): void {
     if (this.state === 'started') void this.sync();
   }
 
   private tryRefusedAgain(): void {
     this.reconsider = true;
-    if (this.state === 'started') void this.sync();
+    this.syncIfStarted();
   }
 
   private async finish(): Promise<void> {
@@ -277,7 +268,7 @@ export class Engine implements Sync {
   private hear(frame: ServerFrame): void {
     if ('stamp' in frame) this.context.witness.note(frame.stamp);
     if (frame.type === 'presence') this.presence.setState(new Set(frame.online), true);
-    if (frame.type === 'closed') this.typedDrafts.set(CLOSED_DRAFT_MS);
+    if (frame.type === 'closed') this.drafts.closed(frame.drafts);
     if (frame.type === 'ready' || frame.type === 'standing') {
       this.context.standing.save(frame.standing).catch((error: unknown) => this.failed(error));
     }

@@ -2,6 +2,7 @@ import type { ChangeFrame } from '@hvac/core/protocol/frames';
 import { LIMITS } from '@hvac/core/protocol/limits';
 import type { PullQuery, PullReply } from '@hvac/core/protocol/records';
 import { readCursor, type Cursor } from '@hvac/core/protocol/wire';
+import type { Id } from '@hvac/core/records/common';
 import { call } from '../api/client';
 import { Conflict } from '../api/failures';
 import type { Context } from './context';
@@ -80,9 +81,9 @@ export class Puller {
   }
 
   /** One page of the drafts that were only announced. */
-  async drafts(): Promise<void> {
+  async drafts(wanted: readonly Id[]): Promise<void> {
     const { context } = this;
-    const ids = context.gaps.drafts.slice(0, LIMITS.openDrafts);
+    const ids = wanted.slice(0, LIMITS.openDrafts);
     const page = await this.fetch({ ids: ids.join() });
     this.requireEpoch(page);
     const settled = page.more ? page.records : ids.map((id) => ({ id }));

@@ -53,6 +53,6 @@ export type ServerFrame =
   | { type: 'presence'; online: Id[] }
   /** The plan, a role, the members or the key version changed. */
   | { type: 'standing'; standing: CompanyStanding }
-  /** Someone has closed a draft, so those that were only announced are worth fetching. */
-  | { type: 'closed' }
+  /** Someone has closed these drafts, so they are worth fetching if they were only announced. */
+  | { type: 'closed'; drafts: Id[] }
   | { type: 'pong' };

@@ -18,7 +18,8 @@ export interface ChangeEvent {
   typed?: Id[];
 }
 
-export type CompanyEvent = ChangeEvent | { type: 'standing' | 'closed'; companyId: Id };
+export type CompanyEvent =
+  ChangeEvent | { type: 'standing'; companyId: Id } | { type: 'closed'; companyId: Id; drafts: Id[] };
 
 /** Who is connected to one instance. `ask` wants the other instances to answer with their own. */
 export interface PresenceEvent {

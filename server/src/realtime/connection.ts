@@ -93,9 +93,9 @@ export class Connection {
   }
 
   private watch({ caller: { companyId }, peer }: { caller: Caller; peer: Peer }, drafts: Id[]): void {
-    const closedOne = peer.drafts?.some((id) => !drafts.includes(id));
+    const closed = peer.drafts?.filter((id) => !drafts.includes(id)) ?? [];
     peer.drafts = drafts;
-    if (closedOne) this.context.hub.publish({ type: 'closed', companyId });
+    if (closed.length > 0) this.context.hub.publish({ type: 'closed', companyId, drafts: closed });
   }
 
   private async admit({ token, drafts, stamp }: { token: string; drafts?: Id[]; stamp?: string }): Promise<void> {

@@ -70,7 +70,7 @@ export class Hub {
     if (!room) return;
     this.enqueue(room, async () => {
       if (event.type === 'change') return room.showChange(event, records);
-      return event.type === 'closed' ? room.showClosed() : room.review([...room.peers], 'standing');
+      return event.type === 'closed' ? room.showClosed(event.drafts) : room.review([...room.peers], 'standing');
     });
   }
 

@@ -132,8 +132,8 @@ export class Room {
     }
   }
 
-  showClosed(): void {
-    const frame = pack({ type: 'closed' } satisfies ServerFrame);
+  showClosed(drafts: Id[]): void {
+    const frame = pack({ type: 'closed', drafts } satisfies ServerFrame);
     for (const peer of this.peers) if (peer.drafts) peer.send(frame);
   }
 
