@@ -40,6 +40,7 @@ export async function typeVisit(client: Client, serial: string, saved?: (id: Id)
       email: `priya@${serial}.example`,
       phone: `0113 496 ${serial.replace(/\D/g, '').padStart(4, '0').slice(-4)}`,
     },
+    site: { ...split.site, address: `Unit ${serial}, ${split.site.address}` },
     equipment: { ...split.equipment, serial },
     gasLines: [{ ...blankGasLine(client.newId(), 'added'), grams: 80, reason: 'installation', cylinderId, cylinderNo }],
   };
