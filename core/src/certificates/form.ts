@@ -1,6 +1,7 @@
 import type { Field, Group, Section } from './fields';
 import { checklistSection, findingsSection, partsSection } from './sections/checks';
-import { indoorSection, outdoorSection } from './sections/equipment';
+import { outdoorSection } from './sections/equipment';
+import { indoorSection } from './sections/heads';
 import { chargeSection, pipeworkSection } from './sections/pipework';
 import { electricalSection, instrumentsSection, runningSection } from './sections/readings';
 import { fgasSection, gasSection, leakCheckSection } from './sections/refrigerant';

@@ -8,7 +8,7 @@ import type { Certificate } from '../records';
 
 const serialKey = (serial: string): string => serial.trim().toUpperCase();
 
-function componentGroups(
+export function componentGroups(
   { equipment }: Certificate,
   list: 'modules' | 'indoorUnits',
   heading: string,
@@ -85,17 +85,5 @@ export function outdoorSection(certificate: Certificate): Section {
       ...componentGroups(certificate, 'modules', 'Outdoor module', 2),
       { key: 'add', fields: [], adds: [adding('Add an outdoor module', 'equipment.modules', blankComponent)] },
     ],
-  };
-}
-
-export function indoorSection(certificate: Certificate): Section {
-  // The heads of a multi or a VRF are usually one model, so each new one starts with that of the last.
-  const add = adding('Add an indoor unit', 'equipment.indoorUnits', (id, { equipment }) => ({
-    ...blankComponent(id),
-    model: equipment.indoorUnits.at(-1)?.model ?? '',
-  }));
-  return {
-    title: 'Indoor units',
-    groups: [...componentGroups(certificate, 'indoorUnits', 'Indoor unit', 1), { key: 'add', fields: [], adds: [add] }],
   };
 }

@@ -2,9 +2,10 @@ import { monthsAfter } from '../../dates/dates';
 import { saturationC, subcoolK, superheatK } from '../fgas/saturation';
 import { blankRunning } from '../blank';
 import { adding, choice, figure, plain, removing, text, when } from '../fields';
-import type { FigureField, Group, Section, Worked } from '../fields';
+import type { Group, Section, Worked } from '../fields';
 import { formatFigure, formatNumber } from '../quantities';
 import type { Certificate, RunningData } from '../records';
+import { airGroups, soleAirFields } from './heads';
 
 const MODES = { cooling: 'Cooling', heating: 'Heating' };
 
@@ -28,23 +29,10 @@ function workedOut(gas: string, data: RunningData): Worked[] {
   return figures;
 }
 
-function airFields(data: RunningData, at: `running.${number}`, unitId: string): FigureField[] {
-  const { onC = null, offC = null } = data.air[unitId] ?? {};
-  const warmed = onC === null || offC === null ? 0 : offC - onC;
-  const wrongWay = data.mode === 'cooling' ? warmed > 0 : data.mode === 'heating' && warmed < 0;
-  return [
-    figure(`${at}.air.${unitId}.onC`, 'Air on', 'celsius', { usual: [0, 40] }),
-    figure(`${at}.air.${unitId}.offC`, 'Air off', 'celsius', {
-      usual: [0, 65],
-      ask: wrongWay && `In ${data.mode}, air off should be ${warmed > 0 ? 'colder' : 'warmer'} than air on`,
-    }),
-  ];
-}
-
-function runningGroups({ equipment, running, type }: Certificate, data: RunningData, index: number): Group[] {
+function runningGroups(certificate: Certificate, data: RunningData, index: number): Group[] {
+  const { equipment, running, type } = certificate;
   const at = `running.${index}` as const;
   const quick = type === 'serviceQuick';
-  const [only, second] = equipment.indoorUnits;
   const run = running.length > 1 ? `Run ${index + 1}` : undefined;
   const inverted = (data.suctionBar ?? 0) > (data.dischargeBar ?? Infinity);
   const main: Group = {
@@ -54,7 +42,7 @@ function runningGroups({ equipment, running, type }: Certificate, data: RunningD
     fields: [
       choice(`${at}.mode`, 'Mode', MODES),
       figure(`${at}.ambientC`, 'Ambient', 'celsius', { usual: [-20, 45] }),
-      ...(only && !second ? airFields(data, at, only.id) : []),
+      ...soleAirFields(certificate, data, index),
       figure(`${at}.suctionBar`, 'Suction pressure', 'bar', { more: quick }),
       figure(`${at}.suctionPipeC`, 'Suction pipe', 'celsius', { more: quick }),
       figure(`${at}.dischargeBar`, 'Discharge pressure', 'bar', {
@@ -68,16 +56,7 @@ function runningGroups({ equipment, running, type }: Certificate, data: RunningD
     worked: workedOut(equipment.refrigerant, data),
     remove: index > 0 ? removing('Remove run 2', 'running', index) : undefined,
   };
-  const heads = equipment.indoorUnits.map(({ id, location }, number): Group => {
-    const name = [number + 1, location.trim()].filter(Boolean).join(', ');
-    return {
-      key: `${at}.${id}`,
-      title: run ? `${run}, indoor unit ${name}` : `Indoor unit ${name}`,
-      row: { heading: 'Indoor unit', name },
-      fields: airFields(data, at, id),
-    };
-  });
-  return [main, ...(second ? heads : [])];
+  return [main, ...airGroups(certificate, data, index)];
 }
 
 export function runningSection(certificate: Certificate): Section {
