@@ -9,6 +9,7 @@ import { confirmCompany } from '../src/sync/account/confirm';
 import { readTeam } from '../src/sync/account/roster';
 import { makeOwedRotation, removeMember } from '../src/sync/account/rotation';
 import { signInLocally } from '../src/sync/account/signIn';
+import { keepKeysFresh } from '../src/sync/account/upkeep';
 import { heldProof } from '../src/sync/keys/proof';
 import { scopeOf } from '../src/sync/scope';
 import { addMember, anotherDevice, relaunch, setUpCompany } from './support/company';
@@ -245,6 +246,16 @@ it('sends and fetches only what differs after a restore', async () => {
   await syncAll(client, office);
   expect(moved).toEqual(['/sync/resend', '/sync/pull']);
   for (const each of [client, office]) expect(await each.records.list('customer')).toHaveLength(302);
+});
+
+it('gives a proof to a device whose keys came without one', async () => {
+  const { master } = await firm('small');
+  await removeMember(master, (await addMember(master)).client.memberId);
+  const joiner = await addMember(master);
+  const proof = () => heldProof({ ...joiner, ...joiner.client });
+  expect(await proof()).toBeNull();
+  onTestFinished(keepKeysFresh(joiner));
+  expect((await vi.waitUntil(proof, 10_000)).keyVersion).toBe(2);
 });
 
 describe('with no journal, a master who was removed after the backup', () => {

@@ -1,4 +1,4 @@
-import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { setPlan } from '../src/commands/accounts';
@@ -48,6 +48,19 @@ test('a journal that is not where it was stops the server, and a new one is fill
 
   await expect(ownServer({ DATA_DIR })).rejects.toThrow(`was in ${JOURNAL_DIR}`);
   expect(await keysOf((await ownServer({ DATA_DIR, JOURNAL_DIR: scratchFolder() })).context.journal)).toEqual(entries);
+});
+
+test("what the system leaves in a journal's folder is not taken for entries", async () => {
+  const [DATA_DIR, JOURNAL_DIR] = [scratchFolder(), scratchFolder()];
+  const first = await ownServer({ DATA_DIR, JOURNAL_DIR });
+  const master = await newCompany(first.url, 'solo');
+  await first.close();
+  mkdirSync(join(JOURNAL_DIR, 'lost+found'));
+  for (const stray of ['lost+found/state', `${master.companyId}/.DS_Store`])
+    writeFileSync(join(JOURNAL_DIR, stray), 'stray');
+
+  const device = await master.another((await ownServer({ DATA_DIR })).url);
+  expect((await device.pull()).standing.epoch).toBe(1);
 });
 
 test('a bucket is remembered without its keys, and a command that lacks them is refused', () => {

@@ -7,6 +7,8 @@ import { DAY_MS } from '../time';
 import type { BlobStore } from './blobStore';
 
 const INCOMING = '.incoming';
+/** A folder may be the top of a disk, with the system's own folders beside the companies'. */
+const COMPANY_FOLDER = /^[0-9a-f-]{36}$/;
 
 function unlessMissing(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
@@ -60,9 +62,12 @@ export async function folderStore(root: string): Promise<BlobStore> {
     remove: (key) => rm(join(root, key), { force: true }),
     async *keys(companyId) {
       const entries = companyId ? [] : await readdir(root, { withFileTypes: true });
-      const folders = entries.filter((entry) => entry.isDirectory() && entry.name !== INCOMING).map(({ name }) => name);
+      const folders = entries
+        .filter((entry) => entry.isDirectory() && COMPANY_FOLDER.test(entry.name))
+        .map(({ name }) => name);
       for (const folder of companyId ? [companyId] : folders) {
-        for (const name of (await readdir(join(root, folder)).catch(unlessMissing)) ?? []) yield `${folder}/${name}`;
+        for (const name of (await readdir(join(root, folder)).catch(unlessMissing)) ?? [])
+          if (!name.startsWith('.')) yield `${folder}/${name}`;
       }
     },
   };

@@ -1,3 +1,4 @@
+import { heldProof } from '../keys/proof';
 import type { OpenAccount } from './open';
 import { makeOwedRotation, reinstateCode } from './rotation';
 
@@ -12,7 +13,9 @@ export function keepKeysFresh(account: OpenAccount): () => void {
   async function settle(): Promise<void> {
     const { keyVersion, rotationOwed, role, unconfirmed, epoch } = account.client.standing.getState();
     if (unconfirmed) return;
-    if (keyVersion > account.keys.currentVersion()) await account.keys.catchUp();
+    // A key that came with an invite, or under the first release, came with no proof.
+    const lacksProof = keyVersion > 1 && !(await heldProof({ ...account, ...account.client }));
+    if (keyVersion > account.keys.currentVersion() || lacksProof) await account.keys.catchUp();
     if (rotationOwed && role === 'master') await makeOwedRotation(account);
     if (epoch === 1 || codeChecked) return;
     await reinstateCode(account);
