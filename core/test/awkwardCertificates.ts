@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { blankHead } from '../src/certificates/blank';
 import { blankCertificate } from '../src/certificates/blank';
 import { snapshotOf } from '../src/certificates/submit';
 import { actor, company, engineer, vrfCertificate } from './certificates';
@@ -62,7 +63,7 @@ export const awkwardSource = fc
   .map(({ type, status, names, notes, address, footerText, units, photos, shapes, performed }) => {
     const base = vrfCertificate();
     const indoorUnits = Array.from({ length: units }, (_, n) => ({
-      id: `unit-${n}`,
+      ...blankHead(`unit-${n}`),
       model: n % 7 ? 'FXZQ25A2VEB' : names[0],
       serial: `SERIAL${n}X`,
       location: n % 5 ? `Room ${n}` : names[1],

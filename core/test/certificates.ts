@@ -1,6 +1,8 @@
 import {
   blankCertificate,
   blankGasLine,
+  blankHead,
+  blankPipeRun,
   blankPipework,
   blankPressureRun,
   blankRunning,
@@ -81,7 +83,12 @@ const installed = (id: string, grams: number) => ({
 });
 
 const heads = (model: string, locations: string[]) =>
-  locations.map((location, index) => ({ id: `indoor-${index + 1}`, model, serial: `E0${41200 + index}`, location }));
+  locations.map((location, index) => ({
+    ...blankHead(`indoor-${index + 1}`),
+    model,
+    serial: `E0${41200 + index}`,
+    location,
+  }));
 
 const airOf = (units: { id: string }[], onC: number, offC: number) =>
   Object.fromEntries(units.map(({ id }, index) => [id, { onC, offC: offC + index / 2 }]));
@@ -107,7 +114,7 @@ export function splitCertificate(): Certificate {
     },
     pipework: {
       ...draft.pipework,
-      runs: [{ id: 'run-1', liquidMm: 6.35, gasMm: 9.52, lengthM: 14, gramsPerMetre: 20 }],
+      runs: [{ ...blankPipeRun('run-1'), liquidMm: 6.35, gasMm: 9.52, lengthM: 14, gramsPerMetre: 20 }],
       heightDifferenceM: 3,
       prechargedM: 10,
     },
@@ -122,6 +129,7 @@ export function splitCertificate(): Certificate {
       { ...blankRunning('cooling'), ambientC: -2, suctionBar: 8.5, suctionPipeC: 11, air: airOf(indoorUnits, 21, 8) },
     ],
     electrical: {
+      ...draft.electrical,
       phases: 1,
       supply: [{ volts: 238, amps: 3.9 }],
       insulationMOhm: 999,
@@ -139,7 +147,7 @@ export function multiCertificate(): Certificate {
   const split = splitCertificate();
   const indoorUnits = heads('CTXM15R2V1B', ['Lounge', 'Kitchen', 'Main bedroom', 'Study']);
   const run = (lengthM: number, index: number) => ({
-    id: `run-${index + 1}`,
+    ...blankPipeRun(`run-${index + 1}`),
     liquidMm: 6.35,
     gasMm: 9.52,
     lengthM,
@@ -205,11 +213,10 @@ export function vrfCertificate(): Certificate {
     },
     pipework: {
       ...blankPipework(),
-      method: 'vrf',
       runs: [
-        { id: 'run-1', liquidMm: 12.7, gasMm: 28.58, lengthM: 30, gramsPerMetre: 120 },
-        { id: 'run-2', liquidMm: 9.52, gasMm: 15.88, lengthM: 40, gramsPerMetre: 59 },
-        { id: 'run-3', liquidMm: 6.35, gasMm: 12.7, lengthM: 70, gramsPerMetre: 22 },
+        { ...blankPipeRun('run-1'), liquidMm: 12.7, gasMm: 28.58, lengthM: 30, gramsPerMetre: 120 },
+        { ...blankPipeRun('run-2'), liquidMm: 9.52, gasMm: 15.88, lengthM: 40, gramsPerMetre: 59 },
+        { ...blankPipeRun('run-3'), liquidMm: 6.35, gasMm: 12.7, lengthM: 70, gramsPerMetre: 22 },
       ],
       heightDifferenceM: 18,
       allowanceGrams: -200,

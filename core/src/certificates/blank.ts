@@ -1,4 +1,5 @@
-import { component, equipment, type Component, type Equipment } from '../customers/records';
+import { branchBox, component, equipment, head } from '../customers/records';
+import type { BranchBox, Component, Equipment, Head } from '../customers/records';
 import { localDate, monthsAfter } from '../dates/dates';
 import type { Id } from '../records/common';
 import { withAuditEntry } from './audit';
@@ -9,6 +10,7 @@ import type {
   CertificateType,
   ElectricalTest,
   GasLine,
+  HeadCheck,
   PartLine,
   PipeRun,
   Pipework,
@@ -22,6 +24,9 @@ import { checklistFor } from './tasks';
 export const DEFAULT_SERVICE_MONTHS = 12;
 
 export const blankComponent = (id: Id): Component => component.parse({ id });
+export const blankHead = (id: Id): Head => head.parse({ id });
+export const blankBranchBox = (id: Id): BranchBox => branchBox.parse({ id });
+export const blankHeadCheck = (): HeadCheck => shapes.headCheck.parse({});
 export const blankEquipment = (): Equipment => equipment.parse({});
 export const blankPipeRun = (id: Id): PipeRun => shapes.pipeRun.parse({ id });
 export const blankPipework = (): Pipework => shapes.pipework.parse({});

@@ -1,5 +1,5 @@
 import type { Grams } from '../records/common';
-import { additionalCharge } from './fgas/additionalCharge';
+import { calculatedCharge } from './fgas/additionalCharge';
 import { formatKg } from './fgas/format';
 import type { Certificate, GasLine } from './records';
 
@@ -29,7 +29,7 @@ export function unaccountedGrams(certificate: Certificate): Grams {
 
 /** What a further line should be: the rest of the charge, or else of what the pipework works out at. */
 export function remainderGrams(certificate: Certificate): Grams {
-  const calculated = certificate.type === 'commissioning' ? additionalCharge(certificate.pipework) : null;
+  const calculated = certificate.type === 'commissioning' ? calculatedCharge(certificate) : null;
   return unaccountedGrams(certificate) || (calculated ? calculated.grams - chargedGrams(certificate) : 0);
 }
 

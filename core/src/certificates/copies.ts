@@ -60,12 +60,14 @@ export function duplicateAsService(
 export function anotherSystem(source: Certificate, actor: Actor, newId: () => Id): Certificate {
   const draft = atSameSite(source, source.type, actor, 'From another system on this site');
   const { equipment, pipework, vacuum, nextServiceDate, serviceMonths, instruments } = source;
-  const unnumbered = (component: Component): Component => ({ ...component, id: newId(), serial: '', location: '' });
+  const unnumbered = <Row extends Component>(row: Row): Row => ({ ...row, id: newId(), serial: '', location: '' });
+  const unplaced = { tag: '', floor: '', address: '', boxId: null, port: '' };
   const sameDay = source.visitDate === draft.visitDate && !source.decommissioned;
   return {
     ...draft,
     ...(sameDay && { nextServiceDate, serviceMonths }),
     instruments,
+    job: source.job,
     equipment: {
       ...equipment,
       serial: '',
@@ -74,15 +76,17 @@ export function anotherSystem(source: Certificate, actor: Actor, newId: () => Id
       location: '',
       additionalChargeGrams: null,
       modules: equipment.modules.map(unnumbered),
-      indoorUnits: equipment.indoorUnits.map(unnumbered),
+      indoorUnits: equipment.indoorUnits.map((head) => ({ ...unnumbered(head), ...unplaced })),
+      branchBoxes: equipment.branchBoxes.map(unnumbered),
+      areaServed: '',
+      installedOn: null,
     },
     pipework: {
       ...draft.pipework,
-      method: pipework.method,
       prechargedM: pipework.prechargedM,
       allowanceGrams: pipework.allowanceGrams,
       mounting: pipework.mounting,
-      runs: pipework.runs.map((run) => ({ ...run, id: newId(), lengthM: null })),
+      runs: pipework.runs.map((run) => ({ ...run, id: newId(), headId: null, lengthM: null })),
     },
     vacuum: { ...draft.vacuum, unit: vacuum.unit, targetMicrons: vacuum.targetMicrons },
   };

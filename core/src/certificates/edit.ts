@@ -1,13 +1,14 @@
 import { monthsAfter } from '../dates/dates';
 import type { Id } from '../records/common';
 import { withAuditEntry } from './audit';
-import { blankComponent, blankElectrical, blankGasLine, blankPipeRun } from './blank';
+import { blankElectrical, blankGasLine, blankHead, blankHeadCheck, blankPipeRun } from './blank';
 import { chargedGrams, chargeLines } from './charge';
 import { withTypedFigure } from './figures';
 import { canonicalJson } from '../text/canonicalJson';
 import { idFrom } from './fingerprint';
 import { fieldsOf } from './form';
 import { valueAt, withoutTyped, withStored, withValue } from './paths';
+import { filledOnly } from './problems';
 import { dropOf, minutesOf, vacuumSection } from './sections/tests';
 import { checklistFor } from './tasks';
 import type { Actor, Certificate, GasLine } from './records';
@@ -23,7 +24,7 @@ function firstRowId({ audit, running }: Certificate, list: string, newId: () => 
 export function readyToEdit(draft: Certificate, newId: () => Id): Certificate {
   let next = draft;
   if (next.equipment.indoorUnits.length === 0)
-    next = withValue(next, 'equipment.indoorUnits', [blankComponent(firstRowId(draft, 'indoorUnits', newId))]);
+    next = withValue(next, 'equipment.indoorUnits', [blankHead(firstRowId(draft, 'indoorUnits', newId))]);
   if (next.type === 'commissioning' && next.pipework.runs.length === 0) {
     next = withValue(next, 'pipework.runs', [blankPipeRun(firstRowId(draft, 'runs', newId))]);
   }
@@ -35,6 +36,17 @@ export function readyToEdit(draft: Certificate, newId: () => Id): Certificate {
     const unlisted = next.equipment.indoorUnits.filter(({ id }) => !air[id]);
     const blanks = Object.fromEntries(unlisted.map(({ id }) => [id, { onC: null, offC: null }]));
     if (unlisted.length > 0) next = withValue(next, `running.${index}.air`, { ...air, ...blanks });
+  }
+  const unchecked = next.equipment.indoorUnits.filter(({ id }) => !next.headChecks[id]);
+  if (next.type === 'commissioning' && unchecked.length > 0) {
+    const blanks = Object.fromEntries(unchecked.map(({ id }) => [id, blankHeadCheck()]));
+    next = withValue(next, 'headChecks', { ...next.headChecks, ...blanks });
+  }
+  const modules = next.equipment.modules.map(({ id }) => id);
+  const unmetered = ['first', ...modules].filter((id) => !next.electrical.modules[id]);
+  if (modules.length > 0 && unmetered.length > 0) {
+    const blanks = Object.fromEntries(unmetered.map((id) => [id, { amps: null }]));
+    next = withValue(next, 'electrical.modules', { ...next.electrical.modules, ...blanks });
   }
   return next;
 }
@@ -144,6 +156,9 @@ export function signedContent(certificate: Certificate): string {
     ...signatures,
     customer: certificate.customer.name,
     site: certificate.site.address,
+    // Opening a draft adds blank ones.
+    headChecks: filledOnly(certificate.headChecks),
+    electrical: { ...certificate.electrical, modules: filledOnly(certificate.electrical.modules) },
   });
 }
 

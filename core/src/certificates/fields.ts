@@ -165,6 +165,13 @@ export function plain<Kind extends PlainKind>(
 /** The items, only when the condition holds. */
 export const when = <T>(condition: unknown, ...items: T[]): T[] => (condition ? items : []);
 
+/** The fields when the condition holds, and otherwise those that hold something, so that no value is ever out of sight. */
+export function whenOrHeld(certificate: Certificate, condition: unknown, ...fields: Field[]): Field[] {
+  const held = ({ path }: Field): boolean =>
+    Boolean(certificate.typed[path]) || ![null, ''].includes(valueAt(certificate, path) as string | null);
+  return condition ? fields : fields.filter(held);
+}
+
 export function setting<At extends Path>(label: string, path: At, value: ValueAt<At>): Change {
   return { label, apply: (certificate) => withStored(certificate, path, value) };
 }

@@ -5,12 +5,13 @@ import { firstStands } from '../records/merging';
 import { mergeCertificates } from './merge';
 import { certificate, certificateEvent } from './records';
 import { rememberStored, storedForm } from './stored';
+import { systemFromMethod } from './upgrades';
 
 export const certificateKind = defineKind({
   kind: 'certificate',
   schema: certificate,
   version: 2,
-  upgrades: {},
+  upgrades: { 1: systemFromMethod },
   parent: { field: 'unitId', of: unitKind },
   refersTo: ['customerId', 'siteId', 'unitId'],
   itemsReferTo: { gasLines: 'cylinderId', parts: 'stockItemId' },

@@ -36,6 +36,13 @@ export function isBlank(value: unknown): boolean {
   return value === null || value === false || (typeof value === 'string' && value.trim() === '');
 }
 
+export const holdsSomething = (item: object): boolean =>
+  Object.entries(item).some(([key, value]) => key !== 'id' && (value === false || !isBlank(value)));
+
+/** The entries that hold something, and with `ids`, only those of them. */
+export const filledOnly = <Item extends object>(byId: Record<Id, Item>, ids?: readonly Id[]): Record<Id, Item> =>
+  Object.fromEntries(Object.entries(byId).filter(([id, item]) => holdsSomething(item) && (ids?.includes(id) ?? true)));
+
 function invalidity(certificate: Certificate, field: Field): string | null {
   if (field.kind === 'text') {
     const longest = longestText(field);

@@ -5,6 +5,7 @@ export type Quantity =
   | 'strengthBar'
   | 'microns'
   | 'celsius'
+  | 'hotCelsius'
   | 'kelvin'
   | 'kg'
   | 'allowanceKg'
@@ -17,6 +18,12 @@ export type Quantity =
   | 'amps'
   | 'megohms'
   | 'ohms'
+  | 'milliamps'
+  | 'squareMm'
+  | 'kw'
+  | 'airflow'
+  | 'hours'
+  | 'years'
   | 'gwp'
   | 'count'
   | 'stockLevel';
@@ -74,6 +81,7 @@ export const QUANTITIES: Record<Quantity, QuantityRule> = {
     },
   },
   celsius: { unit: '°C', min: -40, max: 80, typedUnits: { ...CELSIUS_UNITS, ...FAHRENHEIT } },
+  hotCelsius: { unit: '°C', min: -40, max: 160, typedUnits: { ...CELSIUS_UNITS, ...FAHRENHEIT } },
   kelvin: { unit: 'K', min: -40, max: 80, typedUnits: { ...CELSIUS_UNITS, ...worth(1, 'k', '°k', 'kelvin') } },
   kg: { unit: 'kg', min: 0, max: 999, typedUnits: MASS_UNITS },
   allowanceKg: { unit: 'kg', min: -99, max: 99, typedUnits: MASS_UNITS },
@@ -107,6 +115,23 @@ export const QUANTITIES: Record<Quantity, QuantityRule> = {
     typedUnits: { ...worth(1, 'mω', 'm', 'mohm', 'mohms', 'meg', 'megohm', 'megohms'), gω: 1000 },
   },
   ohms: { unit: 'Ω', min: 0, max: 999, typedUnits: worth(1, 'ω', 'ohm', 'ohms') },
+  milliamps: { unit: 'mA', min: 1, max: 3000, whole: true, typedUnits: { ma: 1, a: 1000 } },
+  squareMm: { unit: 'mm²', min: 0.1, max: 400, typedUnits: worth(1, 'mm²', 'mm2', 'mm', 'sqmm') },
+  kw: { unit: 'kW', min: 0.1, max: 999, typedUnits: { kw: 1, w: 0.001 } },
+  airflow: {
+    unit: 'm³/h',
+    min: 0,
+    max: 50_000,
+    whole: true,
+    typedUnits: { ...worth(1, 'm³/h', 'm3/h'), ...worth(60, 'm³/min', 'm3/min'), 'l/s': 3.6 },
+  },
+  hours: {
+    unit: 'h',
+    min: 0,
+    max: 9999,
+    typedUnits: { ...worth(1, 'h', 'hr', 'hrs', 'hour', 'hours'), ...worth(24, 'd', 'day', 'days') },
+  },
+  years: { unit: 'years', min: 0, max: 30, typedUnits: worth(1, 'y', 'yr', 'yrs', 'year', 'years') },
   gwp: { unit: '', min: 0, max: 30_000, typedUnits: {} },
   count: { unit: '', min: 1, max: 9999, whole: true, typedUnits: {} },
   stockLevel: { unit: '', min: 0, max: 99_999, whole: true, typedUnits: {} },

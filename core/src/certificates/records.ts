@@ -64,13 +64,26 @@ export const vacuumTest = group({
 });
 export type VacuumTest = z.infer<typeof vacuumTest>;
 
-export const pipeRun = group({ id, liquidMm: figure, gasMm: figure, lengthM: figure, gramsPerMetre: figure });
+export const pipeRun = group({
+  id,
+  /** The head that it serves, on a multi-split. */
+  headId: maybe(id),
+  liquidMm: figure,
+  gasMm: figure,
+  /** Heat recovery's high/low-pressure gas pipe. */
+  thirdMm: figure,
+  lengthM: figure,
+  gramsPerMetre: figure,
+});
 export type PipeRun = z.infer<typeof pipeRun>;
 
 export const pipework = group({
-  method: withDefault(oneOf('split', 'vrf'), 'split'),
   runs: list(pipeRun),
   heightDifferenceM: figure,
+  furthestM: figure,
+  /** From the first branch to the furthest head. */
+  fromBranchM: figure,
+  headsHeightM: figure,
   prechargedM: figure,
   allowanceGrams: figure,
   smallestRoomM2: figure,
@@ -79,6 +92,40 @@ export const pipework = group({
 });
 export type Pipework = z.infer<typeof pipework>;
 
+/** The measures taken against a leak into a small room, and whether the outdoor unit stands in an enclosed space. */
+export const safety = group({
+  opening: flag,
+  ventilation: flag,
+  detector: flag,
+  shutOffValves: flag,
+  enclosed: flag,
+  note: text,
+});
+export type Safety = z.infer<typeof safety>;
+
+export const headCheck = group({
+  level: answer,
+  drain: answer,
+  filter: answer,
+  checkedBy: text,
+  checkedOn: maybe(date),
+  airflowM3h: figure,
+});
+export type HeadCheck = z.infer<typeof headCheck>;
+
+export const startUp = group({
+  /** The maker's automatic one. */
+  testRun: maybe(oneOf('passed', 'failed')),
+  errorCode: text,
+  /** Switches and field settings that were changed. */
+  settings: text,
+});
+export type StartUp = z.infer<typeof startUp>;
+
+/** One with a reference has been registered. */
+export const warranty = group({ years: figure, reference: text, registerBy: maybe(date) });
+export type Warranty = z.infer<typeof warranty>;
+
 export const runningData = group({
   mode: maybe(oneOf('cooling', 'heating')),
   ambientC: figure,
@@ -86,6 +133,7 @@ export const runningData = group({
   dischargeBar: figure,
   suctionPipeC: figure,
   liquidPipeC: figure,
+  dischargePipeC: figure,
   /** Typed values. When null they are worked out from pressure and pipe temperature. */
   superheatK: figure,
   subcoolK: figure,
@@ -102,6 +150,17 @@ export const electricalTest = group({
   /** The meter read over its range, as in ">999". */
   insulationAbove: flag,
   earthContinuityOhm: figure,
+  breakerType: text,
+  breakerAmps: figure,
+  rcdType: text,
+  rcdMa: figure,
+  cableMm2: figure,
+  commsCable: text,
+  commsScreen: maybe(oneOf('earthed', 'notEarthed', 'none')),
+  rotationCorrect: answer,
+  poweredHours: figure,
+  /** By outdoor module id, and `first` for the unit itself. */
+  modules: byKey(group({ amps: figure })),
 });
 export type ElectricalTest = z.infer<typeof electricalTest>;
 
@@ -113,6 +172,9 @@ export const gasLine = group({
   id,
   direction: oneOf('added', 'recovered'),
   grams: figure,
+  /** The cylinder on the scales. */
+  beforeGrams: figure,
+  afterGrams: figure,
   reason: maybe(oneOf('installation', 'leakRepair', 'topUp', 'service', 'decommissioning')),
   origin: maybe(oneOf('virgin', 'recycled', 'reclaimed')),
   facility: section(facility),
@@ -264,6 +326,7 @@ export const certificate = group({
   unitId: maybe(id),
   ...subject.shape,
 
+  job: section(group({ project: text, orderNo: text })),
   visitDate: maybe(date),
   nextServiceDate: maybe(date),
   /** The interval that `nextServiceDate` follows, or null when it is a chosen date or none. */
@@ -271,12 +334,17 @@ export const certificate = group({
   decommissioned: maybe(group({ disposal: text })),
 
   pipework: section(pipework),
+  safety: section(safety),
   pressure: section(pressureTest),
   vacuum: section(vacuumTest),
   gasLines: list(gasLine),
   leakCheck: section(leakCheck),
   running: listOfOne(runningData),
+  /** By indoor unit id. */
+  headChecks: byKey(headCheck),
   electrical: section(electricalTest),
+  startUp: section(startUp),
+  warranty: section(warranty),
   instruments: list(instrument),
   checklist: list(checklistItem),
   parts: list(partLine),

@@ -1,11 +1,12 @@
 import { refrigerantName } from './fgas/refrigerants';
 import { fgasSummary } from './fgas/summary';
+import { isVrf } from '../customers/systems';
 import type { Company } from '../team/records';
 import { withAuditEntry } from './audit';
 import { blankElectrical, blankPipework, blankPressureTest, blankVacuumTest } from './blank';
 import { fieldsOf, hasSection, sectionsOf } from './form';
 import { valueAt, withValue } from './paths';
-import { blocks, isBlank, problemsOf } from './problems';
+import { blocks, filledOnly, holdsSomething, problemsOf } from './problems';
 import { requireSendable } from './size';
 import { CertificateRefusal, requireStatus } from './transitions';
 import type { Actor, Certificate, GasLine, LeakCheck, Person, RunningData, Snapshot } from './records';
@@ -24,9 +25,6 @@ export interface Submission {
   /** On a team plan it waits for a master. */
   needsApproval: boolean;
 }
-
-const holdsSomething = (item: object): boolean =>
-  Object.entries(item).some(([key, value]) => key !== 'id' && !isBlank(value));
 
 function trimmed(certificate: Certificate): Certificate {
   return fieldsOf(sectionsOf(certificate)).reduce(
@@ -55,7 +53,11 @@ export function tidy(draft: Certificate): Certificate {
   const { type, equipment, pipework, pressure, vacuum, electrical } = certificate;
   const decommissioned = hasSection(type, 'decommissioning') ? certificate.decommissioned : null;
   const tested = hasSection(type, 'pressure');
-  const measured = (id: string): boolean => certificate.running.some(({ air }) => holdsSomething(air[id] ?? {}));
+  const headIds = equipment.indoorUnits.map(({ id }) => id);
+  const headChecks = type === 'commissioning' ? filledOnly(certificate.headChecks, headIds) : {};
+  const measured = (id: string): boolean =>
+    id in headChecks || certificate.running.some(({ air }) => holdsSomething(air[id] ?? {}));
+  const piped = (id: string): boolean => equipment.indoorUnits.some(({ boxId }) => boxId === id);
   const indoorUnits = equipment.indoorUnits.filter((unit) => holdsSomething(unit) || measured(unit.id));
   const ofIndoorUnits = (air: RunningData['air']): RunningData['air'] =>
     Object.fromEntries(Object.entries(air).filter(([id]) => indoorUnits.some((unit) => unit.id === id)));
@@ -68,11 +70,13 @@ export function tidy(draft: Certificate): Certificate {
       refrigerant: refrigerantName(equipment.refrigerant),
       modules: equipment.modules.filter(holdsSomething),
       indoorUnits,
+      branchBoxes: equipment.branchBoxes.filter((box) => holdsSomething(box) || piped(box.id)),
     },
+    headChecks,
     pipework: hasSection(type, 'pipework')
       ? {
           ...pipework,
-          ...(pipework.method === 'split' ? { allowanceGrams: null } : { prechargedM: null }),
+          ...(isVrf(equipment) ? { prechargedM: null } : { allowanceGrams: null }),
           runs: pipework.runs.filter(holdsSomething),
         }
       : blankPipework(),

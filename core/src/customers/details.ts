@@ -1,12 +1,16 @@
 import { formatKg } from '../certificates/fgas/format';
 import { refrigerantName } from '../certificates/fgas/refrigerants';
+import { formatFigure } from '../certificates/quantities';
+import { formatDate } from '../dates/dates';
 import type { Id } from '../records/common';
 import { same } from '../records/merging';
 import { oneLine, unitName } from '../reminders/wording';
 import { searchKey } from '../text/keys';
 import { sameKey, serialKey } from './likeness';
 import { PLATE_UNREADABLE, unitMarks } from './naming';
-import { equipment, type Component, type Customer, type Equipment, type Site, type Unit } from './records';
+import { equipment } from './records';
+import type { BranchBox, Component, Customer, Equipment, Head, Site, System, Unit } from './records';
+import { SYSTEMS } from './systems';
 
 /* The details that a certificate shares with its customer, site and unit, and how two sets of them differ. */
 
@@ -33,8 +37,22 @@ export const BLANK: Record<Part, Details> = {
   unit: equipment.parse({}),
 };
 
-export const COMPONENT_LISTS = ['modules', 'indoorUnits'] as const;
-const COMPONENT_FIELDS = ['model', 'serial', 'location'] as const;
+export const COMPONENT_LISTS = ['modules', 'indoorUnits', 'branchBoxes'] as const;
+
+/** What a row of any of those lists says. */
+const fieldsOf = (row: Component): (keyof Component)[] =>
+  (Object.keys(row) as (keyof Component)[]).filter((field) => field !== 'id');
+
+/** Without stray spaces or empty rows. */
+export function tidyRows<Row extends Component>(rows: readonly Row[]): Row[] {
+  const trimmed = ([field, value]: [string, unknown]): unknown[] => [
+    field,
+    typeof value === 'string' ? value.trim() : value,
+  ];
+  return rows
+    .map((row) => Object.fromEntries(Object.entries(row).map(trimmed)) as Row)
+    .filter((row) => fieldsOf(row).some((field) => row[field]));
+}
 
 export const isList = (field: string): boolean => COMPONENT_LISTS.some((list) => list === field);
 
@@ -43,10 +61,7 @@ export const pick = (details: object, fields: readonly string[]): Details =>
 
 function tidied(field: string, value: unknown): unknown {
   if (typeof value === 'string') return field === 'refrigerant' ? refrigerantName(value) : value.trim();
-  if (!isList(field)) return value;
-  return (value as Component[])
-    .map((row) => ({ ...row, model: row.model.trim(), serial: row.serial.trim(), location: row.location.trim() }))
-    .filter((row) => COMPONENT_FIELDS.some((each) => row[each]));
+  return isList(field) ? tidyRows(value as Component[]) : value;
 }
 
 /** Without housekeeping, stray spaces or empty rows. */
@@ -65,8 +80,8 @@ export const isUnset = (value: unknown): boolean =>
 
 function counterpart(rows: readonly Component[], row: Component): Component | undefined {
   const agrees = (other: Component): boolean =>
-    COMPONENT_FIELDS.every(
-      (field) => !other[field] || !row[field] || searchKey(other[field]) === searchKey(row[field]),
+    fieldsOf(row).every(
+      (field) => !other[field] || !row[field] || searchKey(String(other[field])) === searchKey(String(row[field])),
     );
   return (
     rows.find(({ id }) => id === row.id) ??
@@ -88,13 +103,13 @@ export function withRowChanges(held: Component[], before: Component[], after: Co
   for (const was of before) {
     const [match, row] = [claim(was), after.find(({ id }) => id === was.id)];
     if (!match) continue;
-    const untouched = COMPONENT_FIELDS.filter((field) => match[field] === was[field]);
+    const untouched = fieldsOf(was).filter((field) => match[field] === was[field]);
     if (row) result.set(match.id, { ...match, ...pick(row, untouched) });
-    else if (untouched.length === COMPONENT_FIELDS.length) result.delete(match.id);
+    else if (untouched.length === fieldsOf(was).length) result.delete(match.id);
   }
   for (const row of after.filter(({ id }) => !before.some((was) => was.id === id))) {
     const match = claim(row) ?? row;
-    const given = COMPONENT_FIELDS.filter((field) => row[field]);
+    const given = fieldsOf(row).filter((field) => row[field]);
     result.set(match.id, { ...match, ...pick(row, given) });
   }
   return [...result.values()];
@@ -111,18 +126,30 @@ const LABELS: Record<string, string> = {
   leakDetection: 'Fixed leak detection',
   indoorUnits: 'Indoor units',
   modules: 'Outdoor modules',
+  branchBoxes: 'Branch boxes',
+  areaServed: 'Area served',
+  capacityKw: 'Capacity',
+  installedOn: 'Installed',
   serviceMonths: 'Months between services',
 };
 
 export const detailLabel = (field: string): string => LABELS[field] ?? field.charAt(0).toUpperCase() + field.slice(1);
 
+function rowText(row: Partial<Head & BranchBox>): string {
+  const { tag, location, model, serial, floor, capacityKw, address, port, ports } = row;
+  const place = [floor && `floor ${floor}`, address && `address ${address}`, port && `port ${port}`];
+  const size = [capacityKw && formatFigure(capacityKw, 'kw'), ports && `${ports} ports`];
+  return [[tag, location, model, serial].filter(Boolean).join(' '), ...size, ...place].filter(Boolean).join(', ');
+}
+
 export function detailText(field: string, value: unknown): string {
   if (typeof value === 'boolean') return value ? 'yes' : 'no';
   if (isUnset(value)) return 'blank';
   if (field.endsWith('Grams')) return formatKg(value as number);
-  if (!isList(field)) return oneLine(String(value));
-  const rows = (value as Component[]).map(({ location, model, serial }) => `${location} ${model} ${serial}`.trim());
-  return rows.join('; ');
+  if (field === 'capacityKw') return formatFigure(value as number, 'kw');
+  if (field === 'installedOn') return formatDate(value as string);
+  if (field === 'system') return SYSTEMS[value as System];
+  return isList(field) ? (value as Component[]).map(rowText).join('; ') : oneLine(String(value));
 }
 
 /** "Model: RXM35 → RXM42", for each field of `to` that differs. Of a list, only the rows that do. */

@@ -24,9 +24,28 @@ export type Region = z.infer<typeof region>;
 export const site = group({ customerId: id, address: text, region, mergedInto });
 export type Site = z.infer<typeof site>;
 
-/** An indoor unit, or a further outdoor module on the same circuit. */
+/** A further outdoor module on the same circuit, and what heads and branch boxes have in common with one. */
 export const component = group({ id, model: text, serial: text, location: text });
 export type Component = z.infer<typeof component>;
+
+/** An indoor unit. Its `location` is its room. */
+export const head = group({
+  ...component.shape,
+  tag: text,
+  floor: text,
+  capacityKw: figure,
+  /** On the control network. */
+  address: text,
+  boxId: maybe(id),
+  port: text,
+});
+export type Head = z.infer<typeof head>;
+
+export const branchBox = group({ ...component.shape, ports: figure });
+export type BranchBox = z.infer<typeof branchBox>;
+
+const system = oneOf('split', 'multi', 'vrf', 'heatRecovery');
+export type System = z.infer<typeof system>;
 
 /** One refrigerant circuit. `model`, `serial` and `location` are those of its first outdoor unit. */
 export const equipment = group({
@@ -39,7 +58,14 @@ export const equipment = group({
   assetRef: text,
   location: text,
   modules: list(component),
-  indoorUnits: list(component),
+  indoorUnits: list(head),
+  branchBoxes: list(branchBox),
+  /** Null until someone chooses. Read it with `systemOf`. */
+  system: maybe(system),
+  areaServed: text,
+  /** Cooling, of all outdoor modules together. */
+  capacityKw: figure,
+  installedOn: maybe(date),
   refrigerant: text,
   /** Only for a gas that the refrigerant table does not list. */
   typedGwp: figure,
@@ -70,6 +96,8 @@ export const unit = group({
   booking: maybe(group({ dueOn: date, bookedFor: date, at: z.nullish(instant) })),
   snooze: maybe(group({ dueOn: date, until: date })),
   retired: maybe(group({ on: date, reason: text, at: z.nullish(instant) })),
+  /** Ends the reminder to register it, whatever any certificate says. */
+  warrantyRegistered: z.nullish(group({ reference: text, on: date })),
   mergedInto,
   /** The unit that took its place. Each keeps its own history. */
   replacedBy: z.nullish(group({ unitId: id, on: date })),

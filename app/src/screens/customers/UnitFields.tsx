@@ -1,4 +1,4 @@
-import { blankComponent } from '@hvac/core/certificates/blank';
+import { blankComponent, blankHead } from '@hvac/core/certificates/blank';
 import { kgText } from '@hvac/core/certificates/fgas/format';
 import { findRefrigerant } from '@hvac/core/certificates/fgas/refrigerants';
 import { PLATE_UNREADABLE } from '@hvac/core/customers/naming';
@@ -44,7 +44,7 @@ function Components({ name, heading, first }: { name: string; heading: string; f
         variant="outline"
         icon="add"
         label={`Add ${heading.toLowerCase()}`}
-        onPress={() => append(blankComponent(getClient().newId()))}
+        onPress={() => append((name === 'modules' ? blankComponent : blankHead)(getClient().newId()))}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import { kgText } from '@hvac/core/certificates/fgas/format';
 import { findRefrigerant, refrigerantName } from '@hvac/core/certificates/fgas/refrigerants';
-import type { Component, Equipment } from '@hvac/core/customers/records';
+import { tidyRows } from '@hvac/core/customers/details';
+import type { Equipment } from '@hvac/core/customers/records';
 import { figureOf, gramsOf } from '../stock/figures';
 
 type Figure = 'typedGwp' | 'factoryChargeGrams' | 'additionalChargeGrams';
@@ -18,17 +19,6 @@ export function valuesOf(equipment: Equipment): UnitValues {
   };
 }
 
-function filledIn(components: readonly Component[]): Component[] {
-  return components
-    .map(({ id, model, serial, location }) => ({
-      id,
-      model: model.trim(),
-      serial: serial.trim(),
-      location: location.trim(),
-    }))
-    .filter(({ model, serial, location }) => model || serial || location);
-}
-
 export function equipmentFrom(values: UnitValues): Equipment {
   return {
     ...values,
@@ -36,7 +26,7 @@ export function equipmentFrom(values: UnitValues): Equipment {
     typedGwp: findRefrigerant(values.refrigerant) ? null : figureOf(values.typedGwp, 'gwp'),
     factoryChargeGrams: gramsOf(values.factoryChargeGrams),
     additionalChargeGrams: gramsOf(values.additionalChargeGrams),
-    modules: filledIn(values.modules),
-    indoorUnits: filledIn(values.indoorUnits),
+    modules: tidyRows(values.modules),
+    indoorUnits: tidyRows(values.indoorUnits),
   };
 }

@@ -1,4 +1,5 @@
-import type { PipeRun, Pipework } from '../records';
+import { isVrf } from '../../customers/systems';
+import type { Certificate, PipeRun, Pipework } from '../records';
 import type { Grams } from '../../records/common';
 import { formatKg } from './format';
 import { pipeSizeLabel } from './pipeSizes';
@@ -49,7 +50,7 @@ function vrfCharge(runs: MeasuredRun[], allowanceGrams: number): AdditionalCharg
  * known), since a part sum would look like the answer. A split's runs share one rate, which need be typed only once.
  */
 export function additionalCharge(
-  pipework: Pick<Pipework, 'method' | 'runs' | 'prechargedM' | 'allowanceGrams'>,
+  pipework: Pick<Pipework, 'runs' | 'prechargedM' | 'allowanceGrams'> & { method: 'split' | 'vrf' },
 ): AdditionalCharge | null {
   const isSplit = pipework.method === 'split';
   const sharedRate = isSplit ? pipework.runs.find((run) => run.gramsPerMetre !== null)?.gramsPerMetre : null;
@@ -61,3 +62,7 @@ export function additionalCharge(
   if (!isSplit) return vrfCharge(runs, pipework.allowanceGrams ?? 0);
   return pipework.prechargedM === null ? null : splitCharge(runs, pipework.prechargedM);
 }
+
+/** By the method that suits the system's type. */
+export const calculatedCharge = ({ equipment, pipework }: Certificate): AdditionalCharge | null =>
+  additionalCharge({ ...pipework, method: isVrf(equipment) ? 'vrf' : 'split' });

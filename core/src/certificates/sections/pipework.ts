@@ -1,4 +1,5 @@
-import { additionalCharge } from '../fgas/additionalCharge';
+import { isVrf, SYSTEMS } from '../../customers/systems';
+import { calculatedCharge } from '../fgas/additionalCharge';
 import { formatKg } from '../fgas/format';
 import { PIPE_SIZES, pipeSizeLabel } from '../fgas/pipeSizes';
 import { roomAdvice } from '../fgas/roomSize';
@@ -30,14 +31,13 @@ function runGroup(run: PipeRun, index: number, runs: readonly PipeRun[]): Group 
 }
 
 export function pipeworkSection({ pipework }: Certificate): Section {
-  const methods = { split: 'Split or multi-split', vrf: 'VRF' };
   return {
     title: 'Pipework',
     groups: [
       {
         key: 'system',
         fields: [
-          choice('pipework.method', 'System', methods, { clearable: false }),
+          choice('equipment.system', 'System', SYSTEMS, { clearable: false }),
           figure('pipework.heightDifferenceM', 'Height difference', 'metres', { usual: [0, 110] }),
         ],
       },
@@ -52,7 +52,8 @@ const TWO_RATES =
 
 export function chargeSection(certificate: Certificate): Section {
   const { pipework, equipment } = certificate;
-  const calculated = additionalCharge(pipework);
+  const method = isVrf(equipment) ? 'vrf' : 'split';
+  const calculated = calculatedCharge(certificate);
   const added = equipment.additionalChargeGrams;
   const differs = calculated && Math.abs(calculated.grams - (added ?? 0)) > (added ? CHARGE_TOLERANCE_GRAMS : 0);
   const room = roomAdvice(equipment.refrigerant, totalChargeGrams(equipment), pipework);
@@ -61,7 +62,7 @@ export function chargeSection(certificate: Certificate): Section {
   const charge: Group = {
     key: 'charge',
     fields: [
-      pipework.method === 'split'
+      method === 'split'
         ? figure('pipework.prechargedM', 'Pre-charged length', 'metres', { usual: [0, 100] })
         : figure('pipework.allowanceGrams', "Maker's allowance", 'allowanceKg', { usual: [-15, 20] }),
       figure('equipment.additionalChargeGrams', 'Additional charge', 'kg', {
@@ -98,7 +99,7 @@ export function chargeSection(certificate: Certificate): Section {
     title: 'Additional charge',
     groups: [charge, roomSize],
     warnings: [
-      ...when(pipework.method === 'split' && rates.size > 1, TWO_RATES),
+      ...when(method === 'split' && rates.size > 1, TWO_RATES),
       ...when(room && !roomGiven && room.fits === null, room?.message ?? ''),
     ],
   };
