@@ -1,4 +1,4 @@
-import { blankComponent } from '../blank';
+import { blankHead } from '../blank';
 import { adding, figure, type FigureField, type Group, type Section } from '../fields';
 import type { Certificate, RunningData } from '../records';
 import { componentGroups } from './equipment';
@@ -6,7 +6,7 @@ import { componentGroups } from './equipment';
 export function indoorSection(certificate: Certificate): Section {
   // The heads of a multi or a VRF are usually one model, so each new one starts with that of the last.
   const add = adding('Add an indoor unit', 'equipment.indoorUnits', (id, { equipment }) => ({
-    ...blankComponent(id),
+    ...blankHead(id),
     model: equipment.indoorUnits.at(-1)?.model ?? '',
   }));
   return {
