@@ -168,6 +168,10 @@ describe('what was typed', () => {
       expect(typingLost(before, after)).toContain('indoorUnits');
       expect(keepingTyped(before, after).equipment.indoorUnits).toEqual(heads(14));
     }
+    const typedAddress = { ...linked, siteId: null, unitId: null, site: { address: '9 Quay Lane', region: 'GB' } };
+    const atSite = (await subjectEdit(client.records, { siteId: first.siteId }))(typedAddress);
+    expect(typingLost(typedAddress, atSite)).toEqual(['address']);
+    expect(keepingTyped(typedAddress, atSite).site.address).toBe('9 Quay Lane');
     // Rows typed for a known unit join its own.
     await visit.edit(() => keepingTyped(fresh, chip(fresh)));
     await visit.submit();
@@ -235,6 +239,7 @@ describe('while a draft is open', () => {
     expect(await client.records.query('SELECT id FROM due_units WHERE id IN (?, ?)', [unitId, first.unitId])).toEqual([
       { id: unitId },
     ]);
+    await visit.edit(signed);
     await visit.answer('The new unit');
     expect(await visit.submit()).toMatchObject({ unitId, equipment: { serial: 'N1' } });
   });

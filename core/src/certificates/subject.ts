@@ -100,9 +100,9 @@ export const atPlace = (draft: Certificate, place: Place): Certificate =>
     draft,
   );
 
-/** What no record could give back: what was entered, all that a correction says, and rows that have readings. */
+/** What no record could give back: what was entered, a correction's equipment, and rows that have readings. */
 export function typedOf(draft: Certificate, part: Part): Details {
-  const [base, said] = [draft.corrects ? BLANK[part] : baseOf(draft, part), saidOf(draft, part)];
+  const [base, said] = [draft.corrects && part === 'unit' ? BLANK.unit : baseOf(draft, part), saidOf(draft, part)];
   const measured = ({ id }: Component): boolean =>
     draft.running.some(({ air }) => Object.values(air[id] ?? {}).some((reading) => reading !== null));
   const own = Object.entries(said).map(([field, value]): [string, unknown] => {
@@ -136,13 +136,18 @@ export const seen = (part: Part, record: object): string =>
 /** Typed to find the record, so never a new name for it. */
 const SOUGHT_BY = ['name', 'address'];
 
-function adoptPart(draft: Certificate, part: Part, { id, body }: Known<object>): Certificate {
+function adoptPart(
+  draft: Certificate,
+  part: Part,
+  { id, body }: Known<object>,
+  dropped: string[] = SOUGHT_BY,
+): Certificate {
   const [held, typed] = [detailsOf(part, body), typedOf(draft, part)];
   const isRespelling = (field: string): boolean =>
     typeof typed[field] === 'string' && field !== 'email' && searchKey(typed[field]) === searchKey(String(held[field]));
-  const kept = Object.keys(typed).filter((field) => !SOUGHT_BY.includes(field) && !isRespelling(field));
-  // What was signed stays word for word.
-  const said = isSigned(draft) ? { ...draft[COPY[part]] } : { ...held, ...pick(typed, kept) };
+  const kept = Object.keys(typed).filter((field) => !dropped.includes(field) && !isRespelling(field));
+  // What was typed and signed stays word for word. What was copied from another record cannot.
+  const said = isSigned(draft) && !draft[LINK[part]] ? { ...draft[COPY[part]] } : { ...held, ...pick(typed, kept) };
   if (!draft.corrects) Object.assign(said, erasureOf(draft, part, body));
   // A correction tells of the past, so it may fill a site's or unit's blanks and no more.
   const written = kept.filter((field) => !draft.corrects || (part !== 'customer' && isUnset(held[field])));
@@ -169,7 +174,7 @@ export function keepingTyped(before: Certificate, after: Certificate): Certifica
     if (Object.keys(typed).length === 0) return next;
     if (to) {
       const untouched = withPart(next, part, { id: from, said: before[COPY[part]], base: baseOf(before, part) });
-      return adoptPart(untouched, part, { id: to, body: after[COPY[part]] });
+      return adoptPart(untouched, part, { id: to, body: after[COPY[part]] }, []);
     }
     if (index === 0) return withPart(next, part, { said: typed, answers: from ? [isNot(from)] : [] });
     // It went only because its parent did. It stays whole, and where it now belongs is asked later.
