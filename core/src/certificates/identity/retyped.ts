@@ -101,7 +101,12 @@ function inherited(draft: Certificate, part: Part, inItsPlace: boolean): Details
     ...(inItsPlace ? ['location', 'assetRef'] : []),
   ];
   const own = Object.keys(BLANK.unit).filter((field) => !shared.includes(field));
-  return pick({ ...BLANK.unit, ...typed }, own);
+  const left = pick({ ...BLANK.unit, ...typed }, own);
+  // An empty row that is swapped for another would clear the signatures for nothing.
+  return pick(
+    left,
+    differing(saidOf(draft, part), detailsOf(part, left)).filter((field) => field in left),
+  );
 }
 
 function parting(part: Part, label: string, answers: string[], inItsPlace: boolean = false): Answer {
