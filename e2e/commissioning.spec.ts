@@ -264,6 +264,7 @@ test('a four-head multi-split in heating is issued, then corrected', async ({ pa
   await tap(page, 'Start a correction');
   await step(page, 'Unit');
   await fill(page, { 'Serial number': 'J204818' });
+  await tap(page, 'Same unit: correct its record');
   await signBoth(page);
   await submitCertificate(page);
   await numbered(page, '00002');

@@ -295,6 +295,7 @@ test('job files added with no signal open on a colleague’s device', async ({
   await context.setOffline(false);
   await tap(page, 'Start one');
   await chooseType(page);
+  await field(page, 'Model').fill('RXM25');
   await tap(page, 'Back');
   await tap(page, 'Unlink Draft');
   await tap(page, 'Link one');

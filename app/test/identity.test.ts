@@ -124,6 +124,7 @@ describe('what was typed', () => {
 
     const swapped = await typed(client, { 'Serial number': 'N1000' }, { unitId: first.unitId });
     await swapped.answer('Replaced');
+    expect((await swapped.draft()).equipment.indoorUnits).toEqual([]);
     const { unitId } = await swapped.submit();
     expect(await unitDetail(client.records, first.unitId)).toMatchObject({
       unit: { serial: 'J012354' },
