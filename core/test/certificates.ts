@@ -224,6 +224,7 @@ export function vrfCertificate(): Certificate {
     pressure: {
       ...split.pressure,
       tightness: {
+        ...blankPressureRun(),
         testBar: 40,
         durationMin: 1440,
         dropBar: 1.4,

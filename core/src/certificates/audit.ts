@@ -11,11 +11,13 @@ export const AUDIT_LABELS: Record<AuditEntry['action'], string> = {
   signaturesCleared: 'Signatures cleared by an edit',
   copied: 'Kept as a copy after a conflict',
   reissued: 'Reissued under a new number',
+  pressureSigned: 'Pressure test signed and locked',
+  pressureWithdrawn: 'Signed pressure test withdrawn',
 };
 
 /** The entries that a trail can end with in each status, so that one cut short is noticed. */
 const LAST_ACTIONS: Record<CertificateStatus, readonly AuditEntry['action'][]> = {
-  draft: ['created', 'reopened', 'signaturesCleared', 'copied'],
+  draft: ['created', 'reopened', 'signaturesCleared', 'copied', 'pressureSigned', 'pressureWithdrawn'],
   pending: ['submitted'],
   rejected: ['rejected'],
   issued: ['approved', 'issued', 'reissued'],

@@ -53,7 +53,7 @@ export function blankCertificate(type: CertificateType, actor: Actor, origin: st
     visitDate: today,
     nextServiceDate: monthsAfter(today, DEFAULT_SERVICE_MONTHS),
     serviceMonths: DEFAULT_SERVICE_MONTHS,
-    pressure: blankPressureTest(type === 'commissioning'),
+    pressure: { ...blankPressureTest(type === 'commissioning'), gas: 'Oxygen-free nitrogen' },
     vacuum: blankVacuumTest(type === 'commissioning'),
     checklist: checklistFor(type),
   } satisfies Partial<Certificate>);

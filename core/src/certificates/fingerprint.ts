@@ -16,9 +16,10 @@ export function contentFingerprint(certificate: Certificate): string {
 }
 
 /** As printed: "3F9A-12C4-77E0". */
-export function shortFingerprint(certificate: Certificate): string {
-  return contentFingerprint(certificate)
+export const shortened = (hash: string): string =>
+  hash
     .slice(0, 12)
     .toUpperCase()
     .replace(/(.{4})(?!$)/g, '$1-');
-}
+
+export const shortFingerprint = (certificate: Certificate): string => shortened(contentFingerprint(certificate));

@@ -29,7 +29,17 @@ export type CertificateStatus = Certificate['status'];
 /** A figure that was not taken is null, never zero. */
 export type Reading = number | null;
 
+/** When a test ran. */
+const timing = {
+  startedAt: maybe(instant),
+  endedAt: maybe(instant),
+  /** While it is being timed: whom to remind, and how long after its start. */
+  timer: maybe(group({ memberId: id, minutes: number })),
+};
+
 export const pressureRun = group({
+  /** The section or side that was tested. */
+  name: text,
   testBar: figure,
   durationMin: figure,
   dropBar: figure,
@@ -37,18 +47,34 @@ export const pressureRun = group({
   endBar: figure,
   startC: figure,
   endC: figure,
-  startedAt: maybe(instant),
-  endedAt: maybe(instant),
+  ...timing,
 });
 export type PressureRun = z.infer<typeof pressureRun>;
+
+/** `psBar` is for a side whose PS is not the system's. */
+export const furtherRun = group({
+  ...pressureRun.shape,
+  id,
+  purpose: withDefault(oneOf('tightness', 'strength'), 'tightness'),
+  psBar: figure,
+});
 
 export const pressureTest = group({
   performed: flag,
   notPerformedReason: text,
   tightness: section(pressureRun),
   strength: maybe(pressureRun),
+  others: list(furtherRun),
+  /** A new draft starts with the usual one. Blank means that nobody said. */
+  gas: text,
+  /** The maximum allowable pressure. */
+  psBar: figure,
+  witness: text,
 });
 export type PressureTest = z.infer<typeof pressureTest>;
+
+/** One of the first two pull-downs of a triple evacuation, and the nitrogen that broke it. */
+const pull = group({ on: maybe(date), microns: figure, brokenBar: figure });
 
 export const vacuumTest = group({
   performed: flag,
@@ -60,6 +86,8 @@ export const vacuumTest = group({
   holdMin: figure,
   riseMicrons: figure,
   tripleEvacuation: flag,
+  pulls: section(group({ first: section(pull), second: section(pull), finalOn: maybe(date) })),
+  ...timing,
   passed: answer,
 });
 export type VacuumTest = z.infer<typeof vacuumTest>;
@@ -237,6 +265,46 @@ const signature = group({
 });
 export type Signature = z.infer<typeof signature>;
 
+/** Its day and engineer are set together, by a person. `entered` is only a clue to them, and is dropped at submit. */
+const stage = group({
+  doneOn: maybe(date),
+  engineer: maybe(person),
+  entered: maybe(group({ memberId: id, at: instant })),
+});
+export type Stage = z.infer<typeof stage>;
+
+const stages = group({
+  pressure: section(stage),
+  evacuation: section(stage),
+  charging: section(stage),
+  startUp: section(stage),
+});
+
+const letterhead = z.pick(company, {
+  name: true,
+  address: true,
+  phone: true,
+  email: true,
+  fgasCertNo: true,
+  accentColour: true,
+  footerText: true,
+  logo: true,
+});
+
+/** A pressure test as it was signed, ahead of its certificate. Only `withdrawn` ever changes. */
+const pressureRecord = group({
+  id,
+  test: pressureTest,
+  doneOn: date,
+  /** The system's, if it was known by then. */
+  serial: text,
+  company: letterhead,
+  signatures: group({ engineer: signature, witness: maybe(signature) }),
+  wording: wordingSchema,
+  withdrawn: maybe(group({ reason: text, memberName: text, at: instant })),
+});
+export type PressureRecord = z.infer<typeof pressureRecord>;
+
 const auditEntry = group({
   action: oneOf(
     'created',
@@ -248,6 +316,8 @@ const auditEntry = group({
     'signaturesCleared',
     'copied',
     'reissued',
+    'pressureSigned',
+    'pressureWithdrawn',
   ),
   memberId: id,
   memberName: text,
@@ -265,16 +335,7 @@ export type AuditEntry = z.infer<typeof auditEntry>;
 /** Frozen at submit. With it the certificate renders from itself alone. */
 const snapshot = group({
   templateVersion: number,
-  company: z.pick(company, {
-    name: true,
-    address: true,
-    phone: true,
-    email: true,
-    fgasCertNo: true,
-    accentColour: true,
-    footerText: true,
-    logo: true,
-  }),
+  company: letterhead,
   /** Who signed. */
   engineer: qualifications,
   /** On a correction, except in format 1: who signed the first certificate of its chain. */
@@ -336,7 +397,9 @@ export const certificate = group({
   pipework: section(pipework),
   safety: section(safety),
   pressure: section(pressureTest),
+  pressureRecords: list(pressureRecord),
   vacuum: section(vacuumTest),
+  stages: section(stages),
   gasLines: list(gasLine),
   leakCheck: section(leakCheck),
   running: listOfOne(runningData),
