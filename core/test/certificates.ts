@@ -253,6 +253,7 @@ export function vrfCertificate(): Certificate {
     electrical: {
       ...split.electrical,
       phases: 3,
+      modules: { first: { amps: null }, 'module-2': { amps: null } },
       supply: [
         { volts: 402, amps: 17.1 },
         { volts: 404, amps: 16.8 },

@@ -36,6 +36,13 @@ export const blankVacuumTest = (performed: boolean): VacuumTest => shapes.vacuum
 export const blankRunning = (mode: RunningData['mode'] = null): RunningData => shapes.runningData.parse({ mode });
 export const blankPartLine = (id: Id): PartLine => shapes.partLine.parse({ id, qty: 1 });
 
+/** The sections that only a commissioning has. */
+export const blankCommissioning = (): Pick<Certificate, 'safety' | 'startUp' | 'warranty'> => ({
+  safety: shapes.safety.parse({}),
+  startUp: shapes.startUp.parse({}),
+  warranty: shapes.warranty.parse({}),
+});
+
 export const blankGasLine = (id: Id, direction: GasLine['direction']): GasLine =>
   shapes.gasLine.parse({ id, direction });
 

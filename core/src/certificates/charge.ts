@@ -9,6 +9,12 @@ import type { Certificate, GasLine } from './records';
 export const chargeLines = ({ gasLines }: Certificate): GasLine[] =>
   gasLines.filter(({ direction, reason }) => direction === 'added' && reason !== 'leakRepair');
 
+/** What the scales say left the cylinder, or for a recovery, went into it. Negative when they say the opposite. */
+export function weighedGrams({ direction, beforeGrams, afterGrams }: GasLine): Grams | null {
+  if (beforeGrams === null || afterGrams === null) return null;
+  return direction === 'added' ? beforeGrams - afterGrams : afterGrams - beforeGrams;
+}
+
 const gramsOf = (lines: readonly GasLine[]): Grams => lines.reduce((sum, { grams }) => sum + (grams ?? 0), 0);
 
 /** Less what was taken out again to work on it. */

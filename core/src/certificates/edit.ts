@@ -2,13 +2,15 @@ import { monthsAfter } from '../dates/dates';
 import type { Id } from '../records/common';
 import { withAuditEntry } from './audit';
 import { blankElectrical, blankGasLine, blankHead, blankHeadCheck, blankPipeRun } from './blank';
-import { chargedGrams, chargeLines } from './charge';
+import { chargedGrams, chargeLines, weighedGrams } from './charge';
 import { withTypedFigure } from './figures';
 import { canonicalJson } from '../text/canonicalJson';
 import { idFrom } from './fingerprint';
 import { fieldsOf } from './form';
 import { valueAt, withoutTyped, withStored, withValue } from './paths';
+import { followRates } from './pipeRuns';
 import { filledOnly } from './problems';
+import { meteredModules } from './sections/electrical';
 import { dropOf, minutesOf, vacuumSection } from './sections/tests';
 import { checklistFor } from './tasks';
 import type { Actor, Certificate, GasLine } from './records';
@@ -42,9 +44,8 @@ export function readyToEdit(draft: Certificate, newId: () => Id): Certificate {
     const blanks = Object.fromEntries(unchecked.map(({ id }) => [id, blankHeadCheck()]));
     next = withValue(next, 'headChecks', { ...next.headChecks, ...blanks });
   }
-  const modules = next.equipment.modules.map(({ id }) => id);
-  const unmetered = ['first', ...modules].filter((id) => !next.electrical.modules[id]);
-  if (modules.length > 0 && unmetered.length > 0) {
+  const unmetered = meteredModules(next).filter((id) => !next.electrical.modules[id]);
+  if (unmetered.length > 0) {
     const blanks = Object.fromEntries(unmetered.map((id) => [id, { amps: null }]));
     next = withValue(next, 'electrical.modules', { ...next.electrical.modules, ...blanks });
   }
@@ -101,6 +102,17 @@ const followGaugeUnit: FollowOn = (before, after) => {
   }, after);
 };
 
+/** The cylinder's two weights give the quantity. */
+const followWeights: FollowOn = (before, after) =>
+  after.gasLines.reduce((next, line) => {
+    const was = before.gasLines.find(({ id }) => id === line.id);
+    const [weighed, earlier] = [weighedGrams(line), was ? weighedGrams(was) : null];
+    if (!was || weighed === earlier) return next;
+    const grams = weighed !== null && weighed > 0 ? weighed : null;
+    // A half-deleted weight must not leave behind the quantity that it gave.
+    return grams !== null || line.grams === earlier ? withStored(next, `gasLines.${line.id}.grams`, grams) : next;
+  }, after);
+
 const CHARGE = 'equipment.additionalChargeGrams';
 
 /** Any other line is for the engineer to settle. */
@@ -127,14 +139,22 @@ const followCharge: FollowOn = (before, after, newId) => {
   const untouched = line.origin === null && line.cylinderId === null && line.cylinderNo === '';
   // A line that was weighed at another figure is a fact of its own.
   const inStep = !after.typed[`gasLines.${line.id}.grams`] || line.grams === before.equipment.additionalChargeGrams;
-  if (others.length > 0 || !inStep || !after.gasLines.every(isInstalling)) return after;
+  if (others.length > 0 || !inStep || weighedGrams(line) !== null || !after.gasLines.every(isInstalling)) return after;
   if (!grams && untouched) return { ...after, gasLines: after.gasLines.filter((other) => other !== line) };
   return withStored(after, `gasLines.${line.id}.grams`, grams);
 };
 
 /** Completes an edit with the changes that follow from it. */
 export function followThrough(before: Certificate, after: Certificate, newId: () => Id): Certificate {
-  const steps = [followType, followVisitDate, followPressure, followGaugeUnit, followCharge];
+  const steps = [
+    followType,
+    followVisitDate,
+    followPressure,
+    followGaugeUnit,
+    followRates,
+    followWeights,
+    followCharge,
+  ];
   return readyToEdit(
     steps.reduce((next, follow) => follow(before, next, newId), after),
     newId,

@@ -56,6 +56,8 @@ export interface ChoiceField extends Common<ChoiceValue> {
   clearable: boolean;
   /** Its section's title is label enough. */
   bare?: boolean;
+  /** Shown as chosen until something is. */
+  assumed?: ChoiceValue;
 }
 
 /** What each of the fields that need no settings holds. */
@@ -165,10 +167,14 @@ export function plain<Kind extends PlainKind>(
 /** The items, only when the condition holds. */
 export const when = <T>(condition: unknown, ...items: T[]): T[] => (condition ? items : []);
 
+/** "No" is an entry, and a box left unticked is not. */
+export const isEntry = ({ kind }: Field, value: unknown): boolean =>
+  kind === 'flag' ? value === true : value !== null && value !== '';
+
 /** The fields when the condition holds, and otherwise those that hold something, so that no value is ever out of sight. */
 export function whenOrHeld(certificate: Certificate, condition: unknown, ...fields: Field[]): Field[] {
-  const held = ({ path }: Field): boolean =>
-    Boolean(certificate.typed[path]) || ![null, ''].includes(valueAt(certificate, path) as string | null);
+  const held = (field: Field): boolean =>
+    Boolean(certificate.typed[field.path]) || isEntry(field, valueAt(certificate, field.path));
   return condition ? fields : fields.filter(held);
 }
 

@@ -1,15 +1,19 @@
 import type { Field, Group, Section } from './fields';
 import { checklistSection, findingsSection, partsSection } from './sections/checks';
+import { electricalSection } from './sections/electrical';
 import { outdoorSection } from './sections/equipment';
 import { indoorSection } from './sections/heads';
+import { startUpSection, warrantySection } from './sections/handover';
 import { chargeSection, pipeworkSection } from './sections/pipework';
-import { electricalSection, instrumentsSection, runningSection } from './sections/readings';
+import { instrumentsSection, runningSection } from './sections/readings';
 import { fgasSection, gasSection, leakCheckSection } from './sections/refrigerant';
+import { safetySection } from './sections/safety';
 import { signaturesSection } from './sections/signatures';
 import { pressureSection, vacuumSection } from './sections/tests';
 import {
   customerSection,
   decommissioningSection,
+  jobSection,
   nextServiceSection,
   siteSection,
   visitSection,
@@ -20,10 +24,12 @@ const SECTIONS = {
   customer: customerSection,
   site: siteSection,
   visit: visitSection,
+  job: jobSection,
   outdoor: outdoorSection,
   indoor: indoorSection,
   pipework: pipeworkSection,
   charge: chargeSection,
+  safety: safetySection,
   pressure: pressureSection,
   vacuum: vacuumSection,
   fgas: fgasSection,
@@ -32,10 +38,12 @@ const SECTIONS = {
   decommissioning: decommissioningSection,
   running: runningSection,
   electrical: electricalSection,
+  startUp: startUpSection,
   instruments: instrumentsSection,
   checklist: checklistSection,
   parts: partsSection,
   findings: findingsSection,
+  warranty: warrantySection,
   photos: (): Section => ({ title: 'Photos', groups: [] }),
   signatures: signaturesSection,
   nextService: nextServiceSection,
@@ -60,7 +68,7 @@ export type Step = keyof typeof STEP_TITLES;
 
 type Layout = Partial<Record<Step, readonly SectionKey[]>>;
 
-const OPENING: Layout = { customer: ['customer', 'site', 'visit'], unit: ['outdoor', 'indoor'] };
+const OPENING: Layout = { customer: ['customer', 'site', 'visit', 'job'], unit: ['outdoor', 'indoor'] };
 const CLOSING: Layout = { photos: ['photos'], sign: ['signatures'], finish: ['nextService'] };
 const CHECKS: readonly SectionKey[] = ['checklist', 'parts', 'findings'];
 const READINGS: readonly SectionKey[] = ['running', 'electrical', 'instruments'];
@@ -70,11 +78,11 @@ const SERVICE_GAS: readonly SectionKey[] = ['fgas', 'leakCheck', 'gas', 'decommi
 const LAYOUTS: Record<CertificateType, Layout> = {
   commissioning: {
     ...OPENING,
-    pipework: ['pipework', 'charge'],
+    pipework: ['pipework', 'charge', 'safety'],
     tests: ['pressure', 'vacuum'],
     refrigerant: ['fgas', 'gas', 'leakCheck'],
-    readings: READINGS,
-    checks: CHECKS,
+    readings: ['startUp', ...READINGS],
+    checks: [...CHECKS, 'warranty'],
     ...CLOSING,
   },
   serviceQuick: { ...OPENING, checks: CHECKS, readings: ['running'], refrigerant: SERVICE_GAS, ...CLOSING },

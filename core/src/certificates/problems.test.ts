@@ -119,6 +119,7 @@ test('the answers that are failures are marked as such, whatever they are called
     'pressure.tightness.passed=false',
     'vacuum.passed=false',
     'leakCheck.result=leakFound',
+    'startUp.testRun=failed',
     'checklist.n.answer=failed',
     'result=fail',
   ]);

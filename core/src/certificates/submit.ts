@@ -3,10 +3,11 @@ import { fgasSummary } from './fgas/summary';
 import { isVrf } from '../customers/systems';
 import type { Company } from '../team/records';
 import { withAuditEntry } from './audit';
-import { blankElectrical, blankPipework, blankPressureTest, blankVacuumTest } from './blank';
+import { blankCommissioning, blankElectrical, blankPipework, blankPressureTest, blankVacuumTest } from './blank';
 import { fieldsOf, hasSection, sectionsOf } from './form';
 import { valueAt, withValue } from './paths';
 import { blocks, filledOnly, holdsSomething, problemsOf } from './problems';
+import { meteredModules } from './sections/electrical';
 import { requireSendable } from './size';
 import { CertificateRefusal, requireStatus } from './transitions';
 import type { Actor, Certificate, GasLine, LeakCheck, Person, RunningData, Snapshot } from './records';
@@ -56,7 +57,10 @@ export function tidy(draft: Certificate): Certificate {
   const headIds = equipment.indoorUnits.map(({ id }) => id);
   const headChecks = type === 'commissioning' ? filledOnly(certificate.headChecks, headIds) : {};
   const measured = (id: string): boolean =>
-    id in headChecks || certificate.running.some(({ air }) => holdsSomething(air[id] ?? {}));
+    id in headChecks ||
+    (type === 'commissioning' && pipework.runs.some(({ headId }) => headId === id)) ||
+    certificate.running.some(({ air }) => holdsSomething(air[id] ?? {}));
+  const currents = hasSection(type, 'electrical') ? filledOnly(electrical.modules, meteredModules(certificate)) : {};
   const piped = (id: string): boolean => equipment.indoorUnits.some(({ boxId }) => boxId === id);
   const indoorUnits = equipment.indoorUnits.filter((unit) => holdsSomething(unit) || measured(unit.id));
   const ofIndoorUnits = (air: RunningData['air']): RunningData['air'] =>
@@ -68,16 +72,19 @@ export function tidy(draft: Certificate): Certificate {
     equipment: {
       ...equipment,
       refrigerant: refrigerantName(equipment.refrigerant),
-      modules: equipment.modules.filter(holdsSomething),
+      modules: equipment.modules.filter((each) => holdsSomething(each) || each.id in currents),
       indoorUnits,
       branchBoxes: equipment.branchBoxes.filter((box) => holdsSomething(box) || piped(box.id)),
     },
     headChecks,
+    ...(type !== 'commissioning' && blankCommissioning()),
     pipework: hasSection(type, 'pipework')
       ? {
           ...pipework,
           ...(isVrf(equipment) ? { prechargedM: null } : { allowanceGrams: null }),
-          runs: pipework.runs.filter(holdsSomething),
+          runs: pipework.runs
+            .map((run) => (headIds.includes(run.headId ?? '') ? run : { ...run, headId: null }))
+            .filter(holdsSomething),
         }
       : blankPipework(),
     pressure:
@@ -92,7 +99,7 @@ export function tidy(draft: Certificate): Certificate {
     leakCheck: tidyLeakCheck(certificate.leakCheck),
     running: certificate.running.map((data) => ({ ...data, air: ofIndoorUnits(data.air) })),
     electrical: hasSection(type, 'electrical')
-      ? { ...electrical, supply: electrical.supply.slice(0, electrical.phases) }
+      ? { ...electrical, supply: electrical.supply.slice(0, electrical.phases), modules: currents }
       : blankElectrical(electrical.phases),
     instruments: hasSection(type, 'instruments') ? certificate.instruments.filter(holdsSomething) : [],
     typed: {},

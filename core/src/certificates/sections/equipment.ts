@@ -2,8 +2,10 @@ import { findRefrigerant } from '../fgas/refrigerants';
 import { isStandIn } from '../../customers/likeness';
 import { PLATE_UNREADABLE, serialText } from '../../customers/naming';
 import type { Component } from '../../customers/records';
+import { connectionRatio, systemOf, SYSTEMS } from '../../customers/systems';
 import { blankComponent } from '../blank';
-import { adding, figure, plain, removing, text, when, type Group, type Section } from '../fields';
+import { adding, choice, figure, plain, removing, text, when, type Group, type Section } from '../fields';
+import { formatFigure, formatNumber } from '../quantities';
 import type { Certificate } from '../records';
 
 const serialKey = (serial: string): string => serial.trim().toUpperCase();
@@ -35,6 +37,45 @@ export function componentGroups(
       remove: removable ? removing(`Remove ${title.toLowerCase()}`, `equipment.${list}`, component.id) : undefined,
     };
   });
+}
+
+/** Indoor kW as a percentage of outdoor kW, as far as makers allow. */
+const RATIOS = { least: 50, most: 150 };
+
+function systemGroup({ equipment, type, visitDate }: Certificate): Group {
+  const { installedOn, capacityKw, modules } = equipment;
+  const installing = type === 'commissioning';
+  const system = systemOf(equipment);
+  const ratio = system === 'split' ? null : connectionRatio(equipment);
+  const percent = `${formatNumber(ratio?.percent ?? 0, 1)}%`;
+  const odd = ratio !== null && (ratio.percent < RATIOS.least || ratio.percent > RATIOS.most);
+  const kw = (value: number | null | undefined): string => formatFigure(value ?? 0, 'kw');
+  // At a service it is folded away, so only a type that somebody chose is printed.
+  const shown = installing ? { assumed: system, printed: SYSTEMS[system] } : { more: true };
+  return {
+    key: 'system',
+    moreLabel: installing ? 'More about the system' : 'System type and capacity',
+    fields: [
+      choice('equipment.system', 'System', SYSTEMS, { clearable: false, ...shown }),
+      figure('equipment.capacityKw', 'Capacity', 'kw', {
+        more: !installing || system === 'split',
+        usual: [1, 300],
+        hint: modules.length > 0 && 'Cooling, of all outdoor modules together',
+        ask: odd && `The connection ratio is ${percent}, outside ${RATIOS.least} to ${RATIOS.most}%. Is it right?`,
+      }),
+      text('equipment.areaServed', 'Area served', 'text', { more: true }),
+      plain('date', 'equipment.installedOn', 'Installed', {
+        more: true,
+        ask: installedOn !== null && visitDate !== null && installedOn > visitDate && 'This is after the visit',
+      }),
+    ],
+    worked: when(ratio, {
+      label: 'Connection ratio',
+      value: percent,
+      working: [`${kw(ratio?.indoorKw)} indoors ÷ ${kw(capacityKw)} outdoors`],
+      alert: odd,
+    }),
+  };
 }
 
 export function outdoorSection(certificate: Certificate): Section {
@@ -84,6 +125,7 @@ export function outdoorSection(certificate: Certificate): Section {
       { key: 'outdoor', fields, moreLabel: 'Sealed system or leak detection' },
       ...componentGroups(certificate, 'modules', 'Outdoor module', 2),
       { key: 'add', fields: [], adds: [adding('Add an outdoor module', 'equipment.modules', blankComponent)] },
+      systemGroup(certificate),
     ],
   };
 }

@@ -1,9 +1,10 @@
+import { isVrf } from '../../customers/systems';
 import { monthsAfter } from '../../dates/dates';
 import { saturationC, subcoolK, superheatK } from '../fgas/saturation';
 import { blankRunning } from '../blank';
 import { adding, choice, figure, plain, removing, text, when } from '../fields';
 import type { Group, Section, Worked } from '../fields';
-import { formatFigure, formatNumber } from '../quantities';
+import { formatNumber } from '../quantities';
 import type { Certificate, RunningData } from '../records';
 import { airGroups, soleAirFields } from './heads';
 
@@ -38,7 +39,11 @@ function runningGroups(certificate: Certificate, data: RunningData, index: numbe
   const main: Group = {
     key: at,
     title: run,
-    moreLabel: quick ? 'Pressures and pipe temperatures' : 'Type superheat or subcooling',
+    moreLabel: quick
+      ? 'Pressures and pipe temperatures'
+      : isVrf(equipment)
+        ? 'Type superheat or subcooling'
+        : 'More temperatures',
     fields: [
       choice(`${at}.mode`, 'Mode', MODES),
       figure(`${at}.ambientC`, 'Ambient', 'celsius', { usual: [-20, 45] }),
@@ -50,6 +55,10 @@ function runningGroups(certificate: Certificate, data: RunningData, index: numbe
         ask: inverted && 'This is below the suction pressure',
       }),
       figure(`${at}.liquidPipeC`, 'Liquid pipe', 'celsius', { more: quick }),
+      figure(`${at}.dischargePipeC`, 'Discharge temperature', 'hotCelsius', {
+        more: quick || !isVrf(equipment),
+        usual: [20, 125],
+      }),
       figure(`${at}.superheatK`, 'Superheat', 'kelvin', { more: true, usual: [0, 30] }),
       figure(`${at}.subcoolK`, 'Subcooling', 'kelvin', { more: true, usual: [0, 25] }),
     ],
@@ -73,34 +82,6 @@ export function runningSection(certificate: Certificate): Section {
       ...when(running.length < 2, { key: 'add', fields: [], adds }),
     ],
   };
-}
-
-export function electricalSection({ electrical }: Certificate): Section {
-  const { phases, insulationMOhm, insulationAbove } = electrical;
-  const supplies = [
-    { value: 1, label: 'Single-phase' },
-    { value: 3, label: 'Three-phase' },
-  ];
-  const supply = electrical.supply.slice(0, phases).flatMap(({ volts }, index) => {
-    // Three-phase volts are read either to neutral or between phases.
-    const usual = phases === 3 && (volts ?? 0) > 300 ? ([376, 440] as const) : ([216, 253] as const);
-    const [voltage, current] =
-      phases === 3 ? [`L${index + 1} voltage`, `L${index + 1} current`] : ['Supply voltage', 'Running current'];
-    return [
-      figure(`electrical.supply.${index}.volts`, voltage, 'volts', { usual }),
-      figure(`electrical.supply.${index}.amps`, current, 'amps', { usual: [0.1, 150] }),
-    ];
-  });
-  const fields = [
-    choice('electrical.phases', 'Supply', supplies, { clearable: false }),
-    ...supply,
-    figure('electrical.insulationMOhm', 'Insulation', 'megohms', {
-      overRangePath: 'electrical.insulationAbove',
-      ask: !insulationAbove && (insulationMOhm ?? 1) < 1 && `At least ${formatFigure(1, 'megohms')} is expected`,
-    }),
-    figure('electrical.earthContinuityOhm', 'Earth continuity', 'ohms', { usual: [0, 2] }),
-  ];
-  return { title: 'Electrical tests', groups: [{ key: 'electrical', fields }] };
 }
 
 export function instrumentsSection({ instruments, visitDate }: Certificate): Section {

@@ -6,7 +6,14 @@ import { equipmentStatus, totalChargeGrams } from '../fgas/status';
 import { fgasSummary } from '../fgas/summary';
 import { fgasWarnings } from '../fgas/warnings';
 import { blankGasLine } from '../blank';
-import { chargeDisagreement, chargedGrams, chargeLines, remainderGrams, unaccountedGrams } from '../charge';
+import {
+  chargeDisagreement,
+  chargedGrams,
+  chargeLines,
+  remainderGrams,
+  unaccountedGrams,
+  weighedGrams,
+} from '../charge';
 import { adding, choice, figure, optionsOf, plain, removing, setting, text, when } from '../fields';
 import type { Change, FigureField, Group, Section, Worked } from '../fields';
 import type { Certificate, GasLine, LeakCheck } from '../records';
@@ -54,10 +61,12 @@ function quantityChecks(line: GasLine, certificate: Certificate): Partial<Figure
   const excess = line === alike.at(-1) && charge !== null && moved > mostMoved(charge);
   const settles = line === chargeLines(certificate).at(-1);
   const rest = settles && line.grams === null ? remainderGrams(certificate) : 0;
+  const weighed = weighedGrams(line) ?? 0;
   return {
     ask:
-      excess &&
-      `${formatKg(moved)} ${line.direction} is more than the system’s charge of ${formatKg(charge)}. Is it right?`,
+      (excess &&
+        `${formatKg(moved)} ${line.direction} is more than the system’s charge of ${formatKg(charge)}. Is it right?`) ||
+      (weighed > 0 && weighed !== line.grams && `The cylinder’s weights give ${formatKg(weighed)}`),
     problem: settles && chargeDisagreement(certificate),
     suggested: rest > 0 ? rest : undefined,
   };
@@ -73,11 +82,18 @@ function lineGroup(line: GasLine, certificate: Certificate): Group {
   return {
     key: line.id,
     title,
+    moreLabel: 'Weigh the cylinder',
     fields: [
       figure(`${at}.grams`, 'Quantity', 'kg', {
         required: true,
         usual: [0.001, 150],
         ...quantityChecks(line, certificate),
+      }),
+      figure(`${at}.beforeGrams`, 'Cylinder before', 'kg', { more: true, usual: [0.5, 150] }),
+      figure(`${at}.afterGrams`, 'Cylinder after', 'kg', {
+        more: true,
+        usual: [0.5, 150],
+        problem: (weighedGrams(line) ?? 0) < 0 && `Must be ${added ? 'less' : 'more'} than it weighed before`,
       }),
       text(`${at}.cylinderNo`, 'Cylinder', 'code'),
       choice(`${at}.reason`, 'Reason', reasonsFor(line.direction), {

@@ -15,6 +15,14 @@ export function visitSection(): Section {
   return { title: 'Visit', groups: [{ key: 'visit', fields, moreLabel: 'Change the certificate type' }] };
 }
 
+export function jobSection(): Section {
+  const fields = [
+    text('job.project', 'Project', 'name', { more: true }),
+    text('job.orderNo', 'Order number', 'code', { more: true }),
+  ];
+  return { title: 'Job', groups: [{ key: 'job', fields, moreLabel: 'Project and order number' }] };
+}
+
 export function customerSection({ customer }: Certificate): Section {
   const email = customer.email.trim();
   const fields = [

@@ -1,5 +1,4 @@
-import type { Group, Worked } from '@hvac/core/certificates/fields';
-import { isBlank } from '@hvac/core/certificates/problems';
+import { isEntry, type Group, type Worked } from '@hvac/core/certificates/fields';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
@@ -44,7 +43,8 @@ function Heading({ group: { title, remove }, entries }: GroupProps): ReactElemen
       label: 'Remove',
       danger: true,
     };
-    if (entries.every(({ value }) => isBlank(value)) || (await confirm(question))) await change(remove.apply);
+    if (!entries.some(({ field, value }) => isEntry(field, value)) || (await confirm(question)))
+      await change(remove.apply);
   }
   return (
     <Row spread style={remove && styles.heading}>
@@ -61,7 +61,7 @@ export const GroupView = memo(function GroupView({ group, entries }: GroupProps)
   const { title, moreLabel = '', worked = [], adds = [] } = group;
   const { change } = useEditor();
   const needed = entries.some(
-    ({ field, value, wanted }) => field.more && field.path !== 'type' && (!isBlank(value) || wanted),
+    ({ field, value, wanted }) => field.more && field.path !== 'type' && (isEntry(field, value) || wanted),
   );
   const [unfolded, setUnfolded] = useState(needed);
   if (needed && !unfolded) setUnfolded(true);

@@ -29,7 +29,8 @@ export interface StepState {
 
 export function entriesOf(group: Group, { draft, problems, showBlanks, target }: StepState): Entry[] {
   return group.fields.map((field) => {
-    const value = field.kind === 'figure' ? typedText(draft, field) : valueAt(draft, field.path);
+    const assumed = field.kind === 'choice' ? (field.assumed ?? null) : null;
+    const value = field.kind === 'figure' ? typedText(draft, field) : (valueAt(draft, field.path) ?? assumed);
     const problem = problems.get(field.path);
     const wanted = target?.path === field.path ? target.count : undefined;
     const message =
