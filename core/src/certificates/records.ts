@@ -414,6 +414,8 @@ export const certificate = group({
   defects: text,
   recommendations: text,
   result: maybe(oneOf('pass', 'passWithDefects', 'fail')),
+  /** Why it is a pass, when something on it says otherwise. */
+  passReason: text,
   photos: list(photo),
   engineerSignature: maybe(signature),
   customerSignature: maybe(signature),
