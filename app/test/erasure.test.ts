@@ -1,9 +1,9 @@
 import { readCustomerCsv } from '@hvac/core/imports/customers';
-import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { signed, splitCertificate } from '../../core/test/certificates';
 import * as commands from '../src/data/certificates/commands';
 import { openDraft } from '../src/data/certificates/opening';
-import { eraseContactDetails } from '../src/data/customers/removal';
+import { eraseContactDetails, removeWithChildren } from '../src/data/customers/removal';
 import { planEmails } from '../src/data/documents/emails';
 import { importCustomers } from '../src/data/imports/importCustomers';
 import { openCopy, restore, savedCopy } from './support/backups';
@@ -72,6 +72,35 @@ it.each(['office', 'van'])(
     expect(await bodyOf(office, 'customer', customerId)).toMatchObject({ name: 'Erased customer', phone: '0113 000' });
   },
 );
+
+describe.each(['office', 'van'])('erased and then deleted, with the %s connecting first', (first) => {
+  const WORK = {
+    'edits them': (van, id) => van.records.patch('customer', id, { notes: 'offline@' }),
+    'adds a site': (van, customerId) => van.records.put('site', van.newId(), { customerId, address: '3 Canal Road' }),
+  };
+
+  it.each(Object.keys(WORK))('a customer comes back erased if a colleague %s offline', async (work) => {
+    const team = await company();
+    const { office, van } = team;
+    const id = office.newId();
+    await office.records.put('customer', id, { name: 'Jo Bloggs', email: 'jo@home.example', phone: '07700 900123' });
+    await syncAll(office, van);
+    await WORK[work](van, id);
+    await eraseContactDetails(office.records, id, true);
+    await removeWithChildren(office.records, 'customer', id);
+    await syncAll(team[first]);
+    await syncAll(office, van);
+    for (const client of [office, van]) {
+      expect(await bodyOf(client, 'customer', id)).toMatchObject({
+        name: 'Erased customer',
+        email: '',
+        phone: '',
+        notes: '',
+      });
+      expect(JSON.stringify(await client.attention.list())).not.toMatch(/Bloggs|jo@|offline@/);
+    }
+  });
+});
 
 it('a clash card stops offering them', async () => {
   const { office, van, customerId, erase, expectGone } = await company();

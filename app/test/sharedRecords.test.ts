@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { blankEquipment } from '../../core/src/certificates/blank';
+import { blankEquipment, blankHead } from '../../core/src/certificates/blank';
 import { submitCertificate } from '../src/data/certificates/commands';
+import { saveEdit } from '../src/data/customers/editing';
 import { newUnit } from '../src/data/customers/newUnit';
 import { removeWithChildren } from '../src/data/customers/removal';
 import { addCylinder, addItem, deleteCylinder, moveGas } from '../src/data/stock/commands';
@@ -64,6 +65,52 @@ describe('two edits of one record', () => {
     await van.attention.takeOther(await clash('email'));
     expect(await bodyOf(van, 'customer', customer)).toMatchObject({ phone: '0113 496 0333', email: 'a@example.com' });
     expect(await van.attention.list()).toMatchObject([{ field: 'phone' }]);
+  });
+});
+
+describe('the indoor units of one unit', () => {
+  const head = (id, fields) => ({ ...blankHead(id), ...fields });
+  const [hall, bar] = [head('a', { location: 'Hall' }), head('b', { location: 'Bar' })];
+  const [loft, unplaced] = [head('c', { location: 'Loft' }), head('d', { serial: 'K77' })];
+  const said = (rows) => rows.map(({ location, serial }) => `${location}${serial}`).sort();
+
+  async function changedApart(byOffice, byVan) {
+    const { office, van } = await team();
+    const { unit } = await harbourDental(office, van);
+    await office.records.patch('unit', unit, { indoorUnits: [hall, bar] });
+    await syncAll(office, van);
+    await office.records.patch('unit', unit, { indoorUnits: byOffice });
+    await van.records.patch('unit', unit, { indoorUnits: byVan });
+    await syncAll(office, van);
+    return { van, rows: said((await bodyOf(office, 'unit', unit)).indoorUnits), notes: await van.attention.list() };
+  }
+
+  it.each([
+    ['each adds one', [hall, bar, loft], [hall, bar, unplaced], ['Bar', 'Hall', 'K77', 'Loft']],
+    ['both add one serial', [hall, bar, { ...loft, serial: 'K77' }], [hall, bar, unplaced], ['Bar', 'Hall', 'LoftK77']],
+    ['one removes and one fills in', [hall], [{ ...hall, serial: 'K1' }, bar], ['HallK1']],
+  ])('merge row by row when %s', async (_, byOffice, byVan, rows) => {
+    expect(await changedApart(byOffice, byVan)).toMatchObject({ rows, notes: [] });
+  });
+
+  it('offer the other value of a row that both changed, and keep the added rows either way', async () => {
+    const { rows, notes } = await changedApart(
+      [{ ...hall, serial: 'K1' }, bar, loft],
+      [{ ...hall, serial: 'K2' }, bar],
+    );
+    expect([rows, ...notes.map(({ other }) => said(other))]).toEqual([
+      ['Bar', 'HallK2', 'Loft'],
+      ['Bar', 'HallK1', 'Loft'],
+    ]);
+  });
+
+  it('keep a row that arrived while the form was open', async () => {
+    const { office, van } = await team();
+    const { unit } = await harbourDental(office, van);
+    const opened = await bodyOf(office, 'unit', unit);
+    await office.records.patch('unit', unit, { indoorUnits: [loft] });
+    await saveEdit(office.records, 'unit', unit, { indoorUnits: [unplaced] }, opened);
+    expect(said((await bodyOf(office, 'unit', unit)).indoorUnits)).toEqual(['K77', 'Loft']);
   });
 });
 

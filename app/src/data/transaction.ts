@@ -1,7 +1,8 @@
 import type { CertificateStatus } from '@hvac/core/certificates/records';
 import { toStore } from '@hvac/core/records/bodies';
 import type { Id } from '@hvac/core/records/common';
-import { hasTrait, type Kind } from '@hvac/core/records/kinds';
+import { definitionOf, hasTrait, type Kind } from '@hvac/core/records/kinds';
+import { same } from '@hvac/core/records/merging';
 import { nextEdits, type Edits, type Payload } from '@hvac/core/records/payload';
 import { dropErasedClashes } from './customers/erasedClashes';
 import { linkColumns } from './links';
@@ -9,7 +10,7 @@ import type { Clock, Sql } from './ports';
 import { project } from './projector';
 import { insertRows } from './rows';
 import type { ChangeKind, Projection } from './types';
-import { needsUpdate, versionOf, type Held, type Version } from './versions';
+import { isShown, needsUpdate, versionOf, type Held, type Version } from './versions';
 
 export interface StoreOptions {
   memberId: Id;
@@ -39,15 +40,35 @@ export class Transaction {
     return version;
   }
 
-  /** The same, holding exactly what an earlier version did, which may be a later release's. */
+  /** The deletion of that version. */
+  delete({ kind, id, payload, readable }: Version): Version {
+    const remains = readable ? definitionOf(kind)?.remains?.of(payload.body as never) : undefined;
+    return this.write(kind, id, { ...toStore(kind, null), remains }, [payload.edits]);
+  }
+
+  /** `version` as it may come back after `deletion`, which is usually as it is. */
+  heeding({ payload: { remains } }: Version, version: Version): Version {
+    const { kind, id, payload } = version;
+    if (!remains || !isShown(version) || needsUpdate(version)) return version;
+    const body = definitionOf(kind)?.remains?.over(payload.body as never, remains as never);
+    return !body || same(body, payload.body) ? version : this.compose(kind, id, body, payload.edits);
+  }
+
+  /** A new version holding exactly what an earlier version did, which may be a later release's. */
   repeat({ kind, id, text }: Version, ...sources: Edits[]): Version {
     return this.write(kind, id, JSON.parse(text) as Payload, sources);
   }
 
-  private write(kind: Kind, id: Id, { schema, body }: Omit<Payload, 'edits'>, sources: Edits[]): Version {
+  private write(kind: Kind, id: Id, { schema, body, remains }: Omit<Payload, 'edits'>, sources: Edits[]): Version {
     const edits = hasTrait(kind, 'noHistory') ? {} : nextEdits(this.writer, ...sources);
     const { memberId, newId } = this.options;
-    return versionOf({ kind, id, op: newId(), author: memberId, payload: JSON.stringify({ schema, edits, body }) });
+    return versionOf({
+      kind,
+      id,
+      op: newId(),
+      author: memberId,
+      payload: JSON.stringify({ schema, edits, body, remains }),
+    });
   }
 
   /** Makes these the versions that the device shows. */

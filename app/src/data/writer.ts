@@ -45,7 +45,7 @@ export function createWriter(tx: Transaction, rules: WriteRules): Writer {
       if (!fields && !held?.payload.body) continue;
       if (held) assertEditable(kind, held);
       const body = fields && { ...(held?.payload.body as object | null), ...fields };
-      const version = tx.compose(kind, id, body, held?.payload.edits ?? {});
+      const version = held && !body ? tx.delete(held) : tx.compose(kind, id, body, held?.payload.edits ?? {});
       if (kind === 'certificate') tx.statuses.add(statusOf(kind, body));
       if (isCopy(held) && statusOf(kind, body) !== 'draft') await removeNote(tx, `${id}.copied`);
       const last = chains.get(id)?.at(-1);

@@ -4,9 +4,9 @@ import { ancestorOf } from '../data/outbox';
 import { createReader } from '../data/reader';
 import { linesHeldElsewhere } from '../data/stock/ledger';
 import type { Transaction } from '../data/transaction';
-import { selectHeld, type Held, type Version } from '../data/versions';
+import { heldById, selectHeld, type Held, type Version } from '../data/versions';
 import { heldOf, type Accepted } from './accept';
-import { keepAsDraft } from './resolve';
+import { keepAsDraft, writeOver } from './resolve';
 import { isReferable, referencesOf, reviveNeeded, type Deletion } from './revival';
 
 /* Deletions that would not have been made by someone who could see what another device had done. */
@@ -35,6 +35,17 @@ async function keepUnaskedGas(tx: Transaction, discarded: Held): Promise<void> {
     .filter((id) => drawn.includes(id));
   const counted = await linesHeldElsewhere(createReader(tx.sql), discarded.id, shared);
   if (shared.some((id) => !counted.has(id))) await keepAsDraft(tx, discarded);
+}
+
+/** Where another device's version has taken a deletion's place, what the deletion kept still holds. */
+export async function heedDeletions(tx: Transaction, replaced: ReadonlyMap<Id, Held>): Promise<void> {
+  for (const deletion of replaced.values()) {
+    if (!deletion.payload.remains) continue;
+    for (const held of (await heldById(tx.sql, [deletion.id])).values()) {
+      const version = tx.heeding(deletion, held);
+      if (version !== held) await writeOver(tx, held, version);
+    }
+  }
 }
 
 /** `arrived` have just been stored in place of those in `replaced`. */

@@ -10,7 +10,7 @@ import type { Transaction } from '../data/transaction';
 import { heldById, isShown, needsUpdate, type Held, type Version } from '../data/versions';
 import { acknowledge, heldOf, noteAccepted, type Accepted } from './accept';
 import { SETTINGS } from './context';
-import { reviewDeletions } from './deletions';
+import { heedDeletions, reviewDeletions } from './deletions';
 import { spreadErasures } from './erasures';
 import { applyResolution, noteMissed } from './resolve';
 
@@ -69,6 +69,7 @@ export async function reconcile(tx: Transaction, incoming: readonly Accepted[], 
     'kept',
   );
   await reviewDeletions(tx, plain, local);
+  await heedDeletions(tx, local);
   await spreadErasures(tx, incoming);
   return setAside;
 }

@@ -12,7 +12,8 @@ import type { Transaction } from '../data/transaction';
 import { heldById, isShown, needsUpdate, type Held, type Version } from '../data/versions';
 
 /** Queues a version on top of the one shown, or as a new record. Sync's own writes go on after a trial. */
-export async function writeOver(tx: Transaction, held: Held | undefined, version: Version): Promise<void> {
+export async function writeOver(tx: Transaction, held: Held | undefined, next: Version): Promise<void> {
+  const version = held ? tx.heeding(held, next) : next;
   if (held && !held.unsent) await keepAncestors(tx.sql, [held]);
   await enqueue(tx.sql, [{ ...version, position: undefined, base: held?.op ?? null }]);
   await tx.show([{ acceptedOp: null, seq: null, issue: null, ...held, ...version, unsent: true }]);

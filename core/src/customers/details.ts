@@ -78,7 +78,7 @@ export const differing = (from: Details, to: Details): string[] =>
 export const isUnset = (value: unknown): boolean =>
   value === null || value === undefined || value === '' || value === false || (Array.isArray(value) && !value.length);
 
-function counterpart(rows: readonly Component[], row: Component): Component | undefined {
+function counterpart(rows: readonly Component[], row: Component, byLikeness: boolean): Component | undefined {
   const agrees = (other: Component): boolean =>
     fieldsOf(row).every(
       (field) => !other[field] || !row[field] || searchKey(String(other[field])) === searchKey(String(row[field])),
@@ -86,17 +86,22 @@ function counterpart(rows: readonly Component[], row: Component): Component | un
   return (
     rows.find(({ id }) => id === row.id) ??
     rows.find(({ serial }) => sameKey(serialKey(serial), serialKey(row.serial))) ??
-    rows.find(agrees)
+    (byLikeness ? rows.find(agrees) : undefined)
   );
 }
 
 /** `held` with the changes that turned `before` into `after`. What has been changed in `held` meanwhile stays. */
-export function withRowChanges(held: Component[], before: Component[], after: Component[]): Component[] {
+export function withRowChanges(
+  held: Component[],
+  before: Component[],
+  after: Component[],
+  { byLikeness = true } = {},
+): Component[] {
   const result = new Map(held.map((row) => [row.id, row]));
   let free = held;
   function claim(row: Component): Component | undefined {
     const kept = free.filter(({ id }) => id === row.id || ![...before, ...after].some((other) => other.id === id));
-    const match = counterpart(kept, row);
+    const match = counterpart(kept, row, byLikeness);
     free = free.filter((other) => other !== match);
     return match;
   }

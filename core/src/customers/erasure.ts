@@ -1,4 +1,5 @@
 import type { Instant } from '../records/common';
+import type { Remains } from '../records/definition';
 import { byField, same, type MergeRule } from '../records/merging';
 import type { Customer } from './records';
 
@@ -20,7 +21,7 @@ export const isLater = (a: Instant | null | undefined, b: Instant | null | undef
 export const isErased = ({ erasedAt, name }: Customer): boolean => Boolean(erasedAt) || name === ERASED_NAME;
 
 /** `customer`, less whatever `other` has erased without its knowledge. Those fields are taken from `instead`. */
-export function afterErasure(customer: Customer, other: Customer, instead: Customer = BLANK): Customer {
+export function afterErasure(customer: Customer, other: Partial<Customer>, instead: Customer = BLANK): Customer {
   const next = { ...customer };
   for (const time of ['erasedAt', 'nameErasedAt'] as const) {
     if (!isLater(other[time], customer[time])) continue;
@@ -36,6 +37,12 @@ export function erased(customer: Customer, now: Date, nameToo: boolean): Custome
   const erasedAt = new Date(Math.max(now.getTime(), last + 1)).toISOString();
   return afterErasure(customer, { ...customer, erasedAt, ...(nameToo && { nameErasedAt: erasedAt }) });
 }
+
+/** A deleted customer comes back if a colleague was working on them, and must come back erased. */
+export const erasureRemains: Remains<Customer> = {
+  of: ({ erasedAt, nameErasedAt }) => (erasedAt ? { erasedAt, nameErasedAt } : undefined),
+  over: afterErasure,
+};
 
 const mergeFields = byField<Customer>('notes');
 

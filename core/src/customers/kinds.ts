@@ -4,8 +4,9 @@ import { defineKind, type Lookup, type Row } from '../records/definition';
 import { byField } from '../records/merging';
 import { oneLine } from '../reminders/wording';
 import { titleOf, type Part } from './details';
-import { mergeCustomers } from './erasure';
+import { erasureRemains, mergeCustomers } from './erasure';
 import { customer, site, unit } from './records';
+import { mergeUnits } from './unitEdits';
 
 /* These spreadsheets use the headings that the customer import reads. */
 
@@ -24,6 +25,7 @@ export const customerKind = defineKind({
   label: 'Customer',
   name: ({ name }) => [name],
   merge: mergeCustomers,
+  remains: erasureRemains,
   traits: ['referable', 'takesChildren'],
   concerns: () => false,
   table: {
@@ -69,7 +71,7 @@ export const unitKind = defineKind({
   parent: { field: 'siteId', of: siteKind },
   label: 'Unit',
   name: ({ assetRef, model, serial }) => [assetRef, model, serial],
-  merge: byField(),
+  merge: mergeUnits,
   traits: ['referable'],
   concerns: () => false,
   table: {

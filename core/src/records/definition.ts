@@ -69,6 +69,12 @@ export interface Attachment {
   extension?: string;
 }
 
+/** What a deletion keeps of a body, and what that does to one that comes back without having seen it. */
+export interface Remains<Body> {
+  of(body: Body): Partial<Body> | undefined;
+  over(body: Body, remains: Partial<Body>): Body;
+}
+
 /** Everything that the app and the server know about one kind of record. docs/formats.md says how to change one. */
 export interface Definition<Body, Name extends string = string> extends Shape<Body, Name> {
   /** Goes up with every change to `schema`. A release does not edit a later version than its own. */
@@ -84,6 +90,7 @@ export interface Definition<Body, Name extends string = string> extends Shape<Bo
   /** What someone would know one by. */
   name(body: Body): string[];
   merge: MergeRule<Body>;
+  remains?: Remains<Body>;
   traits: Trait[];
   /** Whether it belongs in this member's own data: it is about them, or gives the context of a record that is. */
   concerns(record: Written<Body>, memberId: Id): boolean;

@@ -9,6 +9,8 @@ export interface Payload<Body = unknown> {
   schema: number;
   edits: Edits;
   body: Body | null;
+  /** On a deletion: what its kind keeps of the body. */
+  remains?: object;
 }
 
 /** Whether the version with `later` was made in knowledge of everything in `earlier`. */

@@ -1,4 +1,6 @@
 import type { Details } from '@hvac/core/customers/details';
+import type { Unit } from '@hvac/core/customers/records';
+import { withListEdits } from '@hvac/core/customers/unitEdits';
 import type { Id } from '@hvac/core/records/common';
 import type { Bodies } from '@hvac/core/records/kinds';
 import { mergeLines } from '@hvac/core/text/mergeLines';
@@ -29,19 +31,22 @@ export function addBeneath<K extends Exclude<Removable, 'customer'>>(
   });
 }
 
-/** `opened` is what the form started from, so that lines of notes which have arrived since are kept. */
+export type Opened = Partial<Unit> & { notes?: string };
+
+/** `opened` is what the form started from, so that lines of notes and rows of lists which have arrived since are kept. */
 export function saveEdit<K extends Removable>(
   records: Records,
   kind: K,
   id: Id,
   fields: Partial<Bodies[K]>,
-  opened: { notes?: string } = {},
+  opened: Opened = {},
 ): Promise<void> {
   return records.transaction(async (writer) => {
     const record = await writer.get(kind, await survivorId(writer, id));
     if (!record) throw new RecordGone();
     const [held, typed] = [record.body, fields].map((side) => (side as { notes?: string }).notes);
     const notes = typed === undefined ? {} : { notes: mergeLines(held ?? '', opened.notes ?? '', typed) };
-    await writer.patch(kind, record.id, { ...fields, ...notes });
+    const lists = kind === 'unit' ? withListEdits(record.body as Unit, opened, fields as Partial<Unit>) : {};
+    await writer.patch(kind, record.id, { ...fields, ...notes, ...lists });
   });
 }

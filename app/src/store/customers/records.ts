@@ -3,7 +3,7 @@ import type { Customer, Equipment, Site } from '@hvac/core/customers/records';
 import type { Bodies } from '@hvac/core/records/kinds';
 import { Linking } from 'react-native';
 import { customerDetail, unitDetail, type CustomerDetail, type UnitDetail } from '../../data/customers/details';
-import { addBeneath, saveEdit } from '../../data/customers/editing';
+import { addBeneath, saveEdit, type Opened } from '../../data/customers/editing';
 import { newUnit } from '../../data/customers/newUnit';
 import {
   eraseContactDetails,
@@ -46,7 +46,7 @@ export const editRecord = <K extends Removable>(
   kind: K,
   id: Id,
   fields: Partial<Bodies[K]>,
-  opened?: { notes: string },
+  opened?: Opened,
 ): Promise<void> => saveEdit(getClient().records, kind, id, fields, opened);
 
 /** Props for `DeleteButton`. */
