@@ -7,11 +7,12 @@ import { certificateKind } from '@hvac/core/certificates/kinds';
 import { certificate, gasLine } from '@hvac/core/certificates/records';
 import { contentOf } from '@hvac/core/certificates/stored';
 import { approve, reject, reopen } from '@hvac/core/certificates/transitions';
-import { unpack } from '@hvac/core/protocol/wire';
+import { pack, unpack } from '@hvac/core/protocol/wire';
 import { group, list, text, withDefault } from '@hvac/core/records/fields';
 import { randomUUID as uuid } from 'node:crypto';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { splitCertificate } from '../../core/test/certificates';
+import { findRecord } from '../../server/src/models/records';
 import { UpdateNeeded } from '../src/data/errors';
 import { SETTINGS } from '../src/sync/context';
 import { openVersion } from '../src/sync/seal';
@@ -160,6 +161,25 @@ describe('records from a later release', () => {
     expect(await sync.run()).toBe(true);
     const opened = await Promise.all(resent.map((record) => openVersion(nodeCipher, keys, record)));
     expect(Object.fromEntries(opened.map(({ id, text }) => [id, JSON.parse(text)]))).toMatchObject(payloads);
+  });
+
+  it('arrive by a pull when their kind is unknown, and hold up nothing behind them', async () => {
+    const server = await testServer();
+    onTestFinished(() => server.close());
+    const master = await setUpCompany(server.url);
+    const [id, customerId, payload] = [uuid(), uuid(), later(1, { amount: 12 })];
+    // This server refuses the kind, so it goes in as another and is then put right.
+    await push(master.client, [{ ...(await sealAs(master.client, 'quote', id, payload)), kind: 'job' }]);
+    const { db } = server.context;
+    const packed = pack({ ...(await findRecord(db, master.client.companyId, id)), kind: 'quote' });
+    await db.updateTable('records').set({ kind: 'quote', packed }).where('id', '=', id).execute();
+    await master.client.records.put('customer', customerId, { name: 'Harbour Dental' });
+    await master.client.sync.run();
+
+    const { client } = await anotherDevice(master);
+    expect(await client.sync.run()).toBe(true);
+    expect([await payloadOf(client, id), await reasons(client)]).toEqual([payload, ['updateNeeded']]);
+    expect(await client.records.list('customer')).toMatchObject([{ id: customerId }]);
   });
 
   it('survive a saved copy, as does a kind that this release has never heard of', async () => {
