@@ -7,6 +7,7 @@ import { Sheet } from './Sheet';
 
 interface Props<Values> {
   title: string;
+  saveLabel?: string;
   values: Values;
   /** As for `FormScreen`. What it throws is shown, and the sheet stays open, as it does for `false`. */
   onSave(changed: Partial<Values>, all: Values): Promise<unknown>;
@@ -17,7 +18,7 @@ interface Props<Values> {
 
 /** A short form over the screen, with a Save button and a question before unsaved changes are lost. */
 export function FormSheet<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { title, values, onSave, onClose, children } = props;
+  const { title, saveLabel = 'Save', values, onSave, onClose, children } = props;
   const form = useForm<Values>({ defaultValues: values as DefaultValues<Values> });
   const { isDirty, dirtyFields } = form.formState;
 
@@ -34,7 +35,7 @@ export function FormSheet<Values extends FieldValues>(props: Props<Values>): Rea
     <Sheet
       title={title}
       onClose={close}
-      footer={<Button variant="accent" label="Save" onPress={form.handleSubmit(save)} />}
+      footer={<Button variant="accent" label={saveLabel} onPress={form.handleSubmit(save)} />}
     >
       <FormProvider {...form}>{children}</FormProvider>
     </Sheet>

@@ -1,4 +1,5 @@
 import { certificatesProjection } from './certificates/projection';
+import { timersProjection } from './certificates/timers';
 import { customersProjection } from './customers/projection';
 import { stockProjection } from './stock/projection';
 import { dueProjection } from './reminders/projection';
@@ -14,4 +15,5 @@ export const projections: readonly Projection[] = [
   dueProjection,
   messagesProjection,
   logosProjection,
+  timersProjection,
 ];

@@ -46,18 +46,23 @@ function currentTab(state: NavigationState | undefined): string {
 }
 
 /** A tapped reminder may be what launched the app, before there is anything to navigate. */
-function openDue(date: string): void {
-  if (navigationRef.isReady()) return nav.go('Due', { date });
+function whenReady(go: () => void): void {
+  if (navigationRef.isReady()) return go();
   const stop = navigationRef.addListener('ready', () => {
     stop();
-    nav.go('Due', { date });
+    go();
   });
 }
+
+const TAPS = {
+  due: (date: string): void => whenReady(() => nav.go('Due', { date })),
+  timer: (id: string): void => whenReady(() => nav.go('Editor', { id, step: 'tests' })),
+};
 
 export function AppNavigator(): ReactElement {
   const wide = useWide();
   const [tab, setTab] = useState('Home');
-  useServices(openDue);
+  useServices(TAPS);
   return (
     <View style={styles.frame}>
       {wide && <Sidebar current={tab} />}

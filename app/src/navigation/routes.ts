@@ -28,7 +28,7 @@ const routes = {
   CalendarConnection: takes(),
 
   Preview: takes<{ id: Id }>(),
-  EmailCertificates: takes<{ ids: Id[] }>(),
+  EmailCertificates: takes<{ ids: Id[]; recordId?: Id }>(),
   ExportCertificates: takes<{ ids?: Id[] } | undefined>(),
   Branding: takes(),
   EmailTemplate: takes(),

@@ -2,11 +2,15 @@ import type * as Phone from './notifications';
 
 export const canNotify: typeof Phone.canNotify = false;
 
-export const scheduler: typeof Phone.scheduler = {
-  pending: async () => [],
-  schedule: () => Promise.reject(new Error('A browser cannot schedule reminders.')),
-  cancel: async () => undefined,
+const none = {
+  pending: async (): Promise<never[]> => [],
+  schedule: (): Promise<void> => Promise.reject(new Error('A browser cannot schedule reminders.')),
+  cancel: async (): Promise<void> => undefined,
 };
+
+export const scheduler: typeof Phone.scheduler = none;
+
+export const timerScheduler: typeof Phone.timerScheduler = none;
 
 export const notificationsAllowed: typeof Phone.notificationsAllowed = async () => false;
 

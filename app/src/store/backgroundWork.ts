@@ -1,3 +1,4 @@
+import type { Taps } from '../platform/notifications';
 import { keepKeysFresh } from '../sync/account/upkeep';
 import type { Client } from '../sync/types';
 import { getAccount } from './account/session';
@@ -10,14 +11,14 @@ import { watchForFirstLogo } from './team/firstLogo';
 export { forgetReminders } from './reminders/service';
 
 /** Returns the function that stops it. A part that fails to start does not hold up the rest. */
-export function startBackgroundWork(client: Client, openDue: (date: string) => void): () => void {
+export function startBackgroundWork(client: Client, taps: Taps): () => void {
   void recovered(client);
   const stops: (() => void)[] = [];
   for (const start of [
     () => watchForFirstLogo(client),
     () => keepKeysFresh(getAccount()),
     () => keepClockTrue(client),
-    () => keepRemindersTrue(client, openDue),
+    () => keepRemindersTrue(client, taps),
   ]) {
     try {
       stops.push(start());

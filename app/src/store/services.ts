@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { onDemand } from '../onDemand';
 import { watchChancesToSync } from '../platform/connectivity';
+import type { Taps } from '../platform/notifications';
 import { getClient } from './client';
 import { showError } from './feedback';
 
@@ -8,8 +9,8 @@ export const loadBackgroundWork = onDemand(() => import('./backgroundWork'));
 
 const AFTER_FIRST_SCREEN_MS = 250;
 
-/** Runs the work that goes on while an account is open. `openDue` answers a tapped reminder. */
-export function useServices(openDue: (date: string) => void): void {
+/** Runs the work that goes on while an account is open. `taps` answer a tapped reminder. */
+export function useServices(taps: Taps): void {
   useEffect(() => {
     const client = getClient();
     if (client.detached) return;
@@ -17,7 +18,7 @@ export function useServices(openDue: (date: string) => void): void {
     let stopWork: (() => void) | undefined;
     async function start(): Promise<void> {
       const { startBackgroundWork } = await loadBackgroundWork();
-      if (open) stopWork ??= startBackgroundWork(client, openDue);
+      if (open) stopWork ??= startBackgroundWork(client, taps);
     }
     const timer = setTimeout(() => start().catch(showError), AFTER_FIRST_SCREEN_MS);
     const stopWatching = watchChancesToSync((signalChanged) => {
@@ -31,5 +32,5 @@ export function useServices(openDue: (date: string) => void): void {
       stopWatching();
       stopWork?.();
     };
-  }, [openDue]);
+  }, [taps]);
 }

@@ -31,7 +31,7 @@ let client, stop;
 async function launch(standing?) {
   client = await localClient({ clock, standing });
   useOpenClient.setState({ client });
-  stop = keepRemindersTrue(client, openDue);
+  stop = keepRemindersTrue(client, { due: openDue, timer: vi.fn() });
   await settle();
 }
 

@@ -11,9 +11,11 @@ import { valueAt, withoutTyped, withStored, withValue } from './paths';
 import { followRates } from './pipeRuns';
 import { filledOnly } from './problems';
 import { meteredModules } from './sections/electrical';
-import { dropOf, minutesOf, vacuumSection } from './sections/tests';
+import { vacuumSection } from './sections/tests';
 import { checklistFor } from './tasks';
 import type { Actor, Certificate, GasLine } from './records';
+import { followTests } from './stages/follow';
+import { withHeldTest } from './stages/held';
 
 /** The same on every device, so that two people who fill in "Indoor unit 1" fill in one row. */
 function firstRowId({ audit, running }: Certificate, list: string, newId: () => Id): Id {
@@ -74,23 +76,6 @@ const followVisitDate: FollowOn = (before, after) => {
   return { ...after, nextServiceDate: monthsAfter(visitDate, serviceMonths) };
 };
 
-/** The end pressure gives the drop, and the times give the duration. */
-const followPressure: FollowOn = (before, after) => {
-  let next = after;
-  for (const key of ['tightness', 'strength'] as const) {
-    const [was, run] = [before.pressure[key], after.pressure[key]];
-    if (!was || !run) continue;
-    const [drop, minutes] = [dropOf(run), minutesOf(run)];
-    // Deleting the end pressure a digit at a time must not leave behind the drop that its first digit gave.
-    const stale = run.dropBar === dropOf(was);
-    if (drop !== dropOf(was) && (drop !== null || stale)) next = withStored(next, `pressure.${key}.dropBar`, drop);
-    if (minutes !== null && minutes >= 0 && minutes !== minutesOf(was)) {
-      next = withStored(next, `pressure.${key}.durationMin`, minutes);
-    }
-  }
-  return next;
-};
-
 /** Figures already read are shown in the new unit. Text that made no sense in the old one is read again. */
 const followGaugeUnit: FollowOn = (before, after) => {
   if (before.vacuum.unit === after.vacuum.unit) return after;
@@ -146,19 +131,8 @@ const followCharge: FollowOn = (before, after, newId) => {
 
 /** Completes an edit with the changes that follow from it. */
 export function followThrough(before: Certificate, after: Certificate, newId: () => Id): Certificate {
-  const steps = [
-    followType,
-    followVisitDate,
-    followPressure,
-    followGaugeUnit,
-    followRates,
-    followWeights,
-    followCharge,
-  ];
-  return readyToEdit(
-    steps.reduce((next, follow) => follow(before, next, newId), after),
-    newId,
-  );
+  const steps = [followType, followVisitDate, followTests, followGaugeUnit, followRates, followWeights, followCharge];
+  return readyToEdit(withHeldTest(steps.reduce((next, follow) => follow(before, next, newId), after)), newId);
 }
 
 /** Everything that the signatures vouch for. The next service, contact details and the address's region are settled afterwards. */

@@ -5,7 +5,7 @@ import { printedFigure } from './figures';
 import { fieldName, sectionsOf } from './form';
 import { usingOffer } from './offering';
 import type { Offer } from './offers';
-import type { Certificate } from './records';
+import type { Certificate, PressureRecord } from './records';
 
 function placed(certificate: Certificate, path: string): { field: Field; name: string } | undefined {
   return sectionsOf(certificate)
@@ -34,6 +34,10 @@ function fieldText(certificate: Certificate, field: Field, value: unknown): stri
 /** What an offer is about, and its value as its field would show it. */
 export function describeOffer(certificate: Certificate, offer: Offer): { name: string; text: string } {
   const { path, values, typed, row } = offer;
+  if (path === 'pressureRecords') {
+    const [{ signatures }] = values[path] as [PressureRecord];
+    return { name: 'Signed pressure test', text: `Signed by ${signatures.engineer.printedName}` };
+  }
   const used = usingOffer(certificate, offer);
   const found = placed(used, path);
   if (found) return { name: found.name, text: typed[path] ?? (fieldText(used, found.field, values[path]) || 'Blank') };

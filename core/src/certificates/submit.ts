@@ -3,7 +3,7 @@ import { fgasSummary } from './fgas/summary';
 import { isVrf } from '../customers/systems';
 import type { Company } from '../team/records';
 import { withAuditEntry } from './audit';
-import { blankCommissioning, blankElectrical, blankPipework, blankPressureTest, blankVacuumTest } from './blank';
+import { blankCommissioning, blankElectrical, blankPipework } from './blank';
 import { fieldsOf, hasSection, sectionsOf } from './form';
 import { valueAt, withValue } from './paths';
 import { blocks, filledOnly, holdsSomething, problemsOf } from './problems';
@@ -12,6 +12,7 @@ import { requireSendable } from './size';
 import { CertificateRefusal, requireStatus } from './transitions';
 import type { Actor, Certificate, GasLine, LeakCheck, Person, RunningData, Snapshot } from './records';
 import { currentWording } from './wording/current';
+import { tidyTests } from './stages/tidy';
 
 /** Raised when a wording can hold something that the last release would leave off its pages. */
 export const TEMPLATE_VERSION = 2;
@@ -51,9 +52,8 @@ function tidyGasLine(line: GasLine): GasLine {
  */
 export function tidy(draft: Certificate): Certificate {
   const certificate = trimmed(draft);
-  const { type, equipment, pipework, pressure, vacuum, electrical } = certificate;
+  const { type, equipment, pipework, electrical } = certificate;
   const decommissioned = hasSection(type, 'decommissioning') ? certificate.decommissioned : null;
-  const tested = hasSection(type, 'pressure');
   const headIds = equipment.indoorUnits.map(({ id }) => id);
   const headChecks = type === 'commissioning' ? filledOnly(certificate.headChecks, headIds) : {};
   const measured = (id: string): boolean =>
@@ -87,14 +87,7 @@ export function tidy(draft: Certificate): Certificate {
             .filter(holdsSomething),
         }
       : blankPipework(),
-    pressure:
-      tested && pressure.performed
-        ? { ...pressure, notPerformedReason: '' }
-        : { ...blankPressureTest(false), notPerformedReason: tested ? pressure.notPerformedReason : '' },
-    vacuum:
-      tested && vacuum.performed
-        ? { ...vacuum, notPerformedReason: '' }
-        : { ...blankVacuumTest(false), notPerformedReason: tested ? vacuum.notPerformedReason : '' },
+    ...tidyTests(certificate),
     gasLines: certificate.gasLines.map(tidyGasLine),
     leakCheck: tidyLeakCheck(certificate.leakCheck),
     running: certificate.running.map((data) => ({ ...data, air: ofIndoorUnits(data.air) })),
@@ -107,6 +100,11 @@ export function tidy(draft: Certificate): Certificate {
   };
 }
 
+export function letterheadOf(company: Company): Snapshot['company'] {
+  const { name, address, phone, email, fgasCertNo, accentColour, footerText, logo } = company;
+  return { name, address, phone, email, fgasCertNo, accentColour, footerText, logo };
+}
+
 /** A draft has none, so its preview takes one from today's records. */
 export function snapshotOf(
   certificate: Certificate,
@@ -114,11 +112,10 @@ export function snapshotOf(
   engineer: Snapshot['engineer'],
   workedBy?: Person | null,
 ): Snapshot {
-  const { name, address, phone, email, fgasCertNo, accentColour, footerText, logo } = company;
   const { displayName, fgasOperativeNo, category } = engineer;
   const facts = {
     templateVersion: TEMPLATE_VERSION,
-    company: { name, address, phone, email, fgasCertNo, accentColour, footerText, logo },
+    company: letterheadOf(company),
     engineer: { displayName, fgasOperativeNo, category },
     ...(certificate.corrects && workedBy && { workedBy }),
     fgas: fgasSummary(certificate),

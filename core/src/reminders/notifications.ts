@@ -28,8 +28,8 @@ function describe({ at, ids, dueThatDay }: Reminder, isLast: boolean): DueNotifi
 }
 
 /** The window, and when more lie beyond it the first of those too, which asks for the app to be opened. */
-export function planNotifications(items: readonly DueItem[], now: Date): DueNotification[] {
-  return planReminders(items, now, WINDOW + 1).map((reminder, index) => describe(reminder, index === WINDOW));
+export function planNotifications(items: readonly DueItem[], now: Date, window: number = WINDOW): DueNotification[] {
+  return planReminders(items, now, window + 1).map((reminder, index) => describe(reminder, index === window));
 }
 
 /**
@@ -41,8 +41,9 @@ export async function refill(
   items: readonly DueItem[],
   now: Date,
   renew: boolean = false,
+  window: number = WINDOW,
 ): Promise<void> {
-  const wanted = new Map(planNotifications(items, now).map((notification) => [notification.day, notification]));
+  const wanted = new Map(planNotifications(items, now, window).map((notification) => [notification.day, notification]));
   const pending = new Map((await scheduler.pending()).map((notification) => [notification.day, notification]));
   for (const { day, at } of pending.values()) {
     // Android may deliver late, so this morning's is left to arrive.

@@ -1,4 +1,5 @@
-import type { Certificate } from '../certificates/records';
+import type { Certificate, GasLine } from '../certificates/records';
+import { chargingOf } from '../certificates/stages/stages';
 import { daysAfter, localMoment } from '../dates/dates';
 import type { Id, Instant, IsoDate } from '../records/common';
 
@@ -13,20 +14,24 @@ export function notAfter(day: IsoDate | null, at: Instant): Instant {
   return end && end < at ? end : at;
 }
 
-interface Line {
-  at: Instant | null;
+type Line = Pick<GasLine, 'at'> & Partial<Pick<GasLine, 'direction' | 'reason'>>;
+
+export function lineTime(line: Line, certificate: Certificate): Instant {
+  const at = line.at ?? certificate.updatedAt;
+  const charged = chargingOf(certificate, line)?.doneOn;
+  if (!charged) return notAfter(certificate.visitDate, at);
+  return at < startOf(charged) ? startOf(charged) : notAfter(charged, at);
 }
 
-export function lineTime(line: Line, { visitDate, updatedAt }: Certificate): Instant {
-  return notAfter(visitDate, line.at ?? updatedAt);
-}
-
-/** Dates each line the first time that it moves stock. One that was prepared before the visit is dated again on the day. */
+/** Dates each line the first time that it moves stock. One that was prepared before its day is dated again on the day. */
 export function stampLines(certificate: Certificate, now: Instant): Certificate {
   const { gasLines, parts, visitDate } = certificate;
-  const early = (at: Instant): boolean => visitDate !== null && at < startOf(visitDate);
+  function early(line: Line, at: Instant): boolean {
+    const day = chargingOf(certificate, line)?.doneOn ?? visitDate;
+    return day !== null && at < startOf(day);
+  }
   function stamped<L extends Line>(lines: L[], moves: (line: L) => Id | number | null): L[] {
-    const due = (line: L): boolean => Boolean(moves(line)) && (!line.at || (early(line.at) && !early(now)));
+    const due = (line: L): boolean => Boolean(moves(line)) && (!line.at || (early(line, line.at) && !early(line, now)));
     return lines.some(due) ? lines.map((line) => (due(line) ? { ...line, at: now } : line)) : lines;
   }
   return {

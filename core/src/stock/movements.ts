@@ -1,4 +1,5 @@
 import type { People } from '../certificates/people';
+import { chargingOf } from '../certificates/stages/stages';
 import { STATE_LABELS } from '../certificates/state';
 import { formatDate, localDate } from '../dates/dates';
 import type { Id, Instant, IsoDate } from '../records/common';
@@ -23,8 +24,9 @@ export interface Movement extends Papers, People {
   work: GasWork | null;
 }
 
-export function movementDate({ certificate, at }: Movement): IsoDate {
-  return certificate?.body.visitDate ?? localDate(new Date(at));
+export function movementDate({ certificate, at, kind, work }: Movement): IsoDate {
+  const charging = certificate && chargingOf(certificate.body, { direction: kind, reason: work?.reason });
+  return charging?.doneOn ?? certificate?.body.visitDate ?? localDate(new Date(at));
 }
 
 /** Its number, or else why it has none. */

@@ -2,6 +2,7 @@ import { formatKg, formatTonnes } from '../certificates/fgas/format';
 import type { People } from '../certificates/people';
 import type { Certificate, GasLine, LeakCheck } from '../certificates/records';
 import { LEAK_METHODS, LEAK_RESULTS } from '../certificates/sections/refrigerant';
+import { chargingOf } from '../certificates/stages/stages';
 import { TYPE_LABELS } from '../certificates/state';
 import { serialText } from '../customers/naming';
 import type { Equipment } from '../customers/records';
@@ -54,7 +55,7 @@ interface Recorded {
 
 type Gas = Partial<Why> & Pick<GasLine, 'id' | 'direction' | 'grams' | 'cylinderNo' | 'consignmentNote'>;
 
-/** One visit, or one movement. */
+/** One visit, one movement, or a charge that had its own day or engineer. */
 interface Occasion {
   date: IsoDate | null;
   reference: string;
@@ -110,9 +111,13 @@ function gasRecord(gas: Gas, refrigerant: string, { returns }: Subject): Recorde
   };
 }
 
-function ofVisit(certificate: Visit, subject: Subject): Occasion {
+function ofVisit(certificate: Visit, subject: Subject): Occasion[] {
   const { body: visit, people } = certificate;
-  const { type, gasLines, leakCheck, decommissioned, corrects, equipment, customer, site } = visit;
+  const { doneOn, engineer } = visit.stages.charging;
+  const isApart = doneOn !== visit.visitDate || engineer?.id !== people.workedBy?.id;
+  const charged = visit.gasLines.filter((line) => isApart && chargingOf(visit, line));
+  const gasLines = visit.gasLines.filter((line) => !charged.includes(line));
+  const { type, leakCheck, decommissioned, corrects, equipment, customer, site } = visit;
   const { refrigerant } = equipment;
   const installed = type === 'commissioning' ? visit.snapshot?.fgas.totalChargeGrams : null;
   const gas = (direction: GasLine['direction']): Recorded[] =>
@@ -122,7 +127,7 @@ function ofVisit(certificate: Visit, subject: Subject): Occasion {
     corrects && `Corrects ${corrects.number}`,
     leakCheck.result === null && 'No leak check recorded',
   );
-  return {
+  const whole: Occasion = {
     date: visit.visitDate,
     reference: certificateReference(certificate),
     visit,
@@ -137,6 +142,8 @@ function ofVisit(certificate: Visit, subject: Subject): Occasion {
       ...(decommissioned ? [{ record: 'Decommissioned', details: decommissioned.disposal }] : []),
     ],
   };
+  const records = charged.map((line) => gasRecord(line, refrigerant, subject));
+  return [whole, { ...whole, date: doneOn, people: { ...people, workedBy: engineer }, records }];
 }
 
 function ofMovement(movement: Subject['movements'][number], subject: Subject): Occasion {
@@ -213,7 +220,7 @@ function csvRows(rows: readonly Row[], { operator, unit }: Subject): RecordSheet
 export function unitLog(subject: Subject): RecordSheet {
   const { unit, siteAddress, operator, gasFacts, certificates, movements, today } = subject;
   const rows = [
-    ...standing(certificates).map((visit) => ofVisit(visit, subject)),
+    ...standing(certificates).flatMap((visit) => ofVisit(visit, subject)),
     ...movements.map((movement) => ofMovement(movement, subject)),
   ]
     .sort((a, b) => (a.date ?? '').localeCompare(b.date ?? ''))

@@ -17,7 +17,7 @@ import type { Reader } from '../types';
 import { actorOf } from './actor';
 import { requireSoleVersion, standingFor } from './copies';
 import { lessErased } from './erasure';
-import { peopleFor, signerOf } from './people';
+import { peopleFor, signerOf, withPresentProfiles } from './people';
 import { putInPlace, removeDraft } from './place';
 import { keepNow, takeUntouched, type Keep } from './started';
 import { keepSubject, subjectEdit, type SubjectIds } from './subjects';
@@ -102,7 +102,7 @@ export function submitCertificate(client: Client, id: Id): Promise<Certificate> 
     }
 
     const actor = await actorOf(client, writer);
-    const draft = stampLines(tidy(body), actor.at);
+    const draft = stampLines(await withPresentProfiles(writer, tidy(body)), actor.at);
     const locked = submit(
       { ...draft, engineerId: engineer.id, ...(await keepSubject(client, writer, draft)) },
       {

@@ -1,5 +1,6 @@
 import { formerSigner, peopleOf, personOf, restsOn, type People } from '@hvac/core/certificates/people';
 import type { Certificate, Person } from '@hvac/core/certificates/records';
+import { STAGES } from '@hvac/core/certificates/stages/stages';
 import { CertificateRefusal } from '@hvac/core/certificates/transitions';
 import type { Id } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
@@ -24,4 +25,15 @@ export async function signerOf(reader: Reader, { body, author }: Stored<'certifi
   if (member) return personOf(member.id, member.body);
   if (signer) return signer;
   throw new CertificateRefusal('It is not recorded who made the engineer’s signature. Sign again, then submit.');
+}
+
+/** Each stage's engineer as their profile now stands. A correction keeps them as they stood for the original. */
+export async function withPresentProfiles(reader: Reader, draft: Certificate): Promise<Certificate> {
+  const stages = { ...draft.stages };
+  for (const key of draft.corrects ? [] : STAGES) {
+    const { engineer } = stages[key];
+    const member = engineer && (await reader.get('member', engineer.id));
+    if (member) stages[key] = { ...stages[key], engineer: personOf(member.id, member.body) };
+  }
+  return { ...draft, stages };
 }

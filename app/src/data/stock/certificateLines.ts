@@ -1,3 +1,4 @@
+import { chargingOf } from '@hvac/core/certificates/stages/stages';
 import type { Certificate, GasLine } from '@hvac/core/certificates/records';
 import type { Id } from '@hvac/core/records/common';
 import { balanceOf, inOrder, withBalances } from '@hvac/core/stock/balances';
@@ -98,10 +99,11 @@ export async function gasOnlyOn(reader: Reader, id: Id, { gasLines, equipment }:
 export async function keepUsedGas(writer: Writer, id: Id, certificate: Certificate, newId: () => Id): Promise<void> {
   for (const line of await gasOnlyOn(writer, id, certificate)) {
     const { id: lineId, cylinderId, direction: kind, grams, consignmentNote, reason, origin, facility } = line;
+    const charger = chargingOf(certificate, line)?.engineer;
     const movement = gasMovement.parse({
       ...{ cylinderId, kind, grams, consignmentNote, lineId },
       note: 'From a discarded draft',
-      work: { ...systemOf(certificate), reason, origin, facility },
+      work: { ...systemOf(certificate), reason, origin, facility, ...(charger && { engineerId: charger.id }) },
       at: line.at ?? certificate.updatedAt,
       happenedAt: gasLineTime(line, certificate),
     });

@@ -1,5 +1,6 @@
 import { personOf } from '@hvac/core/certificates/people';
 import type { Certificate } from '@hvac/core/certificates/records';
+import { chargingOf } from '@hvac/core/certificates/stages/stages';
 import { serialText } from '@hvac/core/customers/naming';
 import type { Id } from '@hvac/core/records/common';
 import { startOf } from '@hvac/core/stock/lineTimes';
@@ -40,6 +41,7 @@ export async function movementsOf(reader: Reader, targetId: Id, limit: number = 
     const first = opening && cylinder;
     const member = members.get(certificate?.body.engineerId ?? gas?.work?.engineerId ?? standalone?.author ?? '');
     const people = certificate && (await peopleFor(reader, certificate.body));
+    const charging = certificate && gasLine && chargingOf(certificate.body, gasLine);
     movements.push({
       ...NO_PAPERS,
       ...(implied ? { note: 'At return' } : standalone?.body),
@@ -50,7 +52,7 @@ export async function movementsOf(reader: Reader, targetId: Id, limit: number = 
       at: first?.receivedOn ? startOf(first.receivedOn) : at,
       voidableId: gas && !gas.voided && !implied ? holderId : null,
       work: certificate && gasLine ? { ...gasLine, ...systemOf(certificate.body) } : (gas?.work ?? null),
-      workedBy: people?.workedBy ?? (member ? personOf(member.id, member.body) : null),
+      workedBy: charging?.engineer ?? people?.workedBy ?? (member ? personOf(member.id, member.body) : null),
       correctedBy: people?.correctedBy ?? null,
     });
   }

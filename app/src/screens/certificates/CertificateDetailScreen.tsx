@@ -7,6 +7,7 @@ import { useParams } from '../../navigation/useNav';
 import { useCertificateDetail } from '../../store/certificates/lists';
 import { CertificatePages } from '../documents/CertificatePages';
 import { EmailButton } from '../documents/DocumentActions';
+import { PressureRecordCard } from '../documents/PressureRecordCard';
 import { CertificateActions, EditButton } from './editor/CertificateActions';
 import { PrintLabelButton } from '../labels/PrintLabelButton';
 import { ApprovalActions, useAwaitsMe } from './ApprovalActions';
@@ -36,6 +37,9 @@ function Detail({ id }: { id: Id }): ReactElement {
             <EditButton {...detail} />
             <CertificatePages id={detail.row.id} />
             {detail.row.unitId && <PrintLabelButton unitId={detail.row.unitId} certificateId={detail.row.id} />}
+            {detail.certificate.body.pressureRecords.map((record) => (
+              <PressureRecordCard key={record.id} certificateId={id} record={record} />
+            ))}
             <CertificateActions {...detail} />
             <AuditLog {...detail} />
           </>

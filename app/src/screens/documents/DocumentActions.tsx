@@ -14,7 +14,8 @@ const ACTIONS = [
   { command: 'printPdf', label: 'Print', icon: 'print' },
 ] as const;
 
-export function DocumentActions({ id }: { id: Id }): ReactElement {
+/** With `recordId`, they act on that signed pressure test of the certificate's. */
+export function DocumentActions({ id, recordId }: { id: Id; recordId?: Id }): ReactElement {
   const { run, busy, progress } = useStoppableWork('Making the PDF');
   return (
     <Stack gap="sm">
@@ -26,7 +27,7 @@ export function DocumentActions({ id }: { id: Id }): ReactElement {
             {...button}
             disabled={busy}
             style={styles.action}
-            onPress={() => run(async (onProgress) => (await documentEngine())[command](id, onProgress))}
+            onPress={() => run(async (onProgress) => (await documentEngine())[command](id, onProgress, recordId))}
           />
         ))}
       </Row>

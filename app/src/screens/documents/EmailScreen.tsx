@@ -7,7 +7,8 @@ import { EmailForm } from './EmailForm';
 
 export default function EmailScreen(): ReactElement {
   const nav = useNav();
-  const live = useEmailPlan(useParams('EmailCertificates').ids);
+  const { ids, recordId } = useParams('EmailCertificates');
+  const live = useEmailPlan(ids, recordId);
   const [position, setPosition] = useState(0);
   const [addresses, setAddresses] = useState<Record<string, string>>({});
   const plan = live.data;

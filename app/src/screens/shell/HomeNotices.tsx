@@ -10,6 +10,7 @@ import { getClient } from '../../store/client';
 import { RestoredNotice } from '../team/RestoredNotice';
 import { ReminderNotice } from '../reminders/ReminderNotice';
 import { TrialNotice } from '../team/TrialNotice';
+import { RunningTests } from './RunningTests';
 import { SyncNotices } from './SyncNotices';
 
 const loadDetached = onDemand(() => import('./DetachedNotice'));
@@ -54,6 +55,7 @@ export function HomeNotices({ counts }: { counts: CertificateCounts | undefined 
       </FetchingNotice>
       <SyncNotices />
       {rows.length > 0 && <MenuGroup>{rows}</MenuGroup>}
+      <RunningTests />
       <ReminderNotice />
       <TrialNotice />
     </>

@@ -1,5 +1,6 @@
 import { altersSignedContent, followThrough, readyToEdit, withoutSignatures } from '@hvac/core/certificates/edit';
 import type { Certificate } from '@hvac/core/certificates/records';
+import { noteEntries } from '@hvac/core/certificates/stages/stages';
 import type { Id } from '@hvac/core/records/common';
 import { stampLines } from '@hvac/core/stock/lineTimes';
 import { useEffect, useState } from 'react';
@@ -57,7 +58,8 @@ const CLEAR_SIGNATURES = {
 function createEditing(id: Id, { get, set, subscribe, settle }: DraftForm, autosave: Autosave): Editing {
   const client = getClient();
   function apply(draft: Certificate, typing?: boolean): undefined {
-    set(autosave.change(stampLines(draft, client.clock.now().toISOString())), typing);
+    const now = client.clock.now().toISOString();
+    set(autosave.change(stampLines(noteEntries(get(), draft, client.memberId, now), now)), typing);
   }
   const cylinders = cylinderChooser(client, get, apply);
   function edited(edit: Edit, before: Certificate): Certificate {

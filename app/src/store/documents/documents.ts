@@ -29,14 +29,14 @@ export function useBrandingPreview(branding: Partial<Brand>): Live<string> {
 }
 
 /** Read once, so that nothing shifts while the user works through the emails. */
-export function useEmailPlan(ids: readonly Id[]): Live<EmailPlan & { route: MailRoute }> {
+export function useEmailPlan(ids: readonly Id[], recordId?: Id): Live<EmailPlan & { route: MailRoute }> {
   return useLive(
     [],
     async (client) => {
       const { planEmails, mailRoute } = await documentEngine();
-      return { ...(await planEmails(client, ids)), route: await mailRoute() };
+      return { ...(await planEmails(client, ids, recordId)), route: await mailRoute() };
     },
-    [ids],
+    [ids, recordId],
   );
 }
 

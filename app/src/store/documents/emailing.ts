@@ -1,10 +1,9 @@
 import type { CertificateEvent } from '@hvac/core/certificates/records';
-import { certificateParts } from '@hvac/core/documents/certificate/pages';
 import { safeDraft, type MailDraft } from '@hvac/core/documents/email/draft';
 import { makePdf, type OnProgress, type Pdf } from '@hvac/core/documents/files';
 import type { Id } from '@hvac/core/records/common';
 import { recordEvents, type PlannedEmail } from '../../data/documents/emails';
-import { certificateSource } from '../../data/documents/source';
+import { documentOf } from '../../data/documents/pressureRecords';
 import { composeMail, type MailOutcome } from '../../platform/mail';
 import { saveFile } from '../../platform/share';
 import { getClient } from '../client';
@@ -22,8 +21,8 @@ export async function noteEvent(ids: readonly Id[], action: CertificateEvent['ac
 async function attachmentsFor({ files }: PlannedEmail, onProgress: OnProgress): Promise<Pdf[] | null> {
   const pdfs: Pdf[] = [];
   const pdfMaker = newPdfMaker();
-  for (const [done, { certificateId, part }] of files.entries()) {
-    const parts = certificateParts(await certificateSource(getClient(), certificateId));
+  for (const [done, { certificateId, part, recordId }] of files.entries()) {
+    const { parts } = await documentOf(getClient(), certificateId, recordId);
     pdfs.push(
       await makePdf(parts[part] ?? parts[0], pdfMaker, (fraction) => onProgress((done + fraction) / files.length)),
     );
@@ -60,7 +59,8 @@ export async function sendEmail(
   const detail =
     pdfOnly || outcome === 'shared' || email.erased ? '' : `Addressed to ${[...draft.to, ...draft.cc].join(', ')}`;
   await noteEvent(
-    email.files.flatMap(({ certificateId, part }) => (part === 0 ? certificateId : [])),
+    // Sending a pressure test's record leaves its certificate still to be sent.
+    email.files.flatMap(({ certificateId, part, recordId }) => (part === 0 && !recordId ? certificateId : [])),
     outcome,
     detail,
   );

@@ -1,5 +1,4 @@
 import { writeArchive } from '@hvac/core/documents/certificate/archive';
-import { certificateParts } from '@hvac/core/documents/certificate/pages';
 import { stemOf } from '@hvac/core/documents/certificate/source';
 import { fileStem } from '@hvac/core/documents/fileName';
 import { makePdf, splitIntoFiles, withPictures, type OnProgress, type PdfPart } from '@hvac/core/documents/files';
@@ -7,6 +6,7 @@ import { reportPages, type Report } from '@hvac/core/documents/report';
 import { MAX_ZIP_FILES } from '@hvac/core/documents/zip';
 import type { Id } from '@hvac/core/records/common';
 import { Platform } from 'react-native';
+import { documentOf } from '../../data/documents/pressureRecords';
 import { certificateSource, companyOf } from '../../data/documents/source';
 import { loadFonts } from '../../platform/fonts';
 import { printPages } from '../../platform/pdf';
@@ -42,10 +42,10 @@ export async function exportCertificates(ids: readonly Id[], name: string, onPro
 }
 
 /** A certificate with photo annexes is saved as one ZIP. */
-export async function savePdf(id: Id, onProgress: OnProgress): Promise<void> {
-  const source = await certificateSource(getClient(), id);
-  const [part, ...annexes] = certificateParts(source);
-  if (annexes.length > 0) return exportCertificates([id], stemOf(source), onProgress);
+export async function savePdf(id: Id, onProgress: OnProgress, recordId?: Id): Promise<void> {
+  const { source, parts } = await documentOf(getClient(), id, recordId);
+  const [part, ...annexes] = parts;
+  if (source && annexes.length > 0) return exportCertificates([id], stemOf(source), onProgress);
   const pdf = await makePdf(part, newPdfMaker(), onProgress);
   await saveFile(pdf);
   warnOfMissing(pdf.missing.length);
@@ -60,20 +60,19 @@ function whichPart(parts: [PdfPart, ...PdfPart[]]): Promise<PdfPart | null> | Pd
   });
 }
 
-export async function sharePdf(id: Id, onProgress: OnProgress): Promise<void> {
-  const source = await certificateSource(getClient(), id);
-  const parts = certificateParts(source);
+export async function sharePdf(id: Id, onProgress: OnProgress, recordId?: Id): Promise<void> {
+  const { source, parts } = await documentOf(getClient(), id, recordId);
   const part = await whichPart(parts);
   if (!part) return;
   const pdf = await makePdf(part, newPdfMaker(), onProgress);
   await shareFile(pdf);
   warnOfMissing(pdf.missing.length);
   // A browser may only have downloaded it.
-  if (source.issue && part === parts[0] && Platform.OS !== 'web') await noteEvent([id], 'shared', '');
+  if (source?.issue && part === parts[0] && Platform.OS !== 'web') await noteEvent([id], 'shared', '');
 }
 
-export async function printPdf(id: Id, onProgress: OnProgress): Promise<void> {
-  const part = await whichPart(certificateParts(await certificateSource(getClient(), id)));
+export async function printPdf(id: Id, onProgress: OnProgress, recordId?: Id): Promise<void> {
+  const part = await whichPart((await documentOf(getClient(), id, recordId)).parts);
   if (!part) return;
   const printable = await withPictures(part, newPdfMaker(), onProgress);
   warnOfMissing(printable.missing.length);

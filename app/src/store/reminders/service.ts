@@ -1,8 +1,17 @@
 import { localDate } from '@hvac/core/dates/dates';
 import { refill } from '@hvac/core/reminders/notifications';
+import { refillTimers, windowBeside } from '@hvac/core/reminders/timers';
+import { timersStartedBy } from '../../data/certificates/timers';
 import { scopeOf } from '../../data/reminders/counts';
 import { dueItems, dueRevision } from '../../data/reminders/queries';
-import { canNotify, notificationsAllowed, onReminderTapped, scheduler } from '../../platform/notifications';
+import {
+  canNotify,
+  notificationsAllowed,
+  onReminderTapped,
+  scheduler,
+  timerScheduler,
+  type Taps,
+} from '../../platform/notifications';
 import type { Client } from '../../sync/types';
 import { calendarLink, removeCalendarEvents, updateCalendar } from './calendarLink';
 import { HEALTHY, useReminderHealth } from './dueSoon';
@@ -67,17 +76,23 @@ function notificationChore(client: Client): Chore {
   const { records } = client;
   const clock = client.clock.device;
   let launching = true;
+  const ownTimers = (): ReturnType<typeof timersStartedBy> => timersStartedBy(records, client.memberId);
   return chore({
     delayMs: NOTIFICATION_DELAY_MS,
-    inputs: async () => [await dueRevision(records), scopeOf(client)],
+    inputs: async () => [await dueRevision(records), scopeOf(client), await ownTimers()],
     async work() {
       const items = await dueItems(records, scopeOf(client), localDate(clock.now()));
+      const timers = await ownTimers();
       // The question is put when there is first something to remind of, which is when its answer is plain.
-      const ask = items.length > 0 && !(await records.setting(ASKED));
+      const ask = items.length + timers.length > 0 && !(await records.setting(ASKED));
       const allowed = await notificationsAllowed(ask);
       if (ask) await records.setSetting(ASKED, true);
-      useReminderHealth.setState({ notificationsRefused: !allowed && items.length > 0 });
-      await refill(scheduler, allowed ? items : [], clock.now(), launching);
+      const mayTime = timers.length > 0 && (await notificationsAllowed(false, 'timer'));
+      const notificationsRefused = (!allowed && items.length > 0) || (!mayTime && timers.length > 0);
+      useReminderHealth.setState({ notificationsRefused });
+      await refill(scheduler, allowed ? items : [], clock.now(), launching, windowBeside(timers.length));
+      const now = client.clock.now();
+      await refillTimers(timerScheduler, mayTime ? timers : [], now, clock.now().getTime() - now.getTime());
       launching = false;
     },
     report: (notificationFailure) => useReminderHealth.setState({ notificationFailure }),
@@ -99,11 +114,12 @@ let running: readonly Chore[] = [];
 export async function forgetReminders(client: Client | null): Promise<void> {
   await Promise.all(running.map((each) => each.stop()));
   for (const { day } of await scheduler.pending()) await scheduler.cancel(day);
+  for (const key of await timerScheduler.pending()) await timerScheduler.cancel(key);
   if (client) await removeCalendarEvents(client);
 }
 
 /** Keeps the phone's notifications and the connected calendar true: on launch, on return, on sync and on any change. */
-export function keepRemindersTrue(client: Client, openDue: (date: string) => void): () => void {
+export function keepRemindersTrue(client: Client, taps: Taps): () => void {
   if (!canNotify) return () => undefined;
   const [notifications, calendar] = [notificationChore(client), calendarChore(client)];
   const chores = (running = [notifications, calendar]);
@@ -116,7 +132,7 @@ export function keepRemindersTrue(client: Client, openDue: (date: string) => voi
     }),
     client.standing.subscribe(() => requestAll(false)),
     onWake(() => requestAll(true)),
-    onReminderTapped(openDue),
+    onReminderTapped(taps),
   ];
   requestAll(true);
   return () => {

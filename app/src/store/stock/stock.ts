@@ -1,3 +1,4 @@
+import { discardWarning } from '@hvac/core/certificates/stages/held';
 import type { Certificate } from '@hvac/core/certificates/records';
 import { formatKg } from '@hvac/core/certificates/fgas/format';
 import type { Grams, Id } from '@hvac/core/records/common';
@@ -83,7 +84,7 @@ const NONE: Record<Id, string> = {};
 /** By line id, as the engineer types. Submit must run `gasLineProblems` itself. */
 export function useGasLineProblems(id: Id, certificate: Certificate): Record<Id, string> {
   const { gasLines, equipment, visitDate } = certificate;
-  const inputs = [id, equipment.refrigerant, visitDate, gasLines];
+  const inputs = [id, equipment.refrigerant, visitDate, gasLines, certificate.stages.charging.doneOn];
   return useLive(GAS_KINDS, ({ records }) => gasLineProblems(records, id, certificate), inputs).data ?? NONE;
 }
 
@@ -96,8 +97,9 @@ export function usePartWarnings(id: Id, certificate: Certificate): Record<Id, st
 export async function askToDiscard(id: Id, certificate: Certificate): Promise<{ gasUsed: boolean } | null> {
   const lines = await gasOnlyOn(getClient().records, id, certificate);
   const cancelLabel = 'Keep draft';
+  const warning = discardWarning(certificate);
   if (lines.length === 0) {
-    const message = 'Everything entered on it will be deleted.';
+    const message = `Everything entered on it will be deleted. ${warning}`.trim();
     const sure = await confirm({
       title: 'Discard this draft?',
       message,
@@ -114,7 +116,8 @@ export async function askToDiscard(id: Id, certificate: Certificate): Promise<{ 
   });
   return choose({
     title: 'Was this gas really used?',
-    message: `This draft records ${moved.join(' and ')}. If so, it stays on the cylinder's statement when the draft is discarded.`,
+    message:
+      `This draft records ${moved.join(' and ')}. If so, it stays on the cylinder's statement when the draft is discarded. ${warning}`.trim(),
     cancelLabel,
     answers: [
       { value: { gasUsed: true }, label: 'Discard, gas was used', danger: true },

@@ -2,6 +2,7 @@ import { offerOf } from '../offering';
 import type { Offer } from '../offers';
 import { valueAt, withValue, type Path } from '../paths';
 import type { Certificate, GasLine } from '../records';
+import { withHeldTest } from '../stages/held';
 import { checklistFor } from '../tasks';
 import { mergeTree, type Terms, type Versions } from './tree';
 import { Figure, unfolded, type Branch } from './values';
@@ -20,9 +21,13 @@ const TOGETHER = [
   ['description', 'stockItemId'],
   ['insulationMOhm', 'insulationAbove'],
   ['nextServiceDate', 'serviceMonths'],
+  ['doneOn', 'engineer'],
+  ['entered'],
+  ['timer'],
+  ['withdrawn'],
 ];
 
-const QUIET = ['at', 'takenAt', 'label', 'rejectReason', 'conflictOf', 'engineerId', 'erasedAt'];
+const QUIET = ['at', 'takenAt', 'label', 'rejectReason', 'conflictOf', 'engineerId', 'erasedAt', 'entered', 'timer'];
 
 /** These have rules of their own. */
 const APART = {
@@ -101,5 +106,10 @@ export function mergeContent(given: Drafts, rank: Terms['first']): { content: Ce
 
   const drafts = withOneChargeLine(given);
   const result = merge(drafts);
-  return first.type === second.type ? result : merge(withTasksOf(result.content, drafts));
+  const { content, offers } = first.type === second.type ? result : merge(withTasksOf(result.content, drafts));
+  const held = rank === 'locked' ? content : withHeldTest(content);
+  if (held === content) return { content, offers };
+  // A signed pressure test beats an edit to it, as a submission does.
+  const overtaken = mergeContent({ first: held, second: content, ancestor: held }, 'locked').offers;
+  return { content: held, offers: [...offers, ...overtaken] };
 }

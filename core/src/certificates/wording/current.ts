@@ -3,6 +3,7 @@ import type { SectionKey } from '../form';
 import type { Certificate, Snapshot } from '../records';
 import { reportOf, type ReportSection } from '../report';
 import { ANSWERS } from '../sections/checks';
+import { withStages } from '../stages/wording';
 import { coverWording, NOT_RECORDED } from './cover';
 import type { WordedSection, Wording } from './schema';
 import { signOffWording } from './signOff';
@@ -45,9 +46,12 @@ export function currentWording(certificate: Certificate & { snapshot: Snapshot }
     subtitle: 'Air-conditioning and heat-pump equipment · F-Gas record',
     summary,
     ...coverWording(certificate, snapshot.fgas),
-    sections: reportOf(certificate)
-      .filter(({ key }) => !ON_COVER.includes(key))
-      .map((section) => asPrinted(section, certificate)),
+    sections: withStages(
+      reportOf(certificate)
+        .filter(({ key }) => !ON_COVER.includes(key))
+        .map((section) => asPrinted(section, certificate)),
+      certificate,
+    ),
     signOff: signOffWording(certificate, snapshot),
     photos: photos.map(({ caption, takenAt }, n) => ({
       name: `Photo ${n + 1}`,

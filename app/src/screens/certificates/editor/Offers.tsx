@@ -1,6 +1,7 @@
 import { hasPlace, isInPlace, isStale, openOffers, usingOffer, withoutOffer } from '@hvac/core/certificates/offering';
 import type { Offer } from '@hvac/core/certificates/offers';
 import { describeOffer, hasField } from '@hvac/core/certificates/offerText';
+import { isHeld } from '@hvac/core/certificates/stages/held';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Inset, Row } from '../../../components/Layout';
@@ -21,6 +22,7 @@ function OfferCard({ offer, named }: { offer: Offer; named?: boolean }): ReactEl
   const { get, change } = useEditor();
   const { name, text } = describeOffer(get(), offer);
   const { text: ink, fill } = tones.warning;
+  const held = isHeld(get(), offer.path);
   async function use(): Promise<void> {
     if (!isStale(get(), offer) || (await confirm(REPLACE))) await change((draft) => usingOffer(draft, offer));
   }
@@ -32,9 +34,14 @@ function OfferCard({ offer, named }: { offer: Offer; named?: boolean }): ReactEl
       <Text variant="strong" selectable>
         {text}
       </Text>
+      {held && (
+        <Text variant="muted" colour={ink}>
+          The pressure test is signed, so this is not on it. To use it, withdraw the signed test first.
+        </Text>
+      )}
       <Row>
         <Button grow variant="outline" label="Dismiss" onPress={() => change((draft) => withoutOffer(draft, offer))} />
-        {hasPlace(get(), offer) && <Button grow variant="outline" label="Use this" onPress={use} />}
+        {!held && hasPlace(get(), offer) && <Button grow variant="outline" label="Use this" onPress={use} />}
       </Row>
     </Inset>
   );
@@ -56,7 +63,7 @@ export function FieldOffers({ path }: { path: string }): ReactElement {
 /** The offers that have no field to stand beside, or else all of them. */
 export function NamedOffers({ all }: { all: boolean }): ReactElement {
   const draft = useDraft();
-  const offers = openOffers(draft).filter((offer) => all || !hasField(draft, offer));
+  const offers = openOffers(draft).filter((offer) => all || !hasField(draft, offer) || isHeld(draft, offer.path));
   return (
     <>
       {offers.map((offer) => (

@@ -1,5 +1,6 @@
 import { withPhoto } from '@hvac/core/certificates/size';
-import type { PlacedSection } from '@hvac/core/certificates/form';
+import { hasSection, type PlacedSection } from '@hvac/core/certificates/form';
+import { isHeld } from '@hvac/core/certificates/stages/held';
 import type { Photo } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
 import { Badge } from '../../../components/Badge';
@@ -12,6 +13,8 @@ import { entriesOf, type StepState } from './entries';
 import { IssuedBy, NextService } from './FinishHelpers';
 import { GroupView } from './GroupView';
 import { ScanPlate, UnitChoice } from './UnitHelpers';
+import { PressureRecords } from './stages/PressureRecords';
+import { WhoDidTheWork } from './stages/WhoDidTheWork';
 
 function Photos(): ReactElement {
   const { id, change, type } = useEditor();
@@ -32,12 +35,15 @@ function Photos(): ReactElement {
 
 export function SectionView({ section, state }: { section: PlacedSection; state: StepState }): ReactElement {
   const { key, title, failed, warnings = [] } = section;
-  const groups = section.groups.map((group) => ({
+  const isSigned = key === 'pressure' && isHeld(state.draft);
+  const groups = (isSigned ? [] : section.groups).map((group) => ({
     group: { ...group, fields: undefined },
     entries: entriesOf(group, state),
   }));
   return (
     <>
+      {key === 'signatures' && !hasSection(state.draft.type, 'pressure') && <PressureRecords />}
+      {key === 'signatures' && <WhoDidTheWork />}
       <Section title={title} aside={failed && key !== 'checklist' && <Badge tone="danger" label="Failed" />}>
         {key === 'outdoor' && <UnitChoice />}
         {key === 'outdoor' && <ScanPlate />}
@@ -48,6 +54,7 @@ export function SectionView({ section, state }: { section: PlacedSection; state:
         ) : (
           groups.map((each) => <GroupView key={each.group.key} {...each} />)
         )}
+        {key === 'pressure' && <PressureRecords />}
         {warnings.map((warning) => (
           <Notice key={warning} tone="warning">
             {warning}

@@ -1,4 +1,5 @@
 import type { Path } from '@hvac/core/certificates/paths';
+import { timedBy } from '@hvac/core/certificates/stages/timers';
 import type { ReactElement } from 'react';
 import { CustomerMatches, SiteChoice, SiteQuestion } from './CustomerHelpers';
 import type { Entry } from './entries';
@@ -7,6 +8,7 @@ import { NextQuestion } from './Identity';
 import { LeakCheckDue } from './LeakCheckDue';
 import { CylinderChoice, PartFromStock } from './StockHelpers';
 import { CommonGases, KnownModels, UnitQuestion } from './UnitHelpers';
+import { TestTimer } from './stages/TestTimer';
 
 /** A field's control, together with whatever fills it from the company's own records. */
 export function helperFor({ field, error }: Entry, control: ReactElement): ReactElement {
@@ -15,12 +17,14 @@ export function helperFor({ field, error }: Entry, control: ReactElement): React
   if (is(`gasLines.${lineId}.cylinderNo`)) return <CylinderChoice lineId={lineId}>{control}</CylinderChoice>;
   if (is(`parts.${lineId}.description`)) return <PartFromStock lineId={lineId}>{control}</PartFromStock>;
   if (is('nextServiceDate')) return <NextService error={error} />;
+  const timed = timedBy(field.path);
   const Beneath = BENEATH[field.path];
   return (
     <>
       {is('site.address') && <SiteChoice />}
       {is('engineerSignature') && <NextQuestion />}
       {control}
+      {timed && <TestTimer at={timed} />}
       {Beneath && <Beneath />}
     </>
   );
