@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { actor, company, issued, signatureOf, splitCertificate, withSigner } from '../../../test/certificates';
+import { actor, company, engineer, issued, signatureOf, splitCertificate } from '../../../test/certificates';
 import { pressureRecordPart } from '../../documents/certificate/pressureRecord';
 import { lineTime } from '../../stock/lineTimes';
 import { auditProblem } from '../audit';
@@ -11,6 +11,7 @@ import { mergeDrafts, missedBy } from '../merge';
 import { openOffers, usingOffer } from '../offering';
 import { describeOffer } from '../offerText';
 import { withStored } from '../paths';
+import { personOf } from '../people';
 import { blocks, problemsOf } from '../problems';
 import { certificate, furtherRun } from '../records';
 import { reportOf } from '../report';
@@ -28,19 +29,20 @@ const later = (draft, minute) => ({ ...draft, updatedAt: `2027-02-01T10:0${minut
 const unsigned = () => ({ ...splitCertificate(), engineerSignature: null, customerSignature: null });
 const words = (draft, key) => JSON.stringify(reportOf(draft).find((section) => section.key === key));
 const printed = (draft, key) => {
-  const { engineerSignature, customerSignature } = withSigner(splitCertificate());
+  const { customerSignature } = splitCertificate();
+  const engineerSignature = { ...signatureOf(actor.memberName), signer: personOf(me, engineer) };
   const { sections } = issued({ ...draft, engineerSignature, customerSignature }).snapshot.wording;
   return sections.find((section) => section.key === key);
 };
 
 function sign(draft, id = 'r1', signedAt = actor.at) {
-  const engineer = { ...signatureOf('Raj Patel', signedAt), signer: raj };
+  const signature = { ...signatureOf('Raj Patel', signedAt), signer: raj };
   return signPressureTest(draft, {
     id,
     actor,
     company,
     doneOn: '2027-01-04',
-    engineer,
+    engineer: signature,
     witness: signatureOf('Wyn Jones'),
   });
 }
