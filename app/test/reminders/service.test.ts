@@ -66,7 +66,7 @@ test('issuing schedules a reminder 14 days before the next service, and one on t
   expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
   const request = (day, title) => ({
     identifier: `due-${day}`,
-    content: { title, body: 'Tap to see who to visit.', sound: true, data: { at: `${day}T09:00:00.000Z` } },
+    content: { title, body: 'Tap to see what is due.', sound: true, data: { at: `${day}T09:00:00.000Z` } },
     trigger: { type: 'date', date: new Date(`${day}T09:00:00Z`), channelId: 'due-visits' },
   });
   expect(scheduleNotificationAsync.mock.calls).toEqual([

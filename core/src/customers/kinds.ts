@@ -7,6 +7,7 @@ import { titleOf, type Part } from './details';
 import { erasureRemains, mergeCustomers } from './erasure';
 import { customer, site, unit } from './records';
 import { mergeUnits } from './unitEdits';
+import { SYSTEMS } from './systems';
 
 /* These spreadsheets use the headings that the customer import reads. */
 
@@ -94,6 +95,12 @@ export const unitKind = defineKind({
         'Plate unreadable': body.plateUnreadable ? 'Yes' : null,
         Replaced: body.replacedBy?.on,
         ...mergedCell('unit', id, body, lookup),
+        System: body.system && SYSTEMS[body.system],
+        'Area served': body.areaServed,
+        'Capacity (kW)': body.capacityKw,
+        Installed: body.installedOn,
+        'Warranty marked registered': body.warrantyRegistered?.on,
+        'Warranty reference': body.warrantyRegistered?.reference,
       };
     },
   },

@@ -8,7 +8,7 @@ import type { Customer, ImportedDate, Unit } from './records';
 const OWN: Record<Part, readonly string[]> = {
   customer: ['postalAddress'],
   site: [],
-  unit: ['serviceMonths', 'booking', 'snooze'],
+  unit: ['serviceMonths', 'booking', 'snooze', 'warrantyRegistered'],
 };
 
 const lacks = (field: string, value: unknown): boolean =>

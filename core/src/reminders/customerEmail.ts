@@ -1,6 +1,7 @@
 import { formatDate } from '../dates/dates';
 import type { IsoDate } from '../records/common';
 import type { Company } from '../team/records';
+import { nextVisitOn } from './dueDates';
 import type { DueUnit } from './dueUnit';
 import { dueAtOnce, dutiesByDay, dutyNames, mayBeExempt } from './duties';
 import { counted, oneLine, unitDetail, unitName } from './wording';
@@ -26,8 +27,10 @@ export function customerEmail(
 ): { subject: string; body: string } {
   const [{ customer, address, bookedFor }] = units;
   const place = address.trim() && ` at ${oneLine(address)}`;
-  // A snooze is the firm's own business: the customer is told the real date.
-  const told = units.map((due) => ({ ...due, serviceOn: due.snoozedFrom ?? due.serviceOn }));
+  // A snooze and a warranty's registration are the firm's own business: the customer is told the real dates of visits.
+  const told = units
+    .filter(nextVisitOn)
+    .map((due) => ({ ...due, serviceOn: due.snoozedFrom ?? due.serviceOn, warrantyOn: null }));
   const booked = bookedFor && bookedFor >= today && units.every((due) => due.bookedFor === bookedFor);
   const checked = units.filter((due) => due.leakCheckOn);
   const contact = `reply to this email${company.phone && ` or call ${company.phone}`}`;

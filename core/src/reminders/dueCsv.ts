@@ -23,6 +23,7 @@ const COLUMNS: Record<string, (due: DueUnit, today: IsoDate) => CsvCell> = {
   'Snoozed until': (due) => due.snoozedFrom && due.serviceOn,
   'Asset reference': (due) => due.unit.assetRef ?? null,
   'F-Gas status': (due) => alertsOf(due).join('. '),
+  'Register warranty by': (due) => due.warrantyOn,
 };
 
 export function writeDueCsv(units: readonly DueUnit[], today: IsoDate): Uint8Array {

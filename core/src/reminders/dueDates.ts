@@ -6,9 +6,13 @@ import { standingImport } from './imported';
 import { legalDates, type LegalDates } from './legalDates';
 import { earliest } from './periods';
 import type { Visit } from './visits';
+import { warrantyOf, type WarrantyStanding } from './warranty';
 
 export type UnitPlans = Partial<
-  Pick<Unit, 'importedDue' | 'importedLeakCheck' | 'booking' | 'snooze' | 'retired' | 'replacedBy'>
+  Pick<
+    Unit,
+    'importedDue' | 'importedLeakCheck' | 'booking' | 'snooze' | 'retired' | 'replacedBy' | 'warrantyRegistered'
+  >
 >;
 
 export interface DueDates extends LegalDates {
@@ -17,26 +21,32 @@ export interface DueDates extends LegalDates {
   /** The service date itself, while it is snoozed. */
   snoozedFrom: IsoDate | null;
   bookedFor: IsoDate | null;
+  /** The maker's deadline for registering it, which takes no visit. */
+  warrantyOn: IsoDate | null;
 }
 
 export interface UnitDue extends DueDates {
   /** Whoever made the latest visit. */
   engineerId: Id | null;
+  warranty: WarrantyStanding;
   /** A stopped unit reminds of nothing. A retired one keeps its dates for when it is resumed. */
   stopped: { why: 'retired' | 'decommissioned' | 'replaced'; on: IsoDate; reason: string } | null;
 }
 
-type Dates = Omit<DueDates, 'snoozedFrom' | 'bookedFor'>;
+type Dates = Omit<DueDates, 'snoozedFrom' | 'bookedFor' | 'warrantyOn'>;
 
 const NO_DATES: Dates = { serviceOn: null, leakCheckOn: null, repairOn: null, recheckOn: null, doubts: [] };
 
-export function nextDueOn({ serviceOn, leakCheckOn, repairOn, recheckOn }: Omit<Dates, 'doubts'>): IsoDate | null {
+export function nextVisitOn({ serviceOn, leakCheckOn, repairOn, recheckOn }: Omit<Dates, 'doubts'>): IsoDate | null {
   return earliest(serviceOn, leakCheckOn, repairOn, recheckOn);
 }
 
+export const nextDueOn = (dates: Omit<Dates, 'doubts'> & Pick<DueDates, 'warrantyOn'>): IsoDate | null =>
+  earliest(nextVisitOn(dates), dates.warrantyOn);
+
 /** The date that a booking is made against. Snoozing leaves it alone. */
 export function bookableDate(dates: DueDates): IsoDate | null {
-  return nextDueOn({ ...dates, serviceOn: dates.snoozedFrom ?? dates.serviceOn });
+  return nextVisitOn({ ...dates, serviceOn: dates.snoozedFrom ?? dates.serviceOn });
 }
 
 export type SnoozeSpan = { days: number } | { months: number };
@@ -94,8 +104,12 @@ function stoppage(history: readonly Visit[], { retired, replacedBy }: UnitPlans)
 export function dueDates(need: LeakCheckNeed, history: readonly Visit[], plans: UnitPlans): UnitDue {
   const dates = plans.replacedBy ? NO_DATES : datesOf(need, history, plans);
   const until = plans.snooze?.dueOn === dates.serviceOn ? plans.snooze.until : null;
+  const inService = history.slice(history.findLastIndex((visit) => visit.decommissioned) + 1);
+  const warranty = warrantyOf(inService, plans.warrantyRegistered);
   return {
     ...dates,
+    warranty,
+    warrantyOn: plans.replacedBy ? null : warranty.registerBy,
     serviceOn: until ?? dates.serviceOn,
     snoozedFrom: until && dates.serviceOn,
     bookedFor: bookedFor(need, history, plans, dates),

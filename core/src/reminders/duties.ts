@@ -6,7 +6,7 @@ import type { Doubt } from './legalDates';
 import { AT_ONCE, earliest } from './periods';
 
 export interface Duty {
-  kind: 'service' | 'leakCheck' | 'repair' | 'recheck';
+  kind: 'service' | 'leakCheck' | 'repair' | 'recheck' | 'warranty';
   label: string;
   on: IsoDate;
   /** Set by the F-Gas rules. */
@@ -14,22 +14,23 @@ export interface Duty {
 }
 
 /** What a unit is due for, soonest first. */
-export function dutiesOf({ serviceOn, leakCheckOn, repairOn, recheckOn }: DueDates): Duty[] {
+export function dutiesOf({ serviceOn, leakCheckOn, repairOn, recheckOn, warrantyOn }: DueDates): Duty[] {
   const duties: Duty[] = [];
   if (serviceOn) duties.push({ kind: 'service', label: 'Service', on: serviceOn, legal: false });
   if (leakCheckOn) duties.push({ kind: 'leakCheck', label: 'Leak check', on: leakCheckOn, legal: true });
   if (repairOn) duties.push({ kind: 'repair', label: 'Leak repair', on: repairOn, legal: true });
   // Where no leak checks are needed, a recheck is good practice.
   if (recheckOn) duties.push({ kind: 'recheck', label: 'Repair recheck', on: recheckOn, legal: leakCheckOn !== null });
+  if (warrantyOn) duties.push({ kind: 'warranty', label: 'Warranty registration', on: warrantyOn, legal: false });
   return duties.sort((a, b) => Number(a.on > b.on) - Number(a.on < b.on));
 }
 
-/** The same, with those that share a day together. */
+/** The same, with those that one visit would meet together. */
 export function dutiesByDay(dates: DueDates): [Duty, ...Duty[]][] {
   const days: [Duty, ...Duty[]][] = [];
   for (const duty of dutiesOf(dates)) {
     const last = days.at(-1);
-    if (last?.[0].on === duty.on) last.push(duty);
+    if (last?.[0].on === duty.on && duty.kind !== 'warranty') last.push(duty);
     else days.push([duty]);
   }
   return days;

@@ -1,6 +1,7 @@
 import { formatDate } from '../dates/dates';
 import type { Id, Instant, IsoDate } from '../records/common';
 import type { Job } from '../jobs/records';
+import { nextVisitOn } from './dueDates';
 import type { DueUnit } from './dueUnit';
 import { alertsOf, dutiesByDay, dutyNames, mayBeExempt } from './duties';
 import { dayOf } from './periods';
@@ -31,7 +32,10 @@ export function dueEvents(due: DueUnit, today: IsoDate): CalendarEvent[] {
       due.customer.phone,
       ...alertsOf(due),
       duties.some(({ legal }) => legal) && !mayBeExempt(due) && 'Legal deadline under the F-Gas regulations.',
-      duties[0].on === due.dueOn && due.bookedFor && `Booked for ${formatDate(due.bookedFor)}.`,
+      duties[0].kind !== 'warranty' &&
+        duties[0].on === nextVisitOn(due) &&
+        due.bookedFor &&
+        `Booked for ${formatDate(due.bookedFor)}.`,
     ),
     when: { day: dayOf(duties[0].on, today) },
   }));

@@ -23,7 +23,7 @@ function describe({ at, ids, dueThatDay }: Reminder, isLast: boolean): DueNotifi
   const inNotice = `due in ${NOTICE_DAYS} days`;
   const title = dueThatDay > 0 ? `${counted(dueThatDay, 'unit')} due today` : `${counted(ahead, 'unit')} ${inNotice}`;
   const more = dueThatDay > 0 && ahead > 0 ? `${ahead} more ${inNotice}. ` : '';
-  const next = isLast ? 'Open the app now to keep reminders coming.' : 'Tap to see who to visit.';
+  const next = isLast ? 'Open the app now to keep reminders coming.' : 'Tap to see what is due.';
   return { day: localDate(at), at: at.toISOString(), title, body: more + next };
 }
 

@@ -46,7 +46,7 @@ test('a snoozed service reminds only when the snooze ends', () => {
 test('says how many are due and when', () => {
   const items = ['2027-01-10', '2027-01-24', '2027-01-24'].map((dueOn, id) => ({ id: String(id), dueOn }));
   expect(planNotifications(items, NOON)).toMatchObject([
-    { day: '2027-01-10', title: '1 unit due today', body: '2 more due in 14 days. Tap to see who to visit.' },
+    { day: '2027-01-10', title: '1 unit due today', body: '2 more due in 14 days. Tap to see what is due.' },
     { day: '2027-01-24', title: '2 units due today' },
   ]);
 });

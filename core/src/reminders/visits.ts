@@ -1,5 +1,5 @@
 import { repairedLeak } from '../certificates/fgas/summary';
-import type { Certificate } from '../certificates/records';
+import type { Certificate, Warranty } from '../certificates/records';
 import { daysAfter, daysBetween } from '../dates/dates';
 import { ukDate } from '../dates/ukTime';
 import type { Id, Instant, IsoDate } from '../records/common';
@@ -24,6 +24,7 @@ export interface Visit {
   /** The interval that its certificate gave. */
   leakCheckMonths: number | null;
   decommissioned: boolean;
+  warranty?: Warranty;
   /** It was dated after the day of its issue, so nobody knows when it was. `on` is that day, and it meets no duty. */
   misdated: boolean;
 }
@@ -34,6 +35,7 @@ const DAYS_AHEAD = 1;
 /** `issuedAt` is by the server's clock. */
 export function visitOf(id: Id, certificate: Certificate, issuedAt?: Instant): Visit | null {
   const { visitDate, nextServiceDate, leakCheck, audit, updatedAt } = certificate;
+  const { years, reference, registerBy } = certificate.warranty;
   if (!visitDate) return null;
   const ahead = issuedAt ? Math.max(0, daysBetween(ukDate(issuedAt), visitDate)) : 0;
   const misdated = ahead > DAYS_AHEAD;
@@ -54,6 +56,7 @@ export function visitOf(id: Id, certificate: Certificate, issuedAt?: Instant): V
     leakCheckMonths: certificate.snapshot?.fgas.leakCheckMonths ?? null,
     decommissioned: certificate.decommissioned !== null && !misdated,
     misdated,
+    ...((years !== null || reference || registerBy) && { warranty: { years, reference, registerBy } }),
   };
 }
 

@@ -3,6 +3,8 @@ import type { Id, Instant, IsoDate } from '@hvac/core/records/common';
 import type { Unit } from '@hvac/core/customers/records';
 import { bookableDate, snoozedUntil, type SnoozeSpan } from '@hvac/core/reminders/dueDates';
 import type { DueUnit } from '@hvac/core/reminders/dueUnit';
+import { getSurvivor } from '../customers/survivors';
+import { RecordGone } from '../errors';
 import type { Records } from '../types';
 import { dueUnitsById } from './queries';
 import { issuedVisits } from './units';
@@ -47,4 +49,21 @@ export function stopReminding(records: Records, ids: readonly Id[], reason: stri
 
 export function resumeReminding(records: Records, id: Id): Promise<void> {
   return records.patch('unit', id, { retired: null });
+}
+
+/** Null takes the mark off. */
+export function registerWarranty(
+  records: Records,
+  ids: readonly Id[],
+  reference: string | null,
+  now: Date,
+): Promise<void> {
+  return records.transaction(async (writer) => {
+    for (const id of ids) {
+      const unit = await getSurvivor(writer, 'unit', id);
+      if (!unit) throw new RecordGone();
+      const on = unit.body.warrantyRegistered?.on ?? localDate(now);
+      await writer.patch('unit', unit.id, { warrantyRegistered: reference === null ? null : { reference, on } });
+    }
+  });
 }

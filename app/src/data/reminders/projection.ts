@@ -30,7 +30,7 @@ async function rederive(sql: Sql, touched: readonly Id[]): Promise<void> {
   const units = await presentUnits(all, unitIds);
   const byUnit = histories(await issuedVisits(all, unitIds));
   const rows = units.flatMap(({ id, siteId, serviceMonths, named, need, plans }) => {
-    const { stopped, doubts, ...due } = dueDates(need, byUnit.get(id) ?? [], plans);
+    const { stopped, doubts, warranty: _, ...due } = dueDates(need, byUnit.get(id) ?? [], plans);
     const dueOn = nextDueOn(due);
     if (stopped || !dueOn) return [];
     const [unit, leakCheckMonths] = [JSON.stringify(named), need.months];
@@ -46,7 +46,7 @@ async function rederive(sql: Sql, touched: readonly Id[]): Promise<void> {
 /** `due_units` holds a row for each unit that is to be reminded of. Records may arrive in any order. */
 export const dueProjection: Projection = {
   name: 'due',
-  version: 3,
+  version: 4,
   kinds: ['certificate', 'unit', 'site'],
   tables: ['due_visits', 'due_facts', 'due_units', 'due_revision'],
   schema: `
@@ -57,7 +57,7 @@ export const dueProjection: Projection = {
     CREATE TABLE due_units (
       id TEXT PRIMARY KEY, siteId TEXT NOT NULL, engineerId TEXT, dueOn TEXT NOT NULL,
       serviceOn TEXT, snoozedFrom TEXT, leakCheckOn TEXT, repairOn TEXT, recheckOn TEXT, bookedFor TEXT,
-      doubts TEXT NOT NULL, serviceMonths INTEGER, leakCheckMonths INTEGER, unit TEXT NOT NULL
+      warrantyOn TEXT, doubts TEXT NOT NULL, serviceMonths INTEGER, leakCheckMonths INTEGER, unit TEXT NOT NULL
     );
     CREATE INDEX due_units_site ON due_units (siteId);
     CREATE INDEX due_units_soonest ON due_units (

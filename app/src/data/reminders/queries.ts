@@ -37,7 +37,7 @@ function matching({ scope, period, remindedOn }: DueFilter, today: IsoDate): [wh
   return [
     `${IN_SCOPE} AND dueOn BETWEEN ?2 AND ?3 AND (?4 IS NULL OR serviceOn = ?4
       OR (serviceOn = ?5 AND snoozedFrom IS NULL) OR leakCheckOn IN (?4, ?5) OR recheckOn IN (?4, ?5)
-      OR julianday(?4) - julianday(repairOn) IN (${LEAK_REMINDER_DAYS.join()}))`,
+      OR warrantyOn IN (?4, ?5) OR julianday(?4) - julianday(repairOn) IN (${LEAK_REMINDER_DAYS.join()}))`,
     [scope, from, to, remindedOn, remindedOn && daysAfter(remindedOn, NOTICE_DAYS)],
   ];
 }
@@ -46,7 +46,7 @@ function matching({ scope, period, remindedOn }: DueFilter, today: IsoDate): [wh
 async function select(records: Reader, where: string, params: SqlValue[]): Promise<(DueUnit & { siteId: Id })[]> {
   const rows = await records.query<DueRow>(
     `SELECT due.id, siteId, dueOn, serviceOn, snoozedFrom, leakCheckOn, repairOn, recheckOn, bookedFor, doubts, unit,
-       ifnull(address, '') AS address, ifnull(name, 'Unknown customer') AS name,
+       warrantyOn, ifnull(address, '') AS address, ifnull(name, 'Unknown customer') AS name,
        ifnull(email, '') AS email, ifnull(phone, '') AS phone
      FROM due_units due LEFT JOIN sites ON sites.id = siteId LEFT JOIN customers ON customers.id = customerId
      WHERE ${where} ORDER BY +dueOn, siteId, unit, due.id`,
@@ -116,17 +116,19 @@ export async function dueOverview(records: Reader, scope: Scope, today: IsoDate)
 /** Every date from today on. One row, because thousands would each cross the bridge. */
 export async function dueItems(records: Reader, scope: Scope, today: IsoDate): Promise<DueItem[]> {
   const [row] = await records.query<{ units: string }>(
-    `SELECT json_group_array(json_array(id, serviceOn, snoozedFrom, leakCheckOn, recheckOn, repairOn)) AS units
-     FROM due_units WHERE ${IN_SCOPE} AND (serviceOn >= ?2 OR leakCheckOn >= ?2 OR recheckOn >= ?2 OR repairOn IS NOT NULL)`,
+    `SELECT json_group_array(json_array(id, serviceOn, snoozedFrom, leakCheckOn, recheckOn, repairOn, warrantyOn)) AS units
+     FROM due_units WHERE ${IN_SCOPE}
+       AND (serviceOn >= ?2 OR leakCheckOn >= ?2 OR recheckOn >= ?2 OR warrantyOn >= ?2 OR repairOn IS NOT NULL)`,
     [scope, today],
   );
   type Dated = IsoDate | null;
-  const units = JSON.parse(row?.units ?? '[]') as [Id, Dated, Dated, Dated, Dated, Dated][];
+  const units = JSON.parse(row?.units ?? '[]') as [Id, Dated, Dated, Dated, Dated, Dated, Dated][];
   const items: DueItem[] = [];
-  for (const [id, serviceOn, snoozedFrom, leakCheckOn, recheckOn, repairOn] of units) {
+  for (const [id, serviceOn, snoozedFrom, leakCheckOn, recheckOn, repairOn, warrantyOn] of units) {
     if (serviceOn) items.push({ id, dueOn: serviceOn, noNotice: snoozedFrom !== null });
     if (leakCheckOn && (snoozedFrom || leakCheckOn !== serviceOn)) items.push({ id, dueOn: leakCheckOn });
     if (recheckOn) items.push({ id, dueOn: recheckOn });
+    if (warrantyOn) items.push({ id, dueOn: warrantyOn });
     if (repairOn)
       items.push(...LEAK_REMINDER_DAYS.map((days) => ({ id, dueOn: daysAfter(repairOn, days), noNotice: true })));
   }

@@ -19,12 +19,12 @@ interface UnitFacts extends Pick<Unit, 'serviceMonths'> {
 export function factsOf(unit: Unit): UnitFacts {
   const { location, manufacturer, model, serial, plateUnreadable, assetRef, refrigerant, serviceMonths } = unit;
   const { typedGwp, factoryChargeGrams, additionalChargeGrams, hermetic, leakDetection } = unit;
-  const { importedDue, importedLeakCheck, booking, snooze, retired, replacedBy } = unit;
+  const { importedDue, importedLeakCheck, booking, snooze, retired, replacedBy, warrantyRegistered } = unit;
   return {
     serviceMonths,
     named: { location, manufacturer, model, serial, plateUnreadable, assetRef, refrigerant },
     gas: { refrigerant, typedGwp, factoryChargeGrams, additionalChargeGrams, hermetic, leakDetection },
-    plans: { importedDue, importedLeakCheck, booking, snooze, retired, replacedBy },
+    plans: { importedDue, importedLeakCheck, booking, snooze, retired, replacedBy, warrantyRegistered },
   };
 }
 

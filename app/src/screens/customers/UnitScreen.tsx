@@ -1,8 +1,10 @@
 import { fgasFacts } from '@hvac/core/certificates/fgas/facts';
+import { formatFigure } from '@hvac/core/certificates/quantities';
 import { titleOf } from '@hvac/core/customers/details';
 import { serialText, unitMarks } from '@hvac/core/customers/naming';
 import { formatDate } from '@hvac/core/dates/dates';
-import type { Component } from '@hvac/core/customers/records';
+import type { Component, Head } from '@hvac/core/customers/records';
+import { SYSTEMS } from '@hvac/core/customers/systems';
 import { oneLine, unitName } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '../../components/Button';
@@ -22,15 +24,19 @@ import { CertificateHistory } from './CertificateHistory';
 import { dotted } from './dotted';
 import { RecordMenu } from './RecordMenu';
 
-function componentFacts(components: readonly Component[], heading: string, first: number): Fact[] {
-  return components.map(({ model, serial, location }, index) => [
-    `${heading} ${index + first}`,
-    dotted(location, model, serial),
+function componentFacts(components: readonly (Component & Partial<Head>)[], heading: string, first: number): Fact[] {
+  return components.map(({ tag, model, serial, location, address }, index) => [
+    tag || `${heading} ${index + first}`,
+    dotted(location, model, serial, address ? `Address ${address}` : ''),
   ]);
 }
 
 function EquipmentCard({ unit, site }: UnitDetail): ReactElement {
-  const components = [...componentFacts(unit.modules, 'Module', 2), ...componentFacts(unit.indoorUnits, 'Indoor', 1)];
+  const components = [
+    ...componentFacts(unit.modules, 'Module', 2),
+    ...componentFacts(unit.branchBoxes, 'Branch box', 1),
+    ...componentFacts(unit.indoorUnits, 'Indoor', 1),
+  ];
   return (
     <Card>
       <Facts
@@ -40,6 +46,10 @@ function EquipmentCard({ unit, site }: UnitDetail): ReactElement {
           ['Serial number', serialText(unit)],
           ['Asset reference', unit.assetRef],
           ['Location', unit.location],
+          ['System', unit.system && SYSTEMS[unit.system]],
+          ['Capacity', unit.capacityKw === null ? null : formatFigure(unit.capacityKw, 'kw')],
+          ['Area served', unit.areaServed],
+          ['Installed', unit.installedOn && formatDate(unit.installedOn)],
           ...fgasFacts(unit, site.region),
         ]}
       />

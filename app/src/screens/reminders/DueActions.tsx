@@ -1,3 +1,4 @@
+import { nextVisitOn } from '@hvac/core/reminders/dueDates';
 import { counted, unitDetail, unitName } from '@hvac/core/reminders/wording';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -9,8 +10,13 @@ import { useNav } from '../../navigation/useNav';
 import { callCustomer, emailCustomer } from '../../store/reminders/due';
 import { useReadOnly } from '../../store/team/readOnly';
 import { BookingForm, SnoozeForm, StopForm, type DueFormProps } from './DueForms';
+import { WarrantyForm } from './Warranty';
 
-const FORMS = { book: BookingForm, snooze: SnoozeForm, stop: StopForm };
+const RegisterForm = ({ units, onClose }: DueFormProps): ReactElement => (
+  <WarrantyForm ids={units.filter((due) => due.warrantyOn).map(({ id }) => id)} onClose={onClose} />
+);
+
+const FORMS = { book: BookingForm, snooze: SnoozeForm, stop: StopForm, register: RegisterForm };
 
 /** What can be done about one unit, or several at one site. The unit's own page needs no way to itself. */
 export function DueActions({ onUnitPage, ...props }: DueFormProps & { onUnitPage?: boolean }): ReactElement {
@@ -26,6 +32,7 @@ export function DueActions({ onUnitPage, ...props }: DueFormProps & { onUnitPage
   const [{ id, unit, customer }] = units;
   const alone = units.length === 1;
   const linked = alone && !onUnitPage;
+  const toVisit = units.some(nextVisitOn);
   const leaveFor = (go: () => void) => (): void => {
     onClose();
     go();
@@ -40,11 +47,16 @@ export function DueActions({ onUnitPage, ...props }: DueFormProps & { onUnitPage
       <Stack gap="sm">
         <Text variant="muted">{[customer.name, alone && unitDetail(unit)].filter(Boolean).join(' · ')}</Text>
         <MenuGroup>
+          {writable && !onUnitPage && units.some((due) => due.warrantyOn) && (
+            <MenuRow icon="verified" label="Mark warranty registered" onPress={() => setForm('register')} />
+          )}
           {customer.phone ? (
             <MenuRow icon="call" label={`Call ${customer.phone}`} onPress={() => callCustomer(customer.phone)} />
           ) : null}
-          <MenuRow icon="mail" label="Email a reminder" onPress={() => emailCustomer(units)} />
-          {writable && <MenuRow icon="event-available" label="Mark as booked" onPress={() => setForm('book')} />}
+          {toVisit && <MenuRow icon="mail" label="Email a reminder" onPress={() => emailCustomer(units)} />}
+          {writable && toVisit && (
+            <MenuRow icon="event-available" label="Mark as booked" onPress={() => setForm('book')} />
+          )}
           {writable && units.some((due) => due.serviceOn) && (
             <MenuRow icon="snooze" label="Snooze" onPress={() => setForm('snooze')} />
           )}

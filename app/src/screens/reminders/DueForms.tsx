@@ -1,6 +1,6 @@
 import { formatDate } from '@hvac/core/dates/dates';
 import type { IsoDate } from '@hvac/core/records/common';
-import { snoozedUntil, type SnoozeSpan } from '@hvac/core/reminders/dueDates';
+import { nextVisitOn, snoozedUntil, type SnoozeSpan } from '@hvac/core/reminders/dueDates';
 import { byWhen, legalDeadline } from '@hvac/core/reminders/duties';
 import { earliest } from '@hvac/core/reminders/periods';
 import type { ReactElement } from 'react';
@@ -46,9 +46,9 @@ async function finish(saving: Promise<void>, message: string, onClose: () => voi
 }
 
 export function BookingForm({ units, today, onClose }: DueFormProps): ReactElement {
-  const [{ bookedFor, dueOn }] = units;
+  const [first] = units;
   const { control, handleSubmit } = useForm<{ on: IsoDate | null }>({
-    defaultValues: { on: [bookedFor, dueOn].find((date) => date && date >= today) ?? today },
+    defaultValues: { on: [first.bookedFor, nextVisitOn(first)].find((date) => date && date >= today) ?? today },
   });
   const { field, fieldState } = useController({
     control,

@@ -22,9 +22,10 @@ export function dutyLines(due: DueDates, today: IsoDate): Line[] {
   const dates = dutiesByDay(due).map((duties): Line => {
     const legal = duties.some((duty) => duty.legal);
     const now = dueAtOnce(duties);
-    const when = now ? 'due now' : `${legal ? 'by ' : ''}${formatDate(duties[0].on)}`;
+    const warranty = duties[0].kind === 'warranty';
+    const when = now ? 'due now' : `${legal || warranty ? 'by ' : ''}${formatDate(duties[0].on)}`;
     return {
-      icon: legal ? 'gavel' : 'event',
+      icon: legal ? 'gavel' : warranty ? 'verified' : 'event',
       text: `${dutyNames(duties)} ${when}`,
       colour: now || duties[0].on < today ? colours.danger : colours.text,
     };

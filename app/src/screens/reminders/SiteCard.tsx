@@ -1,4 +1,5 @@
 import type { IsoDate } from '@hvac/core/records/common';
+import { nextVisitOn } from '@hvac/core/reminders/dueDates';
 import type { DueUnit } from '@hvac/core/reminders/dueUnit';
 import { howSoon, oneLine, unitDetail, unitName } from '@hvac/core/reminders/wording';
 import { memo, useState, type ReactElement } from 'react';
@@ -69,7 +70,9 @@ export const SiteCard = memo(function SiteCard({ group: { units, period }, today
         {customer.phone ? (
           <IconButton icon="call" label={`Call ${customer.name}`} onPress={() => callCustomer(customer.phone)} />
         ) : null}
-        <IconButton icon="mail" label={`Email ${customer.name}`} onPress={() => emailCustomer(units)} />
+        {units.some(nextVisitOn) && (
+          <IconButton icon="mail" label={`Email ${customer.name}`} onPress={() => emailCustomer(units)} />
+        )}
       </Row>
       {units.slice(0, shown).map((due) => (
         <UnitRow key={due.id} due={due} tone={PERIOD_LOOKS[period].tone} today={today} onOpen={onOpen} />

@@ -20,6 +20,7 @@ import { useUnitDue } from '../../store/reminders/unitDue';
 import { DueActions } from './DueActions';
 import { DutyLines } from './DutyLines';
 import { PERIOD_LOOKS } from './periodLooks';
+import { WarrantyCard } from './Warranty';
 
 function Stopped({ unitId, stopped }: { unitId: Id; stopped: NonNullable<UnitDue['stopped']> }): ReactElement {
   const readOnly = useReadOnly();
@@ -79,6 +80,7 @@ export function UnitDueDates({ unitId }: { unitId: Id }): ReactElement {
           )
         }
       </Loaded>
+      {live.data && <WarrantyCard id={live.data.id} warranty={live.data.due.warranty} />}
     </Section>
   );
 }

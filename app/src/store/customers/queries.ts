@@ -1,14 +1,12 @@
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
 import {
-  modelsLike,
   searchCustomers,
   sitesOf,
   unitIdByToken,
   unitsBySerial,
   unitsOf,
   type CustomerRow,
-  type KnownModel,
   type SiteRow,
   type UnitRow,
 } from '../../data/customers/queries';
@@ -33,10 +31,6 @@ export function useUnits(siteId: Id | null): Live<UnitRow[]> {
 }
 
 /** Up to three models seen before that begin with the text. */
-export function useKnownModels(text: string): KnownModel[] {
-  return useLive(['unit'], ({ records }) => modelsLike(records, text), [text]).data ?? [];
-}
-
 /** Units already on record with that serial, so that one is not entered twice. */
 export function useUnitsWithSerial(serial: string): UnitRow[] {
   return useLive(['unit'], ({ records }) => unitsBySerial(records, serial), [serial]).data ?? [];

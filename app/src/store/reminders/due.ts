@@ -3,7 +3,7 @@ import { customerEmail } from '@hvac/core/reminders/customerEmail';
 import type { SnoozeSpan } from '@hvac/core/reminders/dueDates';
 import type { DueUnit } from '@hvac/core/reminders/dueUnit';
 import { Linking } from 'react-native';
-import { book, resumeReminding, snooze, stopReminding } from '../../data/reminders/commands';
+import { book, registerWarranty, resumeReminding, snooze, stopReminding } from '../../data/reminders/commands';
 import { scopeOf, type Scope } from '../../data/reminders/counts';
 import { dueGroups, dueOverview } from '../../data/reminders/queries';
 import type { DueFilter, DueGroup, DueOverview } from '../../data/reminders/queries';
@@ -42,6 +42,9 @@ export const snoozeUnits = (units: Units, span: SnoozeSpan | null): Promise<void
 
 export const stopUnits = (units: Units, reason: string): Promise<void> =>
   stopReminding(getClient().records, idsOf(units), reason, getClient().clock.now());
+
+export const registerUnits = (ids: readonly Id[], reference: string | null): Promise<void> =>
+  registerWarranty(getClient().records, ids, reference, getClient().clock.now());
 
 export const resumeUnit = (id: Id): Promise<void> => resumeReminding(getClient().records, id);
 

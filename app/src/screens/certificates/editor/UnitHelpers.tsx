@@ -1,7 +1,6 @@
 import { withStored } from '@hvac/core/certificates/paths';
 import { withUnit } from '@hvac/core/certificates/subject';
 import type { Certificate } from '@hvac/core/certificates/records';
-import { formatKg } from '@hvac/core/certificates/fgas/format';
 import { COMMON_GASES, refrigerantName } from '@hvac/core/certificates/fgas/refrigerants';
 import { serialText } from '@hvac/core/customers/naming';
 import type { Equipment } from '@hvac/core/customers/records';
@@ -10,11 +9,10 @@ import { Chips } from '../../../components/Choice';
 import { Select } from '../../../components/Select';
 import type { UnitRow } from '../../../data/customers/queries';
 import { subjectEdit } from '../../../store/certificates/subject';
-import { useKnownModels, useUnits } from '../../../store/customers/queries';
+import { useUnits } from '../../../store/customers/queries';
 import { PlateScanButton } from '../../labels/PlateScanButton';
 import { useDraft, useEditor } from './context';
 import { PartQuestion, useRelink } from './Identity';
-import { Suggestion } from './Suggestion';
 
 const NEW = 'new';
 const MOST_CHIPS = 4;
@@ -54,32 +52,6 @@ export function ScanPlate(): ReactElement {
         change((draft) => ({ ...withDetails(draft, fields), photos: photo ? [...draft.photos, photo] : draft.photos }))
       }
     />
-  );
-}
-
-export function KnownModels(): ReactElement {
-  const { equipment, unitId } = useDraft();
-  const { change } = useEditor();
-  const wanted = !unitId && (equipment.refrigerant === '' || equipment.factoryChargeGrams === null);
-  const adds = (known: Partial<Equipment>): boolean =>
-    Object.entries(known).some(([key, value]) => value && value !== equipment[key as keyof Equipment]);
-  const models = useKnownModels(wanted ? equipment.model : '').filter(adds);
-  return (
-    <>
-      {models.map((known) => (
-        <Suggestion
-          key={known.model}
-          icon="history"
-          title={`Use ${known.model}`}
-          detail={listed(
-            known.manufacturer,
-            known.refrigerant,
-            known.factoryChargeGrams !== null && formatKg(known.factoryChargeGrams),
-          )}
-          onPress={() => change((draft) => withDetails(draft, known))}
-        />
-      ))}
-    </>
   );
 }
 

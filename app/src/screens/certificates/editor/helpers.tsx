@@ -6,13 +6,14 @@ import type { Entry } from './entries';
 import { NextService } from './FinishHelpers';
 import { NextQuestion } from './Identity';
 import { LeakCheckDue } from './LeakCheckDue';
+import { KnownModels, KnownRate, ModulesCharge } from './ModelHelpers';
 import { CylinderChoice, PartFromStock } from './StockHelpers';
-import { CommonGases, KnownModels, UnitQuestion } from './UnitHelpers';
 import { TestTimer } from './stages/TestTimer';
+import { CommonGases, UnitQuestion } from './UnitHelpers';
 
 /** A field's control, together with whatever fills it from the company's own records. */
 export function helperFor({ field, error }: Entry, control: ReactElement): ReactElement {
-  const [, lineId = ''] = field.path.split('.');
+  const [, lineId = '', runId = ''] = field.path.split('.');
   const is = (path: Path): boolean => field.path === path;
   if (is(`gasLines.${lineId}.cylinderNo`)) return <CylinderChoice lineId={lineId}>{control}</CylinderChoice>;
   if (is(`parts.${lineId}.description`)) return <PartFromStock lineId={lineId}>{control}</PartFromStock>;
@@ -25,6 +26,7 @@ export function helperFor({ field, error }: Entry, control: ReactElement): React
       {is('engineerSignature') && <NextQuestion />}
       {control}
       {timed && <TestTimer at={timed} />}
+      {is(`pipework.runs.${runId}.gramsPerMetre`) && <KnownRate runId={runId} />}
       {Beneath && <Beneath />}
     </>
   );
@@ -36,5 +38,6 @@ const BENEATH: Partial<Record<Path, () => ReactElement | null>> = {
   'equipment.model': KnownModels,
   'equipment.serial': UnitQuestion,
   'equipment.refrigerant': CommonGases,
+  'equipment.factoryChargeGrams': ModulesCharge,
   'leakCheck.result': LeakCheckDue,
 };
