@@ -12,6 +12,7 @@ import { rateFor } from './pipeRuns';
 import { formatFigure } from './quantities';
 import type { Certificate } from './records';
 import { printedValue } from './report';
+import { isHeld } from './stages/held';
 
 /* Fills a draft from what the company knows of its model. */
 
@@ -42,10 +43,11 @@ function withRows(draft: Certificate, facts: ModelFacts, newId: () => Id): Certi
 
 type Value = [path: PathTo<string | number>, value: string | number | null | undefined];
 
-function valuesFor({ equipment, pipework, type }: Certificate, facts: ModelFacts): Value[] {
+function valuesFor(draft: Certificate, facts: ModelFacts): Value[] {
+  const { equipment, pipework, type } = draft;
   const whole = hasItsModules(equipment, facts);
   const installed: Value[] = [
-    ['pressure.psBar', facts.psBar],
+    ['pressure.psBar', isHeld(draft) ? null : facts.psBar],
     ['pipework.prechargedM', facts.prechargedM],
     ...pipework.runs.map(({ id, liquidMm }): Value => [
       `pipework.runs.${id}.gramsPerMetre`,
@@ -137,7 +139,7 @@ export function offerText(draft: Certificate, facts: ModelFacts): string {
     refrigerant,
     whole && factoryChargeGrams !== null && formatKg(factoryChargeGrams),
     whole && capacityKw && formatFigure(capacityKw, 'kw'),
-    installing && psBar && `PS ${formatFigure(psBar, 'bar')}`,
+    installing && !isHeld(draft) && psBar && `PS ${formatFigure(psBar, 'bar')}`,
     installing && prechargedM && `${formatFigure(prechargedM, 'metres')} pre-charged`,
     installing && runs.length > 0 && `pipe sizes${runs.some((run) => run.gramsPerMetre) ? ' and rates' : ''}`,
   ]

@@ -25,7 +25,7 @@ export function dutyLines(due: DueDates, today: IsoDate): Line[] {
     const warranty = duties[0].kind === 'warranty';
     const when = now ? 'due now' : `${legal || warranty ? 'by ' : ''}${formatDate(duties[0].on)}`;
     return {
-      icon: legal ? 'gavel' : warranty ? 'verified' : 'event',
+      icon: legal ? 'gavel' : warranty ? 'assignment' : 'event',
       text: `${dutyNames(duties)} ${when}`,
       colour: now || duties[0].on < today ? colours.danger : colours.text,
     };

@@ -11,7 +11,7 @@ export function ReminderNotice(): ReactElement {
     <>
       {notificationsRefused && (
         <PermissionNotice needs="notifications" title="Reminders are off">
-          Allow notifications to be told 14 days before a visit is due, and on the day.
+          Allow notifications to be told 14 days before a visit is due, on the day, and when a timed test is up.
         </PermissionNotice>
       )}
       {notificationFailure && (
