@@ -14,12 +14,21 @@ interface Props extends FieldProps {
   value: Signature | null;
   /** For a member, who signs only as themselves. Anyone else types their name. */
   signerName?: string;
+  /** Filled in for a signer who has already been named. */
+  expectedName?: string;
   /** What the signer confirms, shown above the pad. */
   statement?: string;
   onChange(signature: Signature): void;
 }
 
-export function SignatureField({ value, signerName, statement, onChange, ...field }: Props): ReactElement {
+export function SignatureField({
+  value,
+  signerName,
+  expectedName = '',
+  statement,
+  onChange,
+  ...field
+}: Props): ReactElement {
   const [signing, setSigning] = useState(false);
   const hint = value ? `${value.printedName} · ${formatInstant(value.signedAt)}` : field.hint;
   return (
@@ -47,7 +56,7 @@ export function SignatureField({ value, signerName, statement, onChange, ...fiel
         <SignatureScreen
           title={field.label}
           signerName={signerName}
-          name={value?.printedName ?? ''}
+          name={value?.printedName ?? expectedName}
           statement={statement}
           onClose={() => setSigning(false)}
           onSigned={(signature) => {

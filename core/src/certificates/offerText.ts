@@ -6,6 +6,7 @@ import { fieldName, sectionsOf } from './form';
 import { usingOffer } from './offering';
 import type { Offer } from './offers';
 import type { Certificate, PressureRecord } from './records';
+import { STAGE_TITLES, STAGES } from './stages/stages';
 
 function placed(certificate: Certificate, path: string): { field: Field; name: string } | undefined {
   return sectionsOf(certificate)
@@ -39,6 +40,14 @@ export function describeOffer(certificate: Certificate, offer: Offer): { name: s
     return { name: 'Signed pressure test', text: `Signed by ${signatures.engineer.printedName}` };
   }
   const used = usingOffer(certificate, offer);
+  const stage = STAGES.find((key) => path === `stages.${key}.doneOn`);
+  if (stage) {
+    const { doneOn, engineer } = used.stages[stage];
+    return {
+      name: STAGE_TITLES[stage],
+      text: doneOn && engineer ? `${engineer.displayName}, ${formatDate(doneOn)}` : 'Blank',
+    };
+  }
   const found = placed(used, path);
   if (found) return { name: found.name, text: typed[path] ?? (fieldText(used, found.field, values[path]) || 'Blank') };
   const name = fieldLabel(path.slice(path.lastIndexOf('.') + 1));

@@ -9,9 +9,9 @@ import { documentEngine } from '../../store/documents/documents';
 import { useStoppableWork } from '../../components/useStoppableWork';
 
 const ACTIONS = [
-  { command: 'savePdf', label: 'Save PDF', icon: 'download' },
-  { command: 'sharePdf', label: 'Share', icon: 'share' },
-  { command: 'printPdf', label: 'Print', icon: 'print' },
+  { command: 'savePdf', label: 'Save PDF', ofRecord: 'Save record', icon: 'download' },
+  { command: 'sharePdf', label: 'Share', ofRecord: 'Share record', icon: 'share' },
+  { command: 'printPdf', label: 'Print', ofRecord: 'Print record', icon: 'print' },
 ] as const;
 
 /** With `recordId`, they act on that signed pressure test of the certificate's. */
@@ -20,11 +20,12 @@ export function DocumentActions({ id, recordId }: { id: Id; recordId?: Id }): Re
   return (
     <Stack gap="sm">
       <Row wrap>
-        {ACTIONS.map(({ command, ...button }) => (
+        {ACTIONS.map(({ command, label, ofRecord, icon }) => (
           <Button
             key={command}
             variant="outline"
-            {...button}
+            icon={icon}
+            label={recordId ? ofRecord : label}
             disabled={busy}
             style={styles.action}
             onPress={() => run(async (onProgress) => (await documentEngine())[command](id, onProgress, recordId))}

@@ -37,7 +37,7 @@ export function PressureRecordCard({ certificateId, record, children }: Props): 
         <Button
           variant="outline"
           icon="mail"
-          label="Email the record"
+          label="Email record"
           onPress={() => nav.go('EmailCertificates', { ids: [certificateId], recordId: id })}
         />
       )}

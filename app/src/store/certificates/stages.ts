@@ -1,5 +1,6 @@
 import { personOf } from '@hvac/core/certificates/people';
 import type { Certificate, Person } from '@hvac/core/certificates/records';
+import { isHeld } from '@hvac/core/certificates/stages/held';
 import { signPressureTest, withdrawPressureTest, type Signing } from '@hvac/core/certificates/stages/signing';
 import type { Id } from '@hvac/core/records/common';
 import { same } from '@hvac/core/records/merging';
@@ -20,12 +21,12 @@ export function usePeople(): Live<Person[]> {
   );
 }
 
-/** `seen` is the test as its signers read it. */
+/** `seen` is the test as its signers read it. False if the user kept the draft as it was. */
 export async function signTest(
-  { change, saved }: Editing,
+  { get, change, saved }: Editing,
   seen: Certificate['pressure'],
   signed: Pick<Signing, 'doneOn' | 'engineer' | 'witness'>,
-): Promise<void> {
+): Promise<boolean> {
   const { records, companyId, newId } = getClient();
   const company = (await records.get('company', companyId))?.body;
   if (!company) throw new Error('The company’s details are not on this device. Connect, then try again.');
@@ -35,6 +36,7 @@ export async function signTest(
     throw new Error('The test has just been changed on another device. Close this, check it and sign again.');
   });
   await saved();
+  return isHeld(get());
 }
 
 export async function withdrawTest({ change, saved }: Editing, id: Id, reason: string): Promise<void> {

@@ -2,6 +2,7 @@ import { serialText } from '../../customers/naming';
 import { formatDate } from '../../dates/dates';
 import { formatUkTime } from '../../dates/ukTime';
 import type { IsoDate } from '../../records/common';
+import { when } from '../fields';
 import type { Certificate, Person, Signature } from '../records';
 import { reportOf } from '../report';
 import { failedTests } from '../sections/tests';
@@ -52,7 +53,7 @@ export function recordWording(draft: Certificate, signed: Signed): Wording {
     result: { kind: failed ? 'fail' : 'pass', label: 'Pressure test', value: failed ? 'Fail' : 'Pass' },
     glance: [
       { label: 'Test date', value: formatDate(signed.doneOn) },
-      { label: 'Witnessed', value: signed.witness ? 'Yes' : pressure.witness ? 'Named, not signed' : 'No' },
+      ...when(signed.witness, { label: 'Witnessed', value: 'Yes' }),
     ],
     notices: [
       {

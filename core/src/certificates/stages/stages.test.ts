@@ -137,7 +137,9 @@ describe('stages', () => {
       sam,
       '2027-01-05',
     ]);
-    expect(offers).toHaveLength(1);
+    expect(offers.map((offer) => describeOffer(base, offer))).toEqual([
+      { name: 'Charging', text: 'Raj Patel, 4 Jan 2027' },
+    ]);
   });
 
   test('gas keeps the time that it was charged, whichever side of the visit date that falls', () => {

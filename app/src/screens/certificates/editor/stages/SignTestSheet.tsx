@@ -14,7 +14,14 @@ import { useEditor } from '../context';
 import { TestFigures } from './TestFigures';
 import { WorkDay } from './WorkDay';
 
-function Signing({ name, signerName }: { name: 'engineer' | 'witness'; signerName?: string }): ReactElement {
+function Signing({
+  name,
+  ...names
+}: {
+  name: 'engineer' | 'witness';
+  signerName?: string;
+  expectedName?: string;
+}): ReactElement {
   const isEngineer = name === 'engineer';
   const { field, fieldState } = useController({ name, rules: { required: isEngineer && 'A signature is needed' } });
   return (
@@ -23,7 +30,7 @@ function Signing({ name, signerName }: { name: 'engineer' | 'witness'; signerNam
       hint={isEngineer ? undefined : 'Optional'}
       error={fieldState.error?.message}
       value={field.value}
-      signerName={signerName}
+      {...names}
       statement={TEST_DECLARATIONS[name]}
       onChange={field.onChange}
     />
@@ -63,7 +70,7 @@ export function SignTestSheet({ signer, onClose }: { signer: Person; onClose(): 
       )}
       <WorkDay label="Test date" />
       <Signing name="engineer" signerName={signer.displayName} />
-      <Signing name="witness" />
+      <Signing name="witness" expectedName={seen.pressure.witness} />
     </FormSheet>
   );
 }

@@ -10,7 +10,7 @@ import {
 } from '@hvac/core/certificates/stages/timers';
 import type { RunningTimer, TimedPath } from '@hvac/core/certificates/stages/timers';
 import { formatInstant } from '@hvac/core/dates/dates';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../../components/Button';
 import { Inset, Row } from '../../../../components/Layout';
@@ -72,28 +72,32 @@ function Running({ at, memberId, endsAt }: RunningTimer): ReactElement {
       </Text>
       <Button icon="timer-off" label="Finish now" onPress={() => save((draft) => finishTimer(draft, at, now()))} />
       <Row spread wrap>
-        <Button variant="link" label="Change length" onPress={changeLength} />
+        <Button variant="link" label="Change" onPress={changeLength} />
         <Button variant="link" label="Cancel timer" onPress={cancel} />
       </Row>
     </Inset>
   );
 }
 
-/** Stands under a test's duration until the test has a result. */
+/** Stands under the duration of a test that has no result yet. */
 export function TestTimer({ at }: { at: TimedPath }): ReactElement | null {
   const { get } = useEditor();
   const save = useSave();
   const draft = useDraft();
   const test = timedTests(draft).find((each) => each.at === at);
   const running = test && timerOf(test);
+  // A button that went as the result was typed would move Pass and Fail under the finger.
+  const [wasOver] = useState(test?.isOver);
   if (running) return <Running {...running} />;
-  if (!test || test.isOver || test.startedAt || draft.corrects) return null;
+  if (!test || (wasOver && test.isOver) || test.startedAt || draft.corrects) return null;
   async function start(): Promise<void> {
     const minutes = await askLength(at, timedTests(get()).find((each) => each.at === at)?.minutes ?? null);
     if (minutes) await save((latest) => startTimer(latest, at, { memberId: getClient().memberId, minutes }, now()));
   }
   const label = at === 'vacuum' ? 'Start timing the hold' : 'Start timing the test';
-  return <Button variant="link" icon="timer" label={label} onPress={start} style={styles.start} />;
+  return (
+    <Button variant="link" icon="timer" label={label} disabled={test.isOver} onPress={start} style={styles.start} />
+  );
 }
 
 const styles = StyleSheet.create({ start: { alignSelf: 'flex-end', marginVertical: -space.sm } });

@@ -19,6 +19,7 @@ import { MenuGroup, MenuRow } from '../../../../components/Menu';
 import { Notice } from '../../../../components/Notice';
 import { usePeople } from '../../../../store/certificates/stages';
 import { getClient } from '../../../../store/client';
+import { toast } from '../../../../store/feedback';
 import { useDraft, useEditor } from '../context';
 import { WorkDay } from './WorkDay';
 
@@ -97,8 +98,11 @@ export function WhoDidTheWork(): ReactElement | null {
               detail={[line.person?.displayName ?? 'Not named', line.doneOn && formatDate(line.doneOn)]
                 .filter(Boolean)
                 .join(' · ')}
-              disabled={held}
-              onPress={() => setChanging(line)}
+              onPress={() =>
+                held
+                  ? toast('This is as it was signed. To change it, withdraw the signed test.', 'info')
+                  : setChanging(line)
+              }
             />
           );
         })}
