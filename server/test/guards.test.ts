@@ -59,6 +59,7 @@ describe('settings', () => {
     await expect(ownServer({ PORT: String(first.port) })).rejects.toThrow('another program is using it');
     await expect(ownServer({ WEB_DIR: DATA_DIR })).rejects.toThrow('no index.html');
     await sql`insert into kysely_migration values ('999-later', '2030-01-01T00:00:00Z')`.execute(first.context.db);
+    await first.close();
     await expect(ownServer({ DATA_DIR })).rejects.toThrow('newer release');
   });
 });

@@ -47,7 +47,8 @@ export async function reconcile(tx: Transaction, incoming: readonly Accepted[], 
     const held = local.get(theirs.id);
     if (!held) plain.push(theirs);
     else if (held.acceptedOp === theirs.op && held.issue?.number === theirs.issue?.number) {
-      if (held.seq !== theirs.seq && !held.unsent) plain.push(theirs);
+      // A server that lost this write may have given it the same number at a later time. The time printed here stays.
+      if (held.seq !== theirs.seq && !held.unsent) plain.push({ ...theirs, issue: held.issue });
     } else if (!current && theirs.seq < (held.seq ?? 0) && !theirs.issue && !isLater(theirs, held)) continue;
     else if (held.issue) setAside.push({ version: theirs, reason: 'issuedChanged' });
     else if (!held.unsent && (hasTrait(held.kind, 'untracked') || isErased(theirs) || follows(theirs, held))) {
