@@ -18,6 +18,7 @@ export interface ModelVisit {
 export interface Gas {
   refrigerant: 'R410A' | 'R1234ze(E)';
   factoryChargeGrams: number | null;
+  additionalChargeGrams: number | null;
   hermetic: boolean;
   leakDetection: boolean;
 }
@@ -40,7 +41,7 @@ export function lawfulMonths(gas: Gas, region: string): number | null | 'unknown
   if (hfo && region === 'GB') return null;
   if (gas.factoryChargeGrams === null) return 'unknown';
   // Both scales have the same steps, in units of 5 t or of 1 kg of HFO.
-  const size = (gas.factoryChargeGrams / 1000) * (hfo ? 1 : 2.088 / 5);
+  const size = ((gas.factoryChargeGrams + (gas.additionalChargeGrams ?? 0)) / 1000) * (hfo ? 1 : 2.088 / 5);
   if (size < (gas.hermetic ? 2 : 1)) return null;
   return (size >= 100 ? 3 : size >= 10 ? 6 : 12) * (gas.leakDetection ? 2 : 1);
 }
@@ -58,9 +59,11 @@ export function expectedDue(unit: ModelUnit, happened: readonly ModelVisit[]) {
   const serviceOn = believed(unit.importedDue, last, last?.nextService)?.dueOn ?? last?.nextService ?? null;
 
   const law = lawfulMonths(unit, unit.region);
-  const known = typeof law === 'number';
+  // The gas that was added at installation may set an interval by itself.
+  const known = lawfulMonths({ ...unit, factoryChargeGrams: unit.factoryChargeGrams ?? 0 }, unit.region) as
+    number | null;
   const printed = visits.findLast((visit) => visit.printedMonths)?.printedMonths ?? 12;
-  const months = law === 'unknown' ? Math.min(12, printed) : law;
+  const months = law === 'unknown' ? Math.min(12, printed, known ?? 12) : law;
   const from = (day) => (day && months ? plusMonths(day, months) : null);
   const startUp = known && !check ? visits.find((visit) => visit.commissioning) : undefined;
   const file = believed(unit.importedLeakCheck, check ?? startUp, from(check?.on));
@@ -69,7 +72,7 @@ export function expectedDue(unit: ModelUnit, happened: readonly ModelVisit[]) {
   function leakCheckOn() {
     if (file) return soonest(file.dueOn, known && from(file.importedOn));
     if (law === null) return null;
-    if (check) return soonest(from(check.on), ...(known ? [] : services));
+    if (check) return soonest(from(check.on), ...(law === 'unknown' ? services : []));
     const { dueOn, importedOn } = unit.importedDue ?? {};
     return soonest(startUp?.on, from(visits[0]?.on), dueOn, known && from(importedOn), ...services) ?? NOW;
   }

@@ -1,43 +1,49 @@
-/* What really happened to one cylinder and one part. It shares no code with the app, and knows nothing of sync. */
+/* What really happened to a cylinder, and to a part. It shares no code with the app, and knows nothing of sync. */
 
 export interface GasFact {
   kind: 'draw' | 'refill' | 'weigh' | 'return';
   grams: number;
   time: number;
+  consignmentNote?: string;
 }
 
 export interface Visit {
-  /** Its latest certificate. */
-  id: string;
   state: 'draft' | 'issued' | 'discarded';
-  day: string;
+  on: string;
   /** When its lines were entered. */
   entered: number;
-  grams: number;
   qty: number;
 }
 
 export const startOfDay = (day: string) => new Date(`${day}T00:00`).getTime();
 
-export function timeOf({ day, entered }: Visit) {
-  const next = new Date(startOfDay(day));
+export function timeOf({ on, entered }: Visit) {
+  const next = new Date(startOfDay(on));
   return Math.min(entered, next.setDate(next.getDate() + 1) - 1);
 }
 
 const isCheckpoint = ({ kind }: GasFact) => kind === 'weigh' || kind === 'return';
-const drawOf = (visit: Visit): GasFact => ({ kind: 'draw', grams: visit.grams, time: timeOf(visit) });
 
-export class StockModel {
-  visits: Visit[] = [];
+export class CylinderModel<V extends Visit> {
   /** By movement id. A voided one is taken out. */
   movements = new Map<string, GasFact>();
-  counts: { qty: number; time: number }[] = [];
 
-  constructor(readonly opening: { grams: number; qty: number }) {}
+  /** `drawn` is what a visit takes out of this cylinder, so it is negative for gas that is recovered. */
+  constructor(
+    readonly opening: number,
+    private readonly all: readonly V[],
+    private readonly drawn: (visit: V) => number,
+  ) {}
+
+  private get visits() {
+    return this.all.filter((visit) => this.drawn(visit) !== 0);
+  }
+
+  drawOf = (visit: V): GasFact => ({ kind: 'draw', grams: this.drawn(visit), time: timeOf(visit) });
 
   /** The cylinder after each fact. */
   private history(facts: GasFact[]) {
-    let state = { grams: this.opening.grams, returned: false };
+    let state = { grams: this.opening, returned: false };
     return facts
       .toSorted((a, b) => a.time - b.time)
       .map((fact) => {
@@ -67,34 +73,42 @@ export class StockModel {
     return left >= 0 && period.every(({ grams }) => grams >= 0);
   }
 
-  private firm(except?: Visit) {
+  private firm(except?: V) {
     const kept = this.visits.filter((visit) => visit !== except && visit.state === 'issued');
-    return [...this.movements.values(), ...kept.map(drawOf)];
+    return [...this.movements.values(), ...kept.map(this.drawOf)];
   }
 
   /** The facts with those drafts that fit, taken in the order of the work. */
-  private withDrafts(facts: GasFact[], drafts: Visit[]) {
-    const inOrder = drafts.toSorted((a, b) => timeOf(a) - timeOf(b) || a.entered - b.entered).map(drawOf);
+  private withDrafts(facts: GasFact[], drafts: V[]) {
+    const inOrder = drafts.toSorted((a, b) => timeOf(a) - timeOf(b) || a.entered - b.entered).map(this.drawOf);
     return inOrder.reduce((all, draw) => (this.fitsAmong(draw, all) ? [...all, draw] : all), facts);
   }
 
   /** Whether a device that knows everything should issue this in place of `replacing`. Null when it may do either. */
-  fits(visit: Visit, replacing?: Visit) {
+  fits(visit: V, replacing?: V) {
+    if (this.drawn(visit) === 0) return true;
     const earlier = (other: Visit) => (timeOf(other) - timeOf(visit) || other.entered - visit.entered) < 0;
     const drafts = this.visits.filter((other) => other.state === 'draft' && other !== replacing && earlier(other));
-    return this.fitsAmong(drawOf(visit), this.withDrafts(this.firm(replacing), drafts));
+    return this.fitsAmong(this.drawOf(visit), this.withDrafts(this.firm(replacing), drafts));
   }
 
   get cylinder() {
     const drafts = this.visits.filter(({ state }) => state === 'draft');
-    const { grams = this.opening.grams, returned = false } =
-      this.history(this.withDrafts(this.firm(), drafts)).at(-1) ?? {};
+    const { grams = this.opening, returned = false } = this.history(this.withDrafts(this.firm(), drafts)).at(-1) ?? {};
     return { grams, returned };
   }
 
-  get qty() {
-    const { qty, time } = this.counts.at(-1) ?? { qty: this.opening.qty, time: -Infinity };
-    const since = this.visits.filter((visit) => visit.state !== 'discarded' && timeOf(visit) > time);
-    return since.reduce((left, visit) => left - visit.qty, qty);
+  /** The return that took away what was in the cylinder at that time. */
+  returnAfter(time: number) {
+    const history = this.history([...this.movements.values()]);
+    const lastHere = history.findLastIndex(({ fact, returned }) => fact.time < time && !returned);
+    return history.slice(lastHere + 1).find(({ fact }) => fact.kind === 'return')?.fact;
   }
+}
+
+/** The first count is the opening stock. */
+export function partsLeft(counts: readonly { qty: number; time: number }[], visits: readonly Visit[]) {
+  const { qty, time } = counts.at(-1);
+  const since = visits.filter((visit) => visit.state !== 'discarded' && timeOf(visit) > time);
+  return since.reduce((left, visit) => left - visit.qty, qty);
 }
