@@ -68,7 +68,7 @@ describe('hvac-cert open-backup', () => {
     ).toBe('40742c9e0528d24153a08a73197080b8563e3debf443c07a6170fef2823eaa9f');
     expect(String(read(/^Jobs.*Risk assessment\.txt$/))).toBe('Roof access by ladder');
     expect(String(read(/^Customers\.csv/))).toBe(
-      '\uFEFFCustomer,Email,Phone,Notes,Postal address,Merged into\r\nHarbour Dental,,,Typed with no signal,,\r\n',
+      '\uFEFFCustomer,Email,Phone,Notes,Correspondence address,Merged into\r\nHarbour Dental,,,Typed with no signal,,\r\n',
     );
     expect(String(read(/^Certificates\.csv/))).toContain('PC-2027-00001,Superseded by PC-2027-00002,Commissioning');
     expect(String(read(/^Cylinder movements/))).toContain('Received,9,');

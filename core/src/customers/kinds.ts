@@ -36,7 +36,7 @@ export const customerKind = defineKind({
       Email: body.email,
       Phone: body.phone,
       Notes: body.notes,
-      'Postal address': body.postalAddress,
+      'Correspondence address': body.postalAddress,
       ...mergedCell('customer', id, body, lookup),
     }),
   },

@@ -70,7 +70,9 @@ export function readAddress(addresses: Columns['addresses'], cell: (index: numbe
     for (const { index, part } of used) {
       const [first = ''] = cell(index).split(':::');
       const repeated = part !== 'street' && lines.some((line) => line.toLowerCase().endsWith(first.toLowerCase()));
-      if (repeated || (part === 'country' && HOME_COUNTRY.test(first))) continue;
+      // Our own Region column says whose rules apply.
+      const home = part === 'county' ? /^(?:GB|NI)$/.test(first) : part === 'country' && HOME_COUNTRY.test(first);
+      if (repeated || home) continue;
       lines.push(...first.split('\n').map((line) => line.replace(/^[ ,]+|[ ,]+$/g, '')));
     }
     // QuickBooks starts an address with the customer's name.

@@ -15,6 +15,7 @@ const UNIT = '(?:(?:outdoor|condenser|condensing|odu|ac)?(?:unit|equipment|asset
 const NUMBER = '(?:no|nos|num|number|numbers)?';
 const PHONE = `(?:phone|telephone|tel|landline)${NUMBER}`;
 const DUE = '(?:due)?(?:date|on|by)?';
+const CHARGE = '(?:refrigerant|gas)?charge(?:weight)?(?:kg|g)?';
 const VISIT = '(?:annual|ac)?(?:service|svc|visit|maintenance|ppm|inspection)';
 const LEAK_CHECK = '(?:statutory)?(?:(?:fgas)?leak(?:check|test|inspection)|fgas(?:check|test|inspection)?)';
 
@@ -39,14 +40,20 @@ const NAMES = {
     `${WHO}(?:mobile|mob|cell)(?:phone|tel)?${NUMBER}`,
     `(?:home|other|alt|office|daytime|business)?${PHONE}[23]?(?:value)?|ddinumber`,
   ],
+  /** A postal or billing address stands for the site when a file has no other. This one never does. */
+  postalAddress: ['correspondenceaddress'],
+  mergedInto: ['mergedinto'],
   siteName: ['(?:site|property|premises|building|branch)(?:name)?'],
   notes: ['(?:customer|client)?(?:notes?|comments?|remarks)'],
   manufacturer: [`${UNIT}(?:manufacturer|make|brand|mfr|mfg)`],
   model: [`${UNIT}model(?:name|${NUMBER})`, `makeandmodel|makemodel|equipment|unit|system`],
   serial: [`${UNIT}(?:serial${NUMBER}|sn|sno|serno)`, `indoor(?:unit)?serial${NUMBER}`],
+  assetRef: ['asset(?:ref|reference|tag|id|no|number)'],
   location: [`${UNIT}(?:location|position)|room|area|areaserved`],
   refrigerant: ['(?:refrigerant|gas)(?:type|gas)?'],
-  charge: ['(?:total|factory|system)?(?:refrigerant|gas)?charge(?:weight)?(?:kg|g)?|(?:refrigerant|gas)(?:kg|weight)'],
+  charge: [`(?:factory|system)?${CHARGE}|(?:refrigerant|gas)(?:kg|weight)`],
+  addedCharge: [`(?:additional|added|extra|trim|field)${CHARGE}`],
+  totalCharge: [`total${CHARGE}`],
   nextService: [
     `(?:dateof|date)?next${VISIT}${DUE}|${VISIT}(?:next)?due(?:date|on|by)?`,
     '(?:next|date)?due(?:date|on|by)?|nextdate|(?:renewal|reminder)(?:date)?',

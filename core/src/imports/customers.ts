@@ -13,13 +13,17 @@ export interface CustomerRow {
   email: string;
   phone: string;
   notes: string;
+  postalAddress: string;
   address: string;
   manufacturer: string;
   model: string;
   serial: string;
+  assetRef: string;
   location: string;
   refrigerant: string;
+  /** The whole charge, unless `addedGrams` gives the rest. */
   chargeGrams: Grams | null;
+  addedGrams: Grams | null;
   nextServiceOn: IsoDate | null;
   lastServiceOn: IsoDate | null;
   nextLeakCheckOn: IsoDate | null;
@@ -54,6 +58,17 @@ function looksMonthFirst({ rows, columns }: Table): boolean {
   const indexes = DATE_FIELDS.flatMap((field) => columns.fields[field] ?? []);
   const orders = rows.flatMap(({ cells }) => indexes.map((index) => readDate(cleanCell(cells[index] ?? '')).order));
   return orders.filter((order) => order === 'monthFirstOnly').length > 1 && !orders.includes('dayFirstOnly');
+}
+
+/** Any two of the three give the other. */
+function charges(
+  factory: Grams | null,
+  added: Grams | null,
+  total: Grams | null,
+): Pick<CustomerRow, 'chargeGrams' | 'addedGrams'> {
+  const chargeGrams = factory ?? (total && added && total > added ? total - added : total);
+  if (chargeGrams === null) return { chargeGrams, addedGrams: null };
+  return { chargeGrams, addedGrams: Math.max(added ?? 0, (total ?? 0) - chargeGrams) || null };
 }
 
 function readRow(
@@ -98,7 +113,12 @@ function readRow(
     report('It has no customer name, so it is not imported.');
     return null;
   }
+  if (text('mergedInto')) {
+    report(`It was merged into ${shown(text('mergedInto'))}, so it is not imported.`);
+    return null;
+  }
 
+  const grams = (field: Field): Grams | null => read(field, readChargeGrams);
   const street = readAddress(columns.addresses, cell, name);
   const siteKnown = site === name || street.toLowerCase().includes(site.toLowerCase());
   const contact = person || (columns.fields.name ?? []).map((index) => cell(index)).findLast(Boolean);
@@ -108,7 +128,7 @@ function readRow(
     model: text('model'),
     serial: read('serial', readSerial) ?? '',
     refrigerant: refrigerantName(text('refrigerant')),
-    chargeGrams: read('charge', readChargeGrams),
+    ...charges(grams('charge'), grams('addedCharge'), grams('totalCharge')),
     nextServiceOn: read('nextService', date),
     lastServiceOn: read('lastService', date),
     nextLeakCheckOn: read('nextLeakCheck', date),
@@ -119,8 +139,10 @@ function readRow(
     email: read('email', readEmail) ?? '',
     phone: read('phone', readPhone) ?? '',
     notes: [contact && contact !== name && `Contact: ${contact}`, notes].filter(Boolean).join('\n'),
+    postalAddress: read('postalAddress', (value) => ({ value })) ?? '',
     address: [siteKnown ? '' : site, street].filter(Boolean).join(', '),
     ...unit,
+    assetRef: text('assetRef'),
     location: text('location'),
     serviceMonths: read('interval', readMonths),
   };

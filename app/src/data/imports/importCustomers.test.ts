@@ -1,8 +1,12 @@
+import { totalChargeGrams } from '@hvac/core/certificates/fgas/status';
+import { customerKinds } from '@hvac/core/customers/kinds';
 import { readCustomerCsv } from '@hvac/core/imports/customers';
+import { writeCsv } from '@hvac/core/text/csv';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addUnits, serviceOf } from '../../../test/reminders/records';
 import { localClient } from '../../../test/support/localClient';
+import { mergeRecords } from '../customers/repairs';
 import { importCustomers, planImport } from './importCustomers';
 import { dueUnits } from '../reminders/queries';
 
@@ -105,4 +109,38 @@ test('importing any file a second time adds nothing', async () => {
     }),
     { numRuns: 1000 },
   );
+});
+
+test('the app’s own spreadsheets come back with the whole charge, and no site or unit too many', async () => {
+  const [from, client] = [await open(), await open()];
+  await run(from, ['Oak Dental,,1 Elm Rd,RXYQ,E1,', 'Oak Dental,,1 Elm Rd,RXYQ,E2,']);
+  const [{ id: customerId }] = await from.records.list('customer');
+  const [unit, twin] = await from.records.list('unit');
+  const facts = { factoryChargeGrams: 11_500, additionalChargeGrams: 14_000, assetRef: 'AC-07' };
+  await from.records.patch('customer', customerId, { postalAddress: 'PO Box 9\nYork' });
+  await from.records.patch('unit', unit.id, facts);
+  await mergeRecords(from.records, 'unit', twin.id, unit.id);
+
+  const records = (await Promise.all(customerKinds.map(({ kind }) => from.records.list(kind)))).flat();
+  const lookup = { body: (_, id) => records.find((each) => each.id === (id === twin.id ? unit.id : id))?.body };
+  for (const { kind, table } of customerKinds) {
+    const rows = records.filter((each) => each.kind === kind).map((each) => table.row(each, lookup));
+    const file = writeCsv([Object.keys(rows[0]), ...rows.map(Object.values)]);
+    await importCustomers(client, readCustomerCsv(Buffer.from(file)).rows);
+  }
+  expect(await client.records.list('customer')).toMatchObject([{ body: { postalAddress: 'PO Box 9\nYork' } }]);
+  expect(await client.records.list('site')).toMatchObject([{ body: { address: '1 Elm Rd' } }]);
+  expect(await client.records.list('unit')).toMatchObject([{ body: facts }]);
+});
+
+test.each([
+  ['Factory charge (kg),Additional charge (kg)', '11.5,14', 11_500],
+  ['Total charge (kg),Additional charge (kg)', '25.5,14', 11_500],
+  ['Factory charge (kg),Total charge (kg)', '11.5,25.5', 11_500],
+  ['Charge (kg)', '25.5', 25_500],
+])('%s: %s is 25.5 kg in all', async (headings, cells, factory) => {
+  const client = await open();
+  await run(client, [`Oak Dental,E1,${cells}`], `Customer,Serial,${headings}`);
+  const [{ body }] = await client.records.list('unit');
+  expect([body.factoryChargeGrams, totalChargeGrams(body)]).toEqual([factory, 25_500]);
 });

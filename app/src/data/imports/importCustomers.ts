@@ -120,7 +120,8 @@ export async function planImport(records: Reader, client: Importer, rows: readon
       create(customers, { name: linked[0].name, email: '', phone: '', notes: '' });
     for (const [index, row] of linked.entries()) {
       const customer = known[index] ?? shared;
-      if (!erased.has(customer.id)) fill(customers, customer, { email: row.email, phone: row.phone, notes: row.notes });
+      const { email, phone, notes, postalAddress } = row;
+      if (!erased.has(customer.id)) fill(customers, customer, { email, phone, notes, postalAddress });
       const unit = directory.unitWithSerial(customer.id, row.serial);
       if (unit) pool.reserve(unit);
       else if (row.address) siteOf(customer.id, row.address);
@@ -153,10 +154,12 @@ export async function planImport(records: Reader, client: Importer, rows: readon
       continue;
     }
     const unit = known ?? create(units, newUnit(client, siteOf(customerId, row.address).id, blankEquipment()));
-    const { manufacturer, model, serial, location, refrigerant, serviceMonths, chargeGrams } = row;
-    fill(units, unit, { manufacturer, model, serial, location, refrigerant, serviceMonths });
-    // A file's charge is the total, so it would count what was added twice.
-    if (!unit.body.additionalChargeGrams) fill(units, unit, { factoryChargeGrams: chargeGrams });
+    const { manufacturer, model, serial, assetRef, location, refrigerant, serviceMonths, chargeGrams, addedGrams } =
+      row;
+    fill(units, unit, { manufacturer, model, serial, assetRef, location, refrigerant, serviceMonths });
+    // A file's only charge is the total, so it would count what was added twice.
+    if (addedGrams || !unit.body.additionalChargeGrams) fill(units, unit, { factoryChargeGrams: chargeGrams });
+    if (unit.body.factoryChargeGrams === chargeGrams) fill(units, unit, { additionalChargeGrams: addedGrams });
     directory.addSerial(customerId, unit);
     firstLines.set(unit, row.line);
     if (bare) firstLines.set(bare, row.line);
