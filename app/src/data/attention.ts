@@ -22,7 +22,8 @@ export type Note =
   | { reason: 'revived' }
   /** The device holds records from a later release. It names none of them. */
   | { reason: 'updateNeeded' }
-  | ({ reason: 'clash' } & Clash)
+  /** With `merged`, one value was entered on a record that has been merged into this one. */
+  | ({ reason: 'clash'; merged?: true } & Clash)
   /** Set aside: `record` is as the server sent it, packed and in base64. */
   | { reason: 'unreadable' | 'newerSchema' | 'issuedChanged'; record: string };
 

@@ -36,6 +36,8 @@ export const SETTINGS = {
   resend: 'sync.resend',
   /** Issued certificates have arrived since their numbers were last checked for repeats. */
   newNumbers: 'sync.newNumbers',
+  /** Edits to merged records, which wait for the record that stays. */
+  lateEdits: 'sync.lateEdits',
 } as const;
 
 /** Commits what came from the server together with the cursor that it leads to, if any. */

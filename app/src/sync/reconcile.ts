@@ -12,6 +12,7 @@ import { acknowledge, heldOf, noteAccepted, type Accepted } from './accept';
 import { SETTINGS } from './context';
 import { heedDeletions, reviewDeletions } from './deletions';
 import { spreadErasures } from './erasures';
+import { carryLateEdits, noteLateEdit } from './lateEdits';
 import { applyResolution, noteMissed } from './resolve';
 
 export interface SetAside {
@@ -72,6 +73,7 @@ export async function reconcile(tx: Transaction, incoming: readonly Accepted[], 
   await reviewDeletions(tx, plain, local);
   await heedDeletions(tx, local);
   await spreadErasures(tx, incoming);
+  await carryLateEdits(tx, incoming);
   return setAside;
 }
 
@@ -96,6 +98,7 @@ async function settle(tx: Transaction, mine: Held, theirs: Accepted): Promise<vo
   // After a server restore several devices hold the lost version, and its author's settle the conflict.
   if (isErased(theirs) || follows(theirs, mine) || mine.author !== tx.options.memberId) return;
   await applyResolution(tx, mine, heldOf(theirs), resolutionOf(mine, theirs, ancestor ?? (await originalOf(tx, mine))));
+  await noteLateEdit(tx, mine, theirs, ancestor ?? undefined);
 }
 
 /** Two corrections that were started apart were both made from the certificate that they correct. */

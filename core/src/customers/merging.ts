@@ -1,3 +1,4 @@
+import { totalChargeGrams } from '../certificates/fgas/status';
 import { mergeLines } from '../text/mergeLines';
 import { changeLines, COMPONENT_LISTS, detailsOf, differing, isList, isUnset, pick, withRowChanges } from './details';
 import type { Details, Part } from './details';
@@ -14,7 +15,7 @@ const OWN: Record<Part, readonly string[]> = {
 const lacks = (field: string, value: unknown): boolean =>
   isUnset(value) || (field === 'serial' && isStandIn(value as string));
 
-const earlier = (...dates: (ImportedDate | null | undefined)[]): ImportedDate | null =>
+export const earlier = (...dates: (ImportedDate | null | undefined)[]): ImportedDate | null =>
   dates.flatMap((date) => date ?? []).sort((a, b) => a.dueOn.localeCompare(b.dueOn))[0] ?? null;
 
 function unitFields(kept: Unit, other: Unit, serial: string): Partial<Unit> {
@@ -22,8 +23,11 @@ function unitFields(kept: Unit, other: Unit, serial: string): Partial<Unit> {
     const known = withRowChanges(withRowChanges(kept[list], [], other[list]), [], kept[list]);
     return [list, known];
   });
+  // An imported factory charge is often the total, which already holds what was added.
+  const isTotal = kept.factoryChargeGrams !== null && kept.factoryChargeGrams === totalChargeGrams(other);
   return {
     ...Object.fromEntries(lists),
+    ...(isTotal && { additionalChargeGrams: kept.additionalChargeGrams }),
     plateUnreadable: isStandIn(serial) && (kept.plateUnreadable || other.plateUnreadable),
     importedDue: earlier(kept.importedDue, other.importedDue),
     importedLeakCheck: earlier(kept.importedLeakCheck, other.importedLeakCheck),

@@ -37,14 +37,16 @@ export interface PresentUnit extends UnitFacts {
 
 /** Those units as they are now, leaving out any that was merged away. */
 export async function presentUnits(all: Sql['all'], ids: readonly Id[]): Promise<PresentUnit[]> {
-  const rows = await all<{ id: Id; siteId: Id; region: Region; facts: string }>(
-    `SELECT due.id, siteId, ifnull(region, 'GB') AS region, facts
+  const rows = await all<{ id: Id; siteId: Id; region: Region; facts: string; successor: Id | null }>(
+    `SELECT due.id, siteId, ifnull(region, 'GB') AS region, facts, ${survivorSql('units.replacedBy')} AS successor
      FROM due_facts due JOIN units ON units.id = due.id LEFT JOIN sites ON sites.id = siteId
      WHERE due.id ${IN_LIST} AND due.id NOT IN (SELECT id FROM merged)`,
     [JSON.stringify(ids)],
   );
-  return rows.map(({ facts, ...row }) => {
+  return rows.map(({ facts, successor, ...row }) => {
     const unit = JSON.parse(facts) as UnitFacts;
+    // Merges on two devices can join a unit to its own replacement.
+    if (successor === row.id) unit.plans.replacedBy = null;
     return { ...row, ...unit, need: leakCheckNeed(unit.gas, row.region) };
   });
 }

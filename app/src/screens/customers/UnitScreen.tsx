@@ -16,6 +16,7 @@ import { Loaded } from '../../components/States';
 import type { UnitDetail } from '../../data/customers/details';
 import { useNav, useParams } from '../../navigation/useNav';
 import { useUnit } from '../../store/customers/records';
+import { useUnitDue } from '../../store/reminders/unitDue';
 import { useReadOnly } from '../../store/team/readOnly';
 import { UnitDueDates } from '../reminders/UnitDueDates';
 import { UnitQr } from '../labels/UnitQr';
@@ -31,7 +32,9 @@ function componentFacts(components: readonly (Component & Partial<Head>)[], head
   ]);
 }
 
-function EquipmentCard({ unit, site }: UnitDetail): ReactElement {
+function EquipmentCard({ id, unit, site }: UnitDetail): ReactElement {
+  const why = useUnitDue(id).data?.due.stopped?.why;
+  const gone = why === 'replaced' || why === 'decommissioned';
   const components = [
     ...componentFacts(unit.modules, 'Module', 2),
     ...componentFacts(unit.branchBoxes, 'Branch box', 1),
@@ -50,7 +53,7 @@ function EquipmentCard({ unit, site }: UnitDetail): ReactElement {
           ['Capacity', unit.capacityKw === null ? null : formatFigure(unit.capacityKw, 'kw')],
           ['Area served', unit.areaServed],
           ['Installed', unit.installedOn && formatDate(unit.installedOn)],
-          ...fgasFacts(unit, site.region),
+          ...fgasFacts(unit, site.region).filter(([label]) => !gone || label !== 'Leak checks'),
         ]}
       />
       {components.some(([, value]) => value) && (

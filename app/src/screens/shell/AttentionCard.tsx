@@ -78,6 +78,13 @@ const REASONS: Record<NamedItem['reason'], BadgeProps & { explanation: string }>
   },
 };
 
+const CLASH_WORDS = {
+  own: { kept: 'Mine', inUse: 'Mine, now in use', other: 'Theirs', keep: 'Keep mine', take: 'Use theirs' },
+  merged: { kept: 'One', inUse: 'Now in use', other: 'The other', keep: 'Keep it', take: 'Use the other' },
+};
+
+const wordsFor = (item: NamedItem): (typeof CLASH_WORDS)['own'] => CLASH_WORDS['merged' in item ? 'merged' : 'own'];
+
 const isStale = (item: NamedItem): boolean => item.reason === 'clash' && !same(item.now, item.kept);
 
 function Actions({ item }: { item: NamedItem }): ReactElement | null {
@@ -99,8 +106,8 @@ function Actions({ item }: { item: NamedItem }): ReactElement | null {
   if (item.reason === 'clash') {
     return (
       <Row>
-        {dismiss('Keep mine')}
-        <Button grow variant="outline" label="Use theirs" onPress={() => takeOtherValue(item)} />
+        {dismiss(wordsFor(item).keep)}
+        <Button grow variant="outline" label={wordsFor(item).take} onPress={() => takeOtherValue(item)} />
       </Row>
     );
   }
@@ -135,8 +142,8 @@ export function AttentionCard({ item }: { item: NamedItem }): ReactElement {
           <Text variant="label">{fieldLabel(item.field)}</Text>
           <Facts
             facts={[
-              [isStale(item) ? 'Mine' : 'Mine, now in use', valueText(item.kept) || 'Blank'],
-              ['Theirs', valueText(item.other) || 'Blank'],
+              [wordsFor(item)[isStale(item) ? 'kept' : 'inUse'], valueText(item.kept) || 'Blank'],
+              [wordsFor(item).other, valueText(item.other) || 'Blank'],
               ['Changed since to', isStale(item) ? valueText(item.now) || 'Blank' : null],
             ]}
           />

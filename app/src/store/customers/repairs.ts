@@ -54,7 +54,7 @@ export async function askToMerge({ part, id }: Subject, there: Place): Promise<b
   const paragraphs = [
     JOINED[part],
     erased && 'One has had its details erased, and that will cover both.',
-    clashes.length > 0 && ['They differ. This one’s come first:', ...clashes].join('\n'),
+    clashes.length > 0 && ['Where this one and the other differ:', ...clashes].join('\n'),
   ];
   const kept = await choose({
     title: `Merge with ${placeText(there, [part])}?`,

@@ -53,7 +53,8 @@ export function useUnitLabel(unitId: Id): Live<UnitLabel | null> {
   return useLive(
     ['unit', 'site', 'company'],
     async ({ records, companyId }) => {
-      const [unit, company] = await Promise.all([records.get('unit', unitId), records.get('company', companyId)]);
+      const unit = await getSurvivor(records, 'unit', unitId);
+      const company = await records.get('company', companyId);
       if (!unit || !company) return null;
       const region = (await getSurvivor(records, 'site', unit.body.siteId))?.body.region ?? 'GB';
       return {

@@ -1,0 +1,41 @@
+import { same, type Clash } from '../records/merging';
+import { BLANK, differing, isList, isUnset, pick, withRowChanges, type Details, type Part } from './details';
+import { earlier } from './merging';
+import type { Component, ImportedDate } from './records';
+
+/** An edit to a record by someone who did not yet know that it had been merged away. */
+export interface LateEdit {
+  before: Details;
+  after: Details;
+}
+
+/** A duplicate is often silenced, and that must not silence the real one. */
+const NOT_CARRIED = ['mergedInto', 'retired'];
+
+/** Null unless exactly one side merged the record away, and the other changed it. */
+export function lateEditOf(ancestor: Details, sides: readonly Details[]): LateEdit | null {
+  const [edited, ...others] = sides.filter(({ mergedInto }) => !mergedInto);
+  if (!edited || others.length > 0 || ancestor.mergedInto) return null;
+  const fields = differing(ancestor, edited).filter((field) => !NOT_CARRIED.includes(field));
+  return fields.length > 0 ? { before: pick(ancestor, fields), after: pick(edited, fields) } : null;
+}
+
+/**
+ * The edit as it would have been made on the record that stays. Where that holds a detail which the editor never saw,
+ * one of the two is offered. Of two charges the larger is used meanwhile, so that no legal date is late.
+ */
+export function carriedTo(part: Part, kept: Details, { before, after }: LateEdit): { body: Details; clashes: Clash[] } {
+  const body = { ...kept };
+  const clashes: Clash[] = [];
+  for (const field of differing(kept, after)) {
+    const [held, was, typed] = [kept, before, after].map((side) => side[field] ?? null);
+    const rows = [held, was, typed] as [Component[], Component[], Component[]];
+    body[field] = isList(field) ? withRowChanges(...rows) : typed;
+    if (field.startsWith('imported')) body[field] = earlier(held as ImportedDate, typed as ImportedDate);
+    if (isList(field) || !(field in BLANK[part]) || isUnset(held) || same(held, was)) continue;
+    const [used, other] = field.endsWith('Grams') && Number(held) > Number(typed) ? [held, typed] : [typed, held];
+    body[field] = used;
+    clashes.push({ field, kept: used, other });
+  }
+  return { body, clashes };
+}
