@@ -1,4 +1,5 @@
 import type { Certificate } from '@hvac/core/certificates/records';
+import { runningTimers } from '@hvac/core/certificates/stages/timers';
 import { LIMITS } from '@hvac/core/protocol/limits';
 import type { Id } from '@hvac/core/records/common';
 import { statusOf } from '@hvac/core/records/links';
@@ -6,14 +7,17 @@ import { ancestorOf, type Entry } from '../data/outbox';
 import type { Version } from '../data/versions';
 import type { Context } from './context';
 
-/** What colleagues rely on without opening a draft: whose it is, what it is for and what it takes from stock. */
+/** What colleagues rely on without opening a draft: whose it is, what it is for, what it takes from stock, and its signed and timed tests. */
 function outline({ kind, payload: { body }, readable }: Version): string | null {
   if (!readable || statusOf(kind, body) !== 'draft') return null;
-  const { engineerId, customerId, siteId, unitId, gasLines, parts } = body as Certificate;
+  const { engineerId, customerId, siteId, unitId, gasLines, parts, stages, pressureRecords } = body as Certificate;
   return JSON.stringify([
     [engineerId, customerId, siteId, unitId],
     gasLines.flatMap((line) => (line.cylinderId && line.grams ? [line.cylinderId, line.direction, line.grams] : [])),
     parts.flatMap(({ stockItemId, qty }) => (stockItemId && qty ? [stockItemId, qty] : [])),
+    stages.charging.doneOn,
+    pressureRecords.map(({ id, withdrawn }) => [id, withdrawn]),
+    runningTimers(body as Certificate),
   ]);
 }
 
