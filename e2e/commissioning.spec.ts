@@ -1,5 +1,5 @@
 import { button, chooseFiles, expectAccessible, field, picture, readyForOffline, tap, text } from './support/actions';
-import { fill, pick, signBoth, startCertificate, step, submitCertificate } from './support/editor';
+import { fill, fillRows, pick, signBoth, startCertificate, step, submitCertificate } from './support/editor';
 import { downloadEmail, downloadPdf } from './support/pdf';
 import { expect, test } from './support/test';
 
@@ -21,14 +21,16 @@ async function pipeRun(page, number, [liquid, gas, metres, rate]) {
 }
 
 async function indoorUnits(page, model, locations) {
-  await fill(page, { 'Indoor unit 1: Model': model });
-  for (const [index, location] of locations.entries()) {
-    if (index > 0) await tap(page, 'Add an indoor unit');
-    await fill(page, {
-      [`Indoor unit ${index + 1}: Serial number`]: `E${100 + index}`,
-      [`Indoor unit ${index + 1}: Location`]: location,
-    });
-  }
+  await tap(page, 'Add several');
+  await fill(page, { 'How many': locations.length, 'First tag': '', Model: model });
+  await tap(page, 'Save');
+  await fillRows(
+    page,
+    locations.map((location, index) => [
+      `Indoor unit ${index + 1}`,
+      { Room: location, 'Serial number': `E${100 + index}` },
+    ]),
+  );
 }
 
 test(
@@ -53,7 +55,11 @@ test(
       await expect(field(page, 'Serial number')).toHaveValue('J012345');
     });
     await fill(page, { 'Factory charge': '0,76' });
-    await indoorUnits(page, 'FTXM35R', ['Surgery']);
+    await fill(page, {
+      'Indoor unit 1: Model': 'FTXM35R',
+      'Indoor unit 1: Serial number': 'E100',
+      'Indoor unit 1: Location': 'Surgery',
+    });
 
     await tap(page, 'Next: Pipework');
     await pipeRun(page, 1, ['6.35', '9.52', 14, 20]);
@@ -209,12 +215,10 @@ test('a four-head multi-split in heating is issued, then corrected', async ({ pa
   await step(page, 'Readings');
   await pick(page, 'Mode', 'Heating');
   await fill(page, { Ambient: 4, 'Discharge pressure': 27, 'Liquid pipe': 38 });
-  for (const [index, room] of rooms.entries()) {
-    await fill(page, {
-      [`Indoor unit ${index + 1}, ${room}: Air on`]: 18,
-      [`Indoor unit ${index + 1}, ${room}: Air off`]: 41 + index,
-    });
-  }
+  await fillRows(
+    page,
+    rooms.map((room, index) => [`Indoor unit ${index + 1}, ${room}`, { 'Air on': 18, 'Air off': 41 + index }]),
+  );
   await step(page, 'Checks');
   await pick(page, 'Airflow and service clearances kept', 'Failed');
   await fill(page, { 'Airflow and service clearances kept: Note': 'Fence too close' });
@@ -239,7 +243,7 @@ test('a four-head multi-split in heating is issued, then corrected', async ({ pa
   await expect(text(page, 'Signatures cleared by an edit')).toBeVisible();
   expectRows(await downloadPdf(page), [
     'Siân Llŷr',
-    ...rooms.map((room, index) => `${index + 1} CTXM15R E${100 + index} ${room}`),
+    ...rooms.map((room, index) => `${room} CTXM15R E${100 + index}`),
     ...rooms.map((room, index) => `${index + 1}, ${room} 18 °C ${41 + index} °C`),
     '8 m + 11 m + 15 m + 12 m = 46 m',
     'Additional charge 0.32 kg',
@@ -322,12 +326,10 @@ test('a VRF with twelve indoor units and three liquid sizes', async ({ page, new
   await page.getByRole('checkbox', { name: 'Triple evacuation' }).click();
   await step(page, 'Readings');
   await fill(page, { 'Suction pressure': 8.3, 'Suction pipe': 12, 'Discharge pressure': 26, 'Liquid pipe': 37 });
-  for (const [index, office] of offices.entries()) {
-    await fill(page, {
-      [`Indoor unit ${index + 1}, ${office}: Air on`]: 22,
-      [`Indoor unit ${index + 1}, ${office}: Air off`]: 5 + index,
-    });
-  }
+  await fillRows(
+    page,
+    offices.map((office, index) => [`Indoor unit ${index + 1}, ${office}`, { 'Air on': 22, 'Air off': 5 + index }]),
+  );
   await pick(page, 'Supply', 'Three-phase');
   await fill(page, {
     'L1 voltage': 402,
@@ -344,7 +346,7 @@ test('a VRF with twelve indoor units and three liquid sizes', async ({ page, new
   await numbered(page, '00001');
   expectRows(await downloadPdf(page), [
     '2 RXYQ8U 7700398',
-    ...offices.map((office, index) => `${index + 1} FXZQ25A E${100 + index} ${office}`),
+    ...offices.map((office, index) => `${office} FXZQ25A E${100 + index}`),
     ...offices.map((office, index) => `${index + 1}, ${office} 22 °C ${5 + index} °C`),
     '30 m × 120 g/m = 3600 g',
     '40 m × 59 g/m = 2360 g',

@@ -13,6 +13,23 @@ export async function fill(page, values) {
   for (const [name, value] of Object.entries(values)) await field(page, name).fill(String(value));
 }
 
+/** On a phone, opens a row of a table, such as "Indoor unit 2" or "Branch box 1". */
+export function openRow(page, title) {
+  return page.getByRole('button', { name: new RegExp(`^${title},`) }).click();
+}
+
+/** Fills neighbouring rows down to the table's last, each given as its title and its values. */
+export async function fillRows(page, rows) {
+  await openRow(page, rows[0][0]);
+  for (const [title, values] of rows) {
+    for (const [label, value] of Object.entries(values)) await field(page, `${title}: ${label}`).fill(String(value));
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^(Next|Done)/ })
+      .click();
+  }
+}
+
 /** Taps one chip of a choice. */
 export function pick(page, name, option) {
   return page.getByRole('radiogroup', { name, exact: true }).getByRole('radio', { name: option, exact: true }).click();

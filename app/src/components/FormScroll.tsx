@@ -5,7 +5,7 @@ import { Platform, ScrollView, type ScrollViewProps, type View } from 'react-nat
 const FOOTROOM = 48;
 
 /** A scroll view that keeps the field being typed in above the keyboard, as a browser does unasked. */
-export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+export function FormScroll({ ref, onScroll, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const focused = useRef<View>(null);
@@ -36,14 +36,16 @@ export function FormScroll({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
       inView.current.height = nativeEvent.layout.height;
       reveal();
     },
-    onScroll({ nativeEvent }) {
-      inView.current.top = nativeEvent.contentOffset.y;
+    onScroll(event) {
+      inView.current.top = event.nativeEvent.contentOffset.y;
+      onScroll?.(event);
     },
   };
   return (
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
       {...(Platform.OS !== 'web' && following)}
       {...props}
     />

@@ -15,10 +15,11 @@ interface Props extends HeaderProps {
   /** False when the content is a list or fills the screen itself. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: () => void;
   children: ReactNode;
 }
 
-export function Screen({ top, footer, scroll = true, scrollRef, children, ...header }: Props): ReactElement {
+export function Screen({ top, footer, scroll = true, scrollRef, onScroll, children, ...header }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { aboveTabBar } = usePlacement();
   const edges = {
@@ -36,6 +37,8 @@ export function Screen({ top, footer, scroll = true, scrollRef, children, ...hea
         {scroll ? (
           <FormScroll
             ref={scrollRef}
+            onScroll={onScroll}
+            scrollEventThrottle={onScroll && 32}
             tabIndex={0}
             style={styles.page}
             contentContainerStyle={[surfaces.column, styles.content]}

@@ -1,4 +1,4 @@
-import { CameraView } from 'expo-camera';
+import { CameraView, type BarcodeType } from 'expo-camera';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import { colours, radius, space } from '../constants/theme';
@@ -14,16 +14,21 @@ export interface Shutter {
 
 export type CameraState = CameraAccess | 'opening' | 'live' | 'noReader';
 
+/** Those that hold a serial. A shop's EAN or UPC code names only the product. */
+const SERIAL_CODES: BarcodeType[] = ['code128', 'code39', 'code93', 'datamatrix', 'qr'];
+
 interface Props {
   /** With this, it reads QR codes through a square frame. Without, it frames a plate. */
   onQr?: (text: string) => void;
+  /** With this, it reads a plate's barcodes too. */
+  onBarcode?: (text: string) => void;
   onState?: (state: CameraState) => void;
   shutter?: Ref<Shutter>;
 }
 
-async function open(readsQr: boolean): Promise<CameraState> {
+async function open(readsCodes: boolean): Promise<CameraState> {
   const access = await openCamera().catch(() => 'missing' as const);
-  if (access !== 'granted' || !readsQr) return access;
+  if (access !== 'granted' || !readsCodes) return access;
   return loadQrReader().then(
     () => access,
     () => 'noReader',
@@ -31,22 +36,23 @@ async function open(readsQr: boolean): Promise<CameraState> {
 }
 
 /** The live camera with a frame and a torch, or else why there is none. Use `LazyViewfinder`. */
-export default function Viewfinder({ onQr, onState, shutter }: Props): ReactElement {
+export default function Viewfinder({ onQr, onBarcode, onState, shutter }: Props): ReactElement {
   const camera = useRef<CameraView>(null);
   const [state, setState] = useState<CameraState>('opening');
   const [torch, setTorch] = useState(false);
   const report = useEffectEvent(() => onState?.(state));
-  const readsQr = Boolean(onQr);
+  const onCode = onQr ?? onBarcode;
+  const readsCodes = Boolean(onCode);
 
   useEffect(() => {
     report();
-    if (state === 'opening') void open(readsQr).then(setState);
+    if (state === 'opening') void open(readsCodes).then(setState);
     if (state !== 'denied') return;
     const watch = AppState.addEventListener('change', async (now) => {
       if (now === 'active' && (await isCameraAllowed())) setState('opening');
     });
     return () => watch.remove();
-  }, [state, readsQr]);
+  }, [state, readsCodes]);
 
   useImperativeHandle(shutter, () => ({
     async take() {
@@ -70,7 +76,7 @@ export default function Viewfinder({ onQr, onState, shutter }: Props): ReactElem
       <Notice tone="warning" action={retry}>
         {state === 'missing'
           ? 'No camera is available. Connect one, or close any app that is using it.'
-          : 'The QR reader needs a connection the first time that it is used.'}
+          : `The ${onQr ? 'QR' : 'barcode'} reader needs a connection the first time that it is used.`}
       </Notice>
     );
   }
@@ -81,12 +87,12 @@ export default function Viewfinder({ onQr, onState, shutter }: Props): ReactElem
         style={StyleSheet.absoluteFill}
         facing="back"
         enableTorch={torch}
-        barcodeScannerSettings={onQr && { barcodeTypes: ['qr'] }}
-        onBarcodeScanned={onQr && (({ data }) => onQr(data))}
+        barcodeScannerSettings={onCode && { barcodeTypes: onQr ? ['qr'] : SERIAL_CODES }}
+        onBarcodeScanned={onCode && (({ data }) => onCode(data))}
         onCameraReady={() => setState((now) => (now === 'granted' ? 'live' : now))}
         onMountError={() => setState('missing')}
       />
-      <View style={[styles.frame, readsQr ? styles.square : styles.plate]} />
+      <View style={[styles.frame, onQr ? styles.square : styles.plate]} />
       <IconButton
         role="switch"
         aria-checked={torch}

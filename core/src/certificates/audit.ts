@@ -10,6 +10,7 @@ export const AUDIT_LABELS: Record<AuditEntry['action'], string> = {
   issued: 'Signed and issued',
   signaturesCleared: 'Signatures cleared by an edit',
   copied: 'Kept as a copy after a conflict',
+  handedOver: 'Prepared and handed over',
   reissued: 'Reissued under a new number',
   pressureSigned: 'Pressure test signed and locked',
   pressureWithdrawn: 'Signed pressure test withdrawn',
@@ -17,7 +18,7 @@ export const AUDIT_LABELS: Record<AuditEntry['action'], string> = {
 
 /** The entries that a trail can end with in each status, so that one cut short is noticed. */
 const LAST_ACTIONS: Record<CertificateStatus, readonly AuditEntry['action'][]> = {
-  draft: ['created', 'reopened', 'signaturesCleared', 'copied', 'pressureSigned', 'pressureWithdrawn'],
+  draft: ['created', 'reopened', 'signaturesCleared', 'copied', 'pressureSigned', 'pressureWithdrawn', 'handedOver'],
   pending: ['submitted'],
   rejected: ['rejected'],
   issued: ['approved', 'issued', 'reissued'],

@@ -94,7 +94,7 @@ describe('the additional charge and the gas added at installation', () => {
 });
 
 test('removing an indoor unit leaves the readings of the others where they were', () => {
-  const lines = printed(issued(press(vrfCertificate(), 'Remove indoor unit 1')), 'running');
+  const lines = printed(issued(press(vrfCertificate(), 'Remove indoor unit 1')), 'headReadings');
   expect(lines).toContain('1, Office 2 | 22 °C | 9.5 °C');
   expect(lines.filter((line) => line.includes('Office'))).toHaveLength(11);
 });

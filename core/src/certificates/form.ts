@@ -2,7 +2,7 @@ import type { Field, Group, Section } from './fields';
 import { checklistSection, findingsSection, partsSection } from './sections/checks';
 import { electricalSection } from './sections/electrical';
 import { outdoorSection } from './sections/equipment';
-import { indoorSection } from './sections/heads';
+import { boxesSection, headReadingsSection, indoorSection } from './sections/heads';
 import { startUpSection, warrantySection } from './sections/handover';
 import { chargeSection, pipeworkSection } from './sections/pipework';
 import { instrumentsSection, runningSection } from './sections/readings';
@@ -27,6 +27,7 @@ const SECTIONS = {
   job: jobSection,
   outdoor: outdoorSection,
   indoor: indoorSection,
+  boxes: boxesSection,
   pipework: pipeworkSection,
   charge: chargeSection,
   safety: safetySection,
@@ -37,6 +38,7 @@ const SECTIONS = {
   leakCheck: leakCheckSection,
   decommissioning: decommissioningSection,
   running: runningSection,
+  headReadings: headReadingsSection,
   electrical: electricalSection,
   startUp: startUpSection,
   instruments: instrumentsSection,
@@ -68,10 +70,10 @@ export type Step = keyof typeof STEP_TITLES;
 
 type Layout = Partial<Record<Step, readonly SectionKey[]>>;
 
-const OPENING: Layout = { customer: ['customer', 'site', 'visit', 'job'], unit: ['outdoor', 'indoor'] };
+const OPENING: Layout = { customer: ['customer', 'site', 'visit', 'job'], unit: ['outdoor', 'indoor', 'boxes'] };
 const CLOSING: Layout = { photos: ['photos'], sign: ['signatures'], finish: ['nextService'] };
 const CHECKS: readonly SectionKey[] = ['checklist', 'parts', 'findings'];
-const READINGS: readonly SectionKey[] = ['running', 'electrical', 'instruments'];
+const READINGS: readonly SectionKey[] = ['running', 'headReadings', 'electrical', 'instruments'];
 const SERVICE_GAS: readonly SectionKey[] = ['fgas', 'leakCheck', 'gas', 'decommissioning'];
 
 /** Each type's steps, in the order in which the work is done. */
@@ -85,7 +87,13 @@ const LAYOUTS: Record<CertificateType, Layout> = {
     checks: [...CHECKS, 'warranty'],
     ...CLOSING,
   },
-  serviceQuick: { ...OPENING, checks: CHECKS, readings: ['running'], refrigerant: SERVICE_GAS, ...CLOSING },
+  serviceQuick: {
+    ...OPENING,
+    checks: CHECKS,
+    readings: ['running', 'headReadings'],
+    refrigerant: SERVICE_GAS,
+    ...CLOSING,
+  },
   serviceFull: {
     ...OPENING,
     checks: CHECKS,

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { actor, issued, multiCertificate, signed, splitCertificate } from '../../test/certificates';
 import { enter, newId } from '../../test/editing';
 import { auditProblem } from './audit';
-import { blankCertificate, blankComponent, blankPipeRun } from './blank';
+import { blankCertificate, blankHead, blankPipeRun } from './blank';
 import { followThrough, readyToEdit, withoutSignatures } from './edit';
 import { withTypedFigure } from './figures';
 import { fieldsOf, sectionsOf } from './form';
@@ -196,7 +196,7 @@ describe('rows', () => {
 
   it('does not double the blank rows that format 1 gave each device', () => {
     const opened = (id) =>
-      set(blank, { 'equipment.indoorUnits': [blankComponent(id)], 'pipework.runs': [blankPipeRun(id)] });
+      set(blank, { 'equipment.indoorUnits': [blankHead(id)], 'pipework.runs': [blankPipeRun(id)] });
     const { equipment, pipework } = mergeDrafts(opened('a'), opened('b'), blank);
     expect([equipment.indoorUnits.length, pipework.runs.length]).toEqual([1, 1]);
   });

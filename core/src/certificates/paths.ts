@@ -37,16 +37,31 @@ export type ValueAt<At extends Path> = Within<Editable, At>;
 
 type Branch = Record<string, unknown>;
 
-function keyIn(node: unknown, segment: string): string {
+/** Each list's places by id. A certificate's lists are never changed in place. */
+const places = new WeakMap<object, Map<unknown, number>>();
+
+function keyIn(node: unknown, segment: string): string | number {
   if (!Array.isArray(node)) return segment;
-  const index = node.findIndex((item: Branch) => item.id === segment);
-  return index < 0 ? segment : String(index);
+  let byId = places.get(node);
+  if (!byId) places.set(node, (byId = new Map(node.map((item: Branch | null, index) => [item?.id, index]))));
+  return byId.get(segment) ?? segment;
+}
+
+const MOST_SPLIT = 20_000;
+const split = new Map<string, string[]>();
+
+/** Remembered, since validation reads every path of a large system several times. */
+function segmentsOf(path: string): string[] {
+  if (split.size > MOST_SPLIT) split.clear();
+  let segments = split.get(path);
+  if (!segments) split.set(path, (segments = path.split('.')));
+  return segments;
 }
 
 /** Null when the path's parent has gone. */
 export function valueAt<At extends Path>(certificate: Certificate, path: At): ValueAt<At> | null {
   let node: unknown = certificate;
-  for (const segment of path.split('.')) node = (node as Branch | null)?.[keyIn(node, segment)];
+  for (const segment of segmentsOf(path)) node = (node as Branch | null)?.[keyIn(node, segment)];
   return (node ?? null) as ValueAt<At> | null;
 }
 
@@ -60,7 +75,7 @@ function replaced<T extends object>(node: T, [segment = '', ...rest]: string[], 
 
 /** A copy with one value changed. A path whose parent has gone, such as a removed line's, changes nothing. */
 export function withValue<At extends Path>(certificate: Certificate, path: At, value: ValueAt<At>): Certificate {
-  return replaced(certificate, path.split('.'), value);
+  return replaced(certificate, segmentsOf(path), value);
 }
 
 /** Forgets what was typed at or under a path, or one item of the list there, so that stored values show again. */

@@ -87,12 +87,15 @@ export function problemsOf(
   known: KnownProblems = {},
   sections: readonly PlacedSection[] = sectionsOf(certificate),
 ): Problem[] {
-  return sections.flatMap(({ groups, step }) =>
-    groups.flatMap((group) =>
-      group.fields.flatMap((field) => {
-        const finding = check(certificate, field, known[field.path]);
-        return finding ? [{ ...finding, path: field.path, step, name: fieldName(group, field) }] : [];
-      }),
-    ),
-  );
+  const problems: Problem[] = [];
+  const said = new Map(Object.entries(known));
+  for (const { groups, step } of sections) {
+    for (const group of groups) {
+      for (const field of group.fields) {
+        const finding = check(certificate, field, said.get(field.path));
+        if (finding) problems.push({ ...finding, path: field.path, step, name: fieldName(group, field) });
+      }
+    }
+  }
+  return problems;
 }

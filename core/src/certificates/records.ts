@@ -315,6 +315,7 @@ const auditEntry = group({
     'issued',
     'signaturesCleared',
     'copied',
+    'handedOver',
     'reissued',
     'pressureSigned',
     'pressureWithdrawn',

@@ -32,6 +32,7 @@ test('a split prints its tests, its charge and its worked-out superheat', () => 
     'Air off: 8 °C',
     'Suction pressure: 8.5 bar',
     'Suction pipe: 11 °C',
+    'Air difference: −13 K',
     'Superheat: 6.0 K',
   ]);
 });

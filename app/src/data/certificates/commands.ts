@@ -2,6 +2,7 @@ import { moveDenial, type Move } from '@hvac/core/certificates/access';
 import { blankCertificate } from '@hvac/core/certificates/blank';
 import { anotherSystem, correction, correctionId, duplicateAsService } from '@hvac/core/certificates/copies';
 import { requireVisitMade } from '@hvac/core/certificates/futureVisit';
+import { handOverOf } from '@hvac/core/certificates/handOver';
 import { canonicalJson } from '@hvac/core/text/canonicalJson';
 import { requireSubmittable, submit, tidy } from '@hvac/core/certificates/submit';
 import { approve, CertificateRefusal, reject, reopen, requireStatus } from '@hvac/core/certificates/transitions';
@@ -31,8 +32,10 @@ async function held(reader: Reader, id: Id): Promise<Held> {
 }
 
 /** Whether the server will take this from this member. */
-export function mayMove({ memberId, standing }: Client, { engineerId }: Certificate, move: Move): boolean {
-  return moveDenial(move, standing.getState().role, engineerId === memberId) === null;
+export function mayMove({ memberId, standing }: Client, certificate: Certificate, move: Move): boolean {
+  // One that was handed over is still the office's to discard.
+  const isOwn = certificate.engineerId === memberId && !handOverOf(certificate);
+  return moveDenial(move, standing.getState().role, isOwn) === null;
 }
 
 async function withOwnInstruments(client: Client, reader: Reader, draft: Certificate): Promise<Certificate> {

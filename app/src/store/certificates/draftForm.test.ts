@@ -1,3 +1,4 @@
+import { readyToEdit } from '@hvac/core/certificates/edit';
 import { typedText } from '@hvac/core/certificates/figures';
 import { fieldsOf } from '@hvac/core/certificates/form';
 import { valueAt, withValue } from '@hvac/core/certificates/paths';
@@ -5,7 +6,7 @@ import { blocks, problemsOf, stockProblems } from '@hvac/core/certificates/probl
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { vrfCertificate } from '../../../../core/test/certificates';
-import { enter } from '../../../../core/test/editing';
+import { enter, newId } from '../../../../core/test/editing';
 import { createDraftForm } from './draftForm';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -57,7 +58,7 @@ test("the stock's objections are errors like any other, until they are withdrawn
 });
 
 test('a keystroke reaches its own box and those that follow from it, and no other', () => {
-  const form = createDraftForm(vrfCertificate());
+  const form = createDraftForm(readyToEdit(vrfCertificate(), newId));
   const heard = [];
   for (const { path } of fieldsOf(form.checked().sections)) form.subscribe(() => heard.push(path), path);
   const type = (entries) => {

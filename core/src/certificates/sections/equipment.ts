@@ -1,40 +1,27 @@
 import { findRefrigerant } from '../fgas/refrigerants';
 import { isStandIn } from '../../customers/likeness';
 import { PLATE_UNREADABLE, serialText } from '../../customers/naming';
-import type { Component } from '../../customers/records';
 import { connectionRatio, systemOf, SYSTEMS } from '../../customers/systems';
 import { blankComponent } from '../blank';
 import { adding, choice, figure, plain, removing, text, when, type Group, type Section } from '../fields';
 import { formatFigure, formatNumber } from '../quantities';
 import type { Certificate } from '../records';
+import { serialFields } from './heads';
 
-const serialKey = (serial: string): string => serial.trim().toUpperCase();
-
-export function componentGroups(
-  { equipment }: Certificate,
-  list: 'modules' | 'indoorUnits',
-  heading: string,
-  firstNumber: number,
-): Group[] {
-  const serials = [equipment, ...equipment.modules, ...equipment.indoorUnits].map(({ serial }) => serialKey(serial));
-  const repeated = ({ serial }: Component): boolean =>
-    serial.trim() !== '' && serials.indexOf(serialKey(serial)) !== serials.lastIndexOf(serialKey(serial));
-  return equipment[list].map((component, index, all) => {
-    const at = `equipment.${list}.${component.id}` as const;
-    const title = `${heading} ${index + firstNumber}`;
-    const removable = list === 'modules' || all.length > 1;
+function moduleGroups({ equipment }: Certificate): Group[] {
+  const serialField = serialFields(equipment);
+  return equipment.modules.map(({ id, serial }, index) => {
+    const at = `equipment.modules.${id}` as const;
     return {
-      key: component.id,
-      title,
-      row: { heading, name: String(index + firstNumber) },
+      key: id,
+      title: `Outdoor module ${index + 2}`,
+      row: { heading: 'Outdoor module', name: String(index + 2) },
       fields: [
         text(`${at}.model`, 'Model', 'code'),
-        text(`${at}.serial`, 'Serial number', 'code', {
-          ask: repeated(component) && 'Another unit here has the same serial number',
-        }),
+        serialField(`${at}.serial`, serial),
         text(`${at}.location`, 'Location', 'text'),
       ],
-      remove: removable ? removing(`Remove ${title.toLowerCase()}`, `equipment.${list}`, component.id) : undefined,
+      remove: removing(`Remove outdoor module ${index + 2}`, 'equipment.modules', id),
     };
   });
 }
@@ -123,7 +110,7 @@ export function outdoorSection(certificate: Certificate): Section {
     title: 'Outdoor unit',
     groups: [
       { key: 'outdoor', fields, moreLabel: 'Sealed system or leak detection' },
-      ...componentGroups(certificate, 'modules', 'Outdoor module', 2),
+      ...moduleGroups(certificate),
       { key: 'add', fields: [], adds: [adding('Add an outdoor module', 'equipment.modules', blankComponent)] },
       systemGroup(certificate),
     ],

@@ -6,7 +6,7 @@ import { adding, choice, figure, plain, removing, text, when } from '../fields';
 import type { Group, Section, Worked } from '../fields';
 import { formatNumber } from '../quantities';
 import type { Certificate, RunningData } from '../records';
-import { airGroups, soleAirFields } from './heads';
+import { soleAirDifference, soleAirFields } from './heads';
 
 const MODES = { cooling: 'Cooling', heating: 'Heating' };
 
@@ -30,13 +30,13 @@ function workedOut(gas: string, data: RunningData): Worked[] {
   return figures;
 }
 
-function runningGroups(certificate: Certificate, data: RunningData, index: number): Group[] {
+function runGroup(certificate: Certificate, data: RunningData, index: number): Group {
   const { equipment, running, type } = certificate;
   const at = `running.${index}` as const;
   const quick = type === 'serviceQuick';
   const run = running.length > 1 ? `Run ${index + 1}` : undefined;
   const inverted = (data.suctionBar ?? 0) > (data.dischargeBar ?? Infinity);
-  const main: Group = {
+  return {
     key: at,
     title: run,
     moreLabel: quick
@@ -55,17 +55,16 @@ function runningGroups(certificate: Certificate, data: RunningData, index: numbe
         ask: inverted && 'This is below the suction pressure',
       }),
       figure(`${at}.liquidPipeC`, 'Liquid pipe', 'celsius', { more: quick }),
-      figure(`${at}.dischargePipeC`, 'Discharge temperature', 'hotCelsius', {
+      figure(`${at}.dischargePipeC`, 'Discharge pipe', 'hotCelsius', {
         more: quick || !isVrf(equipment),
         usual: [20, 125],
       }),
       figure(`${at}.superheatK`, 'Superheat', 'kelvin', { more: true, usual: [0, 30] }),
       figure(`${at}.subcoolK`, 'Subcooling', 'kelvin', { more: true, usual: [0, 25] }),
     ],
-    worked: workedOut(equipment.refrigerant, data),
+    worked: [...soleAirDifference(certificate, data), ...workedOut(equipment.refrigerant, data)],
     remove: index > 0 ? removing('Remove run 2', 'running', index) : undefined,
   };
-  return [main, ...airGroups(certificate, data, index)];
 }
 
 export function runningSection(certificate: Certificate): Section {
@@ -78,7 +77,7 @@ export function runningSection(certificate: Certificate): Section {
   return {
     title: 'Running data',
     groups: [
-      ...running.flatMap((data, index) => runningGroups(certificate, data, index)),
+      ...running.map((data, index) => runGroup(certificate, data, index)),
       ...when(running.length < 2, { key: 'add', fields: [], adds }),
     ],
   };

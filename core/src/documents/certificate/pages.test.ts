@@ -55,7 +55,7 @@ test('whatever a certificate holds, nothing overflows, overlaps or is lost, and 
         );
         expect(content.length).toBeGreaterThan(0);
         if (lines(page).some((line) => /^SERIAL\d+X$/.test(line)))
-          expect(textOf(page)).toContain('Indoor unit Model Serial number Location');
+          expect(textOf(page)).toContain('Indoor unit Room Model Serial number');
       });
 
       const all = pages.flatMap(lines);

@@ -60,6 +60,7 @@ export const DraftEditor = memo(function DraftEditor({ form, saveError }: Omit<O
       <Screen
         title={TYPE_LABELS[type]}
         scrollRef={focus.scroller}
+        onScroll={focus.scrolled}
         actions={
           <>
             <IconButton icon="visibility" label="Preview" onPress={preview} />

@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { useNav } from '../../../navigation/useNav';
 import { CopyNotice } from '../CopyNotice';
 import { useChecked, useEditor } from './context';
+import { PreparedNotice } from './HandOver';
 import { NamedOffers } from './Offers';
 import { ProblemRow } from './SubmitSheet';
 
@@ -38,6 +39,7 @@ export function DraftNotices({ step, onJump }: Props): ReactElement {
           {rejectReason}
         </Notice>
       ) : null}
+      <PreparedNotice always={step === 'customer' || step === 'unit'} />
       {corrects && <Notice>{`Once issued, this supersedes ${corrects.number}.`}</Notice>}
       <CopyNotice id={id} conflictOf={conflictOf} onCorrect={correct} />
       {clearedByMerge(draft) && !(engineerSignature && customerSignature) && (

@@ -15,7 +15,7 @@ export interface GroupProps {
   entries: Entry[];
 }
 
-function WorkedOut({ label, value, working = [], alert }: Worked): ReactElement {
+export function WorkedOut({ label, value, working = [], alert }: Worked): ReactElement {
   return (
     <Stack gap="none">
       <Row spread gap="md">

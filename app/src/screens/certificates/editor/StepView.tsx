@@ -1,14 +1,19 @@
-import { fieldsOf } from '@hvac/core/certificates/form';
+import { fieldsOf, type Step } from '@hvac/core/certificates/form';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../../constants/theme';
 import { useChecked, useEditor } from './context';
 import { DraftNotices } from './DraftNotices';
 import type { StepState } from './entries';
+import { HandOverButton } from './HandOver';
+import { isTable, TableSection } from './heads/TableSection';
 import { markOf } from './marks';
 import { SectionView } from './SectionView';
 import { StepBar } from './StepBar';
 import type { Steps } from './useSteps';
+
+/** The steps that an office can fill in from the drawings. */
+const PREPARING: readonly Step[] = ['customer', 'unit', 'pipework'];
 
 export function StepMarks({ steps }: { steps: Steps }): ReactElement {
   const checked = useChecked();
@@ -31,9 +36,14 @@ export function StepView({ steps }: { steps: Steps }): ReactElement {
   return (
     <View ref={content} collapsable={false} style={styles.step}>
       <DraftNotices step={steps.current} onJump={steps.jump} />
-      {shown.map((section) => (
-        <SectionView key={section.key} section={section} state={state} />
-      ))}
+      {shown.map((section) =>
+        isTable(section) ? (
+          <TableSection key={section.key} section={section} state={state} />
+        ) : (
+          <SectionView key={section.key} section={section} state={state} />
+        ),
+      )}
+      {PREPARING.includes(steps.current) && <HandOverButton />}
     </View>
   );
 }

@@ -12,9 +12,26 @@ export class Focus {
   /** The step's fields, top to bottom. */
   private order: readonly Path[] = [];
   private readonly inputs = new Map<Path, TextInput>();
+  private afterLast: (() => void) | undefined;
+  private readonly scrollListeners = new Set<() => void>();
 
-  setOrder(paths: readonly Path[]): void {
+  /** Without `afterLast`, going on from the last field puts the keyboard away. */
+  setOrder(paths: readonly Path[], afterLast?: () => void): void {
     this.order = paths;
+    this.afterLast = afterLast;
+  }
+
+  /** For the scroll view's `onScroll`. */
+  readonly scrolled = (): void => this.scrollListeners.forEach((listener) => listener());
+
+  onScroll(listener: () => void): () => void {
+    this.scrollListeners.add(listener);
+    return () => this.scrollListeners.delete(listener);
+  }
+
+  first(): void {
+    const path = this.order.find((each) => this.inputs.has(each));
+    if (path) this.enter(path);
   }
 
   /** For a text input's `ref`. */
@@ -31,6 +48,7 @@ export class Focus {
   next(path: Path): void {
     const following = this.order.slice(this.order.indexOf(path) + 1).find((each) => this.inputs.has(each));
     if (following) return this.enter(following);
+    if (this.afterLast) return this.afterLast();
     this.inputs.get(path)?.blur();
     Keyboard.dismiss();
   }
