@@ -293,8 +293,8 @@ test('a VRF with twelve indoor units and three liquid sizes', async ({ page, new
   });
   const offices = Array.from({ length: 12 }, (_, index) => `Office ${'ABCDEFGHIJKL'[index]}`);
   await indoorUnits(page, 'FXZQ25A', offices);
-  await step(page, 'Pipework');
   await pick(page, 'System', 'VRF');
+  await step(page, 'Pipework');
   await pipeRun(page, 1, ['12.7', '28.58', 30, 120]);
   await pipeRun(page, 2, ['9.52', '15.88', 40, 59]);
   await pipeRun(page, 3, ['6.35', '12.7', 70, 22]);
