@@ -25,6 +25,12 @@ test('two people fill in one draft, and choose between values that they both cha
   await expect(field(office, 'Model')).toHaveValue(model);
 
   await step(office, 'Customer');
+  await field(page, 'Site address').press('Control+Home');
+  await field(office, 'Site address').fill('12 Wharf Street, Leeds LS2 9ZZ');
+  await expect(field(page, 'Site address')).toHaveValue(/9ZZ$/);
+  await page.keyboard.type('1');
+  await expect(field(office, 'Site address')).toHaveValue('112 Wharf Street, Leeds LS2 9ZZ');
+
   await readyForOffline(page);
   await page.context().setOffline(true);
   await field(page, 'Email').fill('van@harbour.example');
