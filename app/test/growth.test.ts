@@ -122,7 +122,7 @@ describe('records from a later release', () => {
       await sealAs(master.client, 'certificate', draftId, payloads[draftId]),
     ]);
     await master.client.sync.run();
-    return { master, customerId, siteId, draftId, payloads };
+    return { server, master, customerId, siteId, draftId, payloads };
   }
 
   it('ask for an update, are neither shown nor changed, and open after it', async () => {
@@ -150,7 +150,8 @@ describe('records from a later release', () => {
   });
 
   it('go back to a restored server exactly as they came', async () => {
-    const { master, payloads } = await meetNewer();
+    const { server, master, payloads } = await meetNewer();
+    await server.context.db.deleteFrom('records').where('id', 'in', Object.keys(payloads)).execute();
     const { api, keys, records, sync } = master.client;
     const resent = [];
     api.interceptors.request.use((request) => {
