@@ -13,8 +13,7 @@ test('a blank certificate prints no figure that nobody entered', () => {
 test('a split prints its tests, its charge and its worked-out superheat', () => {
   const split = issued(splitCertificate());
   expect(printed(split, 'pressure')).toEqual([
-    'Test gas: Oxygen-free nitrogen',
-    'Test pressure: 41.5 bar',
+    'Test pressure: 41.5 bar (Oxygen-free nitrogen)',
     'Duration: 1,440 min (24 h)',
     'Pressure drop: 0 bar',
     'Result: Pass',

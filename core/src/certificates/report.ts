@@ -18,7 +18,7 @@ export interface ReportSection extends WordedSection {
 }
 
 /** Choices that have a value from the start, and say nothing unless something else in their section is filled in. */
-const PRESET: ReadonlySet<string> = new Set(['equipment.system', 'electrical.phases', 'pressure.gas']);
+const PRESET: ReadonlySet<string> = new Set(['equipment.system', 'electrical.phases']);
 
 const chosen = (certificate: Certificate, { options, path }: ChoiceField): ChoiceField['options'][number] | undefined =>
   options.find(({ value }) => value === valueAt(certificate, path));

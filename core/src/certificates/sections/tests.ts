@@ -113,6 +113,11 @@ function multipleOfPs({ run: { testBar }, psBar }: PlacedRun): Worked[] {
   return [{ label: 'Multiple of PS', value: `${formatNumber(multiple, 2, 2)} × PS`, working }];
 }
 
+/** The gas prints beside each test's pressure, since a row of its own would take a split on to a third page. */
+function withGas(testBar: number | null, gas: string): string | undefined {
+  return testBar !== null && gas.trim() ? `${formatFigure(testBar, 'bar')} (${gas.trim()})` : undefined;
+}
+
 function removal({ at, title }: PlacedRun): Change | undefined {
   if (at === 'pressure.tightness') return undefined;
   if (at === 'pressure.strength') return setting('Remove the strength test', at, null);
@@ -138,7 +143,11 @@ function runGroup(certificate: Certificate, placed: PlacedRun): Group {
     fields: [
       ...whenOrHeld(certificate, pressure.others.length > 0, name),
       ...(further ? [choice(`${further}.purpose`, 'Test of', PURPOSES, { clearable: false })] : []),
-      figure(`${at}.testBar`, 'Test pressure', quantity, { required: true, usual: [5, 60] }),
+      figure(`${at}.testBar`, 'Test pressure', quantity, {
+        required: true,
+        usual: [5, 60],
+        printed: withGas(run.testBar, pressure.gas),
+      }),
       figure(`${at}.durationMin`, 'Duration', 'minutes', {
         required: true,
         usual: [1, 20_160],
@@ -203,7 +212,7 @@ export function pressureSection(certificate: Certificate): Section {
       key: 'performed',
       moreLabel: 'PS and witness',
       fields: [
-        text('pressure.gas', 'Test gas', 'text'),
+        text('pressure.gas', 'Test gas', 'text', { printed: '' }),
         figure('pressure.psBar', 'Maximum allowable pressure, PS', 'bar', { more: true, usual: [10, 50] }),
         text('pressure.witness', 'Witness', 'name', { more: true }),
       ],
