@@ -7,7 +7,8 @@ import { UNIT_ACTIONS } from './unitActions';
 import { VISIT_ACTIONS } from './visitActions';
 import { newWorld } from './world';
 
-const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 4) }, (_, seed) => seed);
+/** Seed 12 discards a draft that one engineer began and another signed. */
+const SEEDS = process.env.SEEDS ? [...Array(Number(process.env.SEEDS)).keys()] : [0, 1, 2, 12];
 const ACTIONS = { ...VISIT_ACTIONS, ...STOCK_ACTIONS, ...UNIT_ACTIONS };
 const DECK = [...Object.keys(ACTIONS), 'issue', 'issue', 'draft', 'refill'];
 const ROUNDS = 3;

@@ -1,4 +1,4 @@
-import { personOf } from '@hvac/core/certificates/people';
+import { personOf, signerId } from '@hvac/core/certificates/people';
 import type { Certificate } from '@hvac/core/certificates/records';
 import { chargingOf } from '@hvac/core/certificates/stages/stages';
 import { serialText } from '@hvac/core/customers/naming';
@@ -15,7 +15,9 @@ const NO_PAPERS = { consignmentNote: '', supplier: '', deliveryNote: '', note: '
 
 const byId = <T extends { id: Id }>(records: T[]): Map<Id, T> => new Map(records.map((record) => [record.id, record]));
 
-export function systemOf({ unitId, engineerId, customer, site, equipment }: Certificate): Omit<GasWork, keyof Why> {
+export function systemOf(certificate: Certificate): Omit<GasWork, keyof Why> {
+  const { unitId, customer, site, equipment } = certificate;
+  const engineerId = signerId(certificate);
   return { unitId, engineerId, customer: customer.name, site: site.address, serial: serialText(equipment) };
 }
 
