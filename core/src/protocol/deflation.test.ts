@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { deflateSync } from 'fflate';
+import { createHash } from 'node:crypto';
+import { inflateRawSync } from 'node:zlib';
 import { expect, it } from 'vitest';
+import { issued, multiCertificate, splitCertificate, vrfCertificate } from '../../test/certificates';
 import { deflated, inflated } from './deflation';
+import { DICTIONARY } from './dictionary';
 
 const utf8 = (text) => new TextEncoder().encode(text);
 
@@ -16,6 +20,25 @@ it('gives back any JSON, however well it compresses, and never makes it longer',
     }),
     { seed: 15, numRuns: 60 },
   );
+});
+
+it('never changes the dictionary, without which sealed records do not open', () => {
+  expect(createHash('sha256').update(DICTIONARY).digest('hex')).toBe(
+    '85c8de7810a5545d83386341cc74d1f55ba0ba9461e71884e211636a1abe0d51',
+  );
+});
+
+it('writes certificates, small and large, that zlib reads with that dictionary', () => {
+  const noise = fc.sample(fc.string({ unit: 'binary', minLength: 30_000, maxLength: 30_000 }), {
+    seed: 15,
+    numRuns: 1,
+  });
+  for (const body of [splitCertificate(), issued(multiCertificate()), issued(vrfCertificate()), noise]) {
+    const plain = Buffer.from(JSON.stringify(body));
+    const packed = deflated(plain);
+    expect(inflateRawSync(packed.subarray(5), { dictionary: DICTIONARY }).equals(plain)).toBe(true);
+    expect(plain.equals(inflated(packed))).toBe(true);
+  }
 });
 
 it.each([
