@@ -9,6 +9,7 @@ import { Screen } from '../../components/Screen';
 import { ProgressBar } from '../../components/States';
 import { Text } from '../../components/Text';
 import { backUpNow, finishBackupSoon, useBackupRun, useBackups, useLastBackup } from '../../store/account/backups';
+import { getClient } from '../../store/client';
 import { SaveButton } from './SaveButton';
 import { useRestore, type Restore } from './useRestore';
 import { BackupFailure } from './BackupFailure';
@@ -86,10 +87,11 @@ function Restoring({ start, busy, sheet }: Restore): ReactElement {
 
 export default function BackupScreen(): ReactElement {
   const restore = useRestore();
+  const { detached } = getClient();
   return (
     <Screen title="Backup and restore" footer={restore.status}>
       <FetchingNotice>A copy or export made with no signal is incomplete until they are all here.</FetchingNotice>
-      <BackupNow />
+      {!detached && <BackupNow />}
       <Section title="Your own copy">
         <Card gap="sm">
           <Text variant="muted">
@@ -99,7 +101,7 @@ export default function BackupScreen(): ReactElement {
           <SaveButton file="saveCopy" />
         </Card>
       </Section>
-      <Restoring {...restore} />
+      {!detached && <Restoring {...restore} />}
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { ActionTile, CountCard } from '../../components/Tiles';
 import { colours } from '../../constants/theme';
 import { useNav } from '../../navigation/useNav';
 import { useCertificateCounts, useCertificateRows } from '../../store/certificates/lists';
-import { useStanding } from '../../store/client';
+import { getClient, useStanding } from '../../store/client';
 import { useCompany, useProfile } from '../../store/team/company';
 import { useDueSoonCount } from '../../store/reminders/dueSoon';
 import { useReadOnly } from '../../store/team/readOnly';
@@ -82,7 +82,7 @@ export default function HomeScreen(): ReactElement {
         )}
         <Row wrap>
           <ActionTile icon="qr-code-scanner" label="Scan QR" detail="Open a unit" onPress={() => nav.go('ScanQr')} />
-          <BackupTile />
+          {!getClient().detached && <BackupTile />}
         </Row>
         <BackupFailure />
       </Stack>
