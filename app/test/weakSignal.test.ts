@@ -123,6 +123,37 @@ describe('a draft that a colleague is typing in', () => {
     expect((await bodyOf(office, other.id)).recommendations).toBe('');
   });
 
+  it('arrives when its editor shuts the app without closing it', async () => {
+    const { van, office, send } = await connected();
+    const { id, type } = await opened(van, send);
+    await type('Lid down');
+    await van.close();
+    await eventually(async () => expect((await bodyOf(office, id)).recommendations).toBe('Lid down'));
+  });
+
+  it('is whole at once on the device of the engineer whom it is for', async () => {
+    const { van, office, send } = await connected();
+    const { id, type } = await opened(van, send);
+    await editDraft(van, id, (draft) => ({ ...draft, engineerId: office.memberId })).then(send);
+    await type('Key from reception');
+    await eventually(() => expect(office.sync.status.getState().phase).toBe('synced'));
+    await eventually(async () => expect((await bodyOf(office, id)).recommendations).toBe('Key from reception'));
+  });
+
+  it('arrives after 15 minutes, however long the typing goes on', async () => {
+    const timers = vi.spyOn(globalThis, 'setTimeout');
+    onTestFinished(() => timers.mockRestore());
+    const { van, office, send } = await connected();
+    const { id, type } = await opened(van, send);
+    const alarms = () => timers.mock.calls.filter(([, ms]) => ms === 15 * 60_000);
+    await type('First');
+    await eventually(() => expect(alarms()).toHaveLength(1));
+    await type('Second');
+    expect([alarms().length, (await bodyOf(office, id)).recommendations]).toEqual([1, '']);
+    alarms()[0][0]();
+    await eventually(async () => expect((await bodyOf(office, id)).recommendations).toBe('Second'));
+  });
+
   it('arrives at the next launch, although the cursor has passed it', async () => {
     const master = await setUpCompany(server.url, { plan: 'small' });
     const { client: van } = closing(await addMember(master));

@@ -152,7 +152,10 @@ export class Engine implements Sync {
   /** At most a page comes down before the outbox goes up, however far behind the device is. */
   private async exchange(): Promise<void> {
     const { context, puller } = this;
-    for (const frame of this.frames.splice(0)) await puller.takeFrame(frame);
+    for (const frame of this.frames.splice(0)) {
+      await puller.takeFrame(frame);
+      if (frame.typed) await this.drafts.heard(frame.typed);
+    }
     for (let pass = 0; pass < PASSES; pass++) {
       await this.pullPage();
       if (this.reconsider) {

@@ -1,4 +1,5 @@
 import type { Id } from '@hvac/core/records/common';
+import { AMONG } from '../data/versions';
 import { Alarm } from './backoff';
 import type { Context } from './context';
 
@@ -23,6 +24,18 @@ export class TypedDrafts {
   due(): Id[] {
     const { gaps, openDrafts } = this.context;
     return gaps.drafts.filter((id) => this.wanted.includes(id) || openDrafts.includes(id));
+  }
+
+  /** This member's own cannot wait: the office may be preparing one, and the van about to lose its signal. */
+  async heard(ids: readonly Id[]): Promise<void> {
+    const { store } = this.context;
+    const own = await store.read((sql) =>
+      sql.all<{ id: Id }>(`SELECT id FROM certificates WHERE id ${AMONG} AND engineerId = ?`, [
+        JSON.stringify(ids),
+        store.options.memberId,
+      ]),
+    );
+    this.wanted.push(...own.map(({ id }) => id));
   }
 
   wantAll(): void {

@@ -51,7 +51,11 @@ export class Connection {
     if (!this.isClosed) {
       this.isClosed = true;
       clearTimeout(this.deadline);
-      if (this.member) this.context.hub.leave(this.member.caller.companyId, this.member.peer);
+      if (this.member) {
+        this.context.hub.leave(this.member.caller.companyId, this.member.peer);
+        // A tab that is shut, or a phone that loses its signal, never says that it has closed its drafts.
+        this.watch(this.member, []);
+      }
       this.line.close(code);
     }
     return this.queue;
