@@ -8,6 +8,7 @@ import { issued, splitCertificate } from '../../core/test/certificates';
 import { pngOf, sourceOf } from '../../core/test/documents';
 import { setPlan } from '../../server/src/commands/accounts';
 import { call } from '../src/api/client';
+import { NoSignal } from '../src/api/failures';
 import { removeMember } from '../src/sync/account/rotation';
 import { backUp } from '../src/sync/backup/upload';
 import { reachOf } from '../src/sync/backup/reach';
@@ -59,6 +60,21 @@ function proxy(client, answer = () => 'pass') {
 }
 
 const same = (a, b) => Buffer.compare(a, b) === 0;
+
+describe('downloads', () => {
+  it.each([400_000, 399_967])('of %i bytes resume after cuts and a time with no signal', async (length) => {
+    const { client } = await world();
+    const { id, bytes } = await addFile(client, length);
+    await client.sync.run();
+    const seen = proxy(client);
+    const { adapter } = client.api.defaults;
+    let requests = 0;
+    client.api.defaults.adapter = (request) =>
+      [2, 5, 6].includes(++requests) ? Promise.reject(new Error('Connection reset')) : adapter(request);
+    await expect(client.media.fetch(id)).rejects.toThrow(NoSignal);
+    expect([same(await client.media.fetch(id), bytes), seen.received]).toEqual([true, length + 33]);
+  });
+});
 
 describe('uploads', () => {
   it('carry on through cuts in one round, and send nothing that arrived twice', async () => {

@@ -54,6 +54,8 @@ test('pieces sent through two instances are joined in the bucket, even after one
   expect(await send(master, 200_000)).toEqual({ missing: [[100_000, 200_000]] });
   expect(await send(elsewhere, 100_000)).toEqual({ missing: [] });
   expect(Buffer.compare(await master.download(id), content)).toBe(0);
+  const part = await master.call('GET /media/:key', { params: { key: id }, query: { start: 7, bytes: 100 } });
+  expect(part).toEqual(content.slice(7, 107));
   expect(await keysOf(one.context.media, master.companyId)).toHaveLength(1);
   [one, two].forEach(expectNoFailures);
 });

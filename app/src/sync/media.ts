@@ -1,6 +1,5 @@
 import { LIMITS } from '@hvac/core/protocol/limits';
 import type { Id } from '@hvac/core/records/common';
-import { call } from '../api/client';
 import { isRefusal, NoSignal } from '../api/failures';
 import { moveFiles } from '../data/files';
 import { neededLogos } from '../data/logos';
@@ -10,6 +9,7 @@ import type { Media } from '../data/types';
 import { AMONG } from '../data/versions';
 import { Alarm } from './backoff';
 import { ensureKey, type Context } from './context';
+import { Downloads } from './files/downloads';
 import { missingOnServer } from './files/missing';
 import { Setbacks } from './files/setbacks';
 import { Shelf } from './files/shelf';
@@ -21,10 +21,11 @@ const MOST_BYTES = LIMITS.fileBytes - 1024;
 const LOGO_RETRY_MS = 500;
 
 export class MediaStore implements Media {
-  private readonly downloads = new Map<Id, Promise<Uint8Array>>();
+  private readonly loading = new Map<Id, Promise<Uint8Array>>();
   private readonly trims = createQueue();
   private readonly shelf: Shelf;
   private readonly uploads: Uploads;
+  private readonly downloads: Downloads;
   private readonly lateLogos: Setbacks<Id>;
   /** A record arrives before its file, and no event tells of the file. */
   private readonly logoRetry = new Alarm(() => void this.fetchLogos());
@@ -36,6 +37,7 @@ export class MediaStore implements Media {
   ) {
     this.shelf = new Shelf(context, files);
     this.uploads = new Uploads(context, this.shelf);
+    this.downloads = new Downloads(context.api);
     this.lateLogos = new Setbacks(context.store.options.clock);
   }
 
@@ -55,8 +57,8 @@ export class MediaStore implements Media {
   load: Media['load'] = async (id) => {
     const bytes = await this.shelf.read(id);
     if (bytes) return bytes;
-    const download = this.downloads.get(id) ?? this.download(id).finally(() => this.downloads.delete(id));
-    this.downloads.set(id, download);
+    const download = this.loading.get(id) ?? this.download(id).finally(() => this.loading.delete(id));
+    this.loading.set(id, download);
     return download;
   };
 
@@ -69,8 +71,8 @@ export class MediaStore implements Media {
   peek: Media['peek'] = (id) => this.shelf.peek(id);
 
   fetch: Media['fetch'] = async (id) => {
-    const { api, cipher, keys, companyId } = this.context;
-    const file = await call(api, 'GET /media/:key', { params: { key: id } });
+    const { cipher, keys, companyId } = this.context;
+    const file = await this.downloads.fetch(id);
     await ensureKey(this.context, keyVersionOfFile(file));
     return openFile(cipher, keys, companyId, id, file);
   };

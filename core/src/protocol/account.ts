@@ -97,6 +97,13 @@ export const pieceQuery = uploadQuery.extend({
 });
 export type PieceQuery = z.infer<typeof pieceQuery>;
 
+/** Part of a file. A reply of fewer than `bytes` reached its end. */
+export const downloadQuery = z.object({
+  start: z.coerce.number<number>().int().min(0).optional(),
+  bytes: z.coerce.number<number>().int().min(1).optional(),
+});
+export type DownloadQuery = z.infer<typeof downloadQuery>;
+
 export const mediaIds = z.object({ ids: listOf(id, LIMITS.mediaIds) });
 export type MediaIds = z.infer<typeof mediaIds>;
 

@@ -55,7 +55,7 @@ export interface Api {
   'POST /media': { query: A.UploadQuery; body: Uint8Array; reply: { key: Id } };
   /** Nothing is missing once the file is stored. */
   'POST /media/pieces': { query: A.PieceQuery; body: Uint8Array; reply: { missing: Span[] } };
-  'GET /media/:key': { params: { key: Id }; reply: Uint8Array };
+  'GET /media/:key': { params: { key: Id }; query?: A.DownloadQuery; reply: Uint8Array };
   /** Of the file as it is read back from storage, in hexadecimal. */
   'GET /media/:key/sha256': { params: { key: Id }; reply: { sha256: string } };
   /** Which of these files the server does not have. */

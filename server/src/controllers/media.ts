@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { acceptsQueuedWork } from '@hvac/core/team/plans';
-import type { UploadQuery } from '@hvac/core/protocol/account';
+import type { DownloadQuery, UploadQuery } from '@hvac/core/protocol/account';
 import type { Id } from '@hvac/core/records/common';
 import type { Context } from '../context';
 import { withRoomFor } from '../models/allowance';
@@ -100,14 +101,22 @@ export async function upload(context: Context, caller: Caller, query: UploadQuer
   await withRoomFor(context, caller.companyId, blob.bytes, () => keepFile(context, caller, place, blob));
 }
 
-export async function download({ db, media }: Context, { companyId, memberId }: Caller, id: Id): Promise<Blob> {
+export async function download(
+  { db, media }: Context,
+  { companyId, memberId }: Caller,
+  id: Id,
+  { start = 0, bytes = Infinity }: DownloadQuery = {},
+): Promise<Blob> {
   const [file] = await heldFiles(db, companyId, [id]);
   const isReadable =
     file &&
     (file.backup_id
       ? file.uploader_id === memberId
       : mayRead(await audiencesOf(db, companyId, [file.conversation_id]), file.conversation_id, memberId));
-  const blob = isReadable && (await media.get(mediaKey(companyId, id)));
+  if (!isReadable) throw new Refusal('notFound');
+  const end = Math.min(Number(file.bytes), start + bytes);
+  if (start >= end) return { content: Readable.from([]), bytes: 0 };
+  const blob = await media.get(mediaKey(companyId, id), start > 0 || end < file.bytes ? [start, end] : undefined);
   if (!blob) throw new Refusal('notFound');
   return blob;
 }

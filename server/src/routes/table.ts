@@ -150,7 +150,8 @@ export function routeTable(context: Context, providers: Providers): { [Name in R
       member: async (caller, call) => ({ sha256: await checksum(context, caller, idIn(call, 'key')) }),
     },
     'GET /media/:key': {
-      member: async (caller, call) => fileReply(await download(context, caller, idIn(call, 'key'))),
+      member: async (caller, call) =>
+        fileReply(await download(context, caller, idIn(call, 'key'), check(account.downloadQuery, call.request.query))),
     },
     'POST /media/missing': {
       member: async (caller, { body }) => ({

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import type { Span } from '@hvac/core/protocol/spans';
 
 export interface Blob {
   content: Readable;
@@ -10,7 +11,8 @@ export interface Blob {
 export interface BlobStore {
   /** Durable when it resolves, and never seen half written. */
   put(key: string, content: Readable, bytes: number): Promise<void>;
-  get(key: string): Promise<Blob | null>;
+  /** `span` is not empty, and starts within the file. */
+  get(key: string, span?: Span): Promise<Blob | null>;
   remove(key: string): Promise<void>;
   /** The keys of one company, or of all. */
   keys(companyId?: string): AsyncIterable<string>;
@@ -29,8 +31,8 @@ export function memoryStore(): BlobStore {
   const blobs = new Map<string, Buffer>();
   return {
     put: async (key, content) => void blobs.set(key, await buffer(content)),
-    async get(key) {
-      const blob = blobs.get(key);
+    async get(key, span) {
+      const blob = blobs.get(key)?.subarray(span?.[0], span?.[1]);
       return blob ? { content: Readable.from(blob), bytes: blob.length } : null;
     },
     remove: async (key) => void blobs.delete(key),

@@ -33,9 +33,15 @@ async function clearAbandoned(incoming: string): Promise<void> {
 /** Makes and changes nothing, so the folder may be on a read-only disk. */
 export function folderReader(root: string): Pick<BlobStore, 'get'> {
   return {
-    async get(key) {
+    async get(key, span) {
       const file = await open(join(root, key)).catch(unlessMissing);
-      return file && { bytes: (await file.stat()).size, content: file.createReadStream() };
+      if (!file) return null;
+      const { size } = await file.stat();
+      const [start, end] = span ?? [0, Infinity];
+      return {
+        bytes: Math.max(0, Math.min(size, end) - start),
+        content: file.createReadStream({ start, end: end - 1 }),
+      };
     },
   };
 }

@@ -31,9 +31,12 @@ export async function s3Store(config: S3Config, folder: string): Promise<BlobSto
           throw abandoned.signal.reason ?? error;
         });
     },
-    async get(key) {
+    async get(key, span) {
       try {
-        const { Body, ContentLength } = await client.getObject(at(key));
+        const { Body, ContentLength } = await client.getObject({
+          ...at(key),
+          Range: span && `bytes=${span[0]}-${span[1] - 1}`,
+        });
         return { content: Body as Readable, bytes: Number(ContentLength) };
       } catch (error) {
         if (error instanceof NoSuchKey) return null;

@@ -36,6 +36,16 @@ export function mediaContract(backend: Backend) {
     expect(await keysOf(backend.shared.context.media, master.companyId)).toHaveLength(1);
   });
 
+  test('a file can be fetched in parts, up to its end and past it', async () => {
+    const master = await newCompany(backend.shared.url);
+    const { id, content, send } = await inPieces(master);
+    await send(0, 30_000);
+    const part = (query) => master.call('GET /media/:key', { params: { key: id }, query });
+    for (const start of [0, 1, 20_000, 29_999, 30_000, 40_000])
+      expect(await part({ start, bytes: 10_000 })).toEqual(content.slice(start, start + 10_000));
+    expect(await outcome(part({ start: -1 }))).toBe('invalid');
+  });
+
   test("a piece joins no other sealing's or member's, and meets the rules of a whole file", async () => {
     const master = await newCompany(backend.shared.url);
     const { id, send } = await inPieces(master);
