@@ -1,7 +1,8 @@
-import { proseRows, tableBlock, underTitle, wideFactRows, type Fact, type Table } from './layout/blocks';
+import { proseRows, underTitle, wideFactRows, type Fact } from './layout/blocks';
 import type { Page } from './layout/marks';
 import { layOut, type Brand } from './layout/sheets';
 import { WIDTH, type } from './layout/style';
+import { tableBlock, type Table } from './layout/table';
 import { textLines } from './layout/text';
 
 /** A branded A4 document other than a certificate. Portrait, so a table reads best with seven columns or fewer. */

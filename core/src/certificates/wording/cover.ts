@@ -1,9 +1,10 @@
 import { formatDate } from '../../dates/dates';
+import { isContradictedPass } from '../concerns';
 import { leakCheckNeed, recheckIsLaw } from '../fgas/duty';
 import { formatInterval } from '../fgas/format';
 import type { Certificate, Snapshot } from '../records';
-import { failedTests } from '../sections/tests';
 import { RESULT_LABELS } from '../state';
+import { concernsWording } from './concerns';
 import type { Wording } from './schema';
 import { qualification } from './signOff';
 
@@ -39,20 +40,15 @@ function whoWorked({ snapshot }: Certificate): string {
 function notices(certificate: Certificate, fgas: Snapshot['fgas']): Wording['notices'] {
   const { type, corrects, leakCheck, decommissioned, equipment, site } = certificate;
   const { recheckOn, leakCheckMonths } = fgas;
-  const failed = failedTests(certificate);
   const unchecked = leakCheckMonths !== null && leakCheck.result === null && !decommissioned;
-  const leaking = leakCheck.result === 'leakFound' && !leakCheck.repaired;
   const byKey = {
     corrects: corrects && `This certificate corrects and replaces ${corrects.number}.${whoWorked(certificate)}`,
     decommissioned: decommissioned && 'This system was decommissioned and taken out of service.',
-    pressureFailed: failed.includes('pressure') && 'The pressure test failed.',
-    vacuumFailed: failed.includes('vacuum') && 'The vacuum test failed.',
     noLeakCheck:
       unchecked &&
       (type === 'commissioning'
         ? 'No start-up leak check is recorded on this certificate, so one is due now.'
         : 'No leak check is recorded for this visit, so any date set by the last check still stands.'),
-    leaking: leaking && 'A refrigerant leak was found and has not been repaired.',
     recheck:
       recheckOn &&
       (recheckIsLaw(equipment, site.region)
@@ -75,10 +71,12 @@ function parties({ customer, site }: Certificate): Wording['parties'] {
 export function coverWording(
   certificate: Certificate,
   fgas: Snapshot['fgas'],
-): Pick<Wording, 'result' | 'glance' | 'notices' | 'parties'> {
+): Pick<Wording, 'result' | 'glance' | 'concerns' | 'notices' | 'parties'> {
   const { result } = certificate;
+  const verdict = { kind: result, label: 'Result', value: result ? RESULT_LABELS[result] : NOT_RECORDED };
   return {
-    result: { kind: result, label: 'Result', value: result ? RESULT_LABELS[result] : NOT_RECORDED },
+    result: isContradictedPass(certificate) ? { ...verdict, kind: 'contradictedPass', note: 'see below' } : verdict,
+    concerns: concernsWording(certificate),
     glance: glance(certificate, fgas),
     notices: notices(certificate, fgas),
     parties: parties(certificate),

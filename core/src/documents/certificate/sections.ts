@@ -1,8 +1,10 @@
 import type { WordedBlock, WordedSection } from '../../certificates/wording/schema';
-import { factRows, pair, proseRows, subheading, tableBlock, titled, underTitle, wideFactRows } from '../layout/blocks';
+import { factRows, pair, proseRows, subheading, titled, underTitle, wideFactRows } from '../layout/blocks';
 import type { Block } from '../layout/flow';
 import { HALF, WIDTH } from '../layout/style';
+import { tableBlock } from '../layout/table';
 import { checkRows } from './checklist';
+import { circuitRows } from './circuit';
 
 /** Other sections keep their order, between these. */
 const OPENING: readonly string[] = ['outdoor', 'fgas'];
@@ -27,6 +29,7 @@ function narrow({ title, blocks }: WordedSection): Block {
 
 function wideParts(block: WordedBlock): Block[] {
   if (block.type === 'table') return [tableBlock(block)];
+  if (block.type === 'circuit') return [{ rows: circuitRows(block) }];
   if (block.type === 'checks') return [{ rows: checkRows(block.checks) }];
   const short = block.rows.filter(({ long }) => !long);
   const long = block.rows.filter(({ long }) => long);

@@ -1,5 +1,5 @@
 import { wholeBlock, type Block } from './flow';
-import { gap, inset, onPanel, overlay, rule, stack, type Piece, type TextStyle } from './marks';
+import { gap, inset, overlay, rule, stack, type Piece, type TextStyle } from './marks';
 import { GUTTER, HALF, WIDTH, ink, type } from './style';
 import { textLines, textWidth } from './text';
 
@@ -11,18 +11,7 @@ export interface Fact {
   alert?: boolean;
 }
 
-export interface Table {
-  title?: string;
-  columns: readonly string[];
-  rows: readonly (readonly string[])[];
-  /** Columns of figures, by position, which are set to the right. */
-  figures?: readonly number[];
-  /** Printed when there are no rows. */
-  empty?: string;
-}
-
 const PAD = 2;
-const CELL_PAD = 5;
 /** A row taller than this could not be sure of fitting a page, so it alone may be divided, between lines. */
 const TALLEST_ROW = 420;
 /** Side-by-side columns move to the next page together, which beyond this would leave too large a hole. */
@@ -127,45 +116,6 @@ export function wideFactRows(facts: readonly Fact[]): Piece[] {
 export function pair(left: Block, right: Block): Block | null {
   const both = sideBySide(wholeBlock(left), wholeBlock(right));
   return both.height <= TALLEST_COLUMN ? { rows: [both] } : null;
-}
-
-/** Narrow columns get all that they need, and the wide ones share the rest. */
-function columnWidths({ columns, rows }: Table): number[] {
-  const wanted = columns.map((column, n) => {
-    const longestWord = Math.max(...column.split(' ').map((word) => textWidth(word, type.column)));
-    const longestCell = rows.reduce((most, row) => Math.max(most, textWidth(row[n] ?? '', type.body)), 0);
-    return Math.max(longestWord, textWidth(column, type.column) * 0.6, longestCell) + 2 * CELL_PAD;
-  });
-  let [room, left, cap] = [WIDTH, wanted.length, Infinity];
-  for (const width of [...wanted].sort((a, b) => a - b)) {
-    if (width > room / left) {
-      cap = room / left;
-      break;
-    }
-    room -= width;
-    left -= 1;
-  }
-  const spare = left === 0 ? room / wanted.length : 0;
-  return wanted.map((width) => Math.min(width, cap) + spare);
-}
-
-/** The column names are the block's head. */
-export function tableBlock(table: Table): Block {
-  const widths = columnWidths(table);
-  const cells = (texts: readonly string[], style: TextStyle): Piece[][] => {
-    let x = 0;
-    return widths.map((width, n) => {
-      const lines = textLines(texts[n] ?? '', style, width - 2 * CELL_PAD, table.figures?.includes(n) ? 1 : 0);
-      x += width;
-      return shifted(lines, x - width + CELL_PAD);
-    });
-  };
-  const head = onPanel(stack(across(cells(table.columns, type.column), gap(3), 3)), WIDTH, { fill: ink.panel });
-  const rows = table.rows.flatMap((row) => ruled(cells(row, type.body), WIDTH));
-  const none = table.empty
-    ? ruled([shifted(textLines(table.empty, type.label, WIDTH - CELL_PAD), CELL_PAD)], WIDTH)
-    : [];
-  return { head, rows: rows.length > 0 ? rows : none };
 }
 
 export function proseRows(text: string, width: number = WIDTH, style: TextStyle = type.body): Piece[] {

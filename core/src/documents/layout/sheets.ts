@@ -38,26 +38,31 @@ const TOP = 35;
 const FOOT = PAGE.height - 24;
 const LOGO_ROOM = { width: 180, height: 58 };
 const FOOTER_LINES = 3;
+/** Between the company's name and its neighbour, and ample for an engine that sets the name a little wider. */
+const CLEAR = 20;
 
 function letterhead({ brand, registration }: Stationery): Block {
-  const width = WIDTH - LOGO_ROOM.width - 20;
   const contact = [brand.phone, brand.email].filter(Boolean).join('  ·  ');
   const registered = brand.fgasCertNo && `${registration} ${brand.fgasCertNo}`;
-  const details = [brand.address.trim().replace(/,?\s*\n\s*/g, ', '), contact, registered]
-    .filter(Boolean)
-    .flatMap((text) => textLines(text, type.label, width, 1));
-  const columns = brand.logo
-    ? [
-        [
-          {
-            height: LOGO_ROOM.height,
-            marks: [fitted({ role: 'logo', ref: brand.logo }, 'Logo', brand.logo, LOGO_ROOM, 0)],
-          },
-        ],
-        shifted([...textLines(brand.name, type.figure, width, 1), gap(2), ...details], WIDTH - width, 3),
-      ]
-    : [textLines(brand.name, { ...type.title, size: 15 }, LOGO_ROOM.width + 10), shifted(details, WIDTH - width, 3)];
-  return { rows: across(columns, inset(rule(WIDTH, accentOf(brand.accentColour), 2.5), 0, 9, 0), 0) };
+  const texts = [brand.address.trim().replace(/,?\s*\n\s*/g, ', '), contact, registered].filter(Boolean);
+  const details = (width: number): Piece[] => texts.flatMap((text) => textLines(text, type.label, width, 1));
+  const below = inset(rule(WIDTH, accentOf(brand.accentColour), 2.5), 0, 9, 0);
+  if (brand.logo) {
+    const logo = fitted({ role: 'logo', ref: brand.logo }, 'Logo', brand.logo, LOGO_ROOM, 0);
+    // A narrow logo keeps room enough for the notice that it is missing.
+    const taken = Math.max(logo.width, LOGO_ROOM.width / 2);
+    const width = WIDTH - taken - CLEAR;
+    const words = [...textLines(brand.name, type.figure, width, 1), gap(2), ...details(width)];
+    const picture = { height: LOGO_ROOM.height, marks: [{ ...logo, room: { ...logo.room, width: taken } }] };
+    return { rows: across([[picture], shifted(words, WIDTH - width, 3)], below, 0) };
+  }
+  // The name has all the room that the details leave, and they wrap first.
+  const style = { ...type.title, size: 15 };
+  const needed = Math.max(0, ...texts.map((text) => textWidth(text, type.label)));
+  const left = WIDTH - CLEAR - textWidth(brand.name, style);
+  const width = Math.min(needed + 1, Math.max(left, LOGO_ROOM.width + 20));
+  const name = textLines(brand.name, style, WIDTH - width - CLEAR);
+  return { rows: across([name, shifted(details(width), WIDTH - width, 3)], below, 0) };
 }
 
 function runningHead({ brand, title }: Stationery): Piece {
@@ -82,7 +87,9 @@ function banner(marking: string | undefined): Mark[] {
 /** Lays blocks out on A4 pages, under the letterhead, and numbers the pages. */
 export function layOut(stationery: Stationery, blocks: readonly Block[]): Page[] {
   const { brand, reference } = stationery;
-  const small = textLines(brand.footerText.replace(/\s+/g, ' '), type.small, WIDTH).filter(({ marks }) => marks.length);
+  // Its lines run on to save room on every page, with a dot where each one ended.
+  const runOn = brand.footerText.trim().replace(/\s*[\n\r]\s*/g, ' · ');
+  const small = textLines(runOn, type.small, WIDTH).filter(({ marks }) => marks.length);
   // Footer text too long to repeat on each page closes the document instead.
   const repeats = small.length <= FOOTER_LINES;
   const footer = (count: string): Piece =>

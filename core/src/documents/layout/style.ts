@@ -16,6 +16,7 @@ export const ink = {
   warn: '#92400E',
   warnFill: '#FEF3C7',
   fail: '#B91C1C',
+  failFill: '#FEECEC',
 } as const;
 
 export const type = {
