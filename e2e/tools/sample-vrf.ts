@@ -1,0 +1,8 @@
+/** Makes docs/sample-vrf.pdf and the picture of its first page. */
+import { heatRecoveryCertificate } from '../../core/test/heatRecovery';
+import { OUTDOOR, photo, writeSample } from './samples';
+
+await writeSample('sample-vrf', 'EX-2027-00002', {
+  ...heatRecoveryCertificate(),
+  photos: [await photo(OUTDOOR, 'Outdoor module 1')],
+});
