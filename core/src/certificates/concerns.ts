@@ -104,7 +104,7 @@ function failedChecks({ type, checklist, equipment, headChecks }: Certificate): 
     const failed = equipment.indoorUnits.flatMap((head, index) =>
       headChecks[head.id]?.[check] === false ? { id: head.id, name: headName(head, index) } : [],
     );
-    const names = failed.map(({ name }) => name).join(', ');
+    const names = failed.map(({ name }) => name).join('; ');
     return failed[0] ? open('check', `headChecks.${failed[0].id}.${check}`, `Check failed: indoor unit ${check}`, names) : [];
   });
   return type === 'commissioning' ? [...tasks, ...heads] : tasks;

@@ -1,4 +1,5 @@
 import { rejectReasonProblem } from '@hvac/core/certificates/transitions';
+import { wordedConcerns } from '@hvac/core/certificates/wording/concerns';
 import type { Stored } from '@hvac/core/records/kinds';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -80,7 +81,9 @@ export function ApprovalActions({ certificate }: { certificate: Pending }): Reac
 
   async function approve(): Promise<void> {
     const caution = complete ? '' : 'Not all of its photos are known to have arrived, and its PDF needs them. ';
-    const message = `${caution}The certificate for ${body.customer.name} gets the next number and can't be changed afterwards.`;
+    const open = wordedConcerns(body).filter(({ state }) => state === 'open');
+    const concerns = open.map(({ title }) => `${title}. `).join('');
+    const message = `${concerns}${caution}The certificate for ${body.customer.name} gets the next number and can't be changed afterwards.`;
     if (!(await confirm({ title: 'Approve and issue?', message, label: 'Approve and issue' }))) return;
     await approveCertificate(id, op);
     toast('Approved');

@@ -1,3 +1,4 @@
+import { wordedConcerns } from '@hvac/core/certificates/wording/concerns';
 import { summaryOf } from '@hvac/core/certificates/wording/summary';
 import type { ReactElement } from 'react';
 import { Badge } from '../../components/Badge';
@@ -7,6 +8,7 @@ import { Text } from '../../components/Text';
 import { colours } from '../../constants/theme';
 import type { CertificateDetail } from '../../store/certificates/lists';
 import { stateBadge } from './CertificateCard';
+import { Concerns } from './Concerns';
 
 export function CertificateSummary({ certificate: { body }, row }: CertificateDetail): ReactElement {
   const { type, facts } = summaryOf(body);
@@ -22,6 +24,7 @@ export function CertificateSummary({ certificate: { body }, row }: CertificateDe
         <Text variant="heading">{row.customer || 'No customer yet'}</Text>
         {row.address ? <Text variant="muted">{row.address}</Text> : null}
       </Stack>
+      <Concerns concerns={wordedConcerns(body)} />
       <Inset>
         <Facts
           facts={[

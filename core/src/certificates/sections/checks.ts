@@ -1,8 +1,8 @@
 import { blankPartLine } from '../blank';
+import { owesPassReason } from '../concerns';
 import { adding, choice, figure, optionsOf, removing, text, type Group, type Section } from '../fields';
 import { RESULT_LABELS } from '../state';
 import type { Certificate, ChecklistItem } from '../records';
-import { failedTests } from './tests';
 
 export const ANSWERS: Record<NonNullable<ChecklistItem['answer']>, string> = {
   done: 'Done',
@@ -48,13 +48,10 @@ export function partsSection({ parts }: Certificate): Section {
 }
 
 function resultQuestion(certificate: Certificate): string | false {
-  const { result, checklist, leakCheck, defects } = certificate;
+  const { result, defects } = certificate;
   if (result === null) return 'None is given, so the certificate will say that it was not recorded';
   if (result === 'passWithDefects') return defects.trim() === '' && 'No defects are described';
-  if (result !== 'pass') return false;
-  if (failedTests(certificate).length > 0) return 'Marked as a pass, but a test failed';
-  if (leakCheck.result === 'leakFound' && !leakCheck.repaired) return 'Marked as a pass, but a leak is not repaired';
-  return checklist.some(({ answer }) => answer === 'failed') && 'Marked as a pass, but a check failed';
+  return owesPassReason(certificate) && 'Something on this certificate contradicts a pass. The Sign step asks for a reason';
 }
 
 export function findingsSection(certificate: Certificate): Section {

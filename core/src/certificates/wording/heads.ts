@@ -1,7 +1,7 @@
 import type { Head } from '../../customers/records';
 import { formatDate } from '../../dates/dates';
 import { HEAD_CHECKS } from '../concerns';
-import { airChange } from '../heads/air';
+import { airChange, NO_AIR, runName } from '../heads/air';
 import { boxName } from '../heads/naming';
 import { formatNumber } from '../quantities';
 import type { Certificate, HeadCheck, RunningData } from '../records';
@@ -29,10 +29,12 @@ function stacked(upper: Column, lower: Column): Column[] {
   return [{ title: `${upper.title}\n${lower.title}`, cells }];
 }
 
-function airColumns(heads: readonly Head[], { mode, air }: RunningData, index: number): Column[] {
-  const band = `${mode ? MODES[mode] : `Run ${index + 1}`} air, °C`;
-  const readings = heads.map(({ id }) => air[id] ?? { onC: null, offC: null });
-  const changes = readings.map(airChange).map((kelvin) => (kelvin && kelvin > 0 ? '+' : '') + printed(kelvin));
+function airColumns(heads: readonly Head[], running: readonly RunningData[], index: number): Column[] {
+  const { mode, air } = running[index] as RunningData;
+  const name = runName(running, index) || (mode && MODES[mode]);
+  const band = name ? `${name} air, °C` : 'Air, °C';
+  const readings = heads.map(({ id }) => air[id] ?? NO_AIR);
+  const changes = readings.map((reading) => airChange(reading)).map((kelvin) => (kelvin && kelvin > 0 ? '+' : '') + printed(kelvin));
   return [
     { band, title: 'On', figures: true, cells: readings.map(({ onC }) => printed(onC)) },
     { band, title: 'Off', figures: true, cells: readings.map(({ offC }) => printed(offC)) },
@@ -77,7 +79,7 @@ function headsTable({ equipment, running, headChecks }: Certificate): WordedTabl
       [boxOf(head), head.port.trim()].filter(Boolean).join(', '),
     ),
     // A split's air stands with its other running data.
-    ...(heads.length > 1 ? running.flatMap((data, index) => airColumns(heads, data, index)) : []),
+    ...(heads.length > 1 ? running.flatMap((_, index) => airColumns(heads, running, index)) : []),
     column('Airflow\nm³/h', ({ id }) => printed(headChecks[id]?.airflowM3h, 0), true),
   ].filter(isUsed);
   const remarks = heads.map(({ id }) => checksRemark(headChecks[id]));

@@ -1,8 +1,11 @@
+import { owesPassReason } from '@hvac/core/certificates/concerns';
 import { declaration, type SignatureKey } from '@hvac/core/certificates/declarations';
 import { personOf } from '@hvac/core/certificates/people';
 import { UNKNOWN_MEMBER } from '@hvac/core/team/records';
 import type { ReactElement } from 'react';
+import { Field } from '../../../components/Field';
 import { SignatureField } from '../../../components/SignatureField';
+import { Text } from '../../../components/Text';
 import { getClient } from '../../../store/client';
 import { useRecord } from '../../../store/live';
 import { useDraft, useEditor } from './context';
@@ -16,6 +19,13 @@ export function SignatureRow({ field, error }: Entry): ReactElement {
   const { memberId } = getClient();
   const profile = useRecord('member', memberId).data?.body ?? UNKNOWN_MEMBER;
   const signer = key === 'engineerSignature' ? personOf(memberId, profile) : undefined;
+  if (!draft[key] && owesPassReason(draft)) {
+    return (
+      <Field label={field.label}>
+        <Text variant="muted">Give the reason above first, or change the overall result.</Text>
+      </Field>
+    );
+  }
   return (
     <SignatureField
       label={field.label}

@@ -1,5 +1,6 @@
 import { STEP_TITLES } from '@hvac/core/certificates/form';
 import { blocks, type Problem } from '@hvac/core/certificates/problems';
+import { concernsWording } from '@hvac/core/certificates/wording/concerns';
 import { isTeamPlan } from '@hvac/core/team/plans';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
@@ -9,6 +10,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { usePlan } from '../../../store/certificates/subject';
 import { useStanding } from '../../../store/client';
+import { Concerns } from '../Concerns';
 import { useChecked } from './context';
 import { PlannedChanges, Questions } from './Identity';
 import { OpenOffersNotice } from './Offers';
@@ -39,8 +41,8 @@ export function SubmitSheet({ onJump, onSubmit, onClose }: Props): ReactElement 
   const { draft, problems, sections } = useChecked();
   const { questions, steps, read } = usePlan(draft);
   const asking = questions.length > 0;
-  // The room size is advice for the pipework step, and nothing to put right.
-  const warnings = sections.flatMap((section) => (section.key === 'charge' ? [] : (section.warnings ?? [])));
+  // These sections' warnings are advice for the pipework step. Any hazard is among the concerns.
+  const warnings = sections.flatMap(({ key, warnings = [] }) => (key === 'charge' || key === 'safety' ? [] : warnings));
   const blocking = problems.filter(blocks);
   const odd = problems.filter((problem) => !blocks(problem) && problem.path !== 'site.region');
   const [first] = blocking;
@@ -81,6 +83,7 @@ export function SubmitSheet({ onJump, onSubmit, onClose }: Props): ReactElement 
         !asking && <Text>{ready.then}</Text>
       )}
       <Questions questions={questions.slice(0, 1)} />
+      <Concerns concerns={concernsWording(draft)} />
       <RegionAnswer />
       <OpenOffersNotice />
       {odd.length + warnings.length > 0 && (
