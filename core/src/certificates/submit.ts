@@ -4,6 +4,7 @@ import { isVrf } from '../customers/systems';
 import type { Company } from '../team/records';
 import { withAuditEntry } from './audit';
 import { blankCommissioning, blankElectrical, blankPipework } from './blank';
+import { isContradictedPass } from './concerns';
 import { fieldsOf, hasSection, sectionsOf } from './form';
 import { valueAt, withValue } from './paths';
 import { blocks, filledOnly, holdsSomething, problemsOf } from './problems';
@@ -95,6 +96,7 @@ export function tidy(draft: Certificate): Certificate {
       ? { ...electrical, supply: electrical.supply.slice(0, electrical.phases), modules: currents }
       : blankElectrical(electrical.phases),
     instruments: hasSection(type, 'instruments') ? certificate.instruments.filter(holdsSomething) : [],
+    passReason: isContradictedPass(certificate) ? certificate.passReason : '',
     typed: {},
     offers: [],
   };

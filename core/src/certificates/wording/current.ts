@@ -4,7 +4,9 @@ import type { Certificate, Snapshot } from '../records';
 import { reportOf, type ReportSection } from '../report';
 import { ANSWERS } from '../sections/checks';
 import { withStages } from '../stages/wording';
+import { circuitWording } from './circuit';
 import { coverWording, NOT_RECORDED } from './cover';
+import { headsWording } from './heads';
 import type { WordedSection, Wording } from './schema';
 import { signOffWording } from './signOff';
 import { currentSummary } from './summary';
@@ -33,6 +35,20 @@ function asPrinted(section: ReportSection, { checklist }: Certificate): WordedSe
   return { ...section, blocks: blocks.map((block) => (block.type === 'table' ? { ...block, title } : block)) };
 }
 
+/** The heads' one table says all that these hold. */
+const IN_HEADS_TABLE: readonly string[] = ['indoor', 'headReadings'];
+const BEFORE_HEADS: readonly string[] = ['job', 'outdoor'];
+
+function sectionsWording(certificate: Certificate): WordedSection[] {
+  const sections = reportOf(certificate)
+    .filter(({ key }) => !ON_COVER.includes(key) && !IN_HEADS_TABLE.includes(key))
+    .map((section) => asPrinted(section, certificate));
+  const opening = sections.filter(({ key }) => BEFORE_HEADS.includes(key));
+  const boxes = sections.filter(({ key }) => key === 'boxes');
+  const rest = sections.filter((section) => !opening.includes(section) && !boxes.includes(section));
+  return [...opening, ...circuitWording(certificate), ...boxes, ...headsWording(certificate), ...rest];
+}
+
 /** As it will be read back from storage, less the marks that are off. */
 const compact = (wording: Wording): Wording =>
   JSON.parse(JSON.stringify(wording, (_, value: unknown) => (value === false ? undefined : value))) as Wording;
@@ -46,12 +62,7 @@ export function currentWording(certificate: Certificate & { snapshot: Snapshot }
     subtitle: 'Air-conditioning and heat-pump equipment · F-Gas record',
     summary,
     ...coverWording(certificate, snapshot.fgas),
-    sections: withStages(
-      reportOf(certificate)
-        .filter(({ key }) => !ON_COVER.includes(key))
-        .map((section) => asPrinted(section, certificate)),
-      certificate,
-    ),
+    sections: withStages(sectionsWording(certificate), certificate),
     signOff: signOffWording(certificate, snapshot),
     photos: photos.map(({ caption, takenAt }, n) => ({
       name: `Photo ${n + 1}`,

@@ -1,3 +1,4 @@
+import { concernsOf } from '@hvac/core/certificates/concerns';
 import { withPhoto } from '@hvac/core/certificates/size';
 import { hasSection, type PlacedSection } from '@hvac/core/certificates/form';
 import { isHeld } from '@hvac/core/certificates/stages/held';
@@ -7,6 +8,7 @@ import { Badge } from '../../../components/Badge';
 import { Section } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { PhotoGrid } from '../../../components/PhotoGrid';
+import { Concerns } from '../Concerns';
 import { Checklist } from './Checklist';
 import { useDraft, useEditor, type Editor } from './context';
 import { entriesOf, type StepState } from './entries';
@@ -47,6 +49,7 @@ export function SectionView({ section, state }: { section: PlacedSection; state:
       <Section title={title} aside={failed && key !== 'checklist' && <Badge tone="danger" label="Failed" />}>
         {key === 'outdoor' && <UnitChoice />}
         {key === 'outdoor' && <ScanPlate />}
+        {key === 'signatures' && <Concerns concerns={concernsOf(state.draft)} />}
         {key === 'photos' && <Photos />}
         {key === 'nextService' && state.draft.decommissioned && <NextService />}
         {key === 'checklist' ? (
