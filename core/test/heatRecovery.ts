@@ -1,7 +1,8 @@
 import { blankGasLine, blankHead, blankPipeRun, blankPressureRun, blankRunning } from '../src/certificates/blank';
 import { personOf } from '../src/certificates/people';
 import type { Certificate } from '../src/certificates/records';
-import { actor, engineer, signatureOf, vrfCertificate } from './certificates';
+import { signPressureTest } from '../src/certificates/stages/signing';
+import { actor, company, engineer, signatureOf, vrfCertificate } from './certificates';
 
 export const firstEngineer = { ...engineer, displayName: 'A. Engineer', fgasOperativeNo: 'SAMPLE-0002' };
 const first = personOf(actor.memberId, firstEngineer);
@@ -71,7 +72,7 @@ const charged = (n, beforeGrams, afterGrams) => ({
 export function heatRecoveryCertificate(): Certificate {
   const base = vrfCertificate();
   const briefTest = { ...blankPressureRun(), dropBar: 0, passed: true };
-  return {
+  const draft = {
     ...base,
     customer: { name: 'Sample Chambers LLP', email: 'facilities@example.com', phone: '01632 960789' },
     site: { address: '80 Sample Road\nAnytown AB1 4GH', region: 'GB' },
@@ -140,7 +141,7 @@ export function heatRecoveryCertificate(): Certificate {
       { ...base.running[0], dischargePipeC: 68, air: air(22, 9) },
       {
         ...blankRunning('heating'),
-        ...{ ambientC: 7, suctionBar: 6.6, suctionPipeC: 4, dischargeBar: 28, liquidPipeC: 40, dischargePipeC: 84 },
+        ...{ ambientC: 9, suctionBar: 7.2, suctionPipeC: 6, dischargeBar: 28, liquidPipeC: 40, dischargePipeC: 84 },
         air: air(19, 39),
       },
     ],
@@ -163,7 +164,15 @@ export function heatRecoveryCertificate(): Certificate {
       { name: 'Charging scales', serial: '77015530', calibratedOn: '2026-06-02' },
     ],
     recommendations: 'Test the room leak detectors at every service.',
-    engineerSignature: signatureOf('A. Engineer'),
-    customerSignature: signatureOf('A. Customer'),
   };
+  const at = '2026-12-22T10:15:00.000Z';
+  const tested = signPressureTest(draft, {
+    id: 'record-1',
+    actor: { memberId: second.id, memberName: second.displayName, at },
+    company,
+    doneOn: '2026-12-22',
+    engineer: { ...signatureOf(second.displayName, at), signer: second },
+    witness: signatureOf('C. Consultant', at),
+  });
+  return { ...tested, engineerSignature: signatureOf('A. Engineer'), customerSignature: signatureOf('A. Customer') };
 }

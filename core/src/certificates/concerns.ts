@@ -41,7 +41,7 @@ function hazards(certificate: Certificate): Concern[] {
   return safetyNotices(certificate).map(({ title, detail, measures, contradictsPass, path }) => {
     const taken = measures.length > 0 && `Measure taken: ${measures.join('; ')}`;
     const state = contradictsPass ? 'open' : taken ? 'met' : 'routine';
-    const note = sentences(detail, taken || (contradictsPass && 'No measure is recorded'));
+    const note = `${detail}\n${sentences(taken || (contradictsPass && 'No measure is recorded'))}`.trim();
     return { kind: 'safety', state, title, note, path };
   });
 }

@@ -5,7 +5,7 @@ import { formatNumber } from '../quantities';
 import type { Certificate, PipeRun } from '../records';
 import type { Circuit, CircuitPart, WordedSection } from './schema';
 
-const SCHEMATIC = 'A schematic of what is recorded here. It does not show pipe routes, joints or their order.';
+const SCHEMATIC = 'Schematic only: pipe routes, joints and their order are not shown.';
 
 const given = (...lines: string[]): string[] => lines.map((line) => line.trim()).filter(Boolean);
 
@@ -19,7 +19,7 @@ function sizesOf({ liquidMm, gasMm, thirdMm }: PipeRun): string {
 function sizesNote({ pipework: { runs }, equipment }: Certificate): string {
   if (!runs.some(sizesOf)) return '';
   const unplaced = runs.filter(({ headId }) => !equipment.indoorUnits.some(({ id }) => id === headId));
-  const sizes = [...new Set(given(...unplaced.map(sizesOf)))].join('; ');
+  const sizes = [...new Set(given(...unplaced.map(sizesOf)))].map((each) => each.replaceAll(' ', '\xa0')).join('; ');
   const order = `liquid / gas${runs.some(({ thirdMm }) => thirdMm !== null) ? ' / high/low-pressure gas' : ''}`;
   return `Pipe sizes in mm, as ${order}${sizes && `: ${sizes}`}.`;
 }

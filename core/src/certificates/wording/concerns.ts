@@ -6,7 +6,7 @@ import type { WordedConcern } from './schema';
 export function concernsWording(certificate: Certificate): WordedConcern[] {
   const concerns: WordedConcern[] = concernsOf(certificate).map(({ path: _path, ...words }) => words);
   if (!isContradictedPass(certificate)) return concerns;
-  const note = certificate.passReason.trim() || 'None is recorded.';
+  const note = certificate.passReason.replace(/\s+/g, ' ').trim() || 'None is recorded.';
   const reason = { kind: 'reason', state: 'met', title: 'Reason for the pass', note };
   const open = concerns.filter(({ state }) => state === 'open').length;
   return [...concerns.slice(0, open), reason, ...concerns.slice(open)];

@@ -37,16 +37,14 @@ function asPrinted(section: ReportSection, { checklist }: Certificate): WordedSe
 
 /** The heads' one table says all that these hold. */
 const IN_HEADS_TABLE: readonly string[] = ['indoor', 'headReadings'];
-const BEFORE_HEADS: readonly string[] = ['job', 'outdoor'];
 
 function sectionsWording(certificate: Certificate): WordedSection[] {
   const sections = reportOf(certificate)
     .filter(({ key }) => !ON_COVER.includes(key) && !IN_HEADS_TABLE.includes(key))
     .map((section) => asPrinted(section, certificate));
-  const opening = sections.filter(({ key }) => BEFORE_HEADS.includes(key));
   const boxes = sections.filter(({ key }) => key === 'boxes');
-  const rest = sections.filter((section) => !opening.includes(section) && !boxes.includes(section));
-  return [...opening, ...circuitWording(certificate), ...boxes, ...headsWording(certificate), ...rest];
+  const rest = sections.filter((section) => !boxes.includes(section));
+  return [...circuitWording(certificate), ...boxes, ...headsWording(certificate), ...rest];
 }
 
 /** As it will be read back from storage, less the marks that are off. */

@@ -73,7 +73,7 @@ function headsTable({ equipment, running, headChecks }: Certificate): WordedTabl
     column('Floor', (head) => head.floor),
   ];
   const rest = [
-    column('kW', (head) => printed(head.capacityKw), true),
+    column('kW', (head) => printed(head.capacityKw)),
     column('Address', (head) => head.address),
     column(heads.some(({ port }) => port.trim()) ? 'Box, port' : 'Box', (head) =>
       [boxOf(head), head.port.trim()].filter(Boolean).join(', '),

@@ -13,6 +13,8 @@ const MAIN_X = 4;
 const INDENT = 14;
 const SPACE = 5;
 const DROP = 7;
+const ROW_GAP = 7;
+const BAR_MIDDLE = 7;
 const OUTDOOR_SLOTS = 2;
 
 const NAME = { ...type.subheading, size: 7.5 };
@@ -33,7 +35,7 @@ const oneLine = (text: string, style: TextStyle, width: number, across: number =
 
 function bar({ name, lines }: CircuitPart, width: number, look: Pick<BoxMark, 'fill' | 'stroke'>): Piece {
   const style = look === OUTDOOR ? { ...NAME, colour: ink.paper } : NAME;
-  return onPanel(inset(oneLine([name, ...lines].join(' · '), style, width - 6), 3), width, { ...look, radius: 3 });
+  return onPanel(inset(oneLine([name, ...lines].join(' · '), style, width - 6), 3, 2), width, { ...look, radius: 3 });
 }
 
 function headWords({ name, lines }: CircuitPart, width: number): Piece {
@@ -66,12 +68,19 @@ const placesOf = ({ heads }: Branch): number => Math.max(1, heads.length);
 const isFed = ({ kind }: Branch): boolean => kind === 'box' || kind === 'pipe';
 
 /** What the heads hang from. They hang straight from the row's own pipe when there is nothing between. */
-function topOf(branch: Branch, width: number): Piece {
+function topOf(branch: Branch, width: number, fromSide: boolean): Piece {
   if (branch.kind === 'pipe') return gap(0);
   if (branch.kind === 'outdoor') return bar(branch, width, OUTDOOR);
   if (branch.kind !== 'box') return inset(oneLine(branch.name, NAME, WIDTH - INDENT, 0), 0, 0, 2);
+  if (fromSide) return bar(branch, width, BOX);
   return stack([drawing(DROP, pipe(width / 2, 0, width / 2, DROP)), bar(branch, width, BOX)]);
 }
+
+/** A box with a row to itself is fed at its side. */
+const isFedFromSide = (row: readonly Branch[]): boolean => row.length === 1 && row[0]?.kind === 'box';
+
+/** How far down its row the feed leaves the main pipe. */
+const feedY = (row: readonly Branch[]): number => ROW_GAP + (isFedFromSide(row) ? BAR_MIDDLE : 0);
 
 function branchRow(row: readonly Branch[], slot: number, left: number): Piece {
   const tile = slot - SPACE;
@@ -84,16 +93,18 @@ function branchRow(row: readonly Branch[], slot: number, left: number): Piece {
   const pieces = row.map((branch) => {
     const [start, width] = [x, placesOf(branch) * slot - SPACE];
     x += width + SPACE;
-    if (isFed(branch)) reach = start + (branch.kind === 'box' ? width / 2 : width - tile + 6);
+    if (isFedFromSide(row)) reach = start;
+    else if (isFed(branch)) reach = start + (branch.kind === 'box' ? width / 2 : width - tile + 6);
     const hanging = branch.heads.map((head, n) => {
       const line = drawing(drop, ...(branch.kind === 'unknown' ? [] : [pipe(6, 0, 6, drop, 0.8)]));
       const words = inset({ ...headWords(head, tile - 4), height: tallest }, 2, 2.5);
       const unit = onPanel(words, tile, { stroke: ink.muted, radius: 3 });
       return inset(stack([overlay([line, linkOf(head)]), unit]), n * slot);
     });
-    return inset(stack([topOf(branch, width), overlay(hanging)]), start);
+    return inset(stack([topOf(branch, width, isFedFromSide(row)), overlay(hanging)]), start);
   });
-  return inset(overlay([drawing(0, ...(row.some(isFed) ? [pipe(MAIN_X, 0, reach, 0)] : [])), ...pieces]), 0, 7, 0);
+  const feed = row.some(isFed) ? [pipe(MAIN_X, feedY(row), reach, feedY(row))] : [];
+  return overlay([drawing(0, ...feed), inset(overlay(pieces), 0, ROW_GAP, 0)]);
 }
 
 function outdoorRows(outdoor: readonly CircuitPart[], slot: number): Piece[] {
@@ -117,7 +128,7 @@ function outdoorRows(outdoor: readonly CircuitPart[], slot: number): Piece[] {
         ]),
       ),
     ]);
-  }).map((row) => inset(row, 0, 7, 0));
+  }).map((row) => inset(row, 0, ROW_GAP, 0));
 }
 
 /** A page may end between any two rows, and the main pipe then runs on. */
@@ -131,8 +142,14 @@ export function circuitRows({ outdoor, branches, notes }: Circuit): Piece[] {
   const lastFed = modules.length + rows.findLastIndex((row) => row.some(isFed));
   const joined = pieces.map((piece, n) => {
     if (n === 0 || n > lastFed) return piece;
-    const end = n === lastFed && n >= modules.length ? 7 : piece.height;
+    const end = n === lastFed && n >= modules.length ? feedY(rows[n - modules.length] ?? []) : piece.height;
     return overlay([piece, drawing(0, pipe(MAIN_X, 0, MAIN_X, end))]);
   });
+  // The notes stand beside the outdoor modules when those leave room.
+  const used = INDENT + (outdoor.length * OUTDOOR_SLOTS * room) / SLOTS + SPACE;
+  const [top, ...rest] = joined;
+  const beside = used > INDENT + SPACE && used < WIDTH * 0.6;
+  const aside = beside && inset(paragraph(notes.join('\n'), type.small, WIDTH - used), used, ROW_GAP - 1, 0);
+  if (top && aside && aside.height <= top.height) return [overlay([top, aside]), ...rest];
   return [...joined, ...proseRows(notes.join(' '), WIDTH, type.small)];
 }

@@ -72,7 +72,7 @@ function concernRows({ state, title, note }: WordedConcern): Piece[] {
   const { colour, fill, shape } = look;
   const width = WIDTH - 36;
   const heading = textLines(title, { ...type.strong, colour }, width);
-  const words = [...heading, ...(note ? textLines(note.replace(/\s+/g, ' '), type.body, width) : [])];
+  const words = [...heading, ...(note ? textLines(note, type.body, width) : [])];
   const sign = { height: 0, marks: shape ? symbol(shape, 11, 1.6, 8, colour) : [] };
   const parts = across([[sign], shifted(words, 26)], gap(4), 4);
   const radius = parts.length > 1 ? 0 : 4;

@@ -27,12 +27,12 @@ function drawn(signature: Signature, role: string): Mark[] {
   }));
 }
 
-function signatory({ key, role, statement, unsigned = '', name, lines }: Signatory, signatures: Signatures): Piece[] {
+function signatory({ key, role, statement, unsigned = '', name, lines }: Signatory, signatures: Signatures, statementHeight: number): Piece[] {
   const signature = signatures[key];
   const declaration = paragraph(statement, type.label, HALF);
   const absence = paragraph(unsigned, type.label, HALF);
   return [
-    { ...declaration, height: Math.max(declaration.height, 2 * lineHeight(type.label)) + 3 },
+    { ...declaration, height: statementHeight + 3 },
     signature
       ? { height: ROOM.height + 2, marks: drawn(signature, role) }
       : inset(absence, 0, Math.max(0, ROOM.height - absence.height), 2),
@@ -45,7 +45,9 @@ function signatory({ key, role, statement, unsigned = '', name, lines }: Signato
 /** The declarations stay on the page with the signatures that make them, and the closing notes with the last of those. */
 export function signOff({ title, signatories }: Wording['signOff'], signatures: Signatures, closing: string[]): Block {
   const note = inset(paragraph(closing.filter(Boolean).join(' '), type.small, WIDTH), 0, 7, 0);
-  const pairs = inTwos(signatories.map((signer) => signatory(signer, signatures)));
+  const heights = signatories.map(({ statement }) => paragraph(statement, type.label, HALF).height);
+  const tallest = Math.max(2 * lineHeight(type.label), ...heights);
+  const pairs = inTwos(signatories.map((signer) => signatory(signer, signatures, tallest)));
   return titled(
     title,
     pairs.flatMap((columns, n) => across(columns, n === pairs.length - 1 ? note : gap(4), 4)),
