@@ -62,7 +62,14 @@ export function faultsIn(pdf, source) {
   const squeezed = (text) => text.replace(/\s/g, '');
   const text = squeezed(pdf.text);
   const values = [
-    ...fieldsOf(sectionsOf(certificate)).map((field) => printedValue(certificate, field)),
+    // The heads' table gives units once, in its heading.
+    ...sectionsOf(certificate).flatMap((section) =>
+      fieldsOf([section]).map((field) => {
+        const value = printedValue(certificate, field);
+        const tabled = field.kind === 'figure' && ['indoor', 'headReadings'].includes(section.key);
+        return tabled ? value.split(' ')[0] : value === 'Fault' ? 'FAILED' : value;
+      }),
+    ),
     ...certificate.photos.map(({ caption }) => caption),
     ...[
       brand.name,
