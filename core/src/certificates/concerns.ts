@@ -1,5 +1,6 @@
-import { headName } from './heads/naming';
 import { when } from './fields';
+import { CHECK_KEYS } from './heads/checks';
+import { headName } from './heads/naming';
 import type { Path } from './paths';
 import { formatFigure, type Quantity } from './quantities';
 import type { Certificate } from './records';
@@ -17,8 +18,7 @@ export interface Concern {
   path: Path;
 }
 
-export const LEAST_INSULATION_MOHM = 1;
-export const HEAD_CHECKS = ['level', 'drain', 'filter'] as const;
+const LEAST_INSULATION_MOHM = 1;
 
 const sentences = (...parts: (string | false)[]): string =>
   parts
@@ -100,7 +100,7 @@ function failedChecks({ type, checklist, equipment, headChecks }: Certificate): 
   const tasks = checklist.flatMap(({ label, answer, note }, index) =>
     answer === 'failed' ? open('check', `checklist.${index}.answer`, `Check failed: ${label}`, note) : [],
   );
-  const heads = HEAD_CHECKS.flatMap((check) => {
+  const heads = CHECK_KEYS.flatMap((check) => {
     const failed = equipment.indoorUnits.flatMap((head, index) =>
       headChecks[head.id]?.[check] === false ? { id: head.id, name: headName(head, index) } : [],
     );

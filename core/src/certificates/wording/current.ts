@@ -36,7 +36,7 @@ function asPrinted(section: ReportSection, { checklist }: Certificate): WordedSe
 }
 
 /** The heads' one table says all that these hold. */
-const IN_HEADS_TABLE: readonly string[] = ['indoor', 'headReadings'];
+const IN_HEADS_TABLE: readonly SectionKey[] = ['indoor', 'headReadings'];
 
 function sectionsWording(certificate: Certificate): WordedSection[] {
   const sections = reportOf(certificate)

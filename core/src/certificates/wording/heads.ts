@@ -1,10 +1,11 @@
 import type { Head } from '../../customers/records';
 import { formatDate } from '../../dates/dates';
-import { HEAD_CHECKS } from '../concerns';
 import { airChange, NO_AIR, runName } from '../heads/air';
-import { boxName } from '../heads/naming';
+import { CHECK_KEYS } from '../heads/checks';
+import { boxName, listed } from '../heads/naming';
 import { formatNumber } from '../quantities';
 import type { Certificate, HeadCheck, RunningData } from '../records';
+import { hasHeadsTable } from '../sections/heads';
 import type { Remark, WordedSection, WordedTable } from './schema';
 
 interface Column {
@@ -46,16 +47,17 @@ function airColumns(heads: readonly Head[], running: readonly RunningData[], ind
 function checksRemark(check: HeadCheck | undefined): Remark {
   if (!check) return { text: '' };
   const answered = (answer: boolean, word: string): string => {
-    const names = HEAD_CHECKS.filter((name) => check[name] === answer).join(', ');
+    const names = CHECK_KEYS.filter((name) => check[name] === answer).join(', ');
     return names && `${names.charAt(0).toUpperCase()}${names.slice(1)} ${word}`;
   };
   const [failed, passed] = [answered(false, 'FAILED'), answered(true, 'OK')];
-  const by = [check.checkedBy.trim(), check.checkedOn && formatDate(check.checkedOn)].filter(Boolean).join(', ');
-  const text = [failed, passed, by && (failed || passed ? by : `Checked: ${by}`)].filter(Boolean).join(' · ');
+  const by = listed([check.checkedBy, check.checkedOn && formatDate(check.checkedOn)]);
+  const text = listed([failed, passed, by && (failed || passed ? by : `Checked: ${by}`)], ' · ');
   return { text, alert: failed !== '' };
 }
 
-function headsTable({ equipment, running, headChecks }: Certificate): WordedTable | null {
+function headsTable(certificate: Certificate): WordedTable | null {
+  const { equipment, running, headChecks } = certificate;
   const { indoorUnits: heads, branchBoxes } = equipment;
   const column = (title: string, cell: (head: Head) => string, figures?: boolean): Column => ({
     title,
@@ -76,10 +78,10 @@ function headsTable({ equipment, running, headChecks }: Certificate): WordedTabl
     column('kW', (head) => printed(head.capacityKw)),
     column('Address', (head) => head.address),
     column(heads.some(({ port }) => port.trim()) ? 'Box, port' : 'Box', (head) =>
-      [boxOf(head), head.port.trim()].filter(Boolean).join(', '),
+      listed([boxOf(head), head.port]),
     ),
     // A split's air stands with its other running data.
-    ...(heads.length > 1 ? running.flatMap((_, index) => airColumns(heads, running, index)) : []),
+    ...(hasHeadsTable(certificate) ? running.flatMap((_, index) => airColumns(heads, running, index)) : []),
     column('Airflow\nm³/h', ({ id }) => printed(headChecks[id]?.airflowM3h, 0), true),
   ].filter(isUsed);
   const remarks = heads.map(({ id }) => checksRemark(headChecks[id]));
