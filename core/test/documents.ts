@@ -86,7 +86,7 @@ export function faultsIn(pdf, source) {
     brand.logo,
     ...[certificate.engineerSignature, certificate.customerSignature].filter((signature) => signature?.png),
     ...certificate.photos.map(({ image }) => image),
-  ];
+  ].filter(Boolean);
   const shapes = (images) => images.map(({ width, height }) => `${width}×${height}`).join();
   const pageCount = certificatePages(source).length;
   const foot = (n) =>

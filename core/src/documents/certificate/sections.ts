@@ -27,7 +27,8 @@ const PARTNERS: readonly (readonly string[])[] = [
 
 /** Columns that differ by more than this leave too large a hole beside each other. */
 const MOST_UNEVEN = 130;
-/** A drawing up to this tall is not divided between pages. */
+/** Up to these heights, they are not divided between pages. */
+const WHOLE_SECTION = 140;
 const WHOLE_DRAWING = 360;
 
 const narrowRows = ({ title, rows }: Rows): Block['rows'] => [
@@ -78,8 +79,8 @@ function wide({ title, blocks }: WordedSection): Block[] {
     if (both) waiting.shift();
     parts.push(...(both ? [both] : wideParts(block)));
   }
-  const whole = underTitle(title, parts);
-  return blocks.some(({ type }) => type === 'circuit') ? together(whole, WHOLE_DRAWING) : whole;
+  const drawn = blocks.some(({ type }) => type === 'circuit');
+  return together(underTitle(title, parts), drawn ? WHOLE_DRAWING : WHOLE_SECTION);
 }
 
 function paired(sections: readonly WordedSection[]): Block[] | null {
