@@ -67,16 +67,21 @@ test.each([
   [{ 'Vacuum reached': '25000' }, 'odd Vacuum reached'],
   [{ 'Factory charge': '760' }, 'odd Factory charge'],
   [{ 'Supply voltage': '215' }, 'odd Supply voltage'],
-  [{ Insulation: '0.9' }, 'odd Insulation'],
+  [{ Insulation: '0.9', 'Overall result': 'Fail' }, 'odd Insulation'],
   [{ 'Air off': '30' }, 'odd Air off'],
   [{ 'Additional charge': '0.8' }, 'odd Additional charge'],
   [{ 'Tightness test: Pressure drop': '1' }, 'odd Tightness test: Result'],
-  [{ 'Vacuum result': 'Fail' }, 'odd Overall result'],
   [{ 'Indoor unit 1: Serial number': 'j012345' }, 'odd Indoor unit 1: Serial number'],
   [{ Refrigerant: 'R999X' }, 'odd GWP'],
   [{ Email: 'priya@' }, 'odd Email'],
 ])('entry %# gives its one problem', (entries, problem) => {
   expect(found(enter(splitCertificate(), entries))).toEqual([problem]);
+});
+
+test('a pass beside a failed test is questioned, and needs its reason', () => {
+  const draft = enter(splitCertificate(), { 'Vacuum result': 'Fail' });
+  expect(found(draft)).toEqual(['odd Overall result', 'missing Reason for the pass']);
+  expect(found(enter(draft, { 'Reason for the pass': 'Evacuated again' }))).toEqual([]);
 });
 
 test('a strength test above 60 bar only asks', () => {
