@@ -119,7 +119,15 @@ export function heatRecoveryCertificate(): Certificate {
       },
       strength: { ...briefTest, name: 'Whole system', testBar: 44, durationMin: 15 },
       others: [
-        { ...briefTest, id: 'test-3', purpose: 'tightness', psBar: null, name: 'First floor branch', testBar: 40, durationMin: 60 },
+        {
+          ...briefTest,
+          id: 'test-3',
+          purpose: 'tightness',
+          psBar: null,
+          name: 'First floor branch',
+          testBar: 40,
+          durationMin: 60,
+        },
       ],
     },
     vacuum: {

@@ -32,4 +32,3 @@ export function faultsOn(page) {
   });
   return faults;
 }
-

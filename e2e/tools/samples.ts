@@ -46,30 +46,30 @@ export async function photo(shapes: string, caption: string): Promise<Photo> {
 
 /** Issues the draft, and writes docs/NAME.pdf and the picture of its first page. Call it once, last. */
 export async function writeSample(name: string, number: string, draft: Certificate): Promise<void> {
-const certificate = submit(draft, {
-  actor,
-  company: {
-    ...company,
-    name: 'Example Cooling Ltd',
-    address: '1 Example Way\nAnytown AB1 3EF',
-    phone: '01632 960123',
-    email: 'office@example.com',
-    fgasCertNo: 'SAMPLE-0001',
-    footerText: 'Example Cooling Ltd is fictional. A company’s own footer text goes here.',
-    logo: media.keep(new Uint8Array(await drawn(LOGO, 600, 200, 'png')), 'image/png', 600, 200),
-  },
-  engineer: firstEngineer,
-  needsApproval: false,
-});
-await browser.close();
+  const certificate = submit(draft, {
+    actor,
+    company: {
+      ...company,
+      name: 'Example Cooling Ltd',
+      address: '1 Example Way\nAnytown AB1 3EF',
+      phone: '01632 960123',
+      email: 'office@example.com',
+      fgasCertNo: 'SAMPLE-0001',
+      footerText: 'Example Cooling Ltd is fictional. A company’s own footer text goes here.',
+      logo: media.keep(new Uint8Array(await drawn(LOGO, 600, 200, 'png')), 'image/png', 600, 200),
+    },
+    engineer: firstEngineer,
+    needsApproval: false,
+  });
+  await browser.close();
 
-const source = {
-  certificate,
-  issue: { number, issuedAt: actor.at },
-  supersededBy: null,
-} as CertificateSource;
-const pages = certificatePages(source, 'SAMPLE – the company, people and readings are fictional');
-const { bytes } = await makePdf({ fileName: '', title: 'Sample commissioning certificate', pages }, media.pdfMaker);
-writeFileSync(`docs/${name}.pdf`, bytes);
-execFileSync('pdftoppm', ['-png', '-r', '120', '-singlefile', `docs/${name}.pdf`, `docs/images/${name}`]);
+  const source = {
+    certificate,
+    issue: { number, issuedAt: actor.at },
+    supersededBy: null,
+  } as CertificateSource;
+  const pages = certificatePages(source, 'SAMPLE – the company, people and readings are fictional');
+  const { bytes } = await makePdf({ fileName: '', title: 'Sample commissioning certificate', pages }, media.pdfMaker);
+  writeFileSync(`docs/${name}.pdf`, bytes);
+  execFileSync('pdftoppm', ['-png', '-r', '120', '-singlefile', `docs/${name}.pdf`, `docs/images/${name}`]);
 }

@@ -27,13 +27,27 @@ describe.each([
     'test',
     'The pressure test failed',
     'Test 3, Riser',
-    { 'pressure.others': [{ ...tightness, id: 'riser', purpose: 'tightness', psBar: null, name: 'Riser', passed: false }] },
+    {
+      'pressure.others': [
+        { ...tightness, id: 'riser', purpose: 'tightness', psBar: null, name: 'Riser', passed: false },
+      ],
+    },
   ],
   ['test', 'The vacuum test failed', 'Reached 350 microns.', { 'vacuum.passed': false }],
   ['test', 'The maker’s test run failed', 'Error code U4.', { 'startUp.testRun': 'failed', 'startUp.errorCode': 'U4' }],
-  ['test', 'Insulation is too low', '0.4 MΩ', { 'electrical.insulationMOhm': 0.4, 'electrical.insulationAbove': false }],
+  [
+    'test',
+    'Insulation is too low',
+    '0.4 MΩ',
+    { 'electrical.insulationMOhm': 0.4, 'electrical.insulationAbove': false },
+  ],
   ['check', 'Phase rotation is wrong', '', { 'electrical.rotationCorrect': false }],
-  ['check', 'Check failed: Equipment free', 'Dented.', { 'checklist.0.answer': 'failed', 'checklist.0.note': 'Dented' }],
+  [
+    'check',
+    'Check failed: Equipment free',
+    'Dented.',
+    { 'checklist.0.answer': 'failed', 'checklist.0.note': 'Dented' },
+  ],
   ['check', 'indoor unit drain', '3, Office 3', { headChecks: { 'indoor-3': { ...blankHeadCheck(), drain: false } } }],
   ['leak', 'not been repaired', 'Where: Flare.', { 'leakCheck.result': 'leakFound', 'leakCheck.location': 'Flare' }],
 ])('%s: %s', (kind, title, note, changes) => {

@@ -91,7 +91,10 @@ function failedTests({ type, pressure, vacuum, electrical, startUp }: Certificat
         startUp.errorCode.trim() && `Error code ${startUp.errorCode}`,
       ),
     ),
-    ...when(electrical.rotationCorrect === false, open('check', 'electrical.rotationCorrect', 'Phase rotation is wrong')),
+    ...when(
+      electrical.rotationCorrect === false,
+      open('check', 'electrical.rotationCorrect', 'Phase rotation is wrong'),
+    ),
   ];
 }
 
@@ -105,7 +108,9 @@ function failedChecks({ type, checklist, equipment, headChecks }: Certificate): 
       headChecks[head.id]?.[check] === false ? { id: head.id, name: headName(head, index) } : [],
     );
     const names = failed.map(({ name }) => name).join('; ');
-    return failed[0] ? open('check', `headChecks.${failed[0].id}.${check}`, `Check failed: indoor unit ${check}`, names) : [];
+    return failed[0]
+      ? open('check', `headChecks.${failed[0].id}.${check}`, `Check failed: indoor unit ${check}`, names)
+      : [];
   });
   return type === 'commissioning' ? [...tasks, ...heads] : tasks;
 }
@@ -114,7 +119,13 @@ function openLeak({ leakCheck: { result, repaired, location, cause } }: Certific
   const title = 'A refrigerant leak was found and has not been repaired';
   return when(
     result === 'leakFound' && !repaired,
-    open('leak', 'leakCheck.repaired', title, location.trim() && `Where: ${location}`, cause.trim() && `Cause: ${cause}`),
+    open(
+      'leak',
+      'leakCheck.repaired',
+      title,
+      location.trim() && `Where: ${location}`,
+      cause.trim() && `Cause: ${cause}`,
+    ),
   );
 }
 

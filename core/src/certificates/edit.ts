@@ -160,7 +160,9 @@ export function altersSignedContent(before: Certificate, after: Certificate): bo
   const signed = before.engineerSignature !== null || before.customerSignature !== null;
   // Format 1 took its signatures, which are pictures, without asking for a reason. Giving one changes no fact that they vouch for.
   const unasked = Boolean(before.engineerSignature?.png ?? before.customerSignature?.png);
-  return signed && signedContent(before) !== signedContent(unasked ? { ...after, passReason: before.passReason } : after);
+  return (
+    signed && signedContent(before) !== signedContent(unasked ? { ...after, passReason: before.passReason } : after)
+  );
 }
 
 export function withoutSignatures(draft: Certificate, actor: Actor): Certificate {

@@ -51,7 +51,9 @@ function resultQuestion(certificate: Certificate): string | false {
   const { result, defects } = certificate;
   if (result === null) return 'None is given, so the certificate will say that it was not recorded';
   if (result === 'passWithDefects') return defects.trim() === '' && 'No defects are described';
-  return owesPassReason(certificate) && 'Something on this certificate contradicts a pass. The Sign step asks for a reason';
+  return (
+    owesPassReason(certificate) && 'Something on this certificate contradicts a pass. The Sign step asks for a reason'
+  );
 }
 
 export function findingsSection(certificate: Certificate): Section {

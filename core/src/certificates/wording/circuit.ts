@@ -41,7 +41,12 @@ function circuitOf(certificate: Certificate): Circuit {
   const notes = given(SCHEMATIC, sizesNote(certificate));
   const [only] = outdoor;
   if (only && !isVrf(equipment) && modules.length + branchBoxes.length === 0) {
-    return { type: 'circuit', outdoor: [], branches: [{ kind: 'outdoor', ...only, heads: headsWhere(() => true) }], notes };
+    return {
+      type: 'circuit',
+      outdoor: [],
+      branches: [{ kind: 'outdoor', ...only, heads: headsWhere(() => true) }],
+      notes,
+    };
   }
   const boxes = branchBoxes.map(({ id, location }, index) => ({
     kind: 'box',

@@ -21,7 +21,8 @@ const MOST_PLAIN_COLUMNS = 6;
 const MODES = { cooling: 'Cooling', heating: 'Heating' };
 
 const isUsed = ({ cells }: Column): boolean => cells.some(Boolean);
-const printed = (value: number | null | undefined, decimals: number = 1): string => (typeof value === 'number' ? formatNumber(value, 3, decimals) : '');
+const printed = (value: number | null | undefined, decimals: number = 1): string =>
+  typeof value === 'number' ? formatNumber(value, 3, decimals) : '';
 
 /** A blank above keeps its line, so that a serial is never read as a model. */
 function stacked(upper: Column, lower: Column): Column[] {
@@ -35,7 +36,9 @@ function airColumns(heads: readonly Head[], running: readonly RunningData[], ind
   const name = runName(running, index) || (mode && MODES[mode]);
   const band = name ? `${name} air, °C` : 'Air, °C';
   const readings = heads.map(({ id }) => air[id] ?? NO_AIR);
-  const changes = readings.map((reading) => airChange(reading)).map((kelvin) => (kelvin && kelvin > 0 ? '+' : '') + printed(kelvin));
+  const changes = readings
+    .map((reading) => airChange(reading))
+    .map((kelvin) => (kelvin && kelvin > 0 ? '+' : '') + printed(kelvin));
   return [
     { band, title: 'On', figures: true, cells: readings.map(({ onC }) => printed(onC)) },
     { band, title: 'Off', figures: true, cells: readings.map(({ offC }) => printed(offC)) },
@@ -71,15 +74,13 @@ function headsTable(certificate: Certificate): WordedTable | null {
   const [model, serial, room, floor] = [
     column('Model', (head) => head.model),
     column('Serial number', (head) => head.serial),
-    column('Location', (head) => head.location),
+    column(hasHeadsTable(certificate) ? 'Room' : 'Location', (head) => head.location),
     column('Floor', (head) => head.floor),
   ];
   const rest = [
     column('kW', (head) => printed(head.capacityKw)),
     column('Address', (head) => head.address),
-    column(heads.some(({ port }) => port.trim()) ? 'Box, port' : 'Box', (head) =>
-      listed([boxOf(head), head.port]),
-    ),
+    column(heads.some(({ port }) => port.trim()) ? 'Box, port' : 'Box', (head) => listed([boxOf(head), head.port])),
     // A split's air stands with its other running data.
     ...(hasHeadsTable(certificate) ? running.flatMap((_, index) => airColumns(heads, running, index)) : []),
     column('Airflow\nm³/h', ({ id }) => printed(headChecks[id]?.airflowM3h, 0), true),
@@ -113,4 +114,3 @@ export function headsWording(certificate: Certificate): WordedSection[] {
   const failed = table?.remarks?.rows.some(({ alert }) => alert);
   return table ? [{ key: 'indoor', title: 'Indoor units', failed, blocks: [table] }] : [];
 }
-

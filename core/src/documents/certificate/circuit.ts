@@ -1,6 +1,16 @@
 import type { Circuit, CircuitPart } from '../../certificates/wording/schema';
 import { paragraph, proseRows } from '../layout/blocks';
-import { gap, inset, onPanel, overlay, stack, type BoxMark, type Mark, type Piece, type TextStyle } from '../layout/marks';
+import {
+  gap,
+  inset,
+  onPanel,
+  overlay,
+  stack,
+  type BoxMark,
+  type Mark,
+  type Piece,
+  type TextStyle,
+} from '../layout/marks';
 import { WIDTH, ink, type } from '../layout/style';
 import { shortened, wrap } from '../layout/text';
 
@@ -35,7 +45,8 @@ const oneLine = (text: string, style: TextStyle, width: number, across: number =
 
 function bar({ name, lines }: CircuitPart, width: number, look: Pick<BoxMark, 'fill' | 'stroke'>): Piece {
   const style = look === OUTDOOR ? { ...NAME, colour: ink.paper } : NAME;
-  return onPanel(inset(oneLine([name, ...lines].join(' · '), style, width - 6), 3, 2), width, { ...look, radius: 3 });
+  const words = width > WIDTH / SLOTS ? [name, ...lines].join(' · ') : name;
+  return onPanel(inset(oneLine(words, style, width - 6), 3, 2), width, { ...look, radius: 3 });
 }
 
 function headWords({ name, lines }: CircuitPart, width: number): Piece {
@@ -57,7 +68,7 @@ function inRows(branches: readonly Branch[]): Branch[][] {
         rows.push([]);
         free = SLOTS;
       }
-      rows.at(-1)?.push({ ...branch, heads });
+      rows.at(-1)?.push({ ...branch, heads, name: from > 0 ? `${branch.name} (continued)` : branch.name });
       free -= places;
     }
   }

@@ -76,7 +76,11 @@ function concernRows({ state, title, note }: WordedConcern): Piece[] {
   const sign = { height: 0, marks: shape ? symbol(shape, 11, 1.6, 8, colour) : [] };
   const parts = across([[sign], shifted(words, 26)], gap(4), 4);
   const radius = parts.length > 1 ? 0 : 4;
-  return shifted(parts.map((part) => onPanel(part, WIDTH, { fill, radius })), 0, 4);
+  return shifted(
+    parts.map((part) => onPanel(part, WIDTH, { fill, radius })),
+    0,
+    4,
+  );
 }
 
 function party({ label, lines: [name = '', ...rest] }: Wording['parties'][number]): Piece[] {

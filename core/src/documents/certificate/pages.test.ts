@@ -22,8 +22,7 @@ test('whatever a certificate holds, nothing overflows, overlaps or is lost, and 
           ({ kind, y, text }) => kind !== 'box' && y > top && y < 770 && !text?.endsWith('(continued)'),
         );
         expect(content.length).toBeGreaterThan(0);
-        if (lines(page).some((line) => /^SERIAL\d+X$/.test(line)))
-          expect(textOf(page)).toMatch(/Model Serial\snumber/);
+        if (lines(page).some((line) => /^SERIAL\d+X$/.test(line))) expect(textOf(page)).toMatch(/Model Serial\snumber/);
       });
 
       const all = pages.flatMap(lines);

@@ -26,7 +26,7 @@ const PARTNERS: readonly (readonly string[])[] = [
 ];
 
 /** Columns that differ by more than this leave too large a hole beside each other. */
-const MOST_UNEVEN = 130;
+const MOST_UNEVEN = 100;
 /** Up to these heights, they are not divided between pages. */
 const WHOLE_SECTION = 140;
 const WHOLE_DRAWING = 360;
@@ -38,7 +38,13 @@ const narrowRows = ({ title, rows }: Rows): Block['rows'] => [
 
 function narrow(sections: readonly WordedSection[]): Block {
   const each = sections.map(({ title, blocks }) =>
-    wholeBlock(titled(title, blocks.flatMap((block) => (block.type === 'rows' ? narrowRows(block) : [])), HALF)),
+    wholeBlock(
+      titled(
+        title,
+        blocks.flatMap((block) => (block.type === 'rows' ? narrowRows(block) : [])),
+        HALF,
+      ),
+    ),
   );
   return { rows: [stack(each.flatMap((piece, n) => (n > 0 ? [gap(9), piece] : piece)))] };
 }
@@ -75,7 +81,7 @@ function wide({ title, blocks }: WordedSection): Block[] {
     }
     const alike = isShort(block) && isShort(next) && block.title && next.title;
     const [left, right] = alike ? [block, next].map((rows) => ({ rows: narrowRows(rows as Rows) })) : [];
-    const both = left && right && unevenness(left, right) < MOST_UNEVEN / 3 && pair(left, right);
+    const both = left && right && unevenness(left, right) < MOST_UNEVEN / 2 && pair(left, right);
     if (both) waiting.shift();
     parts.push(...(both ? [both] : wideParts(block)));
   }

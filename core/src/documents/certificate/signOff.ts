@@ -27,7 +27,11 @@ function drawn(signature: Signature, role: string): Mark[] {
   }));
 }
 
-function signatory({ key, role, statement, unsigned = '', name, lines }: Signatory, signatures: Signatures, statementHeight: number): Piece[] {
+function signatory(
+  { key, role, statement, unsigned = '', name, lines }: Signatory,
+  signatures: Signatures,
+  statementHeight: number,
+): Piece[] {
   const signature = signatures[key];
   const declaration = paragraph(statement, type.label, HALF);
   const absence = paragraph(unsigned, type.label, HALF);

@@ -52,14 +52,26 @@ describe('the heat-recovery sample', () => {
 test('a split has its plain table and no drawing, and blank columns drop out', () => {
   expect(blockOf(splitCertificate(), 'indoor').columns).toEqual(['Indoor unit', 'Model', 'Serial number', 'Location']);
   expect(blockOf(splitCertificate(), 'circuit')).toBeUndefined();
-  expect(blockOf(multiCertificate(), 'indoor').columns).toEqual(['Unit', 'Location', 'Model\nSerial number', 'On', 'Off', 'Diff.']);
+  expect(blockOf(multiCertificate(), 'indoor').columns).toEqual([
+    'Indoor unit',
+    'Model',
+    'Serial number',
+    'Room',
+    'On',
+    'Off',
+    'Diff.',
+  ]);
 });
 
 test('the drawing joins only what was recorded', () => {
   const joins = (draft) => blockOf(draft, 'circuit').branches.map(({ kind, heads }) => [kind, heads.length]);
   const draft = heatRecoveryCertificate();
   const indoorUnits = draft.equipment.indoorUnits.map((head, n) => (n < 3 ? { ...head, boxId: null } : head));
-  expect(joins({ ...draft, equipment: { ...draft.equipment, indoorUnits } })).toEqual([['box', 5], ['box', 8], ['unknown', 3]]);
+  expect(joins({ ...draft, equipment: { ...draft.equipment, indoorUnits } })).toEqual([
+    ['box', 5],
+    ['box', 8],
+    ['unknown', 3],
+  ]);
   expect(joins(vrfCertificate())).toEqual([['pipe', 12]]);
 
   const multi = multiCertificate();
@@ -118,15 +130,20 @@ describe.each([
   const first = (brand) => certificatePages(sourceOf(splitCertificate(), { logo, ...brand }))[0];
 
   test('keeps a name on one line while there is room', () => {
-    expect(lines(first({ name: 'Pennine Refrigeration Services Ltd' }))).toContain('Pennine Refrigeration Services Ltd');
+    expect(lines(first({ name: 'Pennine Refrigeration Services Ltd' }))).toContain(
+      'Pennine Refrigeration Services Ltd',
+    );
   });
 
   test('wraps a very long name between words, well clear of its neighbour', () => {
-    const name = 'Pennine and West Riding Refrigeration, Air Conditioning and Heat Pump Services (Northern Division) Limited';
+    const name =
+      'Pennine and West Riding Refrigeration, Air Conditioning and Heat Pump Services (Northern Division) Limited';
     const page = first({ name });
     const parts = page.filter(({ bold, text, y }) => bold && y < 130 && name.includes(text));
     expect(parts.map(({ text }) => text).join(' ')).toBe(name);
-    const widened = page.map((mark) => (parts.includes(mark) ? { ...mark, x: mark.x - (logo ? 15 : 0), width: mark.width + 15 } : mark));
+    const widened = page.map((mark) =>
+      parts.includes(mark) ? { ...mark, x: mark.x - (logo ? 15 : 0), width: mark.width + 15 } : mark,
+    );
     expect(faultsOn(widened)).toEqual([]);
   });
 });

@@ -107,7 +107,9 @@ export function twoColumns(rows: readonly Piece[]): Piece[] {
 /** Facts over the whole width: in two columns while they are short enough to be kept whole. */
 export function wideFactRows(facts: readonly Fact[]): Piece[] {
   const rows = factRows(facts, HALF);
-  const tooLong = facts.filter(({ label, value }) => textWidth(label, type.label) + 10 + textWidth(value, type.strong) > HALF);
+  const tooLong = facts.filter(
+    ({ label, value }) => textWidth(label, type.label) + 10 + textWidth(value, type.strong) > HALF,
+  );
   return rows.length === facts.length && tooLong.length <= facts.length / 2 && rows.every(({ height }) => height < 90)
     ? twoColumns(rows)
     : factRows(facts, WIDTH);

@@ -84,7 +84,10 @@ export function tableBlock(table: Table): Block {
       return shifted(lines, (starts[n] ?? 0) + pad);
     });
 
-  const from = Math.min(table.remarks?.from ?? 0, starts.findLastIndex((x) => WIDTH - x >= REMARK_WIDTH));
+  const from = Math.min(
+    table.remarks?.from ?? 0,
+    starts.findLastIndex((x) => WIDTH - x >= REMARK_WIDTH),
+  );
   function withRemark(columns: Piece[][], row: number): Piece[][] {
     const { text = '', alert } = table.remarks?.rows[row] ?? {};
     if (!text) return columns;
