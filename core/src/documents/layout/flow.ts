@@ -19,7 +19,7 @@ export interface Area {
   bottom: number;
 }
 
-const BLOCK_GAP = 11;
+const BLOCK_GAP = 9;
 /** A block this short moves whole to the next page sooner than being divided. */
 const KEEP_WHOLE = 130;
 const SHORT_ROW = 40;
