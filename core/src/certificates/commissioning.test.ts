@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { actor, issued, multiCertificate, splitCertificate, vrfCertificate } from '../../test/certificates';
 import { systemOf } from '../customers/systems';
 import { readBody } from '../records/bodies';
-import { blankCertificate } from './blank';
+import { blankCertificate, blankHead } from './blank';
 import { followThrough, readyToEdit } from './edit';
 import { withTypedFigure } from './figures';
 import { fieldsOf, sectionsOf } from './form';
@@ -50,6 +50,14 @@ test('a format 1 draft keeps the way that its charge was worked out', () => {
   expect(read(splitCertificate(), { method: 'vrf' })).toBe('vrf');
   expect(read(multiCertificate(), { method: 'split' })).toBe('multi');
   expect(read(vrfCertificate(), { method: 'split', prechargedM: 30 })).toBe('multi');
+});
+
+test('the type that was shown is the one issued, though the empty row that suggested it goes', () => {
+  const split = splitCertificate();
+  const { equipment } = issued(
+    enter(split, { 'equipment.indoorUnits': [...split.equipment.indoorUnits, blankHead('b')] }),
+  );
+  expect([systemOf(equipment), equipment.indoorUnits.length]).toEqual(['multi', 1]);
 });
 
 test('the connection ratio needs every head, and asks outside 50 to 150%', () => {

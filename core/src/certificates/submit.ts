@@ -1,6 +1,6 @@
 import { refrigerantName } from './fgas/refrigerants';
 import { fgasSummary } from './fgas/summary';
-import { isVrf } from '../customers/systems';
+import { isVrf, systemOf } from '../customers/systems';
 import type { Company } from '../team/records';
 import { withAuditEntry } from './audit';
 import { blankCommissioning, blankElectrical, blankPipework } from './blank';
@@ -66,6 +66,12 @@ export function tidy(draft: Certificate): Certificate {
   const indoorUnits = equipment.indoorUnits.filter((unit) => holdsSomething(unit) || measured(unit.id));
   const ofIndoorUnits = (air: RunningData['air']): RunningData['air'] =>
     Object.fromEntries(Object.entries(air).filter(([id]) => indoorUnits.some((unit) => unit.id === id)));
+  const system = systemOf(equipment);
+  const rows = {
+    modules: equipment.modules.filter((each) => holdsSomething(each) || each.id in currents),
+    indoorUnits,
+    branchBoxes: equipment.branchBoxes.filter((box) => holdsSomething(box) || piped(box.id)),
+  };
   return {
     ...certificate,
     ...(decommissioned && { nextServiceDate: null, serviceMonths: null }),
@@ -73,9 +79,9 @@ export function tidy(draft: Certificate): Certificate {
     equipment: {
       ...equipment,
       refrigerant: refrigerantName(equipment.refrigerant),
-      modules: equipment.modules.filter((each) => holdsSomething(each) || each.id in currents),
-      indoorUnits,
-      branchBoxes: equipment.branchBoxes.filter((box) => holdsSomething(box) || piped(box.id)),
+      ...rows,
+      // Its empty rows may be what gave it the type that was shown.
+      ...(type === 'commissioning' && systemOf({ ...equipment, ...rows }) !== system && { system }),
     },
     headChecks,
     ...(type !== 'commissioning' && blankCommissioning()),
