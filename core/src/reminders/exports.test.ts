@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
+import { daysAfter } from '../dates/dates';
 import { readCustomerCsv } from '../imports/customers';
 import { customerEmail } from './customerEmail';
 import { writeDueCsv } from './dueCsv';
@@ -34,10 +35,15 @@ test('the calendar file has an all-day event for each date, with alarms at nine'
     ['Leak check due: Harbour Dental', '2027-06-01', '2027-06-02', '12 Mill Lane, Leeds'],
     ['Service due: Harbour Dental', '2027-12-01', '2027-12-02', '12 Mill Lane, Leeds'],
   ]);
-  const hours = events[0].component
-    .getAllSubcomponents('valarm')
-    .map((alarm) => alarm.getFirstPropertyValue('trigger').toSeconds() / 3600);
-  expect(hours).toEqual([-14 * 24 + 9, 9]);
+  const rings = events[0].component.getAllSubcomponents('valarm').map((alarm) => {
+    const trigger = alarm.getFirstProperty('trigger');
+    const from = trigger.getParameter('related') === 'END' ? events[0].endDate : events[0].startDate;
+    return new Date(Date.parse(from.toString()) + trigger.getFirstValue().toSeconds() * 1000)
+      .toISOString()
+      .slice(0, 16);
+  });
+  const day = events[0].startDate.toString();
+  expect(rings).toEqual([`${daysAfter(day, -14)}T09:00`, `${day}T09:00`]);
 });
 
 test('a later file moves an event', () => {

@@ -1,4 +1,5 @@
 import {
+  ICalAlarmRelatesTo,
   ICalAlarmType,
   ICalCalendar,
   ICalEventTransparency,
@@ -34,7 +35,7 @@ function timing({ when, title }: CalendarEvent): ICalEventData {
 export function writeIcs(events: readonly CalendarEvent[], now: Date): Uint8Array {
   const calendar = new ICalCalendar({ prodId: { company: 'HVAC Certificates', product: 'Due visits' } });
   for (const event of events) {
-    calendar.createEvent({
+    const entry = calendar.createEvent({
       id: `${event.key}@hvac-certificates`,
       sequence: Math.max(0, Math.floor((now.getTime() - FIRST_RELEASE_MS) / 1000)),
       stamp: now,
@@ -43,6 +44,8 @@ export function writeIcs(events: readonly CalendarEvent[], now: Date): Uint8Arra
       description: event.notes || null,
       ...timing(event),
     });
+    // Otherwise one that follows the start is counted from the end. The library ignores this among an alarm's data.
+    for (const alarm of entry.alarms()) alarm.relatesTo(ICalAlarmRelatesTo.start);
   }
   return new TextEncoder().encode(`${calendar.toString()}\r\n`);
 }
