@@ -8,10 +8,13 @@ import * as commands from '../src/data/certificates/commands';
 import { listCertificates } from '../src/data/certificates/list';
 import { customerEdit, planSubject, subjectEdit } from '../src/data/certificates/subjects';
 import { unitDetail } from '../src/data/customers/details';
+import { addBeneath } from '../src/data/customers/editing';
+import { newUnit } from '../src/data/customers/newUnit';
 import { searchCustomers } from '../src/data/customers/queries';
 import { mergeRecords, moveRecord, replaceUnit } from '../src/data/customers/repairs';
 import { companyClient } from './support/certificates';
 import { signedIn } from './support/company';
+import { gasLine } from './support/van';
 
 const read = async (client, kind, id) => (await client.records.get(kind, id)).body;
 const count = async (client, kind) => (await client.records.list(kind)).length;
@@ -269,6 +272,35 @@ describe('a correction', () => {
     expect(await fix.submit()).toMatchObject({ customer: { name: 'Harbour Smiles' }, equipment: { location: 'Yard' } });
     expect((await read(client, 'customer', first.customerId)).name).toBe('Harbour Dental');
     expect(await read(client, 'unit', first.unitId)).toEqual(unit);
+  });
+
+  test('that takes a commissioning to another unit takes its added gas too', async () => {
+    const { client, first, correct } = await company();
+    const gasLines = [gasLine(client, 'added', null, 14_000, { reason: 'installation' })];
+    const [wrong, right] = await Promise.all(
+      ['W1', 'R1'].map((serial) => {
+        const equipment = { ...first.equipment, serial, factoryChargeGrams: 11_500, additionalChargeGrams: null };
+        return addBeneath(client, 'unit', newUnit(client, first.siteId, equipment));
+      }),
+    );
+    const charged = (draft) => ({
+      ...draft,
+      gasLines,
+      equipment: { ...draft.equipment, additionalChargeGrams: 14_000 },
+    });
+    const visit = editor(client, await commands.startCertificate(client, 'commissioning', { unitId: wrong }));
+    const { pressure, vacuum } = splitCertificate();
+    await visit.edit((draft) => charged({ ...draft, pressure, vacuum }));
+    const fix = await correct(await visit.submit());
+    await fix.edit(await subjectEdit(client.records, { unitId: right }));
+    await fix.edit(charged);
+    await fix.answer('Take the added gas off it');
+    await fix.submit();
+    expect(await read(client, 'unit', wrong)).toMatchObject({
+      factoryChargeGrams: 11_500,
+      additionalChargeGrams: null,
+    });
+    expect(await read(client, 'unit', right)).toMatchObject({ additionalChargeGrams: 14_000 });
   });
 
   test('parts two systems that were joined, and puts the first one back', async () => {

@@ -1,3 +1,4 @@
+import { chargeLines } from '@hvac/core/certificates/charge';
 import { replacedId, type Found } from '@hvac/core/certificates/identity/found';
 import { planOf, type Plan } from '@hvac/core/certificates/identity/plan';
 import { isSought } from '@hvac/core/certificates/identity/retyped';
@@ -90,7 +91,9 @@ async function unitLeft(reader: Reader, draft: Certificate, original: Certificat
   if (!unit || unit.id === to) return null;
   const [own] = await visitsTo(reader, unit.id, draft);
   const equipment = own && (await reader.get('certificate', own.id))?.body.equipment;
-  return equipment ? { unit, number: own.number ?? 'its last certificate', equipment } : null;
+  if (equipment) return { unit, number: own.number ?? 'its last certificate', equipment };
+  const charged = original.type === 'commissioning' && chargeLines(original).length > 0;
+  return charged ? { unit, number: null, equipment: { ...unit.body, additionalChargeGrams: null } } : null;
 }
 
 async function find(reader: Reader, draft: Certificate): Promise<Found> {

@@ -19,8 +19,11 @@ export interface Found {
   visitedSince: boolean;
   /** What a correction corrects. */
   original: Certificate | null;
-  /** The unit that a correction takes its visit from, and what that unit's own last certificate said before. */
-  left: { unit: Known<Unit>; number: string; equipment: Equipment } | null;
+  /**
+   * The unit that a correction takes its visit from, and what that unit's own last certificate said before. With no such
+   * certificate, all that is known is that the visit's gas never went into it.
+   */
+  left: { unit: Known<Unit>; number: string | null; equipment: Equipment } | null;
 }
 
 const REPLACES = 'replaces ';

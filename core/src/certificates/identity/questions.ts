@@ -137,7 +137,10 @@ function putBack(draft: Certificate, found: Found): Question | null {
     topic: 'putBack',
     title: 'Put the first unit’s details back?',
     message: ['The visit leaves that unit, whose details it overwrote.', ...lines].join('\n'),
-    answers: [saying('unit', `Put back as on ${left.number}`, PUT_BACK), saying('unit', 'Leave them', LEAVE)],
+    answers: [
+      saying('unit', left.number ? `Put back as on ${left.number}` : 'Take the added gas off it', PUT_BACK),
+      saying('unit', 'Leave them', LEAVE),
+    ],
   };
 }
 
