@@ -45,3 +45,13 @@ test('two people fill in one draft, and choose between values that they both cha
   await synced(page);
   expect(await sam.does(({ records }) => records.list('certificate'))).toHaveLength(1);
 });
+
+test('typing on into the question about signatures does not answer it', async ({ page, newCompany }) => {
+  const sam = await newCompany();
+  await sam.open(page, 'Editor', { id: await sam.draft() });
+  await field(page, 'Customer name').press('x');
+  await expect(text(page, 'Clear the signatures?')).toBeVisible();
+  await page.keyboard.type(' and Co\n', { delay: 50 });
+  await tap(page, 'Keep as signed');
+  await expect(field(page, 'Customer name')).toHaveValue('Harbour Dental');
+});

@@ -18,7 +18,8 @@ function Dialog({ title, message, answers, cancelLabel, settle }: Question): Rea
   return (
     <Cover label={title} onClose={() => settle(null)}>
       <ScrollView style={styles.scrim} contentContainerStyle={[styles.middle, clear]}>
-        <Card gap="sm" style={styles.dialog}>
+        {/* It takes the focus from a harmful first answer, which a space typed just then would press. */}
+        <Card gap="sm" style={styles.dialog} tabIndex={answers[0]?.danger ? -1 : undefined}>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
           </Text>

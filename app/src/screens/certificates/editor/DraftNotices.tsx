@@ -49,7 +49,7 @@ export function DraftNotices({ step, onJump }: Props): ReactElement {
       )}
       {/* Using an offer after signing would clear the signatures, so all are shown first. */}
       <NamedOffers all={step === 'sign'} />
-      {signed && <Notice tone="neutral">Signed. Changing anything here clears the signatures.</Notice>}
+      {signed && <Notice tone="neutral">Signed. Most changes now clear the signatures.</Notice>}
       {first && (
         <Section title={open.length > 1 ? `${open.length} things to look at first` : 'Look at this first'}>
           <Text variant="muted">A change after signing clears the signatures.</Text>
