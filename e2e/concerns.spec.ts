@@ -20,6 +20,9 @@ test('a room too small is raised before signing, at submit and to the master, an
   await step(page, 'Sign');
   await expect(text(page, 'Room too small')).toBeVisible();
   await expect(page.getByText('Give the reason above first')).toHaveCount(2);
+  await tap(page, 'Go to Pipework');
+  await expect(text(page, 'Mechanical ventilation')).toBeInViewport();
+  await step(page, 'Sign');
   await field(page, 'Reason for the pass').fill('The door is being removed');
   await sign(page, 'Engineer signature');
   await sign(page, 'Customer signature', 'Tom Reilly');

@@ -6,6 +6,7 @@ import { toHtml } from '../core/src/documents/render/html';
 import { awkwardSource } from '../core/test/awkwardCertificates';
 import { multiCertificate, splitCertificate, vrfCertificate } from '../core/test/certificates';
 import { faultsIn, fonts, mediaStore, sourceOf } from '../core/test/documents';
+import { heatRecoveryCertificate } from '../core/test/heatRecovery';
 import { readPdf } from '../core/test/readPdf';
 import { drawnFaults, printWithChromium } from './support/printing';
 
@@ -17,7 +18,7 @@ const pressOn = (page, media) => ({
 });
 
 test('the printed HTML holds every value and picture, on the same pages as the direct PDF', async ({ page }) => {
-  for (const job of [splitCertificate, multiCertificate, vrfCertificate]) {
+  for (const job of [splitCertificate, multiCertificate, vrfCertificate, heatRecoveryCertificate]) {
     const media = mediaStore();
     const photos = job === splitCertificate ? [] : [media.photo('Data plate'), media.photo(), media.photo()];
     const source = sourceOf({ ...job(), photos }, { logo: media.logo(600, 200), footerText: 'VAT GB 000 0000 00' });

@@ -1,4 +1,5 @@
 /** Makes docs/sample-certificate.pdf and the picture of its first page. */
+import { execFileSync } from 'node:child_process';
 import { signatureOf, splitCertificate } from '../../core/test/certificates';
 import { INDOOR, OUTDOOR, photo, writeSample } from './samples';
 
@@ -14,3 +15,5 @@ await writeSample('sample-certificate', 'EX-2027-00001', {
   engineerSignature: signatureOf('A. Engineer'),
   customerSignature: signatureOf('A. Customer'),
 });
+const picture = ['-png', '-r', '120', '-singlefile'];
+execFileSync('pdftoppm', [...picture, 'docs/sample-certificate.pdf', 'docs/images/sample-certificate']);

@@ -1,4 +1,4 @@
-/** Makes docs/sample-vrf.pdf and the picture of its first page. */
+/** Makes docs/sample-vrf.pdf. */
 import { heatRecoveryCertificate } from '../../core/test/heatRecovery';
 import { OUTDOOR, photo, writeSample } from './samples';
 

@@ -1,6 +1,5 @@
 /** What the sample certificates share. The logo and photos are drawn here. */
 import { chromium } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { submit } from '../../core/src/certificates/submit';
 import type { Certificate } from '../../core/src/certificates/records';
@@ -44,7 +43,7 @@ export async function photo(shapes: string, caption: string): Promise<Photo> {
   };
 }
 
-/** Issues the draft, and writes docs/NAME.pdf and the picture of its first page. Call it once, last. */
+/** Issues the draft, and writes docs/NAME.pdf. Call it once, last. */
 export async function writeSample(name: string, number: string, draft: Certificate): Promise<void> {
   const certificate = submit(draft, {
     actor,
@@ -71,5 +70,4 @@ export async function writeSample(name: string, number: string, draft: Certifica
   const pages = certificatePages(source, 'SAMPLE – the company, people and readings are fictional');
   const { bytes } = await makePdf({ fileName: '', title: 'Sample commissioning certificate', pages }, media.pdfMaker);
   writeFileSync(`docs/${name}.pdf`, bytes);
-  execFileSync('pdftoppm', ['-png', '-r', '120', '-singlefile', `docs/${name}.pdf`, `docs/images/${name}`]);
 }

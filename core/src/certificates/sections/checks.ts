@@ -1,5 +1,5 @@
 import { blankPartLine } from '../blank';
-import { owesPassReason } from '../concerns';
+import { isContradictedPass } from '../concerns';
 import { adding, choice, figure, optionsOf, removing, text, type Group, type Section } from '../fields';
 import { RESULT_LABELS } from '../state';
 import type { Certificate, ChecklistItem } from '../records';
@@ -50,15 +50,15 @@ export function partsSection({ parts }: Certificate): Section {
 function resultQuestion(certificate: Certificate): string | false {
   const { result, defects } = certificate;
   if (result === null) return 'None is given, so the certificate will say that it was not recorded';
-  if (result === 'passWithDefects') return defects.trim() === '' && 'No defects are described';
-  return (
-    owesPassReason(certificate) && 'Something on this certificate contradicts a pass. The Sign step asks for a reason'
-  );
+  return result === 'passWithDefects' && defects.trim() === '' && 'No defects are described';
 }
 
 export function findingsSection(certificate: Certificate): Section {
   const fields = [
-    choice('result', 'Overall result', optionsOf(RESULT_LABELS, 'fail'), { ask: resultQuestion(certificate) }),
+    choice('result', 'Overall result', optionsOf(RESULT_LABELS, 'fail'), {
+      ask: resultQuestion(certificate),
+      hint: isContradictedPass(certificate) && 'A failure or a hazard is recorded, so the Sign step asks why it passes',
+    }),
     text('defects', 'Defects', 'long'),
     text('recommendations', 'Recommendations', 'long'),
   ];

@@ -1,4 +1,3 @@
-import { concernsOf } from '@hvac/core/certificates/concerns';
 import { withPhoto } from '@hvac/core/certificates/size';
 import { hasSection, type PlacedSection } from '@hvac/core/certificates/form';
 import { isHeld } from '@hvac/core/certificates/stages/held';
@@ -8,15 +7,16 @@ import { Badge } from '../../../components/Badge';
 import { Section } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { PhotoGrid } from '../../../components/PhotoGrid';
-import { Concerns } from '../Concerns';
 import { Checklist } from './Checklist';
 import { useDraft, useEditor, type Editor } from './context';
+import { DraftConcerns } from './DraftConcerns';
 import { entriesOf, type StepState } from './entries';
 import { IssuedBy, NextService } from './FinishHelpers';
 import { GroupView } from './GroupView';
 import { ScanPlate, UnitChoice } from './UnitHelpers';
 import { PressureRecords } from './stages/PressureRecords';
 import { WhoDidTheWork } from './stages/WhoDidTheWork';
+import type { Steps } from './useSteps';
 
 function Photos(): ReactElement {
   const { id, change, type } = useEditor();
@@ -35,7 +35,13 @@ function Photos(): ReactElement {
   );
 }
 
-export function SectionView({ section, state }: { section: PlacedSection; state: StepState }): ReactElement {
+interface Props {
+  section: PlacedSection;
+  state: StepState;
+  onJump: Steps['jump'];
+}
+
+export function SectionView({ section, state, onJump }: Props): ReactElement {
   const { key, title, failed, warnings = [] } = section;
   const isSigned = key === 'pressure' && isHeld(state.draft);
   const groups = (isSigned ? [] : section.groups).map((group) => ({
@@ -49,7 +55,7 @@ export function SectionView({ section, state }: { section: PlacedSection; state:
       <Section title={title} aside={failed && key !== 'checklist' && <Badge tone="danger" label="Failed" />}>
         {key === 'outdoor' && <UnitChoice />}
         {key === 'outdoor' && <ScanPlate />}
-        {key === 'signatures' && <Concerns concerns={concernsOf(state.draft)} />}
+        {key === 'signatures' && <DraftConcerns onJump={onJump} />}
         {key === 'photos' && <Photos />}
         {key === 'nextService' && state.draft.decommissioned && <NextService />}
         {key === 'checklist' ? (

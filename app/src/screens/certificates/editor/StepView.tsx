@@ -40,7 +40,7 @@ export function StepView({ steps }: { steps: Steps }): ReactElement {
         isTable(section) ? (
           <TableSection key={section.key} section={section} state={state} />
         ) : (
-          <SectionView key={section.key} section={section} state={state} />
+          <SectionView key={section.key} section={section} state={state} onJump={steps.jump} />
         ),
       )}
       {PREPARING.includes(steps.current) && <HandOverButton />}

@@ -16,7 +16,7 @@ export interface Steps {
   seen: readonly Step[];
   target: StepState['target'];
   go(step: Step): void;
-  jump(problem: Problem): void;
+  jump(to: Pick<Problem, 'step' | 'path'>): void;
 }
 
 /** The work starts where something is still to be said: a known customer or unit is not asked for again. */
