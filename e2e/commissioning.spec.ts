@@ -49,7 +49,7 @@ test(
 
     await test.step('Next moves from field to field, and a reload straight after a keystroke loses nothing', async () => {
       await field(page, 'Manufacturer').click();
-      await page.keyboard.type('Daikin\nRXM35R5V1B\nJ012345\nRear wall\nr32\n0,7');
+      await page.keyboard.type('Daikin\nRXM35R5V1B\nJ012345\nAC-1\nRear wall\nr32\n0,7');
       await page.reload();
       await expect(field(page, 'Factory charge')).toHaveValue('0,7');
       await expect(field(page, 'Serial number')).toHaveValue('J012345');
@@ -324,6 +324,9 @@ test('a VRF with twelve indoor units and three liquid sizes', async ({ page, new
   await expect(text(page, '61.5 bar is unusually high. Is it right?')).toBeVisible();
   await tap(page, 'Target and triple evacuation');
   await page.getByRole('checkbox', { name: 'Triple evacuation' }).click();
+  await step(page, 'F-Gas');
+  await pick(page, 'Leak check result', 'No leak');
+  await pick(page, 'Method', 'Electronic detector');
   await step(page, 'Readings');
   await fill(page, { 'Suction pressure': 8.3, 'Suction pipe': 12, 'Discharge pressure': 26, 'Liquid pipe': 37 });
   await fillRows(

@@ -56,7 +56,7 @@ export const COLUMN_KEYS = Object.keys(COLUMNS) as Column[];
 
 export const quantityOf = (column: Column): Quantity | undefined => (COLUMNS[column] as Meaning).quantity;
 
-const UNIT = /(?<![a-z0-9])(w|hp|k?btu(?:\/hr?)?|l\/s|m[3³]\/(?:h|min|s)|cfm|(?:°|º|deg ?)?[cf])(?![a-z0-9])/;
+const UNIT = /(?<![a-z0-9])((?<!\bk )w|hp|k?btu(?:\/hr?)?|l\/s|m[3³]\/(?:h|min|s)|cfm|(?:°|º|deg ?)?[cf])(?![a-z0-9])/;
 
 /** The unit that a heading gives its column's bare figures. */
 export const unitIn = (heading: string): string => UNIT.exec(heading.toLowerCase())?.[1] ?? '';
@@ -65,6 +65,7 @@ export function columnHeaded(heading: string): Column | null {
   const words = heading
     .slice(0, 80)
     .toLowerCase()
+    .replace(/\bk w\b/, 'kw')
     .replace(UNIT, ' ')
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();

@@ -44,7 +44,7 @@ test.each(
     'a title and no headings': `Northgate Chambers\n${TABS}`,
     'semicolons and decimal commas': 'IU-01;Office, east;FXZQ25A;E100231;2,8 kW\nIU-02;Kitchen;FXZQ32A;0100232;3,6kW',
     'commas and quotes, in another order':
-      'Serial,kW,Model,Tag,Notes,Room\nE100231,"2,8",FXZQ25A,IU-01,,"Office,\neast"\n0100232,3.6,FXZQ32A,IU-02,"12"" duct",Kitchen',
+      'Serial,Capacity K W,Model,Tag,Notes,Room\nE100231,"2,8",FXZQ25A,IU-01,,"Office,\neast"\n0100232,3.6,FXZQ32A,IU-02,"12"" duct",Kitchen',
     'watts in the heading': `Tag\tRoom\tModel\tSerial\tCapacity (W)\n${TABS.replace('2.8', '2800').replace('3.6', '3,600')}`,
   }),
 )('%s', (_, text) => {

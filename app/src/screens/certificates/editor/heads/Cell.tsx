@@ -97,7 +97,7 @@ export const Cell = memo(function Cell({ id, ...entry }: Entry & { id: Id }): Re
 }, sameData);
 
 const styles = StyleSheet.create({
-  box: { height: size.target, paddingHorizontal: space.sm, fontSize: 14, outlineOffset: -2, color: colours.text },
+  box: { height: size.target, paddingHorizontal: space.sm, fontSize: 14, color: colours.text },
   figure: { textAlign: 'right', fontWeight: '700' },
   tick: { alignItems: 'center', justifyContent: 'center' },
 });
