@@ -243,8 +243,7 @@ test('a four-head multi-split in heating is issued, then corrected', async ({ pa
   await expect(text(page, 'Signatures cleared by an edit')).toBeVisible();
   expectRows(await downloadPdf(page), [
     'Siân Llŷr',
-    ...rooms.map((room, index) => `${room} CTXM15R E${100 + index}`),
-    ...rooms.map((room, index) => `${index + 1}, ${room} 18 °C ${41 + index} °C`),
+    ...rooms.map((room, index) => `${index + 1} CTXM15R E${100 + index} ${room} 18.0 ${41 + index}.0 +${23 + index}.0`),
     '8 m + 11 m + 15 m + 12 m = 46 m',
     'Additional charge 0.32 kg',
     'Total charge 2.72 kg',
@@ -349,8 +348,7 @@ test('a VRF with twelve indoor units and three liquid sizes', async ({ page, new
   await numbered(page, '00001');
   expectRows(await downloadPdf(page), [
     '2 RXYQ8U 7700398',
-    ...offices.map((office, index) => `${office} FXZQ25A E${100 + index}`),
-    ...offices.map((office, index) => `${index + 1}, ${office} 22 °C ${5 + index} °C`),
+    ...offices.map((office, index) => `FXZQ25A E${100 + index} ${office} 22.0 ${5 + index}.0 −${17 - index}.0`),
     '30 m × 120 g/m = 3600 g',
     '40 m × 59 g/m = 2360 g',
     '70 m × 22 g/m = 1540 g',

@@ -107,11 +107,17 @@ test('scans go from head to head, and the same code is entered once', () => {
 
 const gauge = (name) => [{ name, serial: '', calibratedOn: null }];
 const office = { ...actor, memberName: 'Olive Office' };
-const hand = (draft) => handedTo({ ...draft, instruments: gauge('Office') }, 'jo', { ...engineer, instruments: gauge('Jo’s') }, office);
+const hand = (draft) =>
+  handedTo({ ...draft, instruments: gauge('Office') }, 'jo', { ...engineer, instruments: gauge('Jo’s') }, office);
 
 test('a prepared draft becomes the engineer’s, with neither the office’s instruments nor its date', () => {
   const handed = hand(three());
-  expect(handed).toMatchObject({ engineerId: 'jo', instruments: gauge('Jo’s'), visitDate: null, nextServiceDate: null });
+  expect(handed).toMatchObject({
+    engineerId: 'jo',
+    instruments: gauge('Jo’s'),
+    visitDate: null,
+    nextServiceDate: null,
+  });
   expect(handOverOf(handed).memberName).toBe('Olive Office');
   expect(auditProblem(handed)).toBeNull();
   expect(problemsOf(handed).map(({ path }) => path)).toContain('visitDate');

@@ -1,10 +1,10 @@
-import type { Equipment, Head } from '../../customers/records';
+import type { Head } from '../../customers/records';
 import type { Id } from '../../records/common';
 import { blankHead } from '../blank';
 import { withStored, withValue } from '../paths';
 import { holdsSomething } from '../problems';
 import type { Certificate } from '../records';
-import { markKey, serialKey, tagAfter } from './naming';
+import { tagAfter } from './naming';
 
 /** The most that one paste, or one "Add several", brings a system up to. The largest VRFs take 128. */
 export const MOST_HEADS = 128;
@@ -25,14 +25,6 @@ export function splitSpare(draft: Certificate): [used: Head[], spare: Head[]] {
   const heads = draft.equipment.indoorUnits;
   const end = heads.findLastIndex((head) => !isSpare(draft, head)) + 1;
   return [heads.slice(0, end), heads.slice(end)];
-}
-
-/** The heads of a multi or a VRF are usually one model, so a new one carries on from the last. */
-export function headAfter({ indoorUnits }: Equipment, id: Id): Head {
-  const { model = '', capacityKw = null, floor = '', tag = '' } = indoorUnits.at(-1) ?? {};
-  const next = tagAfter(tag);
-  const isTaken = indoorUnits.some((head) => markKey(head.tag) === markKey(next));
-  return { ...blankHead(id), model, capacityKw, floor, tag: isTaken ? '' : next };
 }
 
 export interface Batch extends Pick<Head, 'model' | 'floor' | 'capacityKw'> {
@@ -63,14 +55,3 @@ export function withModelKw(draft: Certificate, model: string, kw: number): Cert
     .filter((head) => head.model === model && head.capacityKw === null)
     .reduce((next, { id }) => withStored(next, `equipment.indoorUnits.${id}.capacityKw`, kw), draft);
 }
-
-/** Every part of the system that has a plate. */
-export const platedParts = (equipment: Equipment): readonly { model: string; serial: string }[] => [
-  equipment,
-  ...equipment.modules,
-  ...equipment.indoorUnits,
-  ...equipment.branchBoxes,
-];
-
-export const hasSerial = (equipment: Equipment, serial: string): boolean =>
-  platedParts(equipment).some((part) => serialKey(part.serial) === serialKey(serial));

@@ -4,7 +4,7 @@ import { blankHead } from '../blank';
 import { withValue } from '../paths';
 import type { Certificate } from '../records';
 import { serialKey } from './naming';
-import { hasSerial, platedParts } from './rows';
+import { hasSerial, platedParts } from './parts';
 
 /** What a barcode or a plate gave. */
 export interface Scanned {

@@ -7,7 +7,7 @@ import type { Change, Field, FigureField, Group, Section, TextField, Worked } fr
 import { airChange, changeText, runName } from '../heads/air';
 import { CHECK_KEYS, CHECKS } from '../heads/checks';
 import { boxName, headName, markKey, repeatsIn, serialKey } from '../heads/naming';
-import { headAfter, platedParts } from '../heads/rows';
+import { headAfter, platedParts } from '../heads/parts';
 import type { PathTo } from '../paths';
 import type { Certificate, RunningData } from '../records';
 

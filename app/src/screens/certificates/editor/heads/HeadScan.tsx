@@ -1,5 +1,5 @@
 import { headName, listed } from '@hvac/core/certificates/heads/naming';
-import { hasSerial } from '@hvac/core/certificates/heads/rows';
+import { hasSerial } from '@hvac/core/certificates/heads/parts';
 import { isModel, nextUnscanned, serialsIn, withScanned, type Scanned } from '@hvac/core/certificates/heads/scanning';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

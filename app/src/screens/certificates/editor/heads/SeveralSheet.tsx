@@ -1,4 +1,5 @@
-import { headAfter, MOST_HEADS, runningTags, splitSpare, withSeveralHeads } from '@hvac/core/certificates/heads/rows';
+import { headAfter } from '@hvac/core/certificates/heads/parts';
+import { MOST_HEADS, runningTags, splitSpare, withSeveralHeads } from '@hvac/core/certificates/heads/rows';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormSheet } from '../../../../components/FormSheet';
