@@ -1,4 +1,4 @@
-import { openTab, text } from './support/actions';
+import { button, goTo, openTab, text } from './support/actions';
 import { expect, test } from './support/test';
 
 test('a new device says what is incomplete until its history has arrived', async ({ page, newCompany }) => {
@@ -20,7 +20,9 @@ test('a new device says what is incomplete until its history has arrived', async
   await expect(page.getByRole('progressbar', { name: /[1-9]\d% on this device/ })).toBeVisible();
   await openTab(page, 'Stock');
   await expect(text(page, /Balances are incomplete/)).toBeVisible();
-  await openTab(page, 'Home');
+  await goTo(page, 'ImportCustomers');
+  await expect(button(page, 'Choose a CSV file')).toBeDisabled();
+  await goTo(page, 'Home');
   release();
   await opening;
   await expect(notice).toBeHidden();

@@ -1,6 +1,6 @@
 import type { MediaRef } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colours, radius } from '../constants/theme';
 import { useMediaUri } from '../store/images';
 import { Icon } from './Icon';
@@ -28,6 +28,7 @@ export function MediaImage({ image, label, fit = 'cover', style }: Props): React
           style={StyleSheet.absoluteFill}
         />
       ) : null}
+      {uri === undefined && <ActivityIndicator aria-hidden color={colours.muted} />}
       {uri === null && (
         <>
           <Icon name="cloud-off" colour={colours.muted} />

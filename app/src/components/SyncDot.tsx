@@ -23,7 +23,7 @@ function Status({ client }: { client: Client }): ReactElement {
   return (
     <Row gap="xs">
       <View style={[styles.dot, { backgroundColor: COLOURS[state] }]} />
-      <Text variant="small" numberOfLines={1} testID="sync-status">
+      <Text variant="small" numberOfLines={2} style={styles.caption} testID="sync-status">
         {caption}
       </Text>
       {readOnly && (
@@ -40,4 +40,4 @@ export function SyncDot(): ReactElement | null {
   return client && <Status client={client} />;
 }
 
-const styles = StyleSheet.create({ dot: { width: 8, height: 8, borderRadius: 4 } });
+const styles = StyleSheet.create({ dot: { width: 8, height: 8, borderRadius: 4 }, caption: { flexShrink: 1 } });

@@ -1,6 +1,7 @@
 import { counted } from '@hvac/core/reminders/wording';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { FetchingNotice, useFetchedPercent } from '../../components/FetchingNotice';
 import { Card, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
@@ -18,6 +19,7 @@ const TITLE = 'Import customers';
 export default function ImportScreen(): ReactElement {
   const nav = useNav();
   const readOnly = useReadOnly();
+  const isWhole = useFetchedPercent() === null;
   const { role } = useStanding();
   const [preview, setPreview] = useState<ImportPreview | null>(null);
 
@@ -58,10 +60,17 @@ export default function ImportScreen(): ReactElement {
     <Screen
       title={TITLE}
       footer={
-        <Button variant="accent" icon="upload-file" label="Choose a CSV file" disabled={readOnly} onPress={pick} />
+        <Button
+          variant="accent"
+          icon="upload-file"
+          label="Choose a CSV file"
+          disabled={readOnly || !isWhole}
+          onPress={pick}
+        />
       }
     >
       <ReadOnlyNotice />
+      <FetchingNotice>Import once they are all here, so that no customer is added twice.</FetchingNotice>
       {refusal && (
         <Notice tone="danger" title={`Couldn't read ${preview?.fileName}`}>
           {refusal.message}

@@ -3,7 +3,7 @@ import type { Period } from '@hvac/core/reminders/periods';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/Button';
 import { Segmented } from '../../components/Choice';
-import { FetchingNotice } from '../../components/FetchingNotice';
+import { FetchingNotice, useFetchedPercent } from '../../components/FetchingNotice';
 import { Section, Stack } from '../../components/Layout';
 import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
@@ -48,6 +48,7 @@ export default function DueScreen(): ReactElement {
     setSites(SITES_A_PAGE);
   }
 
+  const isWhole = useFetchedPercent() === null;
   const showAll = { label: 'Show everything due', onPress: () => show(null) };
   const empty =
     period || remindedOn ? (
@@ -71,7 +72,7 @@ export default function DueScreen(): ReactElement {
             initialNumToRender={2}
             keyExtractor={(group) => group.key}
             onEndReached={() => groups.length === sites && setSites(sites + SITES_A_PAGE)}
-            ListEmptyComponent={empty}
+            ListEmptyComponent={isWhole ? empty : null}
             ListHeaderComponent={
               <Stack style={{ gap: 12 }}>
                 <FetchingNotice>This list is incomplete until they are all here.</FetchingNotice>
