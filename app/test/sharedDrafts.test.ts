@@ -196,4 +196,5 @@ it('issues a visit once when two people submit it: the second becomes a copy, wh
   expect(await office.records.query('SELECT id FROM certificates WHERE supersededBy IS NULL')).toEqual([
     { id: correctionId(id) },
   ]);
+  expect((await bodyOf(office, correctionId(id))).unitId).toBe((await bodyOf(office, id)).unitId);
 });

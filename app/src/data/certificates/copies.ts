@@ -1,5 +1,8 @@
 import { asCorrection } from '@hvac/core/certificates/copies';
 import { CertificateRefusal, requireStatus } from '@hvac/core/certificates/transitions';
+import type { Certificate } from '@hvac/core/certificates/records';
+import { LINK, saidOf } from '@hvac/core/certificates/subject';
+import { PARTS, titleOf } from '@hvac/core/customers/details';
 import type { Id } from '@hvac/core/records/common';
 import type { Client } from '../../sync/types';
 import { RecordGone } from '../errors';
@@ -49,6 +52,17 @@ export async function standingFor(reader: Reader, issued: { id: Id; number: stri
   return later ? standingFor(reader, later) : issued;
 }
 
+/** Two people who submit one visit each add its customer, site and unit. Where they agree, the issued one's stand. */
+function filedWith(draft: Certificate, issued: Certificate): Certificate {
+  const filed = { ...draft };
+  for (const part of PARTS) {
+    const [own, other] = [draft, issued].map((each) => titleOf(part, saidOf(each, part)));
+    if (own !== other || !draft[LINK[part]] || !issued[LINK[part]]) break;
+    filed[LINK[part]] = issued[LINK[part]];
+  }
+  return draft.unitId === filed.unitId ? draft : filed;
+}
+
 export function turnIntoCorrection(client: Client, id: Id): Promise<void> {
   return client.records.transaction(async (writer) => {
     const draft = (await writer.get('certificate', id))?.body;
@@ -57,7 +71,8 @@ export function turnIntoCorrection(client: Client, id: Id): Promise<void> {
     const rival = await rivalOf(writer, id);
     if (!rival?.number) throw new CertificateRefusal('A certificate can be corrected once it has its number.');
     const original = await standingFor(writer, { id: rival.id, number: rival.number });
-    const turned = asCorrection(draft, original, await actorOf(client, writer));
+    const issued = (await writer.get('certificate', original.id))?.body;
+    const turned = asCorrection(issued ? filedWith(draft, issued) : draft, original, await actorOf(client, writer));
     await writer.put('certificate', id, await lessErased(writer, turned));
   });
 }
