@@ -12,7 +12,7 @@ test('the list filters and searches, later edits leave an issued PDF alone, and 
   newCompany,
   server,
 }) => {
-  const cards = page.getByTestId('certificate-list').getByRole('button', { name: /^(DRAFT|PC-)/ });
+  const cards = page.getByTestId('certificate-list').getByRole('button', { name: /^PC-|, Draft,/ });
   const search = page.getByRole('searchbox');
   const sam = await newCompany();
   await sam.open(page);

@@ -81,7 +81,7 @@ test('a branded certificate is previewed, saved, printed and emailed with no sig
   await context.setOffline(true);
   await page.reload();
   const pdf = await downloadPdf(page);
-  expect(pdf.name).toMatch(/^PC-\d{4}-00001 - Tŷ 空调 img src=x - RXM35R5V1B\.pdf$/);
+  expect(pdf.name).toMatch(/^PC-\d{4}-00001 - Tŷ 空调 img src=x - Consulting room - RXM35R5V1B\.pdf$/);
   expect(new Set(pdf.sizes.map(String))).toEqual(new Set(['595,842']));
   expect(pdf.text.replaceAll(' ', '')).toContain(customer.replaceAll(' ', ''));
   expect(pdf.text).toContain('Pressure test Result N/A – Not Performed');
@@ -143,7 +143,12 @@ test('certificates numbered after a reconnect wait to be emailed, go one email a
   const waiting = page.getByRole('button', { name: /PC-\d{4}-0000\d/ });
   await expect(waiting).toHaveCount(3);
   await tap(page, 'Select certificates');
-  for (const card of await waiting.all()) await card.click();
+  const ticked = page.getByRole('checkbox', { checked: true });
+  await page.getByRole('checkbox').first().click();
+  await expect(ticked).toHaveCount(1);
+  await tap(page, 'Select all');
+  await expect(ticked).toHaveCount(3);
+  await expectAccessible(page);
   await tap(page, 'Email');
   await expect(text(page, 'Email 1 of 2')).toBeVisible();
   const first = await downloadEmail(page);
@@ -155,6 +160,8 @@ test('certificates numbered after a reconnect wait to be emailed, go one email a
   ]);
   await expect(page.getByRole('radio', { name: /^To email/ })).toBeVisible();
   await expect(text(page, /PC-\d{4}-0000\d/)).toBeHidden();
+  await tap(page, 'Select certificates');
+  await expect(text(page, '0 selected')).toBeVisible();
 
   await openMore(page, 'Export certificates');
   await expect(text(page, '3 certificates')).toBeVisible();

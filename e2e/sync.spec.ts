@@ -14,7 +14,7 @@ async function editCustomer(page, values) {
 
 async function editDraft(page, model) {
   await openTab(page, 'Certificates');
-  await page.getByRole('button', { name: /DRAFT/ }).click();
+  await page.getByRole('button', { name: /, Draft,/ }).click();
   await tap(page, 'Continue editing');
   await step(page, 'Unit');
   await fill(page, { Model: model });
@@ -64,7 +64,7 @@ test('two devices change the same things with no signal, and nothing is lost', a
   await tap(page, 'Dismiss');
   await expect(text(page, 'Nothing needs attention')).toBeVisible();
 
-  await expect(laptop.getByRole('button', { name: /DRAFT/ })).toHaveCount(2);
+  await expect(laptop.getByRole('button', { name: /, Draft,/ })).toHaveCount(2);
   await tap(page, 'Back');
   await openTab(page, 'Customers');
   await page.getByRole('button', { name: /Harbour Dental/ }).click();

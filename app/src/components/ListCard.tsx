@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { colours, space } from '../constants/theme';
 import { Badge, type BadgeProps } from './Badge';
 import { Icon, type IconName } from './Icon';
-import { Inset, Row, surfaces } from './Layout';
+import { Inset, Row, Stack, surfaces } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { Action } from './useAction';
@@ -16,12 +16,16 @@ interface Props {
   /** Lines of the grey inset. Blank ones are left out. */
   lines?: readonly { icon: IconName; text: string }[];
   selected?: boolean;
+  /** Makes the card a tick box. */
+  ticked?: boolean;
   onPress: Action;
   /** Nothing tappable: the card is one button. */
   children?: ReactNode;
 }
 
-export function ListCard({ reference, title, badge, lines = [], selected, onPress, children }: Props): ReactElement {
+export function ListCard(props: Props): ReactElement {
+  const { reference, title, badge, lines = [], selected, ticked, onPress, children } = props;
+  const isBox = ticked !== undefined;
   const shown = lines.filter(({ text }) => text);
   const label = [reference, title, badge?.label, ...shown.map(({ text }) => text)].filter(Boolean).join(', ');
   const heading = (
@@ -30,15 +34,29 @@ export function ListCard({ reference, title, badge, lines = [], selected, onPres
     </Text>
   );
   return (
-    <Touchable label={label} onPress={onPress} style={[surfaces.card, styles.card, selected && styles.selected]}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      {...(isBox && { role: 'checkbox', 'aria-checked': ticked })}
+      style={[surfaces.card, styles.card, (ticked ?? selected) && styles.selected]}
+    >
       <Row spread>
-        {reference ? (
-          <Text variant="label" colour={colours.muted} numberOfLines={1}>
-            {reference}
-          </Text>
-        ) : (
-          heading
+        {isBox && (
+          <Icon
+            name={ticked ? 'check-box' : 'check-box-outline-blank'}
+            size={24}
+            colour={ticked ? colours.accentText : colours.muted}
+          />
         )}
+        <Stack grow>
+          {reference ? (
+            <Text variant="label" colour={colours.muted} numberOfLines={1}>
+              {reference}
+            </Text>
+          ) : (
+            heading
+          )}
+        </Stack>
         {badge && <Badge {...badge} />}
       </Row>
       {reference ? heading : null}

@@ -30,7 +30,7 @@ export const certificateKind = defineKind({
 export const certificateEventKind = defineKind({
   kind: 'certificateEvent',
   schema: certificateEvent,
-  version: 1,
+  version: 2,
   upgrades: {},
   parent: { field: 'certificateId', of: certificateKind },
   label: 'Audit entry',

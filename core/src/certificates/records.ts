@@ -449,5 +449,7 @@ export const certificateEvent = group({
   memberName: text,
   at: instant,
   detail: text,
+  /** Photo annexes went without the certificate, which may still be to send. */
+  annexOnly: z.optional(z.boolean()),
 });
 export type CertificateEvent = z.infer<typeof certificateEvent>;

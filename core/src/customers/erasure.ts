@@ -1,7 +1,8 @@
 import type { Instant } from '../records/common';
 import type { Remains } from '../records/definition';
 import { byField, same, type MergeRule } from '../records/merging';
-import type { Customer } from './records';
+import type { Customer, Site } from './records';
+import { CONTACT } from './siteDetails';
 
 /* An erasure leaves its time on the record. Whatever holds an earlier time, or none, was written without knowing of it. */
 
@@ -14,6 +15,9 @@ export const COVERED = {
   erasedAt: ['email', 'phone', 'notes', 'postalAddress'],
   nameErasedAt: ['name'],
 } as const;
+
+/** What a customer's erasure covers at each of their sites. */
+export const SITE_COVERED = [...CONTACT, 'accessNotes'] as const;
 
 export const isLater = (a: Instant | null | undefined, b: Instant | null | undefined): boolean => (a ?? '') > (b ?? '');
 
@@ -31,6 +35,13 @@ export function afterErasure(customer: Customer, other: Partial<Customer>, inste
   return next;
 }
 
+/** The same for a site, where `other` is its customer or another version of itself. */
+export function siteAfterErasure(site: Site, other: Pick<Site, 'erasedAt'> = {}, instead?: Site): Site {
+  if (!isLater(other.erasedAt, site.erasedAt)) return site;
+  const covered = SITE_COVERED.map((field) => [field, instead?.[field] ?? '']);
+  return { ...site, ...Object.fromEntries(covered), erasedAt: other.erasedAt };
+}
+
 /** Its time moves forward even if the clock has not. */
 export function erased(customer: Customer, now: Date, nameToo: boolean): Customer {
   const last = customer.erasedAt ? Date.parse(customer.erasedAt) : 0;
@@ -44,14 +55,20 @@ export const erasureRemains: Remains<Customer> = {
   over: afterErasure,
 };
 
-const mergeFields = byField<Customer>('notes');
-
 /** An erasure beats any edit that did not know of it, and the edit's values are not offered. */
-export const mergeCustomers: MergeRule<Customer> = ({ mine, theirs, ancestor }) => {
-  if (!theirs) return mergeFields({ mine, theirs, ancestor });
-  const informed = afterErasure(theirs, mine, mine);
-  const merged = mergeFields({ mine: afterErasure(mine, theirs, theirs), theirs: informed, ancestor });
-  const body = merged.write?.body ?? informed;
-  const clashes = merged.clashes?.map((clash) => ({ ...clash, erasedAt: informed.erasedAt }));
-  return same(body, theirs) ? {} : { write: { body }, clashes };
-};
+function erasureFirst<Body extends Pick<Customer, 'erasedAt'>>(
+  after: (body: Body, other: Body, instead: Body) => Body,
+  mergeFields: MergeRule<Body>,
+): MergeRule<Body> {
+  return ({ mine, theirs, ancestor }) => {
+    if (!theirs) return mergeFields({ mine, theirs, ancestor });
+    const informed = after(theirs, mine, mine);
+    const merged = mergeFields({ mine: after(mine, theirs, theirs), theirs: informed, ancestor });
+    const body = merged.write?.body ?? informed;
+    const clashes = merged.clashes?.map((clash) => ({ ...clash, erasedAt: informed.erasedAt }));
+    return same(body, theirs) ? {} : { write: { body }, clashes };
+  };
+}
+
+export const mergeCustomers = erasureFirst<Customer>(afterErasure, byField<Customer>('notes'));
+export const mergeSites = erasureFirst<Site>(siteAfterErasure, byField<Site>('accessNotes'));

@@ -1,11 +1,11 @@
 import { kgCell } from '../records/cells';
 import type { Id } from '../records/common';
 import { defineKind, type Lookup, type Row } from '../records/definition';
-import { byField } from '../records/merging';
 import { oneLine } from '../reminders/wording';
 import { titleOf, type Part } from './details';
-import { erasureRemains, mergeCustomers } from './erasure';
+import { erasureRemains, mergeCustomers, mergeSites, siteAfterErasure } from './erasure';
 import { customer, site, unit } from './records';
+import { SITE_LABELS } from './siteDetails';
 import { mergeUnits } from './unitEdits';
 import { SYSTEMS } from './systems';
 
@@ -50,17 +50,27 @@ export const siteKind = defineKind({
   parent: { field: 'customerId', of: customerKind },
   label: 'Site',
   name: ({ address }) => [address],
-  merge: byField(),
+  merge: mergeSites,
   traits: ['referable', 'takesChildren'],
   concerns: () => false,
   table: {
     name: 'Sites',
-    row: ({ id, body }, lookup) => ({
-      Customer: lookup.body(customerKind, body.customerId)?.name,
-      'Site address': oneLine(body.address),
-      Region: body.region,
-      ...mergedCell('site', id, body, lookup),
-    }),
+    row({ id, body }, lookup) {
+      const owner = lookup.body(customerKind, body.customerId);
+      const shown = siteAfterErasure(body, owner ?? undefined);
+      return {
+        Customer: owner?.name,
+        'Site address': oneLine(body.address),
+        Region: body.region,
+        ...mergedCell('site', id, body, lookup),
+        ...Object.fromEntries(
+          Object.entries(SITE_LABELS).map(([field, label]) => [
+            `Site ${label.toLowerCase()}`,
+            shown[field as 'orderNo'],
+          ]),
+        ),
+      };
+    },
   },
 });
 

@@ -4,7 +4,8 @@ import { changeLines, COMPONENT_LISTS, detailsOf, differing, isList, isUnset, pi
 import type { Details, Part } from './details';
 import { afterErasure } from './erasure';
 import { isStandIn } from './likeness';
-import type { Customer, ImportedDate, Unit } from './records';
+import type { Customer, ImportedDate, Site, Unit } from './records';
+import { gainedSiteDetails, siteClashes } from './siteDetails';
 
 const OWN: Record<Part, readonly string[]> = {
   customer: ['postalAddress'],
@@ -50,6 +51,7 @@ export function mergedFields(part: Part, stored: Details, merged: Details): Deta
   );
   if (part === 'unit')
     Object.assign(gained, unitFields(kept as Unit, other as Unit, (gained.serial ?? kept.serial) as string));
+  if (part === 'site') Object.assign(gained, gainedSiteDetails(kept as Site, other as Site));
   if (part === 'customer') gained.notes = mergeLines((kept as Customer).notes, '', (other as Customer).notes);
   const result = { ...kept, ...gained };
   return pick(result, differing(stored, result));
@@ -61,5 +63,6 @@ export function mergeClashes(part: Part, kept: Details, other: Details): string[
   const given = Object.keys(ours).filter(
     (each) => !isList(each) && !lacks(each, ours[each]) && !lacks(each, theirs[each]),
   );
-  return changeLines(theirs, pick(ours, given), 'or');
+  const own = part === 'site' ? siteClashes(kept as Site, other as Site) : [];
+  return [...changeLines(theirs, pick(ours, given), 'or'), ...own];
 }

@@ -21,7 +21,22 @@ export type Customer = z.infer<typeof customer>;
 export const region = withDefault(oneOf('GB', 'NI'), 'GB');
 export type Region = z.infer<typeof region>;
 
-export const site = group({ customerId: id, address: text, region, mergedInto });
+const detail = z.optional(z.string());
+
+export const site = group({
+  customerId: id,
+  address: text,
+  region,
+  /** Who is sent its certificates, in place of the customer. */
+  contactName: detail,
+  contactEmail: detail,
+  contactPhone: detail,
+  orderNo: detail,
+  accessNotes: detail,
+  /** The last erasure of its customer that was known when those were written. See `erasure.ts`. */
+  erasedAt: z.nullish(instant),
+  mergedInto,
+});
 export type Site = z.infer<typeof site>;
 
 /** A further outdoor module on the same circuit, and what heads and branch boxes have in common with one. */

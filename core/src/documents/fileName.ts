@@ -12,7 +12,7 @@ function tidy(text: string): string {
   return letters.join('').replace(/[. ]+$/, '');
 }
 
-/** Up to three parts, as a name without its extension that every file system and mail app takes. */
+/** Up to three parts and a number, as a name without its extension that every file system and mail app takes. */
 export function fileStem(...parts: string[]): string {
   return parts.map(tidy).filter(Boolean).join(' - ');
 }

@@ -28,7 +28,7 @@ test.each([splitCertificate, multiCertificate, vrfCertificate])(
 test('a plain split is two pages, under 150 KB, with a name that can be filed', async () => {
   const media = mediaStore();
   const { name, bytes } = await pdfOf(sourceOf(splitCertificate(), { logo: media.logo(600, 200) }), media.pdfMaker);
-  expect(name).toBe('PA-2027-00001 - Harbour Dental - Daikin RXM35R5V1B.pdf');
+  expect(name).toBe('PA-2027-00001 - Harbour Dental - Consulting room - Daikin RXM35R5V1B.pdf');
   expect(bytes.length).toBeLessThanOrEqual(150_000);
   expect(readPdf(bytes)).toMatchObject({ pageCount: 2, title: 'Commissioning certificate PA-2027-00001' });
 });
@@ -116,10 +116,10 @@ test('an export holds each PDF and an index whose cells stay text', async () => 
   );
 
   const files = unzipSync(Buffer.concat(chunks));
-  const vrf = 'PA-2027-00001 - Northgate Chambers - Daikin RXYQ14U7Y1B';
+  const vrf = 'PA-2027-00001 - Northgate Chambers - Office 1 and 11 more - Daikin RXYQ14U7Y1B';
   expect(Object.keys(files)).toEqual([
-    'DRAFT - =1+1 - Daikin RXM35R5V1B.pdf',
-    'DRAFT - =1+1 - Daikin RXM35R5V1B (2).pdf',
+    'DRAFT - =1+1 - Consulting room - Daikin RXM35R5V1B.pdf',
+    'DRAFT - =1+1 - Consulting room - Daikin RXM35R5V1B (2).pdf',
     `${vrf}.pdf`,
     `${vrf} - Photo annex 1.pdf`,
     'Index.csv',
@@ -131,7 +131,7 @@ test('an export holds each PDF and an index whose cells stay text', async () => 
   const { data } = Papa.parse(new TextDecoder().decode(files['Index.csv']), { header: true, skipEmptyLines: true });
   expect(data).toMatchObject([
     { Number: 'DRAFT', Status: 'Awaiting number', Customer: "'=1+1" },
-    { Files: 'DRAFT - =1+1 - Daikin RXM35R5V1B (2).pdf' },
+    { Files: 'DRAFT - =1+1 - Consulting room - Daikin RXM35R5V1B (2).pdf' },
     {
       Status: 'Issued',
       'Total charge (kg)': '25',

@@ -5,6 +5,9 @@ import { distinctNames } from './fileName';
 export const MAX_ZIP_FILES = 60_000;
 const MAX_ZIP_BYTES = 4_000_000_000;
 
+/** Info-ZIP's unzip ignores the UTF-8 flag on an entry that says it is from DOS, which is the default. */
+const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
+
 export interface ZipWriter {
   /** Resolves to the name it was given, which is numbered if an earlier file has the same one. */
   add(name: string, bytes: Uint8Array): Promise<string>;
@@ -35,7 +38,7 @@ export function zipWriter(
         throw new Error(`This is more than one ZIP file can hold. ${ifFull}`);
       }
       const name = distinct(wanted);
-      const file = new ZipPassThrough(name);
+      const file = Object.assign(new ZipPassThrough(name), UNIX_FILE);
       zip.add(file);
       file.push(bytes, true);
       await flush();

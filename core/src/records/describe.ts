@@ -10,6 +10,7 @@ export function nameOfRecord<K extends Kind>(kind: K, body: Bodies[K]): string {
 }
 
 const FIELD_LABELS: Record<string, string> = {
+  orderNo: 'Order number',
   fgasCertNo: 'F-Gas certificate number',
   fgasOperativeNo: 'F-Gas operative number',
   typedGwp: 'GWP',

@@ -81,3 +81,21 @@ test.each([
   const rows = await listCertificates(await readerAfter(records), query);
   expect(rows.map(({ id }) => id)).toEqual(expected.map(({ id }) => id));
 });
+
+test('a row gives the room and result, and search finds address, room, model and defect in bounded text', async () => {
+  const split = splitCertificate();
+  const indoorUnits = [{ ...split.equipment.indoorUnits[0], location: 'Comms room' }];
+  const faulty = stored({
+    ...split,
+    site: { ...split.site, address: '4 Kiln Yard\nYork YO1 7HH' },
+    equipment: { ...split.equipment, model: 'PUZ-ZM71', indoorUnits },
+    result: 'fail',
+    defects: `Condensate pump seized. ${'More words. '.repeat(400)}`,
+  });
+  const reader = await readerAfter([...records, faulty]);
+  for (const search of ['kiln', 'yo17hh', 'comms room', 'zm71', 'pump seized']) {
+    const rows = await listCertificates(reader, { search });
+    expect(rows).toMatchObject([{ id: faulty.id, room: 'Comms room', result: 'fail' }]);
+    expect(rows[0].search.length).toBeLessThan(400);
+  }
+});

@@ -1,6 +1,6 @@
 import { stateOf, type CertificateState } from '@hvac/core/certificates/state';
-import type { CertificateEvent, CertificateType } from '@hvac/core/certificates/records';
-import { serialText } from '@hvac/core/customers/naming';
+import type { Certificate, CertificateEvent, CertificateType } from '@hvac/core/certificates/records';
+import { roomOf, serialText } from '@hvac/core/customers/naming';
 import type { Id, IsoDate } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
 import { deleteRows, insertRows } from '../rows';
@@ -18,6 +18,8 @@ export interface CertificateRow {
   equipment: string;
   serial: string;
   assetRef: string;
+  room: string;
+  result: Certificate['result'];
   visitDate: IsoDate | null;
   customerId: Id | null;
   siteId: Id | null;
@@ -42,9 +44,29 @@ const EMAILED: readonly CertificateEvent['action'][] = [
   'shared',
 ];
 
-function rowOf({ id, body, issue }: Stored<'certificate'>): CertificateRow {
+/** Search scans every certificate's text, so each free text gives only this many letters and digits. */
+const SEARCHED = { address: 120, models: 40, rooms: 120, defects: 200 };
+
+function searchOf({ body, issue }: Stored<'certificate'>): string {
+  const { customer, site, equipment, defects } = body;
+  const components = [equipment, ...equipment.modules, ...equipment.indoorUnits];
+  const some = (texts: string[], most: number): string =>
+    searchText([...new Set(texts)].filter(Boolean)).slice(0, most);
+  return [
+    searchText([issue?.number ?? '', customer.name, equipment.assetRef, ...components.map(({ serial }) => serial)]),
+    some([site.address], SEARCHED.address),
+    some(
+      components.map(({ model }) => model),
+      SEARCHED.models,
+    ),
+    some([equipment.areaServed, ...components.map(({ location }) => location)], SEARCHED.rooms),
+    some([defects], SEARCHED.defects),
+  ].join('|');
+}
+
+function rowOf(record: Stored<'certificate'>): CertificateRow {
+  const { id, body, issue } = record;
   const { customer, site, equipment } = body;
-  const serials = [equipment, ...equipment.modules, ...equipment.indoorUnits].map(({ serial }) => serial);
   return {
     id,
     state: stateOf(body.status, issue?.number),
@@ -55,6 +77,8 @@ function rowOf({ id, body, issue }: Stored<'certificate'>): CertificateRow {
     equipment: `${equipment.manufacturer} ${equipment.model}`.trim(),
     serial: serialText(equipment),
     assetRef: equipment.assetRef,
+    room: roomOf(equipment),
+    result: body.result,
     visitDate: body.visitDate,
     customerId: body.customerId,
     siteId: body.siteId,
@@ -65,20 +89,20 @@ function rowOf({ id, body, issue }: Stored<'certificate'>): CertificateRow {
     supersededBy: null,
     toEmail: 0,
     sortKey: `${body.updatedAt} ${id.slice(0, 8)}`,
-    search: searchText([issue?.number ?? '', customer.name, equipment.assetRef, ...serials]),
+    search: searchOf(record),
   };
 }
 
 export const certificatesProjection: Projection = {
   name: 'certificates',
-  version: 2,
+  version: 3,
   kinds: ['certificate', 'certificateEvent'],
   tables: ['certificates', 'emailed'],
   schema: `
     CREATE TABLE certificates (
       id TEXT PRIMARY KEY, state TEXT, type TEXT, number TEXT, customer TEXT, address TEXT, equipment TEXT, serial TEXT,
       visitDate TEXT, customerId TEXT, siteId TEXT, unitId TEXT, engineerId TEXT, correctsId TEXT, conflictOf TEXT,
-      supersededBy TEXT, toEmail INTEGER, sortKey TEXT, search TEXT, assetRef TEXT
+      supersededBy TEXT, toEmail INTEGER, sortKey TEXT, search TEXT, assetRef TEXT, room TEXT, result TEXT
     );
     CREATE INDEX certificates_order ON certificates (sortKey, search);
     CREATE INDEX certificates_open ON certificates (state, sortKey) WHERE state <> 'issued';
@@ -92,7 +116,7 @@ export const certificatesProjection: Projection = {
   async apply(sql, written, removed) {
     const rows = written.flatMap((record) => (record.kind === 'certificate' ? rowOf(record) : []));
     const emailed = written.flatMap(({ kind, body }) =>
-      kind === 'certificateEvent' && EMAILED.includes(body.action) ? { id: body.certificateId } : [],
+      kind === 'certificateEvent' && EMAILED.includes(body.action) && !body.annexOnly ? { id: body.certificateId } : [],
     );
     await deleteRows(
       sql,

@@ -1,13 +1,14 @@
 import type { Known, Part } from '@hvac/core/customers/details';
+import { siteAfterErasure } from '@hvac/core/customers/erasure';
 import type { Customer, Site, Unit } from '@hvac/core/customers/records';
 import type { Id } from '@hvac/core/records/common';
 import type { Stored } from '@hvac/core/records/kinds';
 import type { Reader } from '../types';
 import { placeOf } from './places';
-import { sitesOf, unitsOf, type SiteRow, type UnitRow } from './queries';
+import { sitesOf, unitsOf, type UnitRow } from './queries';
 import { allIds, allIdsSql, getSurvivor, standsSql } from './survivors';
 
-export type SiteWithUnits = SiteRow & { units: UnitRow[] };
+export type SiteWithUnits = Site & { id: Id; units: UnitRow[] };
 
 export type CustomerDetail = Customer & {
   id: Id;
@@ -27,8 +28,13 @@ export async function customerDetail(reader: Reader, anyId: Id): Promise<Custome
   const customer = await getSurvivor(reader, 'customer', anyId);
   if (!customer) return null;
   const { id, body } = customer;
+  const ids = (await sitesOf(reader, id)).map((site) => site.id);
+  const stored = await reader.getMany('site', ids);
   const sites = new Map(
-    (await sitesOf(reader, id)).map((site): [Id, SiteWithUnits] => [site.id, { ...site, units: [] }]),
+    stored.map((site): [Id, SiteWithUnits] => [
+      site.id,
+      { ...siteAfterErasure(site.body, body), id: site.id, units: [] },
+    ]),
   );
   for (const unit of await unitsOf(reader, { customerId: id })) sites.get(unit.siteId)?.units.push(unit);
   const others = new Set((await formerRecords(reader, 'customer', id)).flatMap((former) => linesOf(former.body)));
@@ -39,7 +45,7 @@ export async function customerDetail(reader: Reader, anyId: Id): Promise<Custome
 export interface UnitDetail {
   id: Id;
   unit: Unit;
-  site: Pick<Site, 'address' | 'region'>;
+  site: Omit<Site, 'customerId'>;
   /** Null when its site or customer was deleted on another device while the unit was being added. */
   customerId: Id | null;
   customerName: string;

@@ -8,6 +8,7 @@ import type { Client } from '../../sync/types';
 import { RecordGone } from '../errors';
 import type { Reader, Records } from '../types';
 import { parentField, type Removable } from './removal';
+import { heedErasure } from './siteErasure';
 import { getSurvivor, survivorId } from './survivors';
 
 /* A form can stay open while a colleague edits, merges or deletes what it is about. */
@@ -26,7 +27,8 @@ export function addBeneath<K extends Exclude<Removable, 'customer'>>(
   return records.transaction(async (writer) => {
     const [id, field] = [newId(), parentField(kind)];
     const parentId = await requireParent(writer, kind === 'unit' ? 'site' : 'customer', (body as Details)[field] as Id);
-    await writer.put(kind, id, { ...body, [field]: parentId });
+    const erasedAt = kind === 'site' && (await writer.get('customer', parentId))?.body.erasedAt;
+    await writer.put(kind, id, { ...body, [field]: parentId, ...(erasedAt && { erasedAt }) });
     return id;
   });
 }
@@ -42,6 +44,7 @@ export function saveEdit<K extends Removable>(
   opened: Opened = {},
 ): Promise<void> {
   return records.transaction(async (writer) => {
+    if (kind === 'site') await heedErasure(writer, id);
     const record = await writer.get(kind, await survivorId(writer, id));
     if (!record) throw new RecordGone();
     const [held, typed] = [record.body, fields].map((side) => (side as { notes?: string }).notes);

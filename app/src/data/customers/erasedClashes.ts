@@ -1,4 +1,4 @@
-import { COVERED } from '@hvac/core/customers/erasure';
+import { COVERED, SITE_COVERED } from '@hvac/core/customers/erasure';
 import type { Customer } from '@hvac/core/customers/records';
 import type { Sql } from '../ports';
 import type { Held } from '../versions';
@@ -7,13 +7,13 @@ import type { Held } from '../versions';
 export async function dropErasedClashes(sql: Sql, records: readonly Held[]): Promise<boolean> {
   let dropped = false;
   for (const { kind, id, payload } of records) {
-    const customer = kind === 'customer' ? (payload.body as Customer | null) : null;
+    const body = kind === 'customer' || kind === 'site' ? (payload.body as Partial<Customer> | null) : null;
     for (const time of ['erasedAt', 'nameErasedAt'] as const) {
-      if (typeof customer?.[time] !== 'string') continue;
+      if (typeof body?.[time] !== 'string') continue;
       const notes = await sql.all(
         `DELETE FROM attention WHERE record_id = ? AND reason = 'clash' AND ifnull(detail ->> 'erasedAt', '') < ?
            AND detail ->> 'field' IN (SELECT value FROM json_each(?)) RETURNING id`,
-        [id, customer[time], JSON.stringify(COVERED[time])],
+        [id, body[time], JSON.stringify(kind === 'site' ? SITE_COVERED : COVERED[time])],
       );
       dropped ||= notes.length > 0;
     }

@@ -1,4 +1,5 @@
 import type { Part, Place } from '@hvac/core/customers/details';
+import { siteAfterErasure } from '@hvac/core/customers/erasure';
 import type { Id } from '@hvac/core/records/common';
 import { searchTerms } from '../search';
 import type { Reader } from '../types';
@@ -9,7 +10,9 @@ export async function placeOf(reader: Reader, part: Part, id: Id | null | undefi
   const unit = part === 'unit' ? await getSurvivor(reader, 'unit', id) : null;
   const site = await getSurvivor(reader, 'site', part === 'site' ? id : unit?.body.siteId);
   const customer = await getSurvivor(reader, 'customer', part === 'customer' ? id : site?.body.customerId);
-  return { ...(customer && { customer }), ...(site && { site }), ...(unit && { unit }) };
+  // A site that was added without knowing of an erasure still holds what that covers.
+  const shown = site && { ...site, body: siteAfterErasure(site.body, customer?.body) };
+  return { ...(customer && { customer }), ...(shown && { site: shown }), ...(unit && { unit }) };
 }
 
 async function placesOf(reader: Reader, part: Part, rows: readonly { id: Id }[]): Promise<Place[]> {

@@ -1,4 +1,5 @@
 import { addressKey, nameKey, phoneKey, serialKey } from '@hvac/core/customers/likeness';
+import { roomOf } from '@hvac/core/customers/naming';
 import type { Id } from '@hvac/core/records/common';
 import type { Kind, Stored } from '@hvac/core/records/kinds';
 import { searchKey, sortKey } from '@hvac/core/text/keys';
@@ -43,6 +44,7 @@ function unitRow({ id, body }: Stored<'unit'>): Row {
     plateUnreadable: Number(body.plateUnreadable),
     assetRef: body.assetRef,
     location,
+    room: roomOf(body),
     refrigerant,
     typedGwp,
     // The charge of several modules together says nothing about one model.
@@ -52,14 +54,20 @@ function unitRow({ id, body }: Stored<'unit'>): Row {
     replacedBy: body.replacedBy?.unitId ?? null,
     modelKey: searchKey(model),
     serialKey: serialKey(serial),
-    search: searchText([model, location, body.assetRef, ...components.map((component) => component.serial)]),
+    search: searchText([
+      model,
+      location,
+      roomOf(body),
+      body.assetRef,
+      ...components.map((component) => component.serial),
+    ]),
   };
 }
 
 /** Merged records keep their rows. `customerId` and `siteId` name the surviving parent, and `filedUnder` the stored one. */
 export const customersProjection: Projection = {
   name: 'customers',
-  version: 2,
+  version: 3,
   kinds: ['customer', 'site', 'unit'],
   tables: ['customers', 'sites', 'units', 'merges', 'merged', 'regrouped'],
   schema: `
@@ -74,7 +82,7 @@ export const customersProjection: Projection = {
     CREATE TABLE units (
       id TEXT PRIMARY KEY, siteId TEXT, manufacturer TEXT, model TEXT, serial TEXT, location TEXT, refrigerant TEXT,
       typedGwp REAL, modelChargeGrams INTEGER, qrToken TEXT, retired INTEGER, modelKey TEXT, serialKey TEXT, search TEXT,
-      filedUnder TEXT, plateUnreadable INTEGER, assetRef TEXT, replacedBy TEXT
+      filedUnder TEXT, plateUnreadable INTEGER, assetRef TEXT, replacedBy TEXT, room TEXT
     );
     CREATE INDEX units_site ON units (siteId, search);
     CREATE INDEX units_token ON units (qrToken);

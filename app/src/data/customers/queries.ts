@@ -21,6 +21,7 @@ export interface UnitRow extends Pick<
   'siteId' | 'manufacturer' | 'model' | 'serial' | 'assetRef' | 'location' | 'refrigerant'
 > {
   id: Id;
+  room: string;
   plateUnreadable: 0 | 1;
   /** Its reminders are stopped, or it has been replaced. */
   retired: 0 | 1;
@@ -32,7 +33,7 @@ export interface KnownModel extends Pick<Unit, 'manufacturer' | 'model' | 'refri
 }
 
 const UNIT_COLUMNS =
-  'u.id, siteId, manufacturer, model, serial, plateUnreadable, assetRef, location, refrigerant, retired, replacedBy';
+  'u.id, siteId, manufacturer, model, serial, plateUnreadable, assetRef, room, location, refrigerant, retired, replacedBy';
 
 /** In name order. Each word must be found in the customer's details, a site's address or a unit's serials, model or asset reference. */
 export function searchCustomers(reader: Reader, text: string, limit: number): Promise<CustomerRow[]> {

@@ -5,6 +5,7 @@ import { kindsDeletedWith, parentOf } from '@hvac/core/records/links';
 import { CERTIFICATES_OF } from '../certificates/list';
 import { RecordGone } from '../errors';
 import type { Reader, Records, Writer } from '../types';
+import { heedErasureAtSites } from './siteErasure';
 import { allIds, survivorId } from './survivors';
 
 export type Removable = 'customer' | 'site' | 'unit' | 'job';
@@ -71,7 +72,7 @@ export async function requireErasable(reader: Reader, id: Id): Promise<void> {
   if (open > 0) throw unfinished('customer', open);
 }
 
-/** Issued certificates stay as they were signed. So do sites and units, which the F-Gas record needs. */
+/** Issued certificates stay as they were signed. So do sites' addresses and units, which the F-Gas record needs. */
 export function eraseContactDetails(records: Records, id: Id, nameToo: boolean, now: Date = new Date()): Promise<void> {
   return records.transaction(
     async (writer) => {
@@ -81,6 +82,7 @@ export function eraseContactDetails(records: Records, id: Id, nameToo: boolean, 
       const body = erased(survivor.body, now, nameToo);
       const others = former.map((each) => ({ id: each.id, body: afterErasure(each.body, body) }));
       await writer.putMany('customer', [{ id: survivor.id, body }, ...others]);
+      await heedErasureAtSites(writer, survivor.id);
     },
     { afterTrial: true },
   );

@@ -1,4 +1,5 @@
 import { differing, pick, type Details, type Part } from '@hvac/core/customers/details';
+import { isLater } from '@hvac/core/customers/erasure';
 import { informed, mergedFields } from '@hvac/core/customers/merging';
 import type { Equipment } from '@hvac/core/customers/records';
 import { localDate } from '@hvac/core/dates/dates';
@@ -8,12 +9,14 @@ import { RecordGone } from '../errors';
 import type { Records, Writer } from '../types';
 import { requireParent } from './editing';
 import { newUnit } from './newUnit';
+import { heedErasure, heedErasureAtSites } from './siteErasure';
 import { allIds, getSurvivor } from './survivors';
 
 /* Each of these edits one or two records and nothing beneath them, so work that arrives later follows by itself. */
 
 export function mergeRecords(records: Records, part: Part, id: Id, intoId: Id): Promise<void> {
   return records.transaction(async (writer) => {
+    if (part === 'site') for (const each of [id, intoId]) await heedErasure(writer, each);
     const [other, kept] = [await getSurvivor(writer, part, id), await getSurvivor(writer, part, intoId)];
     if (!other || !kept) throw new RecordGone();
     if (other.id === kept.id) return;
@@ -22,6 +25,7 @@ export function mergeRecords(records: Records, part: Part, id: Id, intoId: Id): 
     if (part === 'unit') gained.replacedBy = await replacementOf(writer, kept.id, [kept.body, other.body]);
     const fields = pick(gained, differing(kept.body, gained));
     if (Object.keys(fields).length > 0) await writer.patch(part, kept.id, fields);
+    if (part === 'customer') await heedErasureAtSites(writer, kept.id);
   });
 }
 
@@ -48,8 +52,16 @@ export function moveRecord(records: Records, part: 'site' | 'unit', id: Id, pare
     const record = await getSurvivor(writer, part, id);
     if (!record) throw new RecordGone();
     const to = await requireParent(writer, part === 'site' ? 'customer' : 'site', parentId);
-    await writer.patch(part, record.id, part === 'site' ? { customerId: to } : { siteId: to });
+    await (part === 'site' ? moveSite(writer, record.id, to) : writer.patch('unit', record.id, { siteId: to }));
   });
+}
+
+/** What the old customer had erased stays erased, and the new one's past erasure does not cover what arrives now. */
+async function moveSite(writer: Writer, id: Id, customerId: Id): Promise<void> {
+  await heedErasure(writer, id);
+  const [site, customer] = [await writer.get('site', id), await writer.get('customer', customerId)];
+  const erasedAt = customer?.body.erasedAt;
+  await writer.patch('site', id, { customerId, ...(isLater(erasedAt, site?.body.erasedAt) && { erasedAt }) });
 }
 
 /** The new unit takes over the old one's place and service date, and has a history and label of its own. */

@@ -49,7 +49,9 @@ test('emails go to the customer’s present address, and ask for one that is mis
     { to: 'moved@llyr.example', askingFor: null, files: [{ part: 0 }] },
   ]);
   await client.records.patch('customer', customerId, { email: '' });
-  expect((await planEmails(client, [id])).emails).toMatchObject([{ to: 'sian@llyr.example', askingFor: customerId }]);
+  expect((await planEmails(client, [id])).emails).toMatchObject([
+    { to: 'sian@llyr.example', askingFor: { id: customerId } },
+  ]);
 
   const waiting = async () => (await listCertificates(client.records, { status: 'toEmail', ids: [id] })).length;
   expect(await waiting()).toBe(1);

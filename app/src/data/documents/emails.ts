@@ -1,7 +1,5 @@
-import { holdsErased } from '@hvac/core/certificates/erasure';
-import type { Certificate, CertificateEvent } from '@hvac/core/certificates/records';
+import type { CertificateEvent } from '@hvac/core/certificates/records';
 import { wordingOf } from '@hvac/core/certificates/wording/frozen';
-import { isErased } from '@hvac/core/customers/erasure';
 import { certificateParts } from '@hvac/core/documents/certificate/pages';
 import { pressureRecordEmail } from '@hvac/core/documents/certificate/pressureRecord';
 import { intoEmails } from '@hvac/core/documents/email/batches';
@@ -9,20 +7,13 @@ import { fillTemplate, templateValues, type Enclosed } from '@hvac/core/document
 import { expectedBytes } from '@hvac/core/documents/files';
 import type { Id } from '@hvac/core/records/common';
 import type { Client } from '../../sync/types';
-import { getSurvivor } from '../customers/survivors';
 import { pressureDocument } from './pressureRecords';
+import { addressingOf, type Recipient } from './recipients';
 import { certificateSource, companyOf } from './source';
 
 export const MAX_EMAILED = 500;
 
-export interface PlannedEmail {
-  /** The same for all of one customer's emails. */
-  customer: string;
-  /** Set when the customer's record has no address, and so should keep the one that is typed. */
-  askingFor: Id | null;
-  /** The customer's details have been erased, so the address that is typed is kept nowhere. */
-  erased: boolean;
-  to: string;
+export interface PlannedEmail extends Recipient {
   subject: string;
   body: string;
   /** One with a `recordId` is that signed pressure test of the certificate's. */
@@ -40,32 +31,24 @@ export interface EmailPlan {
 const ownName = async ({ records, memberId }: Client): Promise<string> =>
   (await records.get('member', memberId))?.body.displayName ?? '';
 
-type Recipient = Pick<PlannedEmail, 'customer' | 'askingFor' | 'erased' | 'to'>;
-
-type File = PlannedEmail['files'][number] & Recipient & { bytes: number; enclosed: Enclosed };
-
-async function recipientOf(client: Client, certificateId: Id, certificate: Certificate): Promise<Recipient> {
-  const record = await getSurvivor(client.records, 'customer', certificate.customerId);
-  const isGone = record !== null && holdsErased(certificate, record.body);
-  const known = record?.body.email.trim();
-  const erased = record !== null && !known && isErased(record.body);
-  return {
-    customer: record?.id ?? certificate.customerId ?? certificateId,
-    askingFor: record && !known && !erased ? record.id : null,
-    erased,
-    // The customer's record is kept up to date, and the certificate is frozen.
-    to: known || (isGone ? '' : certificate.customer.email.trim()),
-  };
-}
+type File = PlannedEmail['files'][number] & {
+  recipient: string;
+  addressed: Recipient;
+  bytes: number;
+  enclosed: Enclosed;
+};
 
 async function filesOf(client: Client, certificateId: Id): Promise<File[]> {
   const source = await certificateSource(client, certificateId);
   const { certificate, issue } = source;
   if (!issue) return [];
+  const { addressed, ...wording } = await addressingOf(client.records, certificateId, certificate);
   const shared = {
     certificateId,
-    ...(await recipientOf(client, certificateId, certificate)),
+    recipient: addressed.recipient,
+    addressed,
     enclosed: {
+      ...wording,
       certificate,
       title: wordingOf(certificate).title,
       number: issue.number,
@@ -90,7 +73,7 @@ export async function planEmails(client: Client, ids: readonly Id[], recordId?: 
     const [certificateId = ''] = ids;
     const { certificate, record, part } = await pressureDocument(client.records, certificateId, recordId);
     const email = {
-      ...(await recipientOf(client, certificateId, certificate)),
+      ...(await addressingOf(client.records, certificateId, certificate)).addressed,
       ...pressureRecordEmail(record, sender),
       files: [{ certificateId, recordId, part: 0, name: part.fileName }],
     };
@@ -100,14 +83,11 @@ export async function planEmails(client: Client, ids: readonly Id[], recordId?: 
   for (const id of new Set(ids)) each.push(await filesOf(client, id));
 
   const emails = intoEmails(each.flat()).map((files): PlannedEmail => {
-    const { customer, askingFor, erased } = files[0] as File;
+    const { addressed } = files.find((file) => file.addressed.to) ?? (files[0] as File);
     const values = templateValues([...new Set(files.map(({ enclosed }) => enclosed))], company, sender);
     const { subject, body } = fillTemplate(company, values);
     return {
-      customer,
-      askingFor,
-      erased,
-      to: files.find(({ to }) => to)?.to ?? '',
+      ...addressed,
       subject: files.every(({ part }) => part > 0) ? `${subject} (more photos)` : subject,
       body,
       files: files.map(({ certificateId, part, name }) => ({ certificateId, part, name })),
@@ -122,8 +102,9 @@ export async function recordEvents(
   certificateIds: readonly Id[],
   action: CertificateEvent['action'],
   detail: string,
+  marks: Pick<CertificateEvent, 'annexOnly'> = {},
 ): Promise<void> {
-  const event = { action, detail, memberName: await ownName(client), at: client.clock.now().toISOString() };
+  const event = { action, detail, ...marks, memberName: await ownName(client), at: client.clock.now().toISOString() };
   await client.records.putMany(
     'certificateEvent',
     [...new Set(certificateIds)].map((certificateId) => ({ id: client.newId(), body: { ...event, certificateId } })),

@@ -1,5 +1,5 @@
 import { formatDate } from '@hvac/core/dates/dates';
-import { DRAFT_LABEL, STATE_LABELS, TYPE_LABELS, type CertificateState } from '@hvac/core/certificates/state';
+import { RESULT_LABELS, STATE_LABELS, TYPE_LABELS, type CertificateState } from '@hvac/core/certificates/state';
 import type { ReactElement, ReactNode } from 'react';
 import { Badge, type BadgeProps } from '../../components/Badge';
 import { Row } from '../../components/Layout';
@@ -7,6 +7,7 @@ import { ListCard } from '../../components/ListCard';
 import type { Action } from '../../components/useAction';
 import type { Tone } from '../../constants/theme';
 import type { CertificateRow } from '../../data/certificates/projection';
+import { dotted } from '../customers/dotted';
 
 const STATE_TONES: Record<CertificateState, Tone> = {
   draft: 'info',
@@ -16,15 +17,20 @@ const STATE_TONES: Record<CertificateState, Tone> = {
   issued: 'success',
 };
 
+const RESULT_ICONS = { pass: 'check-circle', passWithDefects: 'warning', fail: 'cancel' } as const;
+
 export function stateBadge({ state, supersededBy }: CertificateRow): BadgeProps {
   return supersededBy
     ? { label: 'Superseded', tone: 'neutral' }
     : { label: STATE_LABELS[state], tone: STATE_TONES[state] };
 }
 
+export const resultOf = ({ result }: CertificateRow): string | null => result && RESULT_LABELS[result];
+
 interface Props {
   row: CertificateRow;
   selected?: boolean;
+  ticked?: boolean;
   onPress: Action;
   children?: ReactNode;
 }
@@ -38,16 +44,17 @@ export function CertificateCard({ row, children, ...card }: Props): ReactElement
   return (
     <ListCard
       {...card}
-      reference={row.number ?? DRAFT_LABEL}
+      reference={row.number ?? undefined}
       title={row.customer || 'No customer yet'}
       badge={stateBadge(row)}
       lines={[
         {
           icon: 'event',
-          text: [TYPE_LABELS[row.type], row.visitDate && formatDate(row.visitDate)].filter(Boolean).join(' · '),
+          text: dotted(TYPE_LABELS[row.type], row.visitDate && formatDate(row.visitDate)),
         },
         { icon: 'place', text: row.address.replace(/\s*\n\s*/g, ', ') },
-        { icon: 'ac-unit', text: [row.assetRef, row.equipment, row.serial].filter(Boolean).join(' · ') },
+        { icon: 'ac-unit', text: dotted(row.assetRef, row.room, row.equipment, row.serial) },
+        ...(row.result ? [{ icon: RESULT_ICONS[row.result], text: RESULT_LABELS[row.result] }] : []),
       ]}
     >
       {children}

@@ -1,4 +1,3 @@
-import { DRAFT_LABEL } from '@hvac/core/certificates/state';
 import type { Id } from '@hvac/core/records/common';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/Screen';
@@ -20,7 +19,7 @@ function Detail({ id }: { id: Id }): ReactElement {
   const toApprove = useAwaitsMe(live.data?.certificate);
   return (
     <Screen
-      title={live.data ? (live.data.row.number ?? DRAFT_LABEL) : 'Certificate'}
+      title={live.data?.row.number || live.data?.row.customer || 'Certificate'}
       footer={
         toApprove ? (
           <ApprovalActions certificate={toApprove} />

@@ -53,7 +53,7 @@ export function CertificateFilters({
       <Row gap="xs">
         <Stack grow>
           <SearchField
-            label="Number, customer or serial"
+            label="Number, name, place or defect"
             value={filters.search ?? ''}
             onChangeText={(search) => onChange({ search })}
             onFocus={prepareSearch}

@@ -1,3 +1,4 @@
+import { DRAFT_LABEL } from '@hvac/core/certificates/state';
 import { wordedConcerns } from '@hvac/core/certificates/wording/concerns';
 import { summaryOf } from '@hvac/core/certificates/wording/summary';
 import type { ReactElement } from 'react';
@@ -28,6 +29,8 @@ export function CertificateSummary({ certificate: { body }, row }: CertificateDe
       <Inset>
         <Facts
           facts={[
+            ['Number', row.number ? null : DRAFT_LABEL],
+            ['Room', row.room],
             ['Unit', row.equipment],
             ['Serial', row.serial],
             ['Asset reference', row.assetRef],

@@ -8,7 +8,7 @@ import { EmptyState, Loaded } from '../../components/States';
 import type { CertificateRow } from '../../data/certificates/projection';
 import { ListDetail } from '../../components/ListDetail';
 import { useNav, useParams } from '../../navigation/useNav';
-import { useCertificateRows, useWorkloadOwner } from '../../store/certificates/lists';
+import { numberedIds, useCertificateRows, useWorkloadOwner } from '../../store/certificates/lists';
 import { toast } from '../../store/feedback';
 import { useReadOnly } from '../../store/team/readOnly';
 import { CertificateCard } from './CertificateCard';
@@ -16,10 +16,16 @@ import { CertificateFilters, STATUSES, type Filters } from './CertificateFilters
 import { NoCertificates } from './NoCertificates';
 
 const PAGE = 30;
+const ONLY_ISSUED = 'Only issued certificates can be emailed or exported.';
 
-function SelectionActions({ ids }: { ids: Id[] }): ReactElement {
+/** `onUsed` ends the selection, so that none of this batch goes out again with the next. */
+function SelectionActions({ ids, onUsed }: { ids: Id[]; onUsed(): void }): ReactElement {
   const nav = useNav();
   const disabled = ids.length === 0;
+  function take(route: 'ExportCertificates' | 'EmailCertificates'): void {
+    nav.go(route, { ids });
+    onUsed();
+  }
   return (
     <Row>
       <Button
@@ -28,7 +34,7 @@ function SelectionActions({ ids }: { ids: Id[] }): ReactElement {
         icon="folder-zip"
         label="Export"
         disabled={disabled}
-        onPress={() => nav.go('ExportCertificates', { ids })}
+        onPress={() => take('ExportCertificates')}
       />
       <Button
         grow
@@ -36,7 +42,7 @@ function SelectionActions({ ids }: { ids: Id[] }): ReactElement {
         icon="mail"
         label="Email"
         disabled={disabled}
-        onPress={() => nav.go('EmailCertificates', { ids })}
+        onPress={() => take('EmailCertificates')}
       />
     </Row>
   );
@@ -54,22 +60,39 @@ function CertificateList({ open, shown }: { open(id: Id): void; shown: Id | null
   const status = STATUSES.find(({ value }) => value === asked)?.value;
   const filters = { ...rest, status, engineerId: status && status !== 'issued' ? owner : undefined };
   const rows = useCertificateRows({ ...filters, limit });
+  // Home's counts change the status too.
+  const [pickedUnder, setPickedUnder] = useState(status);
+  if (pickedUnder !== status) {
+    setPickedUnder(status);
+    if (picked) setPicked([]);
+  }
   const filtered = Boolean(filters.status || filters.type || filters.search);
 
   function changeFilters(changed: Filters): void {
     if ('status' in changed) nav.go('Certificates', { filter: changed.status });
     setRest({ ...rest, ...changed });
     setLimit(PAGE);
+    // Nothing stays selected out of sight.
+    if (picked) setPicked([]);
+  }
+
+  async function pickAll(): Promise<void> {
+    const ids = await numberedIds(filters);
+    if (ids.length === 0) toast(ONLY_ISSUED, 'info');
+    setPicked(ids);
   }
 
   function press({ id, number }: CertificateRow): void {
     if (!picked) open(id);
-    else if (!number) toast('Only issued certificates can be emailed or exported.', 'info');
+    else if (!number) toast(ONLY_ISSUED, 'info');
     else setPicked(picked.includes(id) ? picked.filter((other) => other !== id) : [...picked, id]);
   }
 
   const actions = picked ? (
-    <IconButton icon="close" label="Stop selecting" onPress={() => setPicked(null)} />
+    <>
+      <Button variant="link" label="Select all" onPress={pickAll} />
+      <IconButton icon="close" label="Stop selecting" onPress={() => setPicked(null)} />
+    </>
   ) : (
     <>
       <IconButton icon="checklist" label="Select certificates" onPress={() => setPicked([])} />
@@ -90,7 +113,7 @@ function CertificateList({ open, shown }: { open(id: Id): void; shown: Id | null
     <Screen
       title={picked ? `${picked.length} selected` : 'Certificates'}
       actions={actions}
-      footer={picked && <SelectionActions ids={picked} />}
+      footer={picked && <SelectionActions ids={picked} onUsed={() => setPicked(null)} />}
       scroll={false}
     >
       <List
@@ -102,7 +125,8 @@ function CertificateList({ open, shown }: { open(id: Id): void; shown: Id | null
         renderItem={({ item }) => (
           <CertificateCard
             row={item}
-            selected={picked?.includes(item.id) ?? item.id === shown}
+            selected={!picked && item.id === shown}
+            ticked={picked && item.number ? picked.includes(item.id) : undefined}
             onPress={() => press(item)}
           />
         )}

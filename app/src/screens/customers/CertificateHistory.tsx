@@ -8,7 +8,7 @@ import { Timeline, type TimelineEntry } from '../../components/Timeline';
 import type { CertificateRow } from '../../data/certificates/projection';
 import { useNav } from '../../navigation/useNav';
 import { useCertificateRows } from '../../store/certificates/lists';
-import { stateBadge } from '../certificates/CertificateCard';
+import { resultOf, stateBadge } from '../certificates/CertificateCard';
 import { dotted } from './dotted';
 
 const PAGE = 10;
@@ -27,7 +27,7 @@ export function CertificateHistory({ of }: { of: { unitId: Id } | { customerId: 
       key: row.id,
       title: TYPE_LABELS[row.type],
       caption: dotted(row.visitDate && formatDate(row.visitDate), row.number, !standing && stateBadge(row).label),
-      detail: 'unitId' in of ? undefined : dotted(row.assetRef, row.equipment, row.serial),
+      detail: dotted(resultOf(row), ...('unitId' in of ? [] : [row.assetRef, row.room, row.equipment, row.serial])),
       icon: standing ? 'check' : row.supersededBy ? 'history' : 'edit',
       current: row.state !== 'issued',
       onPress: () => nav.go('CertificateDetail', { id: row.id }),

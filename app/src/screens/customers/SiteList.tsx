@@ -13,6 +13,7 @@ import type { CustomerDetail, SiteWithUnits } from '../../data/customers/details
 import { useNav } from '../../navigation/useNav';
 import { useReadOnly } from '../../store/team/readOnly';
 import { RecordMenu } from './RecordMenu';
+import { siteDetailRows } from './siteDetailRows';
 import { SiteForm } from './SiteForm';
 import { dotted } from './dotted';
 
@@ -40,6 +41,7 @@ function SiteCard({ site, onEdit }: { site: SiteWithUnits; onEdit?: () => void }
           </Row>
         )}
       </Row>
+      {siteDetailRows(site)}
       {site.units.slice(0, shown).map((unit) => (
         <MenuRow
           key={unit.id}

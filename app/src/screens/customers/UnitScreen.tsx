@@ -24,6 +24,7 @@ import { RecordExport } from '../stock/RecordExport';
 import { CertificateHistory } from './CertificateHistory';
 import { dotted } from './dotted';
 import { RecordMenu } from './RecordMenu';
+import { siteDetailRows } from './siteDetailRows';
 
 function componentFacts(components: readonly (Component & Partial<Head>)[], heading: string, first: number): Fact[] {
   return components.map(({ tag, model, serial, location, address }, index) => [
@@ -76,6 +77,7 @@ function Owner({ customerId, customerName, site }: UnitDetail): ReactElement | n
         detail={oneLine(site.address)}
         onPress={() => nav.go('Customer', { id: customerId })}
       />
+      {siteDetailRows(site)}
     </MenuGroup>
   );
 }

@@ -44,6 +44,11 @@ function addressProblem(text: unknown): string | true {
   return 'error' in parsed ? `${parsed.error}.` : true;
 }
 
+function addressHint({ askingFor, general }: PlannedEmail): string | undefined {
+  if (askingFor) return `This ${askingFor.kind} has no address yet. It will be saved for next time.`;
+  return general ? 'The customer’s address for all their sites. Edit a site to give it its own.' : undefined;
+}
+
 export function EmailForm({ plan, position, email, onDone }: Props): ReactElement {
   const { route, officeAddress, unnumbered, emails } = plan;
   const defaultValues = { to: email.to, subject: email.subject, body: email.body, copy: plan.copyToOffice };
@@ -89,7 +94,7 @@ export function EmailForm({ plan, position, email, onDone }: Props): ReactElemen
         label="To"
         entry="email"
         maxLength={1000}
-        hint={email.askingFor ? 'This customer has no address yet. It will be saved for next time.' : undefined}
+        hint={addressHint(email)}
         rules={{ validate: addressProblem }}
       />
       <Inset gap="sm">

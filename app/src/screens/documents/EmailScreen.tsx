@@ -29,10 +29,10 @@ export default function EmailScreen(): ReactElement {
       key={position}
       plan={plan}
       position={position}
-      email={{ ...email, to: addresses[email.customer] ?? email.to }}
+      email={{ ...email, to: addresses[email.recipient] ?? email.to }}
       onDone={(to) => {
         if (position === plan.emails.length - 1) return nav.back();
-        setAddresses({ ...addresses, [email.customer]: to });
+        setAddresses({ ...addresses, [email.recipient]: to });
         setPosition(position + 1);
       }}
     />

@@ -14,7 +14,7 @@ import type { JobFolder } from '../../data/jobs/folders';
 import { useNav } from '../../navigation/useNav';
 import { useCertificateRows } from '../../store/certificates/lists';
 import { linkCertificate, removeFromJob } from '../../store/jobs/jobs';
-import { stateBadge } from '../certificates/CertificateCard';
+import { resultOf, stateBadge } from '../certificates/CertificateCard';
 import { RemovableRow } from '../customers/RemovableRow';
 import { dotted } from '../customers/dotted';
 
@@ -26,7 +26,10 @@ function CertificateLine({ row, onPress }: { row: CertificateRow; onPress: Actio
   const detail = dotted(
     TYPE_LABELS[row.type],
     row.visitDate && formatDate(row.visitDate),
+    row.assetRef,
+    row.room,
     row.serial,
+    resultOf(row),
     row.supersededBy && 'Superseded',
   );
   return <MenuRow icon="assignment" label={nameOf(row)} detail={detail} onPress={onPress} />;

@@ -18,6 +18,11 @@ export function useCertificateRows(query: CertificateQuery): Live<CertificateRow
   return useLive(KINDS, ({ records }) => listCertificates(records, query), [query]);
 }
 
+/** Every match that has its number, and not only those that the list has loaded. */
+export async function numberedIds(query: CertificateQuery): Promise<Id[]> {
+  return (await listCertificates(getClient().records, query)).flatMap(({ id, number }) => (number ? id : []));
+}
+
 /** An engineer's workload is their own certificates. A master's is everyone's, and then this is undefined. */
 export function useWorkloadOwner(): Id | undefined {
   return useStanding().role === 'engineer' ? getClient().memberId : undefined;

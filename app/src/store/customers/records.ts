@@ -64,7 +64,7 @@ export async function askToErase(id: Id): Promise<void> {
   const answer = await choose({
     title: 'Erase contact details?',
     message:
-      'The email address, phone number and notes go from every device. Issued certificates stay as they were signed, and so do sites, units and job folders. This cannot be undone.',
+      'The email address, phone number and notes go from every device, with each site’s contact and access notes. Issued certificates stay as they were signed, and so do site addresses, units and job folders. This cannot be undone.',
     answers: [
       { value: 'details', label: 'Erase, keep the name', danger: true },
       { value: 'name', label: 'Erase the name too', danger: true },

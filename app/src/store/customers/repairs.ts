@@ -2,6 +2,7 @@ import { placeText, type Known, type Part, type Place } from '@hvac/core/custome
 import { isErased } from '@hvac/core/customers/erasure';
 import { mergeClashes } from '@hvac/core/customers/merging';
 import type { Equipment } from '@hvac/core/customers/records';
+import { contactText } from '@hvac/core/customers/siteDetails';
 import type { Id } from '@hvac/core/records/common';
 import { formerRecords } from '../../data/customers/details';
 import { placeOf, searchPlaces, strays } from '../../data/customers/places';
@@ -76,7 +77,12 @@ export async function askToMerge({ part, id }: Subject, there: Place): Promise<b
 export async function askToMove({ part, id }: Subject, to: Place): Promise<boolean> {
   const parent = part === 'site' ? to.customer : to.site;
   const what = part === 'site' ? 'Its units go with it, and keep their' : 'It keeps its';
-  const message = `${what} history, reminders and label. Issued certificates stay as they are.`;
+  const { site } = await placeOf(getClient().records, part, id);
+  const contact = part === 'site' && site && contactText(site.body);
+  const message = [
+    `${what} history, reminders and label. Issued certificates stay as they are.`,
+    ...(contact ? [`New certificates will still go to its contact: ${contact}.`] : []),
+  ].join('\n\n');
   const title = `Move this ${part} to ${placeText(to, ['customer', 'site'])}?`;
   if (!parent || part === 'customer' || !(await confirm({ title, message, label: 'Move' }))) return false;
   await repairs.moveRecord(getClient().records, part, id, parent.id);

@@ -4,6 +4,7 @@ import { mediaStore } from '../../../../core/test/documents';
 import { putDraft } from '../../../test/support/certificates';
 import { signedIn } from '../../../test/support/company';
 import { submitCertificate } from '../../data/certificates/commands';
+import { listCertificates } from '../../data/certificates/list';
 import { planEmails } from '../../data/documents/emails';
 import { composeMail } from '../../platform/mail';
 import { useOpenClient } from '../client';
@@ -50,4 +51,39 @@ test('a missing photo is asked about first, and only a draft that was handed ove
   expect(await events()).toMatchObject([
     { action: 'openedInMail', detail: 'Addressed to priya@harbour-dental.example' },
   ]);
+});
+
+async function issued(changes) {
+  const id = await putDraft(me.client, { ...splitCertificate(), ...changes });
+  const { customerId } = await submitCertificate(me.client, id);
+  await me.client.sync.run();
+  return { id, customerId };
+}
+
+test('a typed address is kept only once the email has been handed over', async () => {
+  const { records } = me.client;
+  const { id, customerId } = await issued({});
+  await records.patch('customer', customerId, { email: '' });
+  const [email] = (await planEmails(me.client, [id])).emails;
+  const kept = async (outcome) => {
+    composeMail.mockResolvedValueOnce(outcome);
+    await sendEmail(email, { ...email, to: ['typed@x.example'] }, false, () => {});
+    return (await records.get('customer', customerId)).body.email;
+  };
+  expect([await kept('cancelled'), await kept('mailSent')]).toEqual(['', 'typed@x.example']);
+});
+
+test('an email of annexes alone is recorded, and leaves the certificate still to be emailed', async () => {
+  const { records, newId } = me.client;
+  const photo = mediaStore().photo();
+  const photos = Array.from({ length: 61 }, () => ({ ...photo, image: { ...photo.image, id: newId() } }));
+  const { id } = await issued({ photos });
+  const [email] = (await planEmails(me.client, [id])).emails;
+  confirm.mockResolvedValue(true);
+  composeMail.mockResolvedValueOnce('mailSent');
+  await sendEmail({ ...email, files: email.files.slice(1) }, { ...email, to: ['a@x.example'] }, false, () => {});
+  expect(await records.list('certificateEvent', { parentId: id })).toMatchObject([
+    { body: { action: 'mailSent', detail: 'Photo annex 1 only. Addressed to a@x.example' } },
+  ]);
+  expect(await listCertificates(records, { ids: [id] })).toMatchObject([{ toEmail: 1 }]);
 });

@@ -2,6 +2,7 @@ import type { CertificateEvent } from '@hvac/core/certificates/records';
 import { safeDraft, type MailDraft } from '@hvac/core/documents/email/draft';
 import { makePdf, type OnProgress, type Pdf } from '@hvac/core/documents/files';
 import type { Id } from '@hvac/core/records/common';
+import { saveEdit } from '../../data/customers/editing';
 import { recordEvents, type PlannedEmail } from '../../data/documents/emails';
 import { documentOf } from '../../data/documents/pressureRecords';
 import { composeMail, type MailOutcome } from '../../platform/mail';
@@ -15,6 +16,25 @@ const writable = (): boolean => !getClient().isReadOnly();
 
 export async function noteEvent(ids: readonly Id[], action: CertificateEvent['action'], detail: string): Promise<void> {
   if (writable()) await recordEvents(getClient(), ids, action, detail);
+}
+
+async function noteEmail({ files }: PlannedEmail, action: CertificateEvent['action'], detail: string): Promise<void> {
+  // Sending a pressure test's record leaves its certificate still to be sent.
+  const sent = files.filter(({ recordId }) => !recordId);
+  const whole = sent.flatMap(({ certificateId, part }) => (part === 0 ? certificateId : []));
+  await recordEvents(getClient(), whole, action, detail);
+  const annexes = sent.filter(({ certificateId }) => !whole.includes(certificateId));
+  for (const id of new Set(annexes.map(({ certificateId }) => certificateId))) {
+    const parts = annexes.flatMap(({ certificateId, part }) => (certificateId === id ? part : []));
+    const what = `Photo ${parts.length > 1 ? 'annexes' : 'annex'} ${parts.join(', ')} only.`;
+    await recordEvents(getClient(), [id], action, `${what} ${detail}`.trim(), { annexOnly: true });
+  }
+}
+
+async function keepAddress({ askingFor }: PlannedEmail, address: string | undefined): Promise<void> {
+  if (!askingFor || !address) return;
+  const { kind, id } = askingFor;
+  await saveEdit(getClient().records, kind, id, kind === 'site' ? { contactEmail: address } : { email: address });
 }
 
 /** Null when a picture is missing and the user would sooner wait for it. */
@@ -47,22 +67,15 @@ export async function sendEmail(
   onProgress: OnProgress,
 ): Promise<MailOutcome> {
   const draft = safeDraft(entered);
-  const [address] = draft.to;
-  if (email.askingFor && address && writable())
-    await getClient().records.patch('customer', email.askingFor, { email: address });
   const attachments = await attachmentsFor(email, onProgress);
   if (!attachments) return 'cancelled';
   if (pdfOnly) for (const pdf of attachments) await saveFile(pdf);
   const outcome = pdfOnly ? 'downloadedToAttach' : await composeMail({ ...draft, attachments });
-  if (outcome === 'cancelled') return outcome;
+  if (outcome === 'cancelled' || !writable()) return outcome;
   // The mail app lets the user change the address, so this is only what was filled in.
   const detail =
     pdfOnly || outcome === 'shared' || email.erased ? '' : `Addressed to ${[...draft.to, ...draft.cc].join(', ')}`;
-  await noteEvent(
-    // Sending a pressure test's record leaves its certificate still to be sent.
-    email.files.flatMap(({ certificateId, part, recordId }) => (part === 0 && !recordId ? certificateId : [])),
-    outcome,
-    detail,
-  );
+  await noteEmail(email, outcome, detail);
+  await keepAddress(email, draft.to[0]);
   return outcome;
 }

@@ -1,6 +1,7 @@
 import { DRAFT_LABEL, stateOf, type CertificateState } from '../../certificates/state';
 import type { Certificate, Snapshot } from '../../certificates/records';
 import { filledIn, wordingOf } from '../../certificates/wording/frozen';
+import { roomOf } from '../../customers/naming';
 import type { Instant } from '../../records/common';
 import { fileStem } from '../fileName';
 
@@ -28,9 +29,9 @@ export function markingOf({ certificate, issue, supersededBy }: CertificateSourc
 
 export const numberOf = ({ issue }: Pick<CertificateSource, 'issue'>): string => issue?.number ?? DRAFT_LABEL;
 
-/** "CA-2027-00001 - Harbour Dental - Daikin RXM35R5V1B" */
+/** "CA-2027-00001 - Harbour Dental - Reception - Daikin RXM35R5V1B" */
 export function stemOf(source: CertificateSource): string {
   const { customer, equipment } = source.certificate;
   const unit = `${equipment.manufacturer} ${equipment.model.trim() || equipment.serial}`;
-  return fileStem(numberOf(source), customer.name, unit);
+  return fileStem(numberOf(source), customer.name, roomOf(equipment), unit);
 }

@@ -17,7 +17,7 @@ test('the standard wording is filled in', () => {
   expect(subject).toBe('Commissioning certificate PA-2027-00001 from Pennine Air Ltd');
   expect(body).toContain('Dear Harbour Dental,');
   expect(body).toContain(
-    '- Commissioning certificate PA-2027-00001, Daikin RXM35R5V1B, 6 Jan 2027\n\nNext service due: 6 Jan 2028',
+    '- Commissioning certificate PA-2027-00001, Consulting room, Daikin RXM35R5V1B, 6 Jan 2027\n\nNext service due: 6 Jan 2028',
   );
   expect(fill([split, { ...split, certificate: multiCertificate(), number: 'PA-2027-00002' }]).subject).toBe(
     '2 certificates from Pennine Air Ltd',
@@ -105,20 +105,20 @@ test('an independent parser reads back any draft, and finds no header that we di
   );
 });
 
-test('an email holds one customer’s files, in order, and no more than a mailbox takes', () => {
-  const file = fc.record({ customer: fc.constantFrom('a', 'b', 'c'), bytes: fc.integer({ min: 1, max: 10_000_000 }) });
+test('an email holds one recipient’s files, in order, and no more than a mailbox takes', () => {
+  const file = fc.record({ recipient: fc.constantFrom('a', 'b', 'c'), bytes: fc.integer({ min: 1, max: 10_000_000 }) });
   fc.assert(
     fc.property(fc.array(file), (files) => {
       const emails = intoEmails(files);
       for (const email of emails) {
-        expect(new Set(email.map(({ customer }) => customer)).size).toBe(1);
+        expect(new Set(email.map(({ recipient }) => recipient)).size).toBe(1);
         expect(email.reduce((sum, { bytes }) => sum + bytes, 0)).toBeLessThanOrEqual(MAX_EMAIL_BYTES);
       }
       for (const name of 'abc') {
-        const own = ({ customer }) => customer === name;
+        const own = ({ recipient }) => recipient === name;
         expect(emails.flat().filter(own)).toEqual(files.filter(own));
       }
     }),
   );
-  expect(intoEmails(['a', 'b', 'a'].map((customer) => ({ customer, bytes: 50_000 })))).toHaveLength(2);
+  expect(intoEmails(['a', 'b', 'a'].map((recipient) => ({ recipient, bytes: 50_000 })))).toHaveLength(2);
 });

@@ -1,3 +1,4 @@
+import { roomOf } from '../../customers/naming';
 import { formatDate } from '../../dates/dates';
 import type { Certificate } from '../../certificates/records';
 import type { Company } from '../../team/records';
@@ -8,12 +9,15 @@ export type TemplateValues = Record<keyof typeof PLACEHOLDERS, string>;
 
 export interface Enclosed {
   certificate: Pick<Certificate, 'customer' | 'site' | 'visitDate' | 'nextServiceDate'> & {
-    equipment: Pick<Certificate['equipment'], 'manufacturer' | 'model'>;
+    equipment: Pick<Certificate['equipment'], 'manufacturer' | 'model' | 'assetRef' | 'areaServed' | 'indoorUnits'>;
   };
   /** As the certificate itself has it. */
   title: string;
   number: string;
   supersededBy?: string | null;
+  /** Whom to greet, if not the customer. */
+  contact?: string;
+  orderNo?: string;
 }
 
 export function templateValues(
@@ -22,10 +26,20 @@ export function templateValues(
   sender: string,
 ): TemplateValues {
   const items = enclosed.map(
-    ({ certificate: { customer, site, equipment, visitDate }, title, number, supersededBy }) => ({
+    ({
+      certificate: { customer, site, equipment, visitDate },
+      title,
+      number,
+      supersededBy,
+      contact,
+      orderNo = '',
+    }) => ({
       title: `${title} ${number}${supersededBy ? ` (superseded by ${supersededBy})` : ''}`,
       number,
       customer: customer.name,
+      contact: contact || customer.name,
+      orderNo,
+      room: oneLine(`${equipment.assetRef} ${roomOf(equipment)}`),
       site: oneLine(site.address.trim().replace(/,?\s*\n/g, ', ')),
       unit: `${equipment.manufacturer} ${equipment.model}`.trim(),
       visit: visitDate ? formatDate(visitDate) : '',
@@ -36,10 +50,12 @@ export function templateValues(
   const [soonest] = enclosed.flatMap(({ certificate }) => certificate.nextServiceDate ?? []).sort();
   return {
     customer: all('customer'),
+    contact: all('contact'),
+    'order number': all('orderNo'),
     title: items.length === 1 ? all('title') : `${items.length} certificates`,
     number: all('number'),
     certificates: items
-      .map(({ title, unit, visit }) => `- ${[title, unit, visit].filter(Boolean).join(', ')}`)
+      .map(({ title, room, unit, visit }) => `- ${[title, room, unit, visit].filter(Boolean).join(', ')}`)
       .join('\n'),
     site: all('site', '; '),
     unit: all('unit'),

@@ -1,10 +1,11 @@
 export const DEFAULT_SUBJECT = '{title} from {company}';
-export const DEFAULT_BODY = `Dear {customer},
+export const DEFAULT_BODY = `Dear {contact},
 
 Please find attached:
 
 {certificates}
 
+Your order number: {order number}
 Next service due: {next service}
 
 Please keep your certificates with the equipment's F-Gas records for at least five years.
@@ -19,10 +20,12 @@ export const MAX_BODY = 5000;
 
 export const PLACEHOLDERS = {
   customer: 'The customer’s name',
+  contact: 'The site’s contact, or else the customer',
   title: 'Type and number, or how many there are',
   number: 'The certificate number',
   certificates: 'A line for each certificate',
   site: 'The site address',
+  'order number': 'The certificate’s, or else the site’s',
   unit: 'Make and model',
   'visit date': 'The date of the visit',
   'next service': 'The next service date',
