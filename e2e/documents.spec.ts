@@ -55,7 +55,11 @@ test('a branded certificate is previewed, saved, printed and emailed with no sig
   await tap(page, 'Save');
 
   const customer = 'Tŷ 空调 <img src=x>';
-  const id = await sam.draft({ customer: { name: customer, email: '' }, equipment: { manufacturer: '' }, photos: 13 });
+  const id = await sam.draft({
+    customer: { name: customer, email: '' },
+    equipment: { manufacturer: '', areaServed: 'Reception' },
+    photos: 13,
+  });
   await openTab(page, 'Home');
   await expect(button(page, 'Drafts: 1')).toBeVisible();
   await goTo(page, 'Editor', { id });
@@ -81,7 +85,7 @@ test('a branded certificate is previewed, saved, printed and emailed with no sig
   await context.setOffline(true);
   await page.reload();
   const pdf = await downloadPdf(page);
-  expect(pdf.name).toMatch(/^PC-\d{4}-00001 - Tŷ 空调 img src=x - Consulting room - RXM35R5V1B\.pdf$/);
+  expect(pdf.name).toMatch(/^PC-\d{4}-00001 - Tŷ 空调 img src=x - Reception - RXM35R5V1B\.pdf$/);
   expect(new Set(pdf.sizes.map(String))).toEqual(new Set(['595,842']));
   expect(pdf.text.replaceAll(' ', '')).toContain(customer.replaceAll(' ', ''));
   expect(pdf.text).toContain('Pressure test Result N/A – Not Performed');
@@ -125,7 +129,8 @@ test('certificates numbered after a reconnect wait to be emailed, go one email a
     ['=1+1', 'sum@example.com', 'A2', '2026-01-01'],
     ['Harbour Dental', 'priya@example.com', 'B1', '2026-03-01'],
   ]) {
-    drafts.push(await sam.draft({ type: 'serviceQuick', customer: { name, email }, equipment: { serial }, visitDate }));
+    const whose = { customer: { name, email, phone: '' }, site: { address: `${name} House` } };
+    drafts.push(await sam.draft({ type: 'serviceQuick', ...whose, equipment: { serial }, visitDate }));
   }
   await sam.open(page);
   await readyForOffline(page);

@@ -36,7 +36,11 @@ test('two devices change the same things with no signal, and nothing is lost', a
 }) => {
   const sam = await newCompany();
   await sam.customer();
-  await sam.draft({ customer: { name: 'Mill Lane Bakery' }, unsigned: true });
+  await sam.draft({
+    customer: { name: 'Mill Lane Bakery', email: '', phone: '' },
+    site: { address: '3 Mill Lane' },
+    unsigned: true,
+  });
   const laptop = await sam.open(await newDevice());
   await sam.open(page);
   await openTab(laptop, 'Certificates');

@@ -53,7 +53,7 @@ export function CertificateFilters({
       <Row gap="xs">
         <Stack grow>
           <SearchField
-            label="Number, name, place or defect"
+            label="Search certificates"
             value={filters.search ?? ''}
             onChangeText={(search) => onChange({ search })}
             onFocus={prepareSearch}

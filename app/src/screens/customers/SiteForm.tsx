@@ -71,7 +71,7 @@ export function SiteForm({ customerId, site, onClose }: Props): ReactElement {
       {unfolded ? (
         <DetailFields />
       ) : (
-        <Button variant="link" icon="add" label="Contact, order number and access" onPress={() => setUnfolded(true)} />
+        <Button variant="link" icon="add" label="Contact and access" onPress={() => setUnfolded(true)} />
       )}
     </FormSheet>
   );
