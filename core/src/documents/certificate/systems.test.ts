@@ -148,7 +148,7 @@ describe.each([
   });
 });
 
-test('the footer’s lines run on, and stay apart', () => {
+test('the footer keeps its line breaks', () => {
   const [page] = certificatePages(sourceOf(splitCertificate(), { footerText: 'Company 0123\r\n\nVAT 456\n' }));
-  expect(lines(page).map(squeezed)).toContain('Company0123·VAT456');
+  expect(lines(page).map(squeezed)).toEqual(expect.arrayContaining(['Company0123', 'VAT456']));
 });

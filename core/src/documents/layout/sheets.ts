@@ -37,7 +37,7 @@ export interface Stationery {
 const TOP = 35;
 const FOOT = PAGE.height - 24;
 const LOGO_ROOM = { width: 180, height: 58 };
-const FOOTER_LINES = 3;
+const FOOTER_LINES = 4;
 /** Between the company's name and its neighbour, and ample for an engine that sets the name a little wider. */
 const CLEAR = 20;
 
@@ -87,9 +87,7 @@ function banner(marking: string | undefined): Mark[] {
 /** Lays blocks out on A4 pages, under the letterhead, and numbers the pages. */
 export function layOut(stationery: Stationery, blocks: readonly Block[]): Page[] {
   const { brand, reference } = stationery;
-  // Its lines run on to save room on every page, with a dot where each one ended.
-  const runOn = brand.footerText.trim().replace(/\s*[\n\r]\s*/g, ' · ');
-  const small = textLines(runOn, type.small, WIDTH).filter(({ marks }) => marks.length);
+  const small = textLines(brand.footerText, type.small, WIDTH).filter(({ marks }) => marks.length);
   // Footer text too long to repeat on each page closes the document instead.
   const repeats = small.length <= FOOTER_LINES;
   const footer = (count: string): Piece =>
