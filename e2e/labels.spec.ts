@@ -213,7 +213,7 @@ test('tilted and blurred plates are read in the browser, offline after first use
 
   await context.setOffline(true);
   await chooseFiles(page, 'Choose photo', picture());
-  await expect(text(page, "Couldn't read plate – enter manually.")).toBeVisible({ timeout: 90_000 });
+  await expect(text(page, "Couldn't read that photo")).toBeVisible({ timeout: 90_000 });
   for (const index of [1, 2]) {
     await chooseFiles(page, 'Choose photo', { name: 'plate.png', mimeType: 'image/png', buffer: photos[index] });
     await expectRead(page, PLATES[index].values);
@@ -237,6 +237,8 @@ test('a plate on its side is read with its doubts marked, and a failed second ph
   const blank = await photograph(studio, '<body></body>');
   const choose = (buffer) => chooseFiles(page, 'Choose photo', [{ name: 'plate.png', mimeType: 'image/png', buffer }]);
   await openPlateScan(page, await newCompany());
+  await choose(blank);
+  await expect(text(page, "Couldn't read plate – enter manually.")).toBeVisible({ timeout: 90_000 });
   await choose(onItsSide);
   await expectRead(page, values);
   await expect(text(page, 'Check against the photo: 5 or S')).toBeVisible();

@@ -121,7 +121,7 @@ test('a firm imports its due dates and works through them', async ({ page, newCo
     await expect(text(page, 'Harbour Dental')).toBeHidden();
     const lines = (await download(page, 'Export as CSV')).bytes.toString().trim().split('\r\n');
     expect(lines.slice(1)).toEqual([
-      `Café Rouge,jo@example.com,07700900123,"3 Oak Street, Hull, HU1 1AA",Mitsubishi,MUZ-AP25,M1,,,${inDays(2)},${inDays(2)},,${inDays(4)},,,Charge not recorded. No leak check on record`,
+      `Café Rouge,jo@example.com,07700900123,"3 Oak Street, Hull, HU1 1AA",Mitsubishi,MUZ-AP25,M1,,,${inDays(2)},${inDays(2)},,${inDays(4)},,,Charge not recorded. No leak check on record,`,
     ]);
     await tap(page, 'Back');
     await openMore(page, 'Import customers');
