@@ -2,6 +2,7 @@ import { formatDate, localDate } from '../../dates/dates';
 import type { Id, IsoDate } from '../../records/common';
 import type { Company } from '../../team/records';
 import { withAuditEntry } from '../audit';
+import { requireVisitMade } from '../futureVisit';
 import { blocks, problemsOf } from '../problems';
 import type { Actor, Certificate, Person, PressureRecord, Signature } from '../records';
 import { letterheadOf } from '../submit';
@@ -41,6 +42,7 @@ export function signPressureTest(draft: Certificate, signing: Signing): Certific
   requireStatus(draft, 'draft', 'signed');
   const problem = signingProblem(draft) ?? workDayProblem(doneOn, new Date(actor.at));
   if (problem) throw new CertificateRefusal(problem);
+  requireVisitMade(draft, actor.at, 'pressure.');
   const test = tidyPressure({ ...draft.pressure, witness: witness?.printedName ?? draft.pressure.witness });
   const record: PressureRecord = {
     id,

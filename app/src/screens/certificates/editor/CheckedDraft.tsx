@@ -14,12 +14,12 @@ export function CheckedDraft({ form, children }: { form: DraftForm; children: Re
     follow();
     return form.onChecked((paused) => (paused ? startTransition(follow) : follow()));
   }, [form]);
-  const overdrawn = useGasLineProblems(useEditor().id, checked.draft);
-  const { visitDate } = checked.draft;
+  const { draft } = checked;
+  const overdrawn = useGasLineProblems(useEditor().id, draft);
   const today = useToday();
   useEffect(
-    () => form.know({ ...stockProblems(overdrawn), ...futureVisitProblems(visitDate, today) }),
-    [form, overdrawn, visitDate, today],
+    () => form.know({ ...stockProblems(overdrawn), ...futureVisitProblems(draft, today) }),
+    [form, overdrawn, draft, today],
   );
   return <CheckedContext value={checked}>{children}</CheckedContext>;
 }
