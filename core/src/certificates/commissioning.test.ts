@@ -6,6 +6,7 @@ import { blankCertificate, blankHead } from './blank';
 import { followThrough, readyToEdit } from './edit';
 import { withTypedFigure } from './figures';
 import { fieldsOf, sectionsOf } from './form';
+import { requireVisitMade } from './futureVisit';
 import { withValue } from './paths';
 import { nextRun } from './pipeRuns';
 import { problemsOf } from './problems';
@@ -107,6 +108,18 @@ test('the quantity, and the charge with it, follow the cylinder’s weights', ()
   expect([backwards.gasLines[0].grams, said(backwards, `${at}.afterGrams`).kind]).toEqual([null, 'invalid']);
 });
 
+test('no test is dated after today, unless it has been switched off', () => {
+  const [now, later] = ['2027-01-06T12:00:00.000Z', '2027-01-07'];
+  const made = (values) => () => requireVisitMade(enter(blank(), { visitDate: '2027-01-06', ...values }), now);
+  const pulled = { 'vacuum.pulls.second.on': later };
+  expect(made({ ...pulled, 'vacuum.tripleEvacuation': true })).toThrow(
+    /Second pull-down date: Cannot be in the future/,
+  );
+  expect(made(pulled)).not.toThrow();
+  expect(made({ 'pressure.tightness.endedAt': `${later}T09:00:00.000Z` })).toThrow(/Ended: Cannot be in the future/);
+  expect(made({ 'pressure.tightness.endedAt': now })).not.toThrow();
+});
+
 test('a discharge temperature may pass 80 °C', () => {
   const kindAt = (text) => said(enter(blank(), { 'running.0.dischargePipeC': text }), 'running.0.dischargePipeC')?.kind;
   expect(['96', '140', '400'].map(kindAt)).toEqual([undefined, 'odd', 'invalid']);
@@ -114,9 +127,10 @@ test('a discharge temperature may pass 80 °C', () => {
 
 test('any flammable gas has a notice, and a hazard contradicts a pass until a measure is recorded', () => {
   const titles = (gas) => safetyNotices(enter(blank(), { 'equipment.refrigerant': gas })).map(({ title }) => title);
-  expect(['propane', 'R454B', 'R410A'].flatMap(titles)).toEqual([
+  expect(['propane', 'R454B', 'R410A', 'R1270', ' '].flatMap(titles)).toEqual([
     'R290 is highly flammable (A3)',
     'R454B is mildly flammable (A2L)',
+    'The safety class of R1270 is not recorded',
   ]);
   const small = enter(multiCertificate(), { 'pipework.smallestRoomM2': '4' });
   expect(safetyNotices(small)[0]).toMatchObject({ kind: 'roomTooSmall', contradictsPass: true });

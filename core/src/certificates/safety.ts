@@ -31,17 +31,26 @@ export const roomOf = ({ equipment, pipework }: Certificate): RoomAdvice | null 
 /** By what follows the toxicity letter in the gas's ISO 817 class. */
 const FLAMMABILITY: Record<string, string> = { '2L': 'mildly flammable', '2': 'flammable', '3': 'highly flammable' };
 
+const ROUTINE = { kind: 'flammable', contradictsPass: false, path: 'equipment.refrigerant' } as const;
+
+/** Silence would read as "not flammable". */
+const unlistedNotice = (name: string): SafetyNotice => ({
+  ...ROUTINE,
+  title: `The safety class of ${name} is not recorded`,
+  detail: 'It may be flammable. Read the unit’s label before any work on it.',
+  measures: [],
+});
+
 export function flammableNotice({ equipment }: Certificate): SafetyNotice | null {
   const gas = findRefrigerant(equipment.refrigerant);
+  if (!gas && equipment.refrigerant.trim()) return unlistedNotice(equipment.refrigerant.trim());
   const how = gas && FLAMMABILITY[gas.safetyClass.slice(1)];
   if (!gas || !how) return null;
   return {
-    kind: 'flammable',
+    ...ROUTINE,
     title: `${gas.name} is ${how} (${gas.safetyClass})`,
     detail: 'Keep sources of ignition away, and keep to the maker’s limits on charge and room size.',
     measures: [],
-    contradictsPass: false,
-    path: 'equipment.refrigerant',
   };
 }
 
