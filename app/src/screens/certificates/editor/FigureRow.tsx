@@ -15,6 +15,9 @@ import { useBox, useEditor } from './context';
 import { labelOf, type Entry } from './entries';
 import { EntryMessage, useSettled } from './EntryMessage';
 
+/** A key takes some of the box's width, so that "temperature" stays whole on the smallest phone. */
+const [BOX, BESIDE_KEY] = [148, 124];
+
 const isDuration = ({ quantity }: FigureField): boolean => quantity === 'minutes';
 
 /** Number pads have no minus sign and no ">". */
@@ -100,7 +103,7 @@ export function FigureRow(props: Entry<FigureField>): ReactElement {
             <Text variant="heading">{key.face}</Text>
           </Touchable>
         )}
-        <View style={[styles.box, { width: 148 * Math.min(fontScale, 1.5) }]}>
+        <View style={[styles.box, { width: (key ? BESIDE_KEY : BOX) * Math.min(fontScale, 1.5) }]}>
           <FigureInput {...entry} onType={type} />
           <Text variant="muted" maxFontSizeMultiplier={1.5} style={styles.unit}>
             {/[a-z]/i.test(text) ? '' : unit}
