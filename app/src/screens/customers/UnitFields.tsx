@@ -1,12 +1,15 @@
-import { blankComponent, blankHead } from '@hvac/core/certificates/blank';
+import { blankBranchBox, blankComponent, blankHead } from '@hvac/core/certificates/blank';
 import { kgText } from '@hvac/core/certificates/fgas/format';
 import { findRefrigerant } from '@hvac/core/certificates/fgas/refrigerants';
+import { optionsOf } from '@hvac/core/certificates/fields';
 import { PLATE_UNREADABLE } from '@hvac/core/customers/naming';
+import { SYSTEMS } from '@hvac/core/customers/systems';
 import type { Id } from '@hvac/core/records/common';
 import { unitName } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
 import { useController, useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { Button, IconButton } from '../../components/Button';
+import { FormChoice } from '../../components/FormChoice';
 import { FormText } from '../../components/FormText';
 import { Card, Row, Section } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -22,7 +25,14 @@ function Flag({ name, ...caption }: { name: string; label: string; hint?: string
   return <Toggle {...caption} value={value} onChange={onChange} />;
 }
 
-function Components({ name, heading, first }: { name: string; heading: string; first: number }): ReactElement {
+const LISTS = {
+  modules: { heading: 'Outdoor module', first: 2, blank: blankComponent },
+  indoorUnits: { heading: 'Indoor unit', first: 1, blank: blankHead },
+  branchBoxes: { heading: 'Branch box', first: 1, blank: blankBranchBox },
+};
+
+function Components({ name }: { name: keyof typeof LISTS }): ReactElement {
+  const { heading, first, blank } = LISTS[name];
   const { fields, append, remove } = useFieldArray({ name });
   return (
     <>
@@ -34,6 +44,9 @@ function Components({ name, heading, first }: { name: string; heading: string; f
               <Text variant="strong">{title}</Text>
               <IconButton icon="delete" label={`Remove ${title.toLowerCase()}`} onPress={() => remove(index)} />
             </Row>
+            {name === 'indoorUnits' && (
+              <FormText name={`${name}.${index}.tag`} label="Tag" entry="code" maxLength={40} />
+            )}
             <FormText name={`${name}.${index}.model`} label="Model" entry="code" maxLength={100} />
             <FormText name={`${name}.${index}.serial`} label="Serial number" entry="code" maxLength={100} />
             <FormText name={`${name}.${index}.location`} label="Location" maxLength={200} />
@@ -44,7 +57,7 @@ function Components({ name, heading, first }: { name: string; heading: string; f
         variant="outline"
         icon="add"
         label={`Add ${heading.toLowerCase()}`}
-        onPress={() => append((name === 'modules' ? blankComponent : blankHead)(getClient().newId()))}
+        onPress={() => append(blank(getClient().newId()))}
       />
     </>
   );
@@ -72,6 +85,8 @@ export function UnitFields({ unitId, unnumbered }: { unitId?: Id; unnumbered?: b
   const answered = (text: string): true | string =>
     Boolean(unnumbered || text.trim() || getValues('plateUnreadable')) || NEEDED;
   const [serial, refrigerant]: string[] = useWatch({ name: ['serial', 'refrigerant'] });
+  const [system, boxes] = useWatch({ name: ['system', 'branchBoxes'] });
+  const boxed = system === 'vrf' || system === 'heatRecovery' || boxes?.length > 0;
   const twin = useUnitsWithSerial(serial ?? '').find(({ id }) => id !== unitId);
   const unlisted = refrigerant?.trim() && !findRefrigerant(refrigerant);
   return (
@@ -93,7 +108,14 @@ export function UnitFields({ unitId, unnumbered }: { unitId?: Id; unnumbered?: b
           <FormText name="assetRef" label="Asset reference" entry="code" maxLength={100} />
           <FormText name="location" label="Location" maxLength={200} />
         </Card>
-        <Components name="modules" heading="Outdoor module" first={2} />
+        <Components name="modules" />
+      </Section>
+      <Section title="System">
+        <Card>
+          <FormChoice name="system" label="Type" options={optionsOf(SYSTEMS)} />
+          <FormText name="capacityKw" label="Capacity (kW)" entry="decimal" rules={optionalFigure('kw')} />
+          <FormText name="areaServed" label="Area served" maxLength={200} />
+        </Card>
       </Section>
       <Section title="Gas">
         <Card>
@@ -116,8 +138,13 @@ export function UnitFields({ unitId, unnumbered }: { unitId?: Id; unnumbered?: b
         </Card>
       </Section>
       <Section title="Indoor units">
-        <Components name="indoorUnits" heading="Indoor unit" first={1} />
+        <Components name="indoorUnits" />
       </Section>
+      {boxed && (
+        <Section title="Branch boxes">
+          <Components name="branchBoxes" />
+        </Section>
+      )}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { tidyRows } from '@hvac/core/customers/details';
 import type { Equipment } from '@hvac/core/customers/records';
 import { figureOf, gramsOf } from '../stock/figures';
 
-type Figure = 'typedGwp' | 'factoryChargeGrams' | 'additionalChargeGrams';
+type Figure = 'typedGwp' | 'capacityKw' | 'factoryChargeGrams' | 'additionalChargeGrams';
 
 /** Equipment as its form holds it: figures as typed, charges in kg. */
 export type UnitValues = Omit<Equipment, Figure> & Record<Figure, string>;
@@ -14,6 +14,7 @@ export function valuesOf(equipment: Equipment): UnitValues {
   return {
     ...equipment,
     typedGwp: String(equipment.typedGwp ?? ''),
+    capacityKw: String(equipment.capacityKw ?? ''),
     factoryChargeGrams: kg(equipment.factoryChargeGrams),
     additionalChargeGrams: kg(equipment.additionalChargeGrams),
   };
@@ -24,6 +25,7 @@ export function equipmentFrom(values: UnitValues): Equipment {
     ...values,
     refrigerant: refrigerantName(values.refrigerant),
     typedGwp: findRefrigerant(values.refrigerant) ? null : figureOf(values.typedGwp, 'gwp'),
+    capacityKw: figureOf(values.capacityKw, 'kw'),
     factoryChargeGrams: gramsOf(values.factoryChargeGrams),
     additionalChargeGrams: gramsOf(values.additionalChargeGrams),
     modules: tidyRows(values.modules),
