@@ -1,4 +1,4 @@
-import { blankBranchBox } from '@hvac/core/certificates/blank';
+import { blankBranchBox, blankHead } from '@hvac/core/certificates/blank';
 import { equipmentOf } from '@hvac/core/certificates/subject';
 import { expect, test } from 'vitest';
 import { vrfCertificate } from '../../core/test/certificates';
@@ -28,4 +28,23 @@ test('the system’s facts reach its unit at submit, and outlast the unit’s fo
   const held = equipmentOf((await client.records.get('unit', unitId)).body);
   expect(held).toEqual(equipment);
   expect(equipmentFrom(valuesOf(held))).toEqual(equipment);
+});
+
+test('a head stays on its box, when the box has no details and when the unit knows it by another id', async () => {
+  const client = await companyClient();
+  const vrf = vrfCertificate();
+  async function visit(prefix, heads) {
+    const branchBoxes = [blankBranchBox(`${prefix}1`), { ...blankBranchBox(`${prefix}2`), serial: 'B5502' }];
+    const indoorUnits = heads.map(([tag, box]) => ({ ...blankHead(prefix + tag), tag, boxId: prefix + box }));
+    const draft = {
+      ...vrf,
+      gasLines: [],
+      equipment: { ...vrf.equipment, additionalChargeGrams: null, branchBoxes, indoorUnits },
+    };
+    const { unitId } = await submitCertificate(client, await putDraft(client, draft));
+    const unit = (await client.records.get('unit', unitId)).body;
+    return unit.indoorUnits.map(({ tag, boxId }) => tag + (unit.branchBoxes.findIndex(({ id }) => id === boxId) + 1));
+  }
+  expect(await visit('first', ['A1', 'B2'])).toEqual(['A1', 'B2']);
+  expect(await visit('second', ['A1', 'B2', 'C2', 'D1'])).toEqual(['A1', 'B2', 'C2', 'D1']);
 });

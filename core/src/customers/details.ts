@@ -43,15 +43,15 @@ export const COMPONENT_LISTS = ['modules', 'indoorUnits', 'branchBoxes'] as cons
 const fieldsOf = (row: Component): (keyof Component)[] =>
   (Object.keys(row) as (keyof Component)[]).filter((field) => field !== 'id');
 
-/** Without stray spaces or empty rows. */
-export function tidyRows<Row extends Component>(rows: readonly Row[]): Row[] {
+/** Without stray spaces or empty rows. A box that one of `heads` is on is not empty. */
+export function tidyRows<Row extends Component>(rows: readonly Row[], heads: readonly Head[] = []): Row[] {
   const trimmed = ([field, value]: [string, unknown]): unknown[] => [
     field,
     typeof value === 'string' ? value.trim() : value,
   ];
   return rows
     .map((row) => Object.fromEntries(Object.entries(row).map(trimmed)) as Row)
-    .filter((row) => fieldsOf(row).some((field) => row[field]));
+    .filter((row) => fieldsOf(row).some((field) => row[field]) || heads.some(({ boxId }) => boxId === row.id));
 }
 
 export const isList = (field: string): boolean => COMPONENT_LISTS.some((list) => list === field);
@@ -59,15 +59,18 @@ export const isList = (field: string): boolean => COMPONENT_LISTS.some((list) =>
 export const pick = (details: object, fields: readonly string[]): Details =>
   Object.fromEntries(fields.map((field) => [field, (details as Details)[field]]));
 
-function tidied(field: string, value: unknown): unknown {
+function tidied(field: string, value: unknown, { indoorUnits }: Partial<Equipment>): unknown {
   if (typeof value === 'string') return field === 'refrigerant' ? refrigerantName(value) : value.trim();
-  return isList(field) ? tidyRows(value as Component[]) : value;
+  return isList(field) ? tidyRows(value as Component[], indoorUnits) : value;
 }
 
 /** Without housekeeping, stray spaces or empty rows. */
 export function detailsOf(part: Part, source: object): Details {
   return Object.fromEntries(
-    Object.entries(BLANK[part]).map(([field, blank]) => [field, tidied(field, (source as Details)[field] ?? blank)]),
+    Object.entries(BLANK[part]).map(([field, blank]) => [
+      field,
+      tidied(field, (source as Details)[field] ?? blank, source),
+    ]),
   );
 }
 
@@ -90,19 +93,18 @@ function counterpart(rows: readonly Component[], row: Component, byLikeness: boo
   );
 }
 
-/** `held` with the changes that turned `before` into `after`. What has been changed in `held` meanwhile stays. */
-export function withRowChanges(
-  held: Component[],
-  before: Component[],
-  after: Component[],
-  { byLikeness = true } = {},
-): Component[] {
+type Sides = [held: Component[], before: Component[], after: Component[]];
+
+/** `heldIds` gives the id in `held` of each row that was found there. */
+function rowChanges([held, before, after]: Sides, byLikeness: boolean): { rows: Component[]; heldIds: Map<Id, Id> } {
+  const heldIds = new Map<Id, Id>();
   const result = new Map(held.map((row) => [row.id, row]));
   let free = held;
   function claim(row: Component): Component | undefined {
     const kept = free.filter(({ id }) => id === row.id || ![...before, ...after].some((other) => other.id === id));
     const match = counterpart(kept, row, byLikeness);
     free = free.filter((other) => other !== match);
+    if (match) heldIds.set(row.id, match.id);
     return match;
   }
   for (const was of before) {
@@ -117,7 +119,29 @@ export function withRowChanges(
     const given = fieldsOf(row).filter((field) => row[field]);
     result.set(match.id, { ...match, ...pick(row, given) });
   }
-  return [...result.values()];
+  return { rows: [...result.values()], heldIds };
+}
+
+/** `held` with the changes that turned `before` into `after`. What has been changed in `held` meanwhile stays. */
+export function withRowChanges(
+  held: Component[],
+  before: Component[],
+  after: Component[],
+  { byLikeness = true } = {},
+): Component[] {
+  return rowChanges([held, before, after], byLikeness).rows;
+}
+
+/** The same for one of a unit's lists. A head follows its box, which `held` may know by another id. */
+export function withListChanges(list: string, ...sides: [held: Details, before: Details, after: Details]): Component[] {
+  const rowsIn = (name: string): Sides => sides.map((side) => side[name] ?? []) as Sides;
+  const [held, before, after] = rowsIn(list);
+  const { heldIds } = rowChanges(rowsIn('branchBoxes'), true);
+  function repiped(row: Component & Partial<Head>): Component & Partial<Head> {
+    const boxId = row.boxId && heldIds.get(row.boxId);
+    return boxId ? { ...row, boxId } : row;
+  }
+  return withRowChanges(held, before.map(repiped), after.map(repiped));
 }
 
 const LABELS: Record<string, string> = {

@@ -1,8 +1,8 @@
 import { same, type Clash } from '../records/merging';
-import { BLANK, differing, isList, isUnset, pick, withRowChanges, type Details, type Part } from './details';
+import { BLANK, differing, isList, isUnset, pick, withListChanges, type Details, type Part } from './details';
 import { isLater, SITE_COVERED, siteAfterErasure } from './erasure';
 import { earlier } from './merging';
-import type { Component, ImportedDate, Site } from './records';
+import type { ImportedDate, Site } from './records';
 import { SITE_LABELS } from './siteDetails';
 
 /** An edit to a record by someone who did not yet know that it had been merged away. */
@@ -37,8 +37,7 @@ export function carriedTo(part: Part, stored: Details, edit: LateEdit): { body: 
   const clashes: Clash[] = [];
   for (const field of differing(kept, after).filter((each) => !erased.includes(each))) {
     const [held, was, typed] = [kept, before, after].map((side) => side[field] ?? null);
-    const rows = [held, was, typed] as [Component[], Component[], Component[]];
-    body[field] = isList(field) ? withRowChanges(...rows) : typed;
+    body[field] = isList(field) ? withListChanges(field, kept, before, after) : typed;
     if (field.startsWith('imported')) body[field] = earlier(held as ImportedDate, typed as ImportedDate);
     if (isList(field) || !(field in BLANK[part] || field in SITE_LABELS) || isUnset(held) || same(held, was)) continue;
     const [used, other] = field.endsWith('Grams') && Number(held) > Number(typed) ? [held, typed] : [typed, held];

@@ -1,7 +1,7 @@
 import { totalChargeGrams } from '../certificates/fgas/status';
 import { mergeLines } from '../text/mergeLines';
-import { changeLines, COMPONENT_LISTS, detailsOf, differing, isList, isUnset, pick, withRowChanges } from './details';
-import type { Details, Part } from './details';
+import { changeLines, COMPONENT_LISTS, detailsOf, differing, isList, isUnset, pick } from './details';
+import { withListChanges, withRowChanges, type Details, type Part } from './details';
 import { afterErasure } from './erasure';
 import { isStandIn } from './likeness';
 import type { Customer, ImportedDate, Site, Unit } from './records';
@@ -21,7 +21,7 @@ export const earlier = (...dates: (ImportedDate | null | undefined)[]): Imported
 
 function unitFields(kept: Unit, other: Unit, serial: string): Partial<Unit> {
   const lists = COMPONENT_LISTS.map((list) => {
-    const known = withRowChanges(withRowChanges(kept[list], [], other[list]), [], kept[list]);
+    const known = withRowChanges(withListChanges(list, kept, {}, other), [], kept[list]);
     return [list, known];
   });
   // An imported factory charge is often the total, which already holds what was added.

@@ -30,5 +30,6 @@ export function equipmentFrom(values: UnitValues): Equipment {
     additionalChargeGrams: gramsOf(values.additionalChargeGrams),
     modules: tidyRows(values.modules),
     indoorUnits: tidyRows(values.indoorUnits),
+    branchBoxes: tidyRows(values.branchBoxes, values.indoorUnits),
   };
 }

@@ -1,6 +1,5 @@
-import { changeLines, detailsOf, differing, isList, pick, titleOf, withRowChanges } from '../../customers/details';
+import { changeLines, detailsOf, differing, isList, pick, titleOf, withListChanges } from '../../customers/details';
 import { PARTS, placeText, type Details, type Part } from '../../customers/details';
-import type { Component } from '../../customers/records';
 import type { Id } from '../../records/common';
 import type { Certificate } from '../records';
 import { answersOf, baseOf, editedFields, LINK, saidOf } from '../subject';
@@ -49,10 +48,10 @@ function stepsOf(draft: Certificate, found: Found, part: Part): Step[] {
     ];
   }
   const held = detailsOf(part, record.body);
-  const edits = editedFields(draft, part).map((field): [string, unknown] => {
-    const rows = [held, base, said].map((side) => side[field]) as [Component[], Component[], Component[]];
-    return [field, isList(field) ? withRowChanges(...rows) : said[field]];
-  });
+  const edits = editedFields(draft, part).map((field): [string, unknown] => [
+    field,
+    isList(field) ? withListChanges(field, held, base, said) : said[field],
+  ]);
   const wanted = { ...Object.fromEntries(edits), ...(part === 'unit' && intervalOf(draft, found)) };
   const steps = change(part, record.id, record.body, wanted);
   if (
