@@ -442,14 +442,14 @@ export interface Actor {
   at: Instant;
 }
 
-/** Something that happened to a certificate after it was locked. */
+/** Something that happened to a certificate, or to its signed pressure test, after it was locked. */
 export const certificateEvent = group({
   certificateId: id,
   action: oneOf('openedInMail', 'mailSent', 'draftDownloaded', 'downloadedToAttach', 'shared', 'labelPrinted'),
   memberName: text,
   at: instant,
   detail: text,
-  /** Photo annexes went without the certificate, which may still be to send. */
-  annexOnly: z.optional(z.boolean()),
+  /** Photo annexes or a pressure test's record went alone, so the certificate may still be to send. */
+  withoutCertificate: z.optional(z.boolean()),
 });
 export type CertificateEvent = z.infer<typeof certificateEvent>;

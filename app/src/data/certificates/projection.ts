@@ -116,7 +116,9 @@ export const certificatesProjection: Projection = {
   async apply(sql, written, removed) {
     const rows = written.flatMap((record) => (record.kind === 'certificate' ? rowOf(record) : []));
     const emailed = written.flatMap(({ kind, body }) =>
-      kind === 'certificateEvent' && EMAILED.includes(body.action) && !body.annexOnly ? { id: body.certificateId } : [],
+      kind === 'certificateEvent' && EMAILED.includes(body.action) && !body.withoutCertificate
+        ? { id: body.certificateId }
+        : [],
     );
     await deleteRows(
       sql,

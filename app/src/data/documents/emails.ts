@@ -102,7 +102,7 @@ export async function recordEvents(
   certificateIds: readonly Id[],
   action: CertificateEvent['action'],
   detail: string,
-  marks: Pick<CertificateEvent, 'annexOnly'> = {},
+  marks: Pick<CertificateEvent, 'withoutCertificate'> = {},
 ): Promise<void> {
   const event = { action, detail, ...marks, memberName: await ownName(client), at: client.clock.now().toISOString() };
   await client.records.putMany(

@@ -1,5 +1,6 @@
+import { signPressureTest } from '@hvac/core/certificates/stages/signing';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { splitCertificate } from '../../../../core/test/certificates';
+import { actor, company, splitCertificate, withSigner } from '../../../../core/test/certificates';
 import { mediaStore } from '../../../../core/test/documents';
 import { putDraft } from '../../../test/support/certificates';
 import { signedIn } from '../../../test/support/company';
@@ -85,5 +86,21 @@ test('an email of annexes alone is recorded, and leaves the certificate still to
   expect(await records.list('certificateEvent', { parentId: id })).toMatchObject([
     { body: { action: 'mailSent', detail: 'Photo annex 1 only. Addressed to a@x.example' } },
   ]);
+  expect(await listCertificates(records, { ids: [id] })).toMatchObject([{ toEmail: 1 }]);
+});
+
+test('sending a signed pressure test is recorded, and leaves the certificate still to be emailed', async () => {
+  const { records, newId } = me.client;
+  const { visitDate, engineerSignature } = withSigner({ ...splitCertificate(), engineerId: me.client.memberId });
+  const signing = { id: newId(), actor, company, doneOn: visitDate, engineer: engineerSignature, witness: null };
+  const id = await putDraft(me.client, signPressureTest(splitCertificate(), signing));
+  const [email] = (await planEmails(me.client, [id], signing.id)).emails;
+  composeMail.mockResolvedValueOnce('mailSent');
+  await sendEmail(email, { ...email, to: ['a@x.example'] }, false, () => {});
+  await submitCertificate(me.client, id);
+  await me.client.sync.run();
+  const [event, ...others] = await records.list('certificateEvent', { parentId: id });
+  expect(event.body.detail).toMatch(/^Pressure test record [\w-]{14} only. Addressed to a@x.example$/);
+  expect(others).toEqual([]);
   expect(await listCertificates(records, { ids: [id] })).toMatchObject([{ toEmail: 1 }]);
 });

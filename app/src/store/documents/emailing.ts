@@ -1,10 +1,11 @@
 import type { CertificateEvent } from '@hvac/core/certificates/records';
+import { recordFingerprint } from '@hvac/core/certificates/stages/held';
 import { safeDraft, type MailDraft } from '@hvac/core/documents/email/draft';
 import { makePdf, type OnProgress, type Pdf } from '@hvac/core/documents/files';
 import type { Id } from '@hvac/core/records/common';
 import { saveEdit } from '../../data/customers/editing';
 import { recordEvents, type PlannedEmail } from '../../data/documents/emails';
-import { documentOf } from '../../data/documents/pressureRecords';
+import { documentOf, pressureDocument } from '../../data/documents/pressureRecords';
 import { composeMail, type MailOutcome } from '../../platform/mail';
 import { saveFile } from '../../platform/share';
 import { getClient } from '../client';
@@ -18,8 +19,23 @@ export async function noteEvent(ids: readonly Id[], action: CertificateEvent['ac
   if (writable()) await recordEvents(getClient(), ids, action, detail);
 }
 
+/** Sending a pressure test's record leaves its certificate still to be sent. */
+export async function noteRecordSent(
+  id: Id,
+  recordId: Id,
+  action: CertificateEvent['action'],
+  detail: string,
+): Promise<void> {
+  if (!writable()) return;
+  const { record } = await pressureDocument(getClient().records, id, recordId);
+  const what = `Pressure test record ${recordFingerprint(record)} only.`;
+  await recordEvents(getClient(), [id], action, `${what} ${detail}`.trim(), { withoutCertificate: true });
+}
+
 async function noteEmail({ files }: PlannedEmail, action: CertificateEvent['action'], detail: string): Promise<void> {
-  // Sending a pressure test's record leaves its certificate still to be sent.
+  for (const { certificateId, recordId } of files) {
+    if (recordId) await noteRecordSent(certificateId, recordId, action, detail);
+  }
   const sent = files.filter(({ recordId }) => !recordId);
   const whole = sent.flatMap(({ certificateId, part }) => (part === 0 ? certificateId : []));
   await recordEvents(getClient(), whole, action, detail);
@@ -27,7 +43,7 @@ async function noteEmail({ files }: PlannedEmail, action: CertificateEvent['acti
   for (const id of new Set(annexes.map(({ certificateId }) => certificateId))) {
     const parts = annexes.flatMap(({ certificateId, part }) => (certificateId === id ? part : []));
     const what = `Photo ${parts.length > 1 ? 'annexes' : 'annex'} ${parts.join(', ')} only.`;
-    await recordEvents(getClient(), [id], action, `${what} ${detail}`.trim(), { annexOnly: true });
+    await recordEvents(getClient(), [id], action, `${what} ${detail}`.trim(), { withoutCertificate: true });
   }
 }
 

@@ -13,7 +13,7 @@ import { printPages } from '../../platform/pdf';
 import { saveFile, saveStream, shareFile } from '../../platform/share';
 import { getClient } from '../client';
 import { choose, toast } from '../feedback';
-import { noteEvent } from './emailing';
+import { noteEvent, noteRecordSent } from './emailing';
 import { newPdfMaker } from './pdfMaker';
 
 function warnOfMissing(count: number): void {
@@ -68,7 +68,9 @@ export async function sharePdf(id: Id, onProgress: OnProgress, recordId?: Id): P
   await shareFile(pdf);
   warnOfMissing(pdf.missing.length);
   // A browser may only have downloaded it.
-  if (source?.issue && part === parts[0] && Platform.OS !== 'web') await noteEvent([id], 'shared', '');
+  if (Platform.OS === 'web') return;
+  if (recordId) await noteRecordSent(id, recordId, 'shared', '');
+  else if (source?.issue && part === parts[0]) await noteEvent([id], 'shared', '');
 }
 
 export async function printPdf(id: Id, onProgress: OnProgress, recordId?: Id): Promise<void> {
