@@ -1,9 +1,10 @@
 import { fgasFacts } from '@hvac/core/certificates/fgas/facts';
+import { boxName } from '@hvac/core/certificates/heads/naming';
 import { formatFigure } from '@hvac/core/certificates/quantities';
 import { titleOf } from '@hvac/core/customers/details';
 import { serialText, unitMarks } from '@hvac/core/customers/naming';
 import { formatDate } from '@hvac/core/dates/dates';
-import type { Component, Head } from '@hvac/core/customers/records';
+import type { Component, Equipment, Head } from '@hvac/core/customers/records';
 import { SYSTEMS } from '@hvac/core/customers/systems';
 import { oneLine, unitName } from '@hvac/core/reminders/wording';
 import type { ReactElement } from 'react';
@@ -26,21 +27,31 @@ import { dotted } from './dotted';
 import { RecordMenu } from './RecordMenu';
 import { siteDetailRows } from './siteDetailRows';
 
-function componentFacts(components: readonly (Component & Partial<Head>)[], heading: string, first: number): Fact[] {
-  return components.map(({ tag, model, serial, location, address }, index) => [
-    tag || `${heading} ${index + first}`,
-    dotted(location, model, serial, address ? `Address ${address}` : ''),
-  ]);
+const kw = (value: number | null): string => (value === null ? '' : formatFigure(value, 'kw'));
+
+const plate = ({ location, model, serial }: Component): string => dotted(location, model, serial);
+
+function componentFacts({ modules, branchBoxes, indoorUnits }: Equipment): Fact[] {
+  function headFact(head: Head, index: number): Fact {
+    const { tag, capacityKw, address, boxId, port } = head;
+    const box = branchBoxes.findIndex(({ id }) => id === boxId);
+    const piped = box >= 0 && boxName(box) + (port && `, port ${port}`);
+    return [tag || `Indoor ${index + 1}`, dotted(plate(head), kw(capacityKw), address && `Address ${address}`, piped)];
+  }
+  return [
+    ...modules.map((each, index): Fact => [`Module ${index + 2}`, plate(each)]),
+    ...branchBoxes.map((box, index): Fact => [
+      boxName(index),
+      dotted(plate(box), box.ports ? `${box.ports} ports` : ''),
+    ]),
+    ...indoorUnits.map(headFact),
+  ];
 }
 
 function EquipmentCard({ id, unit, site }: UnitDetail): ReactElement {
   const why = useUnitDue(id).data?.due.stopped?.why;
   const gone = why === 'replaced' || why === 'decommissioned';
-  const components = [
-    ...componentFacts(unit.modules, 'Module', 2),
-    ...componentFacts(unit.branchBoxes, 'Branch box', 1),
-    ...componentFacts(unit.indoorUnits, 'Indoor', 1),
-  ];
+  const components = componentFacts(unit);
   return (
     <Card>
       <Facts
@@ -51,7 +62,7 @@ function EquipmentCard({ id, unit, site }: UnitDetail): ReactElement {
           ['Asset reference', unit.assetRef],
           ['Location', unit.location],
           ['System', unit.system && SYSTEMS[unit.system]],
-          ['Capacity', unit.capacityKw === null ? null : formatFigure(unit.capacityKw, 'kw')],
+          ['Capacity', kw(unit.capacityKw)],
           ['Area served', unit.areaServed],
           ['Installed', unit.installedOn && formatDate(unit.installedOn)],
           ...fgasFacts(unit, site.region).filter(([label]) => !gone || label !== 'Leak checks'),
