@@ -1,8 +1,11 @@
 import { expect, test } from 'vitest';
 import { actor, issued, multiCertificate, splitCertificate, vrfCertificate } from '../../test/certificates';
+import { heatRecoveryCertificate } from '../../test/heatRecovery';
 import { systemOf } from '../customers/systems';
 import { readBody } from '../records/bodies';
-import { blankCertificate, blankHead } from './blank';
+import { same } from '../records/merging';
+import { blankCertificate, blankElectrical, blankHead, blankVacuumTest } from './blank';
+import { anotherSystem, duplicateAsService } from './copies';
 import { followThrough, readyToEdit } from './edit';
 import { withTypedFigure } from './figures';
 import { fieldsOf, sectionsOf } from './form';
@@ -157,4 +160,31 @@ test('what is filled in is frozen into the certificate, and a service keeps none
     startUp: { errorCode: '' },
     warranty: { years: null },
   });
+});
+
+test('a multi-split prints the head that each run serves', () => {
+  const multi = multiCertificate();
+  const [[run], [head]] = [multi.pipework.runs, multi.equipment.indoorUnits];
+  expect(printed(multi)).not.toContain('Serves');
+  const text = printed(enter(multi, { [`pipework.runs.${run.id}.headId`]: head.id }));
+  for (const words of ['Serves', `1, ${head.location}`]) expect(text).toContain(words);
+});
+
+test('nothing read, checked, signed or dated carries over to another system or a service', () => {
+  const source = issued(heatRecoveryCertificate());
+  const later = { ...actor, at: '2027-03-01T10:00:00.000Z' };
+  const carried = (draft) => {
+    const fresh = blankCertificate(draft.type, later);
+    return Object.keys(fresh).filter((key) => key !== 'audit' && !same(draft[key], fresh[key]));
+  };
+  const next = anotherSystem(source, later, newId);
+  const place = ['customer', 'site', 'equipment'];
+  expect(carried(next)).toEqual([...place, 'job', 'pipework', 'vacuum', 'electrical', 'instruments', 'copiedIn']);
+  expect(carried(duplicateAsService(source, 'serviceFull', later))).toEqual([...place, 'electrical', 'copiedIn']);
+  expect(next.electrical).toEqual(blankElectrical(3));
+  expect(next.vacuum).toEqual({ ...blankVacuumTest(true), targetMicrons: 500 });
+  expect(next.pipework.runs.map(({ lengthM }) => lengthM)).toEqual([null, null, null]);
+  expect(JSON.stringify([next.equipment, next.pipework])).not.toMatch(
+    /"(serial|address|installedOn)":"\w|"furthestM":\d/,
+  );
 });
