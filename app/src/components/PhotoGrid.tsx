@@ -2,6 +2,7 @@ import type { Id, Photo } from '@hvac/core/records/common';
 import { memo, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colours, radius, size, space } from '../constants/theme';
+import { afterKey } from '../platform/afterKey';
 import { confirm, showError } from '../store/feedback';
 import { addPhotos } from '../store/images';
 import { Button } from './Button';
@@ -44,7 +45,7 @@ function AddTile({ icon, label, onPress }: { icon: IconName; label: string; onPr
 
 function Caption({ photo, onCaption }: Pick<Props, 'onCaption'> & { photo: Photo }): ReactElement {
   function type(text: string): void {
-    Promise.resolve(onCaption(photo.image.id, text)).catch(showError);
+    afterKey(() => void Promise.resolve(onCaption(photo.image.id, text)).catch(showError));
   }
   return <TextField label="Caption" defaultValue={photo.caption} onChangeText={type} maxLength={200} />;
 }

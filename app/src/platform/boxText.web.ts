@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { afterKey } from './afterKey';
 import type * as Phone from './boxText';
 
 /** Setting a value sends the caret to the end, so only the part that differs is replaced. */
@@ -18,7 +19,9 @@ function replaceText(box: HTMLInputElement, text: string): void {
 // A phone draws a key before JavaScript hears of it. A browser waits for React, so here React does not hold the text.
 export const useBoxText: typeof Phone.useBoxText = ({ read, write, subscribe }, attach) => {
   const box = useRef<HTMLInputElement>(null);
+  const isAhead = useRef(false);
   function show(): void {
+    if (isAhead.current) return;
     const text = read();
     if (box.current && box.current.value !== text) replaceText(box.current, text);
   }
@@ -34,8 +37,12 @@ export const useBoxText: typeof Phone.useBoxText = ({ read, write, subscribe }, 
       [attach],
     ),
     onChangeText(text) {
-      write(text);
-      show();
+      isAhead.current = true;
+      afterKey(() => {
+        isAhead.current = false;
+        write(text);
+        show();
+      });
     },
   };
 };
