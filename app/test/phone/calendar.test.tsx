@@ -15,7 +15,7 @@ const press = (element) => act(async () => fireEvent.press(element));
 test('the toggle stays off while access is refused, and offers the calendars once it is given', async () => {
   const setSetting = jest.fn(async () => undefined);
   const records = { setting: async () => null, setSetting, subscribe: () => () => undefined };
-  useOpenClient.setState({ client: { records, clock: { now: () => new Date() } } });
+  useOpenClient.setState({ client: { records, clock: { now: () => new Date(), subscribe: () => () => undefined } } });
   render(<CalendarScreen />);
   const patience = { timeout: 30_000 };
 
