@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useEditor } from '../context';
 
 /** Rows drawn beyond each edge of the window. It also moves by no fewer than half as many. */
-const SPARE = 6;
+const SPARE = 3;
 
 interface Props {
   count: number;
