@@ -1,6 +1,7 @@
 const TESTS = '\\.test\\.tsx?$';
 const app = (names) => `^app/src/(${names})`;
 const CORE = '^core/(src|fonts)/';
+const REQUEST_SCHEMAS = '^core/src/protocol/(account|company|frames|records|restores)\\.ts$';
 const NAVIGATOR = app('App\\.tsx|navigation/(AppNavigator|TabBar|routeComponents|screens)\\.');
 const CLIENT = app('data/|sync/|api/');
 const [SCREENS, COMPONENTS, NAVIGATION, STORE, PLATFORM, THEME] = [
@@ -58,6 +59,12 @@ const rules = [
     to: { path: `${PACKAGES}(react|expo|@expo|@react-|@tanstack/react|zustand/(?!(esm/)?vanilla))` },
   },
   { name: 'core-is-pure', from: { path: CORE, pathNot: TESTS }, to: { dependencyTypes: ['core'] } },
+  {
+    name: 'request-schemas-stay-on-the-server',
+    comment: 'They bring the whole of zod, which would add a fifth to what a launch loads.',
+    from: { path: '^(app|core)/src/', pathNot: [TESTS, REQUEST_SCHEMAS] },
+    to: { path: REQUEST_SCHEMAS, dependencyTypesNot: ['type-only'] },
+  },
   {
     name: 'import-core-by-path',
     comment: 'So that start-up loads only what it uses.',

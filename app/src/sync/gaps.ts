@@ -1,5 +1,5 @@
-import { PARTS, type Part, type PullReply } from '@hvac/core/protocol/records';
-import { readCursor, type Cursor } from '@hvac/core/protocol/wire';
+import type { PullReply } from '@hvac/core/protocol/records';
+import { PARTS, readCursor, type Cursor, type Part } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 
 /** The older records that a new device has yet to fetch. It goes through them once for each part. */

@@ -1,5 +1,4 @@
-import { PARTS } from '@hvac/core/protocol/records';
-import { cursorAt, readCursor, type Cursor } from '@hvac/core/protocol/wire';
+import { cursorAt, PARTS, readCursor, type Cursor } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import { hasTrait } from '@hvac/core/records/kinds';
 import { isRefusal, Unauthorised } from '../api/failures';

@@ -3,7 +3,7 @@ import type { Instant } from '../records/common';
 import { KINDS, type Issue } from '../records/kinds';
 import type { CompanyStanding } from './standing';
 import { LIMITS } from './limits';
-import { type Cursor, RECORD_FORMAT } from './wire';
+import { type Cursor, PARTS, RECORD_FORMAT } from './wire';
 
 export const id = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/, 'Expected a lower-case UUID');
 export const keyVersion = z.int32().min(1);
@@ -88,10 +88,6 @@ export interface PushReply {
 /** `record.status` is `issued`. The reply holds one result, and its HTTP status is 200 whatever that is. */
 export const issueRequest = z.object({ epoch, record: envelope });
 export type IssueRequest = z.infer<typeof issueRequest>;
-
-/** The order in which a new device wants its records: what Submit needs, what a day's work needs, and the rest. */
-export const PARTS = ['people', 'working', 'history'] as const;
-export type Part = (typeof PARTS)[number];
 
 const pullIds = listOf(id, LIMITS.pullIds);
 

@@ -27,6 +27,10 @@ export function isErasure(record: { kind: Kind; deleted: boolean; sealed: Uint8A
   return record.deleted && record.sealed.length === 0 && hasTrait(record.kind, 'erasable');
 }
 
+/** The order in which a new device wants its records: what Submit needs, what a day's work needs, and the rest. */
+export const PARTS = ['people', 'working', 'history'] as const;
+export type Part = (typeof PARTS)[number];
+
 /** A place in one company's changes: `epoch.position`. */
 export type Cursor = string;
 

@@ -1,5 +1,5 @@
-import type { Part, ServerRecord } from '@hvac/core/protocol/records';
-import { unpack } from '@hvac/core/protocol/wire';
+import type { ServerRecord } from '@hvac/core/protocol/records';
+import { unpack, type Part } from '@hvac/core/protocol/wire';
 import type { Id } from '@hvac/core/records/common';
 import type { Kind } from '@hvac/core/records/kinds';
 import type { ExpressionBuilder, ExpressionWrapper, SqlBool } from 'kysely';
